@@ -1,0 +1,14 @@
+import type { Device } from '../../src/api/device/types';
+
+/** The device that command-line programs give to the books. It has no notifications. */
+export function nodeDevice(): Device {
+  return {
+    locale: { tag: 'en-US', country: 'US', currency: 'USD', marks: { decimal: '.', group: ',' } },
+    notifications: {
+      isAllowed: async () => false,
+      ask: async () => false,
+      show: async () => {},
+      onTap: () => () => {},
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type CompiledQuery,
+  type DatabaseConnection,
+  type Driver,
+  type QueryResult,
+} from 'kysely';
+import type { Db } from './tables';
+
+export type SqlValue = string | number | null;
+
+/** An open SQLite file. Each call runs one statement and returns its rows. */
+export interface Connection {
+  execute: (sql: string, parameters?: SqlValue[]) => Promise<unknown[]>;
+  close: () => Promise<void>;
+}
+
+/** Kysely queues all access to the one connection, so no read sees half a transaction. */
+export function createDatabase({ execute, close }: Connection): Db {
+  const connection: DatabaseConnection = {
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+      return { rows: (await execute(sql, [...parameters] as SqlValue[])) as Row[] };
+    },
+    streamQuery() {
+      throw new Error('op-sqlite has no cursors: read in pages');
+    },
+  };
+  const run = async (sql: string) => {
+    await execute(sql);
+  };
+  const driver: Driver = {
+    async init() {
+      await run('pragma foreign_keys = on');
+      // Android 12 and older give SQLite no folder for temporary files.
+      await run('pragma temp_store = memory');
+    },
+    acquireConnection: async () => connection,
+    releaseConnection: async () => {},
+    beginTransaction: () => run('begin'),
+    commitTransaction: () => run('commit'),
+    // After "disk full" SQLite has rolled back already, and this error would hide that one.
+    rollbackTransaction: () => run('rollback').catch(() => {}),
+    destroy: close,
+  };
+  return new Kysely({
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: db => new SqliteIntrospector(db),
+    },
+  });
+}

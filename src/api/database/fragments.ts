@@ -1,0 +1,44 @@
+import { sql, type AliasedRawBuilder, type RawBuilder, type SqlBool } from 'kysely';
+import { inOrder, type DayRange } from '../value/day';
+import { searchWords } from '../value/search';
+
+/** Where a list in name order goes on from. */
+export interface NameCursor {
+  search: string;
+  id: number;
+}
+
+/** Rows whose `search` column holds every word. Unlike LIKE, instr has no special characters. */
+export function matching(term: string): RawBuilder<SqlBool> {
+  const tests = searchWords(term).map(word => sql`instr(search, ${word})`);
+  return sql`${sql.join([sql`true`, ...tests], sql` and `)}`;
+}
+
+export function afterName(cursor: NameCursor | null): RawBuilder<SqlBool> {
+  return cursor ? sql`(search, id) > (${cursor.search}, ${cursor.id})` : sql`true`;
+}
+
+export function during(range: DayRange): RawBuilder<SqlBool> {
+  const { from, to } = inOrder(range);
+  return sql`day between ${from} and ${to}`;
+}
+
+/** A sum that is 0 over no rows. SQLite's own total() would be a float. */
+export function total<Name extends string>(column: Name): AliasedRawBuilder<number, Name> {
+  return sql<number>`coalesce(sum(${sql.ref(column)}), 0)`.as(column);
+}
+
+/** For `where(column, 'in', listOf(values))`: one parameter however long the list is. */
+export function listOf<T extends number | string>(values: readonly T[]): RawBuilder<T> {
+  return sql`(select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** Selects the given rows as a table, in their order, through one parameter. */
+export function rowsOf<Row extends object>(
+  rows: readonly Row[],
+  columns: readonly (keyof Row & string)[],
+): RawBuilder<Row> {
+  const picks = columns.map((column, index) => `value ->> ${index} as "${column}"`).join(', ');
+  const values = JSON.stringify(rows.map(row => columns.map(column => row[column])));
+  return sql`select ${sql.raw(picks)} from json_each(${values})`.$castTo<Row>();
+}

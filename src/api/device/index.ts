@@ -1,0 +1,7 @@
+import { readLocale } from './locale';
+import { notifications } from './notifications';
+import type { Device } from './types';
+
+export function createDevice(): Device {
+  return { locale: readLocale(), notifications };
+}

@@ -1,0 +1,1 @@
+export { isTablet } from 'react-native-device-info';

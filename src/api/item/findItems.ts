@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+import type { Books } from '../books';
+import { afterName, matching, type NameCursor } from '../database/fragments';
+import { PAGE_SIZE, toPage, type Page } from '../database/page';
+import { flag, type Db } from '../database/tables';
+import { Refusal } from '../refusal';
+import { barcodeKey } from '../value/barcode';
+import type { Item } from './item';
+
+export type ItemFilter = 'all' | 'low' | 'archived';
+
+function selectItem(db: Db, id: number): Promise<Item | undefined> {
+  return db.selectFrom('item').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function readItem(db: Db, id: number): Promise<Item> {
+  const item = await selectItem(db, id);
+  if (!item) {
+    throw new Refusal('This item has been deleted');
+  }
+  return item;
+}
+
+export async function hasSales(db: Db, itemId: number): Promise<boolean> {
+  const line = await db
+    .selectFrom('saleLine')
+    .select('saleId')
+    .where('itemId', '=', itemId)
+    .limit(1)
+    .executeTakeFirst();
+  return line !== undefined;
+}
+
+export type ItemDetail = Item & { hasSales: boolean };
+
+export async function getItem(books: Books, id: number): Promise<ItemDetail | null> {
+  const item = await selectItem(books.db, id);
+  return item ? { ...item, hasSales: await hasSales(books.db, id) } : null;
+}
+
+/** Items in name order whose name, SKU or barcode holds every word of `term`. */
+export async function listItems(
+  books: Books,
+  { term = '', filter = 'all' }: { term?: string; filter?: ItemFilter } = {},
+  cursor: NameCursor | null = null,
+): Promise<Page<Item, NameCursor>> {
+  const rows = await books.db
+    .selectFrom('item')
+    .selectAll()
+    .where('archived', '=', flag(filter === 'archived'))
+    .$if(filter === 'low', query => query.where('lowAlertSent', '=', sql.lit(1)))
+    .where(matching(term))
+    .where(afterName(cursor))
+    .orderBy('search')
+    .orderBy('id')
+    .limit(PAGE_SIZE)
+    .execute();
+  return toPage(rows, ({ search, id }) => ({ search, id }));
+}
+
+/**
+ * The item with exactly this barcode, archived or not, or else those with this SKU.
+ * SKUs may repeat, so there can be several; an archived one counts only if no active one does.
+ */
+export async function findByCode(books: Books, code: string): Promise<Item[]> {
+  const key = barcodeKey(code);
+  if (key === null) {
+    return [];
+  }
+  const items = books.db.selectFrom('item').selectAll();
+  const byBarcode = await items.where('barcodeKey', '=', key).execute();
+  if (byBarcode.length > 0) {
+    return byBarcode;
+  }
+  const bySku = await items.where(sql<boolean>`sku = ${code.trim()} collate nocase`).execute();
+  const active = bySku.filter(item => !item.archived);
+  return active.length > 0 ? active : bySku;
+}

@@ -1,0 +1,129 @@
+import { write, type Books } from '../books';
+import { insertRows } from '../database/insertRows';
+import { flag, type Db } from '../database/tables';
+import { requirePlan } from '../pro/limits';
+import { check, Refusal } from '../refusal';
+import { alertLowStock, offerAlerts } from './alerts';
+import { hasSales, readItem } from './findItems';
+import {
+  columnsOf,
+  fieldsOf,
+  itemSchema,
+  newItemSchema,
+  type Item,
+  type ItemColumns,
+  type ItemFields,
+  type ItemInput,
+} from './item';
+import { newestSaleId, recordMoves, turnedLow } from './stock';
+
+async function checkBarcodeIsFree(tx: Db, { barcodeKey }: ItemColumns, ownId = 0): Promise<void> {
+  const owner = await tx
+    .selectFrom('item')
+    .select(['name', 'archived'])
+    .where('barcodeKey', '=', barcodeKey)
+    .where('id', '!=', ownId)
+    .executeTakeFirst();
+  if (owner) {
+    const archived = owner.archived ? ' (archived)' : '';
+    throw new Refusal(`Already used by ${owner.name}${archived}`, 'barcode');
+  }
+}
+
+/** Adds items and their opening stock inside the caller's transaction. Returns their ids. */
+export async function insertItems(
+  tx: Db,
+  items: readonly ItemColumns[],
+  now: number,
+): Promise<number[]> {
+  await requirePlan(tx, now, { limit: 'items', count: items.length });
+  await insertRows(
+    tx,
+    'item',
+    items.map(item => ({ ...item, createdAt: now, updatedAt: now })),
+  );
+  const newest = await tx
+    .selectFrom('item')
+    .select('id')
+    .orderBy('id', 'desc')
+    .limit(items.length)
+    .execute();
+  const ids = newest.map(row => row.id).reverse();
+  const openings = items.flatMap(({ tracked, quantity, unitCost }, index) =>
+    tracked ? [{ itemId: ids[index], kind: 'opened' as const, change: quantity, unitCost }] : [],
+  );
+  await recordMoves(tx, openings, now);
+  return ids;
+}
+
+/** Changes an item inside the caller's transaction. A new quantity goes into its history. */
+export async function changeItem(
+  tx: Db,
+  item: Item,
+  changes: Partial<ItemFields>,
+  now: number,
+): Promise<Item> {
+  const columns = columnsOf({ ...fieldsOf(item), ...changes });
+  await checkBarcodeIsFree(tx, columns, item.id);
+  const costTypedAfterSale =
+    columns.unitCost === item.unitCost ? item.costTypedAfterSale : await newestSaleId(tx);
+  const next = { ...columns, costTypedAfterSale, updatedAt: now };
+  await tx.updateTable('item').set(next).where('id', '=', item.id).execute();
+  const change = columns.quantity - item.quantity;
+  if (change !== 0) {
+    const { unitCost } = columns;
+    await recordMoves(tx, [{ itemId: item.id, kind: 'corrected', change, unitCost }], now);
+  }
+  return { ...item, ...next };
+}
+
+export async function createItem(books: Books, input: ItemInput): Promise<number> {
+  const columns = columnsOf(check(newItemSchema, input));
+  const [id] = await write(books, async tx => {
+    await checkBarcodeIsFree(tx, columns);
+    return insertItems(tx, [columns], books.now());
+  });
+  if (columns.tracked && columns.lowStockThreshold > 0) {
+    offerAlerts(books);
+  }
+  return id;
+}
+
+/** Writes only the given fields, so a form that was open during a sale leaves the stock alone. */
+export async function updateItem(
+  books: Books,
+  id: number,
+  input: Partial<ItemInput>,
+): Promise<void> {
+  const changes = check(itemSchema.partial(), input);
+  const after = await write(books, async tx => {
+    const item = await readItem(tx, id);
+    const { lowAlertSent } = item;
+    return { ...(await changeItem(tx, item, changes, books.now())), lowAlertSent };
+  });
+  const asked = changes.lowStockThreshold ? offerAlerts(books) : Promise.resolve();
+  asked.then(() => alertLowStock(books, [after].filter(turnedLow)));
+}
+
+export async function setItemArchived(books: Books, id: number, archived: boolean): Promise<void> {
+  await write(books, async tx => {
+    const now = books.now();
+    if (!archived && (await readItem(tx, id)).archived) {
+      await requirePlan(tx, now, { limit: 'items', count: 1 });
+    }
+    await tx
+      .updateTable('item')
+      .set({ archived: flag(archived), updatedAt: now })
+      .where('id', '=', id)
+      .execute();
+  });
+}
+
+export async function deleteItem(books: Books, id: number): Promise<void> {
+  await write(books, async tx => {
+    if (await hasSales(tx, id)) {
+      throw new Refusal('This item is on a sale, so it can only be archived');
+    }
+    await tx.deleteFrom('item').where('id', '=', id).execute();
+  });
+}

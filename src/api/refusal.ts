@@ -1,0 +1,24 @@
+import type { z } from 'zod';
+
+/** A request that breaks a rule. The message is for the owner; `field` says where to show it. */
+export class Refusal extends Error {
+  constructor(
+    message: string,
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Returns the input as the schema reads it, or throws its first problem as a Refusal. */
+export function check<Schema extends z.ZodType>(
+  schema: Schema,
+  input: z.input<Schema>,
+): z.output<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) {
+    return result.data;
+  }
+  const [issue] = result.error.issues;
+  throw new Refusal(issue.message, issue.path.join('.') || undefined);
+}

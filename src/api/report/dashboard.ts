@@ -1,0 +1,52 @@
+import { today, type Books } from '../books';
+import { during, total } from '../database/fragments';
+import { addDays, inOrder, lastDays, type Day, type DayRange } from '../value/day';
+import type { Money } from '../value/units';
+import { profitAndLoss, type ProfitAndLoss } from './profit';
+
+const POINTS = 7;
+
+export interface Dashboard {
+  profit: ProfitAndLoss;
+  inventoryValue: Money;
+  activeItems: number;
+  lowItems: number;
+  hasSales: boolean;
+  /** What is unpaid from any day, since a debt does not end with the period. */
+  owed: { unpaidSales: number; unpaid: Money };
+  /** The seven days up to today or the period's end, whichever is earlier. */
+  trend: { day: Day; revenue: Money }[];
+}
+
+export async function getDashboard(books: Books, range: DayRange): Promise<Dashboard> {
+  const { db } = books;
+  const [end] = [inOrder(range).to, today(books)].sort();
+  const week = lastDays(POINTS, end);
+  const profit = await profitAndLoss(books, range);
+  const stock = await db
+    .selectFrom('stockTotal')
+    .selectAll()
+    .select(eb => eb.exists(eb.selectFrom('sale').select('id')).as('hasSales'))
+    .executeTakeFirstOrThrow();
+  const owed = await db
+    .selectFrom('dayTotal')
+    .select([total('unpaidSales'), total('unpaid')])
+    .executeTakeFirstOrThrow();
+  const days = await db
+    .selectFrom('dayTotal')
+    .select(['day', 'revenue'])
+    .where(during(week))
+    .execute();
+  return {
+    profit,
+    inventoryValue: stock.value,
+    activeItems: stock.items,
+    lowItems: stock.low,
+    hasSales: Boolean(stock.hasSales),
+    owed,
+    trend: Array.from({ length: POINTS }, (_, index) => {
+      const day = addDays(week.from, index);
+      return days.find(row => row.day === day) ?? { day, revenue: 0 };
+    }),
+  };
+}

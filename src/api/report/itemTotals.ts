@@ -1,0 +1,55 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Db, Flag, Tables } from '../database/tables';
+import { inOrder, type Day, type DayRange } from '../value/day';
+
+const SUMS = sql`count(*) as lines, sum(quantity) as quantity, sum(revenue) as revenue,
+  sum(lineCost) as cost`;
+
+/** Adds a sale's lines to the running totals of its day and every later one; -1 takes them out. */
+export async function addToItemTotals(
+  tx: Db,
+  { id, day }: { id: number; day: Day },
+  sign: 1 | -1,
+): Promise<void> {
+  await sql`insert or ignore into itemTotal
+    select line.itemId, ${day}, coalesce(last.lines, 0), coalesce(last.quantity, 0),
+      coalesce(last.revenue, 0), coalesce(last.cost, 0)
+    from saleLine as line left join itemTotal as last on last.itemId = line.itemId
+      and last.day = (select max(day) from itemTotal where itemId = line.itemId and day < ${day})
+    where line.saleId = ${id}`.execute(tx);
+  const plus = sql.raw(sign === 1 ? '+' : '-');
+  await sql`update itemTotal as running
+    set lines = running.lines ${plus} sold.lines, quantity = running.quantity ${plus} sold.quantity,
+      revenue = running.revenue ${plus} sold.revenue, cost = running.cost ${plus} sold.cost
+    from (select itemId, ${SUMS} from saleLine where saleId = ${id} group by +itemId) as sold
+    where running.itemId = sold.itemId and running.day >= ${day}`.execute(tx);
+}
+
+/** Works the running totals out afresh, after sales were written in bulk. */
+export async function rebuildItemTotals(tx: Db): Promise<void> {
+  await tx.deleteFrom('itemTotal').execute();
+  await sql`insert into itemTotal
+    select itemId, day, sum(lines) over run, sum(quantity) over run, sum(revenue) over run,
+      sum(cost) over run
+    from (select itemId, day, ${SUMS} from sale join saleLine on saleId = sale.id
+      where status <> 'void' group by itemId, day)
+    window run as (partition by itemId order by day)`.execute(tx);
+}
+
+export type ItemSales = Omit<Tables['itemTotal'], 'day'> & { archived: Flag };
+
+/** A subquery with one row for each item sold in the range: its last total less the one before. */
+export function soldDuring(range: DayRange): RawBuilder<ItemSales> {
+  const { from, to } = inOrder(range);
+  return sql`(select item.id as itemId, item.archived,
+      last.lines - coalesce(prior.lines, 0) as lines,
+      last.quantity - coalesce(prior.quantity, 0) as quantity,
+      last.revenue - coalesce(prior.revenue, 0) as revenue,
+      last.cost - coalesce(prior.cost, 0) as cost
+    from item
+    cross join itemTotal as last on last.itemId = item.id and last.day =
+      (select max(day) from itemTotal where itemId = item.id and day between ${from} and ${to})
+    left join itemTotal as prior on prior.itemId = item.id and prior.day =
+      (select max(day) from itemTotal where itemId = item.id and day < ${from})
+    where last.lines > coalesce(prior.lines, 0))`;
+}

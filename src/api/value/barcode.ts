@@ -1,0 +1,37 @@
+export const MAX_BARCODE = 128;
+
+function hasCheckDigit(digits: string): boolean {
+  let total = 0;
+  for (let place = 0; place < digits.length; place++) {
+    total += Number(digits[digits.length - 1 - place]) * (place % 2 === 0 ? 1 : 3);
+  }
+  return total % 10 === 0;
+}
+
+/** The UPC-A code that a UPC-E code abbreviates, or null if this is no UPC-E code. */
+function expandUpcE(code: string): string | null {
+  if (!/^[01]\d{7}$/.test(code)) {
+    return null;
+  }
+  const mode = Number(code[6]);
+  const kept = mode <= 2 ? 3 : Math.min(mode, 5) + 1;
+  const maker = code.slice(0, kept) + (mode <= 2 ? code[6] : '');
+  const product = mode >= 5 ? code[6] : code.slice(kept, 6);
+  const upcA = maker.padEnd(11 - product.length, '0') + product + code[7];
+  return hasCheckDigit(upcA) ? upcA : null;
+}
+
+/** Whether this is an EAN or UPC code with a right check digit. */
+export function isProductCode(code: string): boolean {
+  return (/^(\d{8}|\d{12,14})$/.test(code) && hasCheckDigit(code)) || expandUpcE(code) !== null;
+}
+
+/**
+ * What look-ups and the duplicate check compare. Scanners report one product as UPC-E, UPC-A or
+ * EAN-13, so all three become EAN-13. Blank is no barcode.
+ */
+export function barcodeKey(barcode: string): string | null {
+  const code = barcode.trim();
+  const full = expandUpcE(code) ?? code;
+  return /^\d{12}$/.test(full) ? `0${full}` : full || null;
+}

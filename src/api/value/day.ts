@@ -1,0 +1,88 @@
+import moment from 'moment';
+
+/** A calendar date, `YYYY-MM-DD`. It belongs to no time zone, and sorts as text. */
+export type Day = string;
+
+/** Both ends are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}
+
+export type Preset = 'today' | 'week' | 'thirtyDays' | 'month' | 'lastMonth' | 'year' | 'all';
+
+/** What a period picker holds. A preset moves on at midnight; a custom range stays. */
+export type Period = Preset | DayRange;
+
+const FORMAT = 'YYYY-MM-DD';
+
+export const ALL_DAYS: DayRange = { from: '0001-01-01', to: '9999-12-31' };
+
+export function isDay(text: string): boolean {
+  return moment.utc(text, FORMAT, true).isValid();
+}
+
+/** The day that it is, on this device, at an instant. */
+export function dayOf(instant: number | Date): Day {
+  return moment(instant).format(FORMAT);
+}
+
+/** Local noon, which exists on every day, whatever daylight saving does. */
+export function noonOf(day: Day): Date {
+  return moment(day, FORMAT).hour(12).toDate();
+}
+
+/** The instant on `day` at which the local clock reads as it does at `instant`. */
+export function sameTimeOn(day: Day, instant: number): number {
+  const date = moment(day, FORMAT);
+  return moment(instant)
+    .set({ year: date.year(), month: date.month(), date: date.date() })
+    .valueOf();
+}
+
+export function addDays(day: Day, count: number): Day {
+  return moment.utc(day).add(count, 'days').format(FORMAT);
+}
+
+export function countDays({ from, to }: DayRange): number {
+  return moment.utc(to).diff(moment.utc(from), 'days') + 1;
+}
+
+/** Swaps the ends of a range that runs backwards. */
+export function inOrder({ from, to }: DayRange): DayRange {
+  return from <= to ? { from, to } : { from: to, to: from };
+}
+
+export function lastDays(count: number, to: Day): DayRange {
+  return { from: addDays(to, 1 - count), to };
+}
+
+/** The whole calendar month or year that holds `day`. */
+export function calendarRange(unit: 'month' | 'year', day: Day): DayRange {
+  const date = moment.utc(day);
+  return { from: date.startOf(unit).format(FORMAT), to: date.endOf(unit).format(FORMAT) };
+}
+
+export function rangeOf(period: Period, today: Day): DayRange {
+  switch (period) {
+    case 'today':
+      return lastDays(1, today);
+    case 'week':
+      return lastDays(7, today);
+    case 'thirtyDays':
+      return lastDays(30, today);
+    case 'month':
+    case 'year':
+      return calendarRange(period, today);
+    case 'lastMonth':
+      return calendarRange('month', addDays(calendarRange('month', today).from, -1));
+    case 'all':
+      return ALL_DAYS;
+    default:
+      return inOrder(period);
+  }
+}
+
+export function untilMidnight(instant: number): number {
+  return moment(instant).endOf('day').valueOf() + 1 - instant;
+}

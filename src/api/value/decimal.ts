@@ -1,0 +1,80 @@
+/** The marks that a locale writes numbers with. */
+export interface Marks {
+  decimal: string;
+  group: string;
+}
+
+export interface Decimal {
+  negative: boolean;
+  whole: string;
+  /** Without trailing zeros. */
+  fraction: string;
+  /** As in `1,250`: only the locale could say whether the mark groups digits. */
+  ambiguous: boolean;
+}
+
+const MAX_LENGTH = 40;
+// Arabic, Persian, Devanagari, Bengali and Thai zeros. NFKC takes care of full-width digits.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+// The two-digit groups are India's: 12,34,567.
+const GROUPED = /^[1-9]\d{0,2}([ .,])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
+
+/** Rewrites digits of other scripts as 0 to 9. */
+export function westernDigits(text: string): string {
+  return text.normalize('NFKC').replace(/[\u0660-\u0e59]/g, character => {
+    const code = character.charCodeAt(0);
+    const zero = ZEROS.find(start => code >= start && code <= start + 9);
+    return zero === undefined ? character : String(code - zero);
+  });
+}
+
+/** Reads a number as people write it, with either decimal mark and any grouping. */
+export function readDecimal(text: string, marks: Marks): Decimal | null {
+  if (text.length > MAX_LENGTH) {
+    return null;
+  }
+  const match = /^([-−+]?) ?([\d .,\u066b]*)$/.exec(
+    westernDigits(text)
+      .replace(/[\u200e\u200f\u061c]/g, '')
+      .trim()
+      .replace(/(\d)[\s'’\u066c](?=\d)/g, '$1 '),
+  );
+  if (!match || !/\d/.test(match[2])) {
+    return null;
+  }
+  const [, sign, body] = match;
+  const ambiguous = /^[1-9]\d{0,2}[.,]\d{3}$/.test(body);
+  const allGroups = ambiguous ? body.includes(marks.group) : GROUPED.test(body);
+  const at = allGroups ? -1 : body.search(/[.,\u066b]\d*$/);
+  const whole = at < 0 ? body : body.slice(0, at);
+  if (!/^\d*$/.test(whole) && !(GROUPED.test(whole) && (at < 0 || !whole.includes(body[at])))) {
+    return null;
+  }
+  return {
+    negative: sign === '-' || sign === '−',
+    whole: whole.replace(/\D/g, ''),
+    fraction: at < 0 ? '' : body.slice(at + 1).replace(/0+$/, ''),
+    ambiguous,
+  };
+}
+
+/** The number in units of 10^-decimals, or null if that would drop a digit. */
+export function toUnits({ negative, whole, fraction }: Decimal, decimals: number): number | null {
+  if (fraction.length > decimals) {
+    return null;
+  }
+  const units = Number(whole + fraction.padEnd(decimals, '0'));
+  return negative && units > 0 ? -units : units;
+}
+
+/** Writes whole units as a plain decimal, with no grouping: 1250 at two decimals is `12.50`. */
+export function writeUnits(
+  units: number,
+  decimals: number,
+  { mark = '.', trim = false }: { mark?: string; trim?: boolean } = {},
+): string {
+  const digits = String(Math.abs(units)).padStart(decimals + 1, '0');
+  const at = digits.length - decimals;
+  const fraction = trim ? digits.slice(at).replace(/0+$/, '') : digits.slice(at);
+  return (units < 0 ? '-' : '') + digits.slice(0, at) + (fraction && mark + fraction);
+}

@@ -1,0 +1,40 @@
+import { isProductCode } from './barcode';
+import { readDecimal, toUnits, type Marks } from './decimal';
+
+/** Typed text that is no number yet. It stays in the form, with its reason, until corrected. */
+export interface Unreadable {
+  text: string;
+  problem: string;
+}
+
+/** What a number field holds: whole units, nothing, or text that could not be read. */
+export type Entry = number | null | Unreadable;
+
+export function readEntry(text: string, decimals: number, marks: Marks): Entry {
+  if (text.trim() === '') {
+    return null;
+  }
+  // A scanner types into whichever field has the focus.
+  if (isProductCode(text.trim())) {
+    return { text, problem: 'That looks like a barcode. If it is an amount, group its digits' };
+  }
+  const decimal = readDecimal(text, marks);
+  if (!decimal) {
+    return { text, problem: 'Enter a number' };
+  }
+  const units = toUnits(decimal, decimals);
+  if (units === null) {
+    const problem = decimals === 0 ? 'Use a whole number' : `Use at most ${decimals} decimals`;
+    return { text, problem };
+  }
+  return Number.isSafeInteger(units) ? units : { text, problem: 'That number is too large' };
+}
+
+export function isUnreadable(entry: Entry): entry is Unreadable {
+  return typeof entry === 'object' && entry !== null;
+}
+
+/** For previews, where a blank or unreadable field counts as nothing. */
+export function orZero(entry: Entry): number {
+  return typeof entry === 'number' ? entry : 0;
+}

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { findCurrency } from './currency';
+import { isDay } from './day';
+import { isUnreadable, type Entry } from './entry';
+import { HUNDRED_PERCENT, MAX_AMOUNT, MAX_QUANTITY } from './units';
+
+// Rules for single fields. Each accepts its own output, so a form and its use case share a schema.
+
+export const MAX_NAME = 80;
+export const MAX_NOTES = 2000;
+
+interface NumberOptions {
+  /** The message for a blank field. Without one, blank means zero. */
+  required?: string;
+  sign?: 'any' | 'positive' | 'notNegative';
+}
+
+export function numberRule(
+  max: number,
+  tooLarge: string,
+  { required, sign = 'notNegative' }: NumberOptions = {},
+): z.ZodType<number, Entry> {
+  const problemWith = (entry: Entry): string | undefined => {
+    if (isUnreadable(entry)) {
+      return entry.problem;
+    }
+    if (entry === null) {
+      return required;
+    }
+    if (!Number.isInteger(entry)) {
+      return 'Enter a number';
+    }
+    if (sign === 'positive' && entry <= 0) {
+      return 'Must be more than 0';
+    }
+    if (sign === 'notNegative' && entry < 0) {
+      return "Can't be negative";
+    }
+    return Math.abs(entry) > max ? tooLarge : undefined;
+  };
+  return z.custom<Entry>().transform((entry, context) => {
+    const message = problemWith(entry);
+    if (message) {
+      context.addIssue({ code: 'custom', message });
+    }
+    return typeof entry === 'number' ? entry : 0;
+  });
+}
+
+export function amountRule(options?: NumberOptions): z.ZodType<number, Entry> {
+  return numberRule(MAX_AMOUNT, 'That amount is too large', options);
+}
+
+export function quantityRule(options?: NumberOptions): z.ZodType<number, Entry> {
+  return numberRule(MAX_QUANTITY, 'Must be under a million', options);
+}
+
+export const rateRule = numberRule(HUNDRED_PERCENT, 'Must be between 0 and 100');
+
+/** Optional text. Blank is the empty string, in forms and in the database. */
+export function textRule(max: number): z.ZodString {
+  return z.string().trim().max(max, `Use at most ${max} characters`);
+}
+
+export const nameRule = textRule(MAX_NAME).min(1, 'Enter a name');
+
+export const emailRule = textRule(254).refine(
+  text => text === '' || /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(text),
+  'Enter an email like name@example.com',
+);
+
+export const currencyRule = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .refine(code => findCurrency(code) !== undefined, 'Enter a currency code, such as USD or EUR');
+
+export const dayRule = z.string().refine(isDay, 'Choose a date');
