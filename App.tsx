@@ -1,45 +1,39 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { openBooks, type Books } from './src/api/books';
+import { connect } from './src/api/database/connect';
+import { createDevice } from './src/api/device';
+import { AskProvider } from './src/component/common/ask';
+import { BooksProvider } from './src/component/common/BooksProvider';
+import { KeyboardProvider } from './src/component/common/keyboard';
+import { themed } from './src/component/common/theme';
+import { ThemeProvider } from './src/component/common/ThemeProvider';
+import { ToastProvider } from './src/component/common/toast';
+import { Navigator } from './src/navigation/Navigator';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+async function open(onChange: () => void): Promise<Books> {
+  return openBooks(await connect(), createDevice(), { onChange });
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
+export default function App(): ReactElement {
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
+    <View style={useStyles().app}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider>
+            <BooksProvider open={open}>
+              <ToastProvider>
+                <AskProvider>
+                  <Navigator />
+                </AskProvider>
+              </ToastProvider>
+            </BooksProvider>
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;
+const useStyles = themed(colors => ({ app: { flex: 1, backgroundColor: colors.body } }));

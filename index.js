@@ -1,9 +1,7 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
 import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import { listenInBackground } from './src/api/device/notifications';
 
-AppRegistry.registerComponent(appName, () => App);
+listenInBackground();
+AppRegistry.registerComponent(name, () => App);

@@ -1,0 +1,121 @@
+const reactNative = require('@react-native/eslint-config/flat');
+const { createTypeScriptImportResolver } = require('eslint-import-resolver-typescript');
+const { importX } = require('eslint-plugin-import-x');
+
+const TESTS = ['**/*.test.*', 'test/**', 'e2e/**'];
+const banImports = (...patterns) => ({
+  '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
+});
+const NO_REACT = { regex: '^react(-dom)?$', message: 'React belongs in src/component.' };
+
+module.exports = [
+  {
+    ignores: [
+      'dist',
+      'build',
+      'android',
+      'ios',
+      'coverage',
+      'test-results',
+      '.cache',
+      '**/node_modules',
+    ],
+  },
+  // Its Flow block is left out: there is no Flow here, and that plugin fails under ESLint 9.
+  ...reactNative.filter(config => !config.plugins?.['ft-flow']),
+  {
+    files: ['**/*.mts'],
+    languageOptions: {
+      parser: reactNative.find(c => c.plugins?.['@typescript-eslint']).languageOptions.parser,
+    },
+  },
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      'react/react-in-jsx-scope': 'off',
+      // Render props such as a list's `row` are called, never mounted.
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    // A named function inside memo() repeats its constant's name on purpose.
+    rules: { '@typescript-eslint/no-shadow': 'off' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+      'import-x/extensions': ['.ts', '.tsx'],
+    },
+    rules: {
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: 'src/api', from: ['src/component', 'src/navigation'] },
+            { target: 'src/component', from: 'src/navigation', except: ['./routes.ts'] },
+            { target: 'src', from: ['scripts', 'bench', 'test', 'web', 'e2e'] },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/api/**/*.ts'],
+    ignores: TESTS,
+    rules: banImports(NO_REACT, {
+      regex: '^(react-native|@react-native|@op-engineering)',
+      allowTypeImports: true,
+      message: 'Only device/ and the database driver import native packages.',
+    }),
+  },
+  {
+    files: ['src/api/device/**/*.ts', 'src/api/database/opSqlite.ts'],
+    ignores: TESTS,
+    rules: banImports(NO_REACT),
+  },
+  {
+    files: ['src/component/**/*.{ts,tsx}', 'src/navigation/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      ...banImports(
+        { regex: '^(kysely|@op-engineering)', message: 'SQL belongs in src/api.' },
+        {
+          regex: 'navigation/routes$',
+          allowTypeImports: true,
+          message: 'Take only types from routes.',
+        },
+      ),
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'MemberExpression[property.name="db"]', message: 'SQL belongs in src/api.' },
+      ],
+    },
+  },
+  {
+    files: TESTS,
+    languageOptions: {
+      globals: {
+        jest: 'readonly',
+        expect: 'readonly',
+        test: 'readonly',
+        describe: 'readonly',
+        beforeEach: 'readonly',
+        afterEach: 'readonly',
+      },
+    },
+  },
+];

@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './scripts/lib/chromium';
+
+// Not the app's own port, so that tests can run while it is open.
+const port = Number(process.env.E2E_PORT ?? 4818);
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'phone', use: { viewport: { width: 390, height: 844 } }, grepInvert: /@tablet/ },
+    { name: 'tablet', use: { viewport: { width: 1024, height: 768 } }, grep: /@both|@tablet/ },
+  ],
+  webServer: { command: `npm run web -- --port ${port}`, port, timeout: 180_000 },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Key } from './Key';
+import { Row } from './Layout';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+interface Props<Value> {
+  /** The name of the set, for screen readers. */
+  label: string;
+  choices: readonly Choice<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** A row of keys of which one stays down. */
+export function Choices<Value extends string | number>({
+  label,
+  choices,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
+  return (
+    <Row wrap gap="xs" role="group" aria-label={label}>
+      {choices.map(choice => (
+        <Key
+          key={choice.value}
+          label={choice.label}
+          shape="small"
+          selected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+          style={styles.choice}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 } });

@@ -1,0 +1,130 @@
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
+import type { TextInput as NativeInput, TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { radius, space, TARGET, themed, typography } from './theme';
+
+export type InputRef = ComponentRef<typeof NativeInput>;
+
+export interface LabelProps {
+  label: string;
+  /** Shown under the field, until an error takes its place. */
+  hint?: string;
+  error?: string;
+}
+
+export function FieldError({ error }: { error?: string }): ReactNode {
+  return error ? (
+    <Text variant="label" color="danger" role="alert" aria-live="polite">
+      {error}
+    </Text>
+  ) : null;
+}
+
+/** A label above any control, and its hint or error below. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  children,
+}: LabelProps & { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="xs">
+      <Text variant="label" color="muted" aria-hidden>
+        {label}
+      </Text>
+      {children}
+      <FieldError error={error} />
+      {hint && !error ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+type InputProps = Pick<
+  TextInputProps,
+  | 'value'
+  | 'onChangeText'
+  | 'onBlur'
+  | 'onSubmitEditing'
+  | 'placeholder'
+  | 'inputMode'
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'autoFocus'
+  | 'multiline'
+  | 'readOnly'
+  | 'selectTextOnFocus'
+>;
+
+export interface FieldProps extends LabelProps, InputProps {
+  /** A currency or unit, shown inside the field. */
+  suffix?: string;
+  /** A key beside the field. */
+  action?: ReactNode;
+  ref?: Ref<InputRef>;
+}
+
+export function Field({
+  label,
+  hint,
+  error,
+  suffix,
+  action,
+  readOnly = false,
+  ...input
+}: FieldProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <Row>
+        <Column fill style={styles.box}>
+          <TextInput
+            {...input}
+            mode="outlined"
+            dense
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            error={Boolean(error)}
+            editable={!readOnly}
+            style={[styles.input, input.multiline && styles.multiline, readOnly && styles.readOnly]}
+            contentStyle={[
+              styles.text,
+              input.multiline && styles.multilineText,
+              suffix ? styles.beforeSuffix : null,
+            ]}
+            outlineStyle={styles.outline}
+          />
+          {suffix ? (
+            <Text variant="label" color="muted" numberOfLines={1} aria-hidden style={styles.suffix}>
+              {suffix}
+            </Text>
+          ) : null}
+        </Column>
+        {action}
+      </Row>
+    </Labelled>
+  );
+}
+
+const useStyles = themed(colors => ({
+  box: { justifyContent: 'center' },
+  input: { backgroundColor: colors.surface, fontSize: typography.body.fontSize },
+  readOnly: { backgroundColor: colors.body },
+  multiline: { minHeight: 88 },
+  text: {
+    minHeight: TARGET,
+    paddingLeft: space.md,
+    paddingRight: space.md,
+    fontVariant: ['tabular-nums'],
+  },
+  multilineText: { minHeight: 88, paddingTop: space.md, paddingBottom: space.md },
+  beforeSuffix: { paddingRight: TARGET },
+  outline: { borderRadius: radius.sm },
+  suffix: { position: 'absolute', right: space.md, maxWidth: 36, pointerEvents: 'none' },
+}));

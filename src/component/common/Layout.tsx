@@ -1,0 +1,88 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { Text } from './Text';
+import { radius, space, themed } from './theme';
+
+interface BoxProps extends ViewProps {
+  gap?: keyof typeof space;
+  /** Takes the room that is left. */
+  fill?: boolean;
+}
+
+export function Column({ gap, fill, style, ...rest }: BoxProps): ReactElement {
+  return <View {...rest} style={[gap && { gap: space[gap] }, fill && plain.fill, style]} />;
+}
+
+export function Row({
+  gap = 'sm',
+  wrap,
+  style,
+  ...rest
+}: BoxProps & { wrap?: boolean }): ReactElement {
+  return <Column {...rest} gap={gap} style={[plain.row, wrap && plain.wrap, style]} />;
+}
+
+/** Children side by side, which wrap once they would be narrower than `min`. It grows with text. */
+export function Cells({
+  min = 130,
+  children,
+}: {
+  min?: number;
+  children: ReactNode;
+}): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={plain.cells}>
+      {Children.map(
+        children,
+        child => child && <View style={[plain.cell, { flexBasis: min * fontScale }]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+/** A flat sheet for content. Only keys are raised. */
+export function Panel({ gap = 'md', style, ...rest }: BoxProps): ReactElement {
+  return <Column {...rest} gap={gap} style={[useStyles().panel, style]} />;
+}
+
+/** The sunken teal window, kept for the figure that matters most on a screen. */
+export function Display({ style, ...rest }: BoxProps): ReactElement {
+  return <Column {...rest} style={[useStyles().display, style]} />;
+}
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Column gap="sm">
+      <Text variant="heading" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+const plain = StyleSheet.create({
+  fill: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  cell: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+});
+
+const useStyles = themed(colors => ({
+  panel: { backgroundColor: colors.surface, borderRadius: radius.md, padding: space.lg },
+  display: {
+    backgroundColor: colors.display,
+    borderRadius: radius.md,
+    borderTopWidth: 4,
+    borderColor: colors.displayEdge,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  divider: { height: 1, backgroundColor: colors.line },
+}));

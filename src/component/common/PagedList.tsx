@@ -1,0 +1,74 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Books } from '../../api/books';
+import type { Page } from '../../api/database/page';
+import { useBooks } from './books';
+import { Column } from './Layout';
+import { ReadFailed } from './Loaded';
+import { Scroll } from './Scroll';
+import { space } from './theme';
+
+/** What every FlashList here shares. Rows that are added must push others down, not hide above. */
+export const listDefaults = {
+  renderScrollComponent: Scroll,
+  keyboardShouldPersistTaps: 'handled',
+  maintainVisibleContentPosition: { disabled: true },
+  contentContainerStyle: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+} as const;
+
+interface Props<Row, Cursor> {
+  /** Must hold all that `read` depends on. */
+  queryKey: readonly unknown[];
+  read: (books: Books, cursor: Cursor | null) => Promise<Page<Row, Cursor>>;
+  row: (row: Row) => ReactElement;
+  empty: ReactElement;
+  header?: ReactElement;
+  columns?: number;
+}
+
+/** A list of any length, read a page at a time and kept up to date. */
+export function PagedList<Row extends { id: number | string }, Cursor>({
+  queryKey,
+  read,
+  row,
+  empty,
+  header,
+  columns = 1,
+}: Props<Row, Cursor>): ReactElement {
+  const books = useBooks();
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => read(books, pageParam as Cursor | null),
+    initialPageParam: null as Cursor | null,
+    getNextPageParam: page => page.next,
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+  const rows = useMemo(() => data?.pages.flatMap(page => page.rows), [data]);
+  const list = useRef<FlashListRef<Row>>(null);
+  const filter = JSON.stringify(queryKey);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+
+  return (
+    <Column fill>
+      <FlashList
+        {...listDefaults}
+        ref={list}
+        data={isError ? [] : rows}
+        numColumns={columns}
+        keyExtractor={item => String(item.id)}
+        renderItem={({ item }) => row(item)}
+        onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={header && styles.header}
+        ListEmptyComponent={isError ? <ReadFailed retry={refetch} /> : rows && empty}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: space.md } });

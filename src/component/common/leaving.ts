@@ -1,0 +1,66 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useRef, type RefObject } from 'react';
+import { useAsk, type Ask } from './ask';
+import { PaneContext, useClose } from './pane';
+
+async function mayDiscard(ask: Ask): Promise<boolean> {
+  const answer = await ask({
+    title: 'Discard your changes?',
+    text: "What you typed here hasn't been saved.",
+    answers: [{ label: 'Discard', tone: 'danger' }],
+    cancel: 'Keep editing',
+  });
+  return answer !== null;
+}
+
+/** For the owner of a pane: `whenFree` runs an action once the pane's changes may be dropped. */
+export function usePaneGuard(): {
+  changed: RefObject<boolean>;
+  whenFree: (action: () => void) => void;
+} {
+  const ask = useAsk();
+  const changed = useRef(false);
+  const whenFree = useCallback(
+    async (action: () => void) => {
+      if (!changed.current || (await mayDiscard(ask))) {
+        action();
+      }
+    },
+    [ask],
+  );
+  return { changed, whenFree };
+}
+
+/**
+ * Asks before a changed form is left. Returns how to leave without the question, after saving:
+ * it closes the form, or runs the given navigation instead.
+ */
+export function useLeaveGuard(isChanged: boolean): (go?: () => void) => void {
+  const navigation = useNavigation();
+  const ask = useAsk();
+  const close = useClose();
+  const paneChanged = useContext(PaneContext)?.changed;
+  const finished = useRef(false);
+
+  usePreventRemove(isChanged, async ({ data }) => {
+    if (finished.current || (await mayDiscard(ask))) {
+      navigation.dispatch(data.action);
+    }
+  });
+  useEffect(() => {
+    if (paneChanged) {
+      paneChanged.current = isChanged;
+      return () => {
+        paneChanged.current = false;
+      };
+    }
+  }, [paneChanged, isChanged]);
+
+  return (go = close) => {
+    finished.current = true;
+    if (paneChanged) {
+      paneChanged.current = false;
+    }
+    go();
+  };
+}

@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getDashboard } from '../../api/report/dashboard';
+import { rangeOf, type Period } from '../../api/value/day';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../common/books';
+import { useSettings, useToday } from '../common/business';
+import { RangePicker, usePeriodText } from '../common/dates';
+import { Key } from '../common/Key';
+import { Cells, Row } from '../common/Layout';
+import { Loaded } from '../common/Loaded';
+import { useWide } from '../common/pane';
+import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { BackupReminder } from '../transfer/BackupReminder';
+import { HomeFigures } from './HomeFigures';
+import { HomePrompts } from './HomePrompts';
+
+const DESTINATIONS = [
+  ['Items', 'tag-outline'],
+  ['Sales', 'receipt-text-outline'],
+  ['Expenses', 'wallet-outline'],
+  ['Customers', 'account-multiple-outline'],
+  ['Reports', 'chart-box-outline'],
+  ['Settings', 'cog-outline'],
+] as const;
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const [period, setPeriod] = useState<Period>('today');
+  const today = useToday();
+  const range = rangeOf(period, today);
+  const dates = usePeriodText(period);
+  const wide = useWide();
+  const query = useRead(['dashboard', range], books => getDashboard(books, range));
+
+  return (
+    <Screen
+      title={useSettings().name}
+      full={wide}
+      actions={wide && <Text color="muted">{dates}</Text>}
+      footer={
+        <Row>
+          <Key
+            label="Add expense"
+            shape="large"
+            style={styles.expense}
+            onPress={() => navigation.navigate('ExpenseEdit')}
+          />
+          <Key
+            label="New Sale"
+            icon="cash-register"
+            tone="main"
+            shape="large"
+            style={styles.sale}
+            onPress={() => navigation.navigate('NewSale')}
+          />
+        </Row>
+      }
+    >
+      <RangePicker
+        presets={['today', 'week', 'thirtyDays', 'month']}
+        value={period}
+        onChange={setPeriod}
+      />
+      <Loaded query={query}>
+        {dashboard => (
+          <>
+            <HomeFigures dashboard={dashboard} dates={dates} />
+            <HomePrompts dashboard={dashboard} />
+          </>
+        )}
+      </Loaded>
+      {!query.isPending && (
+        <Cells min={90}>
+          {DESTINATIONS.map(([name, icon]) => (
+            <Key
+              key={name}
+              label={name}
+              icon={icon}
+              shape="stacked"
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
+        </Cells>
+      )}
+      <BackupReminder />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ expense: { flex: 4 }, sale: { flex: 5 } });

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { getItem, type ItemDetail } from '../../api/item/findItems';
+import { BLANK_ITEM, fieldsOf, itemSchema, newItemSchema } from '../../api/item/item';
+import { createItem, setItemArchived, updateItem } from '../../api/item/saveItem';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../common/books';
+import { changedValues } from '../common/form';
+import { Key } from '../common/Key';
+import { useLeaveGuard } from '../common/leaving';
+import { Notice } from '../common/Notice';
+import { RecordScreen } from '../common/RecordScreen';
+import { Screen } from '../common/Screen';
+import { useSave } from '../common/useSave';
+import { ItemFormFields } from './ItemFormFields';
+import { ItemRemoval } from './ItemRemoval';
+
+function ItemForm({ item, barcode = '' }: { item?: ItemDetail; barcode?: string }) {
+  const form = useForm({
+    resolver: zodResolver(item ? itemSchema : newItemSchema),
+    // Fields that the owner has not touched follow the books, as when stock is received.
+    values: item ? fieldsOf(item) : { ...BLANK_ITEM, barcode },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { dirtyFields } = form.formState;
+  const leave = useLeaveGuard(Object.keys(dirtyFields).length > 0);
+  const { save, saving } = useSave(form);
+  const submit = form.handleSubmit(values =>
+    save(async books => {
+      await (item
+        ? updateItem(books, item.id, changedValues(values, dirtyFields))
+        : createItem(books, values));
+      leave();
+    }),
+  );
+
+  return (
+    <Screen
+      title={item?.name ?? 'New item'}
+      footer={<Key label="Save" tone="main" shape="large" busy={saving} onPress={submit} />}
+    >
+      {item?.archived === 1 && (
+        <Notice tone="neutral" icon="archive-outline" text="This item is archived.">
+          <Key
+            label="Unarchive"
+            onPress={() => save(books => setItemArchived(books, item.id, false))}
+          />
+        </Notice>
+      )}
+      <ItemFormFields control={form.control} stock={item?.quantity ?? 0} />
+      {item && <ItemRemoval item={item} onDeleted={() => leave()} />}
+    </Screen>
+  );
+}
+
+function StoredItem({ id }: { id: number }) {
+  const query = useRead(['item', id], books => getItem(books, id));
+  return (
+    <RecordScreen noun="Item" query={query}>
+      {item => <ItemForm key={item.id} item={item} />}
+    </RecordScreen>
+  );
+}
+
+export function ItemEditor({ id, barcode }: { id?: number; barcode?: string }): ReactElement {
+  return id === undefined ? <ItemForm barcode={barcode} /> : <StoredItem id={id} />;
+}
+
+export function ItemEditScreen({ route }: ScreenProps<'ItemEdit'>): ReactElement {
+  return <ItemEditor {...route.params} />;
+}

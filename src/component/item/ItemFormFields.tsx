@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import type { ItemFields, ItemInput } from '../../api/item/item';
+import { orZero } from '../../api/value/entry';
+import { useFormat, useSettings } from '../common/business';
+import { FormNumber, FormText, FormToggle } from '../common/form';
+import { Cells, Panel } from '../common/Layout';
+
+interface Props {
+  control: Control<ItemInput, unknown, ItemFields>;
+  /** The stored quantity, which is cleared if tracking is turned off. */
+  stock: number;
+}
+
+export function ItemFormFields({ control, stock }: Props): ReactElement {
+  const [tracked, unit, cost, price] = useWatch({
+    control,
+    name: ['tracked', 'unit', 'unitCost', 'salePrice'],
+  });
+  const format = useFormat();
+  const { pricesIncludeTax } = useSettings();
+  const belowCost = typeof price === 'number' && price < orZero(cost);
+  const untrackedHint =
+    stock === 0
+      ? 'A service has no stock, warnings or inventory value.'
+      : `Saving clears the ${format.quantity(stock, unit)} in stock.`;
+  const code = { autoCapitalize: 'none', autoCorrect: false } as const;
+  return (
+    <>
+      <Panel>
+        <FormText control={control} name="name" label="Name" />
+        <Cells>
+          <FormNumber
+            control={control}
+            name="salePrice"
+            kind="money"
+            label="Sale price"
+            hint={belowCost ? 'Less than it costs' : pricesIncludeTax ? 'With tax' : undefined}
+          />
+          <FormNumber control={control} name="unitCost" kind="money" label="Unit cost" />
+        </Cells>
+        <FormText
+          control={control}
+          name="unit"
+          label="Sold by"
+          placeholder="Each, or a unit such as kg or h"
+          {...code}
+        />
+      </Panel>
+      <Panel>
+        <FormToggle
+          control={control}
+          name="tracked"
+          label="Track stock"
+          hint={tracked ? 'Turn off for a service.' : untrackedHint}
+        />
+        {tracked && (
+          <Cells>
+            <FormNumber
+              control={control}
+              name="quantity"
+              kind="quantity"
+              label="Quantity"
+              suffix={unit}
+            />
+            <FormNumber
+              control={control}
+              name="lowStockThreshold"
+              kind="quantity"
+              label="Low-stock threshold"
+              suffix={unit}
+              hint="0 means no alert"
+            />
+          </Cells>
+        )}
+      </Panel>
+      <Panel>
+        <FormText control={control} name="sku" label="SKU" {...code} />
+        <FormText control={control} name="barcode" label="Barcode" {...code} />
+        <FormText control={control} name="notes" label="Notes" multiline />
+      </Panel>
+    </>
+  );
+}

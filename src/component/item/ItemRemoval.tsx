@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import type { ItemDetail } from '../../api/item/findItems';
+import { deleteItem, setItemArchived } from '../../api/item/saveItem';
+import { useAsk } from '../common/ask';
+import { Key } from '../common/Key';
+import { Cells } from '../common/Layout';
+import { useToast } from '../common/toast';
+import { useSave } from '../common/useSave';
+
+interface Props {
+  item: ItemDetail;
+  onDeleted: () => void;
+}
+
+/** Archive and Delete. An item that has been sold can only be archived. */
+export function ItemRemoval({ item, onDeleted }: Props): ReactElement {
+  const ask = useAsk();
+  const toast = useToast();
+  const { save } = useSave();
+
+  const archive = () =>
+    save(async books => {
+      await setItemArchived(books, item.id, true);
+      toast(`${item.name} archived`);
+    });
+
+  const remove = async () => {
+    if (item.hasSales) {
+      const answer = await ask({
+        title: "This item can't be deleted",
+        text: `${item.name} is on a sale, and your records need it. Archived, it stays out of your lists and inventory value.`,
+        answers: item.archived ? [] : [{ label: 'Archive' }],
+      });
+      return answer && archive();
+    }
+    const answer = await ask({
+      title: `Delete ${item.name}?`,
+      text: "Its stock and history go with it. This can't be undone.",
+      answers: [{ label: 'Delete', tone: 'danger' }],
+    });
+    if (answer && (await save(books => deleteItem(books, item.id)))) {
+      toast(`${item.name} deleted`);
+      onDeleted();
+    }
+  };
+
+  return (
+    <Cells>
+      {!item.archived && <Key label="Archive" icon="archive-outline" onPress={archive} />}
+      <Key label="Delete" icon="trash-can-outline" tone="danger" onPress={remove} />
+    </Cells>
+  );
+}

@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { isLow, type Item } from '../../api/item/item';
+import type { Format } from '../../api/value/format';
+import type { BadgeProps } from '../common/Badge';
+import { useFormat } from '../common/business';
+import { ListRow } from '../common/ListRow';
+
+export function stockBadge(item: Item): BadgeProps | undefined {
+  if (item.archived) {
+    return { label: 'Archived', tone: 'neutral' };
+  }
+  if (item.quantity < 0) {
+    return { label: 'Oversold', tone: 'danger' };
+  }
+  return isLow(item) ? { label: 'Low', tone: 'warning' } : undefined;
+}
+
+export function priceText({ salePrice, unit }: Item, format: Format): string {
+  return format.money(salePrice) + (unit && `/${unit}`);
+}
+
+interface Props {
+  item: Item;
+  selected: boolean;
+  onOpen: (id: number) => void;
+}
+
+export const ItemRow = memo(function ItemRow({ item, selected, onOpen }: Props) {
+  const format = useFormat();
+  const stock = item.tracked
+    ? `${format.quantity(item.quantity, item.unit)} in stock`
+    : 'Not tracked';
+  return (
+    <ListRow
+      title={item.name}
+      detail={item.sku ? `${stock} · ${item.sku}` : stock}
+      badge={stockBadge(item)}
+      value={priceText(item, format)}
+      selected={selected}
+      onPress={() => onOpen(item.id)}
+    />
+  );
+});

@@ -1,0 +1,3 @@
+export function ProSection(): null {
+  return null;
+}

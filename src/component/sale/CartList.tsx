@@ -1,0 +1,77 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, type Dispatch, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Cart, CartAction, CartLine } from '../../api/sale/cart';
+import { Column, Panel } from '../common/Layout';
+import { listDefaults } from '../common/PagedList';
+import { Text } from '../common/Text';
+import { space } from '../common/theme';
+import { useToast } from '../common/toast';
+import { CartLineRow } from './CartLineRow';
+import { SaleOptions } from './SaleOptions';
+
+interface Props {
+  cart: Cart;
+  dispatch: Dispatch<CartAction>;
+  discountProblem: string | undefined;
+  header?: ReactElement;
+}
+
+const keyOf = (line: CartLine) => String(line.key);
+
+export function CartList({ cart, dispatch, discountProblem, header }: Props): ReactElement {
+  const { lines, ...options } = cart;
+  const toast = useToast();
+  const latest = useRef(lines);
+  useEffect(() => {
+    latest.current = lines;
+  });
+  const remove = useCallback(
+    (line: CartLine) => {
+      const index = latest.current.indexOf(line);
+      dispatch({ type: 'remove', key: line.key });
+      toast(`${line.name} removed`, {
+        label: 'Undo',
+        onPress: () => dispatch({ type: 'putBack', line, index }),
+      });
+    },
+    [dispatch, toast],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: CartLine }) => (
+      <CartLineRow line={item} dispatch={dispatch} onRemove={remove} />
+    ),
+    [dispatch, remove],
+  );
+  // Newest first, so that what was just rung up is in view however long the cart is.
+  const newestFirst = useMemo(() => [...lines].reverse(), [lines]);
+
+  return (
+    <Column fill>
+      <FlashList
+        {...listDefaults}
+        data={newestFirst}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={header && styles.header}
+        ListEmptyComponent={
+          <Panel>
+            <Text color="muted" align="center">
+              Tap, search or scan an item to add it.
+            </Text>
+          </Panel>
+        }
+        ListFooterComponent={
+          <SaleOptions {...options} discountProblem={discountProblem} dispatch={dispatch} />
+        }
+        ListFooterComponentStyle={styles.footer}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.sm },
+  footer: { paddingTop: space.sm },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { setSalePaid, voidSale } from '../../api/sale/changeSale';
+import type { Sale } from '../../api/sale/findSales';
+import { hasOpenCart } from '../../api/sale/openCart';
+import { useAsk } from '../common/ask';
+import { Key } from '../common/Key';
+import { Cells } from '../common/Layout';
+import { useSave } from '../common/useSave';
+
+interface Props {
+  sale: Sale;
+  onReenter: () => void;
+}
+
+export function SaleActions({ sale, onReenter }: Props): ReactElement {
+  const ask = useAsk();
+  const { save } = useSave();
+  const paid = sale.status === 'paid';
+
+  const cancel = () =>
+    save(async books => {
+      const replaces = (await hasOpenCart(books)) ? ', in place of the one you have open' : '';
+      const answer = await ask({
+        title: `Void ${sale.number}?`,
+        text: `Its items go back into stock, and it leaves your figures. This can't be undone.\n\nTo correct a mistake, re-enter it: a new sale opens with the same lines${replaces}.`,
+        answers: [
+          { label: 'Void', tone: 'danger' },
+          { label: 'Void and re-enter', tone: 'plain' },
+        ],
+      });
+      const reenter = answer === 'Void and re-enter';
+      if (answer) {
+        await voidSale(books, sale.id, { reenter });
+      }
+      if (reenter) {
+        onReenter();
+      }
+    });
+
+  return (
+    <Cells>
+      <Key
+        label={paid ? 'Mark unpaid' : 'Mark paid'}
+        icon={paid ? 'clock-outline' : 'check'}
+        shape="small"
+        onPress={() => save(books => setSalePaid(books, sale.id, !paid))}
+      />
+      <Key label="Void" icon="cancel" tone="danger" shape="small" onPress={cancel} />
+    </Cells>
+  );
+}

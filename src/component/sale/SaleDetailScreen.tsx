@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getSale, type SaleLine } from '../../api/sale/findSales';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../common/books';
+import { useFormat } from '../common/business';
+import { Key } from '../common/Key';
+import { Cells, Column } from '../common/Layout';
+import { ListRow } from '../common/ListRow';
+import { listDefaults } from '../common/PagedList';
+import { RecordScreen } from '../common/RecordScreen';
+import { Screen } from '../common/Screen';
+import { space } from '../common/theme';
+import { SaleActions } from './SaleActions';
+import { SaleBreakdown, SaleHeadline } from './SaleSummary';
+
+function Line({ line }: { line: SaleLine }) {
+  const format = useFormat();
+  return (
+    <ListRow
+      title={line.itemName}
+      detail={`${format.quantity(line.quantity, line.unit)} × ${format.money(line.unitPrice)}`}
+      value={format.money(line.lineTotal)}
+    />
+  );
+}
+
+export function SaleView({ id, onNewSale }: { id: number; onNewSale: () => void }): ReactElement {
+  const { navigate } = useNavigation();
+  const query = useRead(['sale', id], books => getSale(books, id));
+  return (
+    <RecordScreen noun="Sale" query={query}>
+      {sale => (
+        <Screen
+          title={sale.number}
+          scroll={false}
+          footer={
+            <Cells>
+              <Key
+                label="Create PDF invoice"
+                shape="large"
+                onPress={() => navigate('Invoice', { id })}
+              />
+              <Key label="New Sale" tone="main" shape="large" onPress={onNewSale} />
+            </Cells>
+          }
+        >
+          <FlashList
+            {...listDefaults}
+            data={sale.lines}
+            keyExtractor={line => String(line.position)}
+            renderItem={({ item }) => <Line line={item} />}
+            ListHeaderComponent={
+              <Column gap="sm" style={styles.header}>
+                <SaleHeadline sale={sale} />
+                {sale.status !== 'void' && <SaleActions sale={sale} onReenter={onNewSale} />}
+              </Column>
+            }
+            ListFooterComponent={<SaleBreakdown sale={sale} />}
+            ListFooterComponentStyle={styles.footer}
+          />
+        </Screen>
+      )}
+    </RecordScreen>
+  );
+}
+
+export function SaleDetailScreen({ navigation, route }: ScreenProps<'SaleDetail'>): ReactElement {
+  // Replacing keeps the stack short through a day of sales.
+  return <SaleView id={route.params.id} onNewSale={() => navigation.replace('NewSale')} />;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: space.md },
+  footer: { paddingTop: space.sm },
+});

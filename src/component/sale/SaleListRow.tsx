@@ -1,0 +1,28 @@
+import { memo } from 'react';
+import type { SaleRow } from '../../api/sale/findSales';
+import { useFormat } from '../common/business';
+import { ListRow } from '../common/ListRow';
+import { STATUS_BADGES } from './labels';
+
+interface Props {
+  sale: SaleRow;
+  selected?: boolean;
+  onOpen: (id: number) => void;
+}
+
+export const SaleListRow = memo(function SaleListRow({ sale, selected, onOpen }: Props) {
+  const format = useFormat();
+  const voided = sale.status === 'void';
+  return (
+    <ListRow
+      title={sale.customerName ? `${sale.number} · ${sale.customerName}` : sale.number}
+      detail={`${format.day(sale.day)}, ${format.time(sale.soldAt)}`}
+      badge={sale.status === 'paid' ? undefined : STATUS_BADGES[sale.status]}
+      value={format.money(sale.total)}
+      valueDetail={voided ? undefined : `Profit ${format.money(sale.profit)}`}
+      cancelled={voided}
+      selected={selected}
+      onPress={() => onOpen(sale.id)}
+    />
+  );
+});

@@ -1,0 +1,82 @@
+import { memo, type Dispatch } from 'react';
+import { cartSchema, PAYMENT_METHODS, type Cart, type CartAction } from '../../api/sale/cart';
+import { dayOf, sameTimeOn } from '../../api/value/day';
+import { useBooks } from '../common/books';
+import { useFormat, useSettings, useToday } from '../common/business';
+import { Choices } from '../common/Choices';
+import { DayField } from '../common/dates';
+import { Field, Labelled } from '../common/Field';
+import { Cells, Panel } from '../common/Layout';
+import { NumberField } from '../common/NumberField';
+import { Toggle } from '../common/Toggle';
+import { METHOD_LABELS } from './labels';
+
+const METHODS = PAYMENT_METHODS.map(value => ({ value, label: METHOD_LABELS[value] }));
+
+// The cart without its lines, spread into props, so that ringing up an item redraws none of this.
+interface Props extends Omit<Cart, 'id' | 'lines'> {
+  /** Set when the discount is more than the subtotal. */
+  discountProblem: string | undefined;
+  dispatch: Dispatch<CartAction>;
+}
+
+export const SaleOptions = memo(function SaleOptions({
+  discountProblem,
+  dispatch,
+  ...cart
+}: Props) {
+  const { now } = useBooks();
+  const { taxRate, pricesIncludeTax } = useSettings();
+  const format = useFormat();
+  const today = useToday();
+  const edit = (changes: Partial<Cart>) => dispatch({ type: 'edit', changes });
+  const problemWith = (field: 'discount' | 'note') =>
+    cartSchema.shape[field].safeParse(cart[field]).error?.issues[0].message;
+  return (
+    <Panel>
+      <Labelled label="Payment">
+        <Choices
+          label="Payment"
+          choices={METHODS}
+          value={cart.paymentMethod}
+          onChange={paymentMethod => edit({ paymentMethod })}
+        />
+      </Labelled>
+      <Cells min={120}>
+        <NumberField
+          label="Discount"
+          kind="money"
+          value={cart.discount}
+          onChange={discount => edit({ discount })}
+          error={problemWith('discount') ?? discountProblem}
+        />
+        <DayField
+          label="Date"
+          value={cart.soldAt === null ? today : dayOf(cart.soldAt)}
+          latest={today}
+          onChange={day => edit({ soldAt: day === today ? null : sameTimeOn(day, now()) })}
+        />
+      </Cells>
+      {taxRate > 0 && (
+        <Toggle
+          label="Charge tax"
+          hint={`${format.rate(taxRate)}, ${pricesIncludeTax ? 'included in prices' : 'added to prices'}`}
+          value={cart.taxed}
+          onChange={taxed => edit({ taxed })}
+        />
+      )}
+      <Toggle
+        label="Paid"
+        hint="Turn off if they will pay later."
+        value={cart.paid}
+        onChange={paid => edit({ paid })}
+      />
+      <Field
+        label="Note on invoice"
+        value={cart.note}
+        onChangeText={note => edit({ note })}
+        error={problemWith('note')}
+      />
+    </Panel>
+  );
+});

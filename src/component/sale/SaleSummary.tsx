@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import type { Sale } from '../../api/sale/findSales';
+import { dayOf } from '../../api/value/day';
+import { Badge } from '../common/Badge';
+import { useFormat } from '../common/business';
+import { Figure, FigureRow } from '../common/Figure';
+import { Column, Display, Divider, Panel, Row } from '../common/Layout';
+import { Text } from '../common/Text';
+import { METHOD_LABELS, STATUS_BADGES } from './labels';
+
+export function SaleHeadline({ sale }: { sale: Sale }): ReactElement {
+  const format = useFormat();
+  const changedAt = sale.voidedAt ?? (sale.paidAt === sale.soldAt ? null : sale.paidAt);
+  const facts = [
+    `${format.day(sale.day)}, ${format.time(sale.soldAt)} · ${METHOD_LABELS[sale.paymentMethod]}`,
+    changedAt && `${sale.voidedAt ? 'Voided' : 'Paid'} on ${format.day(dayOf(changedAt))}`,
+  ];
+  return (
+    <Display gap="xs">
+      <Row>
+        <Column fill>
+          <Figure label="Total" amount={sale.total} variant="hero" onDisplay />
+        </Column>
+        <Badge {...STATUS_BADGES[sale.status]} />
+      </Row>
+      {sale.customerName && (
+        <Text variant="strong" color="glow">
+          {sale.customerName}
+        </Text>
+      )}
+      <Text variant="caption" color="glowMuted">
+        {facts.filter(Boolean).join('\n')}
+      </Text>
+    </Display>
+  );
+}
+
+export function SaleBreakdown({ sale }: { sale: Sale }): ReactElement {
+  const rate = useFormat().rate(sale.taxRate);
+  return (
+    <Panel gap="sm">
+      <FigureRow label="Subtotal" amount={sale.subtotal} />
+      {sale.discount > 0 && <FigureRow label="Discount" amount={-sale.discount} />}
+      <FigureRow
+        label="Tax"
+        detail={sale.pricesIncludeTax ? `${rate}, included` : rate}
+        amount={sale.tax}
+      />
+      <Divider />
+      <FigureRow label="Cost of goods" amount={sale.costTotal} />
+      <FigureRow label="Profit" amount={sale.profit} variant="strong" />
+      {sale.note !== '' && (
+        <>
+          <Divider />
+          <Text color="muted">{sale.note}</Text>
+        </>
+      )}
+    </Panel>
+  );
+}

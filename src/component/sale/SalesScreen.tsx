@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { listSales, sumSales, type SaleCursor, type SaleRow } from '../../api/sale/findSales';
+import { rangeOf, type Period } from '../../api/value/day';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../common/books';
+import { useFormat, useToday } from '../common/business';
+import { RangePicker, usePeriodText } from '../common/dates';
+import { EmptyState } from '../common/EmptyState';
+import { Figure } from '../common/Figure';
+import { Key } from '../common/Key';
+import { Cells, Column, Display } from '../common/Layout';
+import { ListAndDetail } from '../common/ListAndDetail';
+import { PagedList } from '../common/PagedList';
+import { Screen } from '../common/Screen';
+import { SaleView } from './SaleDetailScreen';
+import { SaleListRow } from './SaleListRow';
+
+export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactElement {
+  const format = useFormat();
+  const [period, setPeriod] = useState<Period>('all');
+  const dates = usePeriodText(period);
+  const { unpaid = false, customerId } = route.params ?? {};
+  const filter = { range: rangeOf(period, useToday()), unpaid, customerId };
+  const sum = useRead(['salesSum', filter], books => sumSales(books, filter)).data;
+
+  const header = (
+    <Column gap="sm">
+      <RangePicker
+        presets={['all', 'today', 'week', 'month']}
+        value={period}
+        onChange={setPeriod}
+      />
+      <Cells>
+        <Key
+          label="Unpaid only"
+          icon="clock-outline"
+          shape="small"
+          selected={unpaid}
+          onPress={() => navigation.setParams({ unpaid: !unpaid })}
+        />
+      </Cells>
+      {sum && (
+        <Display>
+          <Figure
+            label={unpaid ? 'Unpaid' : 'Sold'}
+            detail={`· ${format.count(sum.sales, 'sale')} · ${dates}`}
+            amount={sum.total}
+            onDisplay
+          />
+        </Display>
+      )}
+    </Column>
+  );
+  const empty =
+    period === 'all' && !unpaid && !customerId ? (
+      <EmptyState
+        icon="receipt-text-outline"
+        title="No sales yet"
+        text="Each sale you ring up is listed here."
+      >
+        <Key label="Record a sale" tone="main" onPress={() => navigation.navigate('NewSale')} />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="filter-outline"
+        title="No sales match"
+        text="Try a longer period, or fewer filters."
+      />
+    );
+
+  return (
+    <ListAndDetail<number>
+      navigate={id => navigation.navigate('SaleDetail', { id })}
+      detail={id => <SaleView id={id} onNewSale={() => navigation.navigate('NewSale')} />}
+      placeholder={
+        <EmptyState
+          icon="receipt-text-outline"
+          title="No sale open"
+          text="Choose one from the list."
+        />
+      }
+      list={(open, opened) => (
+        <Screen title="Sales" scroll={false}>
+          <PagedList<SaleRow, SaleCursor>
+            queryKey={['sales', filter]}
+            read={(books, cursor) => listSales(books, filter, cursor)}
+            row={sale => <SaleListRow sale={sale} selected={sale.id === opened} onOpen={open} />}
+            header={header}
+            empty={empty}
+          />
+        </Screen>
+      )}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import type { PaymentMethod, SaleStatus } from '../../api/database/tables';
+import type { BadgeProps } from '../common/Badge';
+
+export const STATUS_BADGES: Record<SaleStatus, BadgeProps> = {
+  paid: { label: 'Paid', tone: 'good' },
+  unpaid: { label: 'Unpaid', tone: 'warning' },
+  void: { label: 'Void', tone: 'danger' },
+};
+
+export const METHOD_LABELS: Record<PaymentMethod, string> = {
+  cash: 'Cash',
+  card: 'Card',
+  transfer: 'Transfer',
+  other: 'Other',
+};

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { CURRENCIES, findCurrency } from '../../api/value/currency';
+import { fold } from '../../api/value/search';
+import { Choices } from '../common/Choices';
+import { FormText, type Bound } from '../common/form';
+import { Column } from '../common/Layout';
+
+const SUGGESTIONS = 4;
+
+interface Props<Values extends FieldValues, Output> extends Bound<Values, Output> {
+  /** Why it cannot be changed, if it cannot. */
+  locked?: string;
+}
+
+/** Takes an ISO code, and suggests codes for part of a code or a name. */
+export function CurrencyField<Values extends FieldValues, Output>({
+  locked,
+  ...bound
+}: Props<Values, Output>): ReactElement {
+  const { field } = useController(bound);
+  const typed = String(field.value).trim();
+  const known = findCurrency(typed.toUpperCase());
+  const matches =
+    known || typed.length < 2
+      ? []
+      : CURRENCIES.filter(({ code, name }) => fold(`${code} ${name}`).includes(fold(typed)));
+  return (
+    <Column gap="xs">
+      <FormText
+        {...bound}
+        label="Currency"
+        hint={locked ?? known?.name ?? 'Type a code or a name'}
+        readOnly={Boolean(locked)}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        selectTextOnFocus
+      />
+      {matches.length > 0 && (
+        <Choices
+          label="Suggestions"
+          choices={matches
+            .slice(0, SUGGESTIONS)
+            .map(({ code, name }) => ({ value: code, label: `${name} (${code})` }))}
+          value={null}
+          onChange={field.onChange}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { businessSchema, setUpBusiness } from '../../api/settings/settings';
+import type { ScreenProps } from '../../navigation/routes';
+import { useFormat } from '../common/business';
+import { FormNumber, FormText } from '../common/form';
+import { Key } from '../common/Key';
+import { Display } from '../common/Layout';
+import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { useSave } from '../common/useSave';
+import { CurrencyField } from './CurrencyField';
+
+export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(businessSchema),
+    defaultValues: { name: '', currency: useFormat().currency, taxRate: null },
+  });
+  const { control } = form;
+  const { save, saving } = useSave(form);
+  const submit = form.handleSubmit(values => save(books => setUpBusiness(books, values)));
+
+  return (
+    <Screen
+      title="Welcome"
+      footer={<Key label="Get started" tone="main" shape="large" busy={saving} onPress={submit} />}
+    >
+      <Display gap="sm">
+        <Text variant="hero" color="glow" maxFontSizeMultiplier={1.2}>
+          Open for business
+        </Text>
+        <Text color="glowMuted">
+          Track stock, ring up sales and see your profit. No account, and it all works offline.
+        </Text>
+      </Display>
+      <FormText control={control} name="name" label="Business name" autoCapitalize="words" />
+      <CurrencyField control={control} name="currency" />
+      <FormNumber
+        control={control}
+        name="taxRate"
+        kind="rate"
+        label="Tax rate"
+        hint="Leave it blank if you charge no tax. You can change it later."
+      />
+      <Key
+        label="Restore a backup"
+        icon="backup-restore"
+        tone="quiet"
+        onPress={() => navigation.navigate('Restore')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function BackupSection(): null {
+  return null;
+}

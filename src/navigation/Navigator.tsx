@@ -1,0 +1,81 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
+import { useBooks } from '../component/common/books';
+import { SettingsContext } from '../component/common/business';
+import { CrashBoundary } from '../component/common/CrashBoundary';
+import { useColors } from '../component/common/theme';
+import { linksFrom } from './links';
+import type { Routes } from './routes';
+import { SCREENS } from './screens';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const BEFORE_SET_UP: (keyof Routes)[] = ['Onboarding', 'Restore'];
+const AFTER_SET_UP = (Object.keys(SCREENS) as (keyof Routes)[]).filter(
+  name => name !== 'Onboarding',
+);
+
+export function Navigator(): ReactElement {
+  const settings = useContext(SettingsContext);
+  const isSetUp = settings !== null;
+  const first = isSetUp ? 'Home' : 'Onboarding';
+  const { notifications } = useBooks().device;
+  const { body } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: body } }),
+    [body],
+  );
+  const [links] = useState(() => linksFrom(first));
+  const navigation = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    if (ready && isSetUp) {
+      return notifications.onTap(id => navigation.navigate('ItemEdit', { id }));
+    }
+  }, [ready, isSetUp, notifications, navigation]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={links}
+      documentTitle={{ formatter: () => settings?.name ?? 'Small Business Inventory' }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => (
+          <CrashBoundary goHome={() => navigation.reset({ routes: [{ name: first }] })}>
+            {children}
+          </CrashBoundary>
+        )}
+      >
+        {/* A new key drops every open screen when the business is set up, Restore included. */}
+        <Stack.Group navigationKey={first}>
+          {(isSetUp ? AFTER_SET_UP : BEFORE_SET_UP).map(name => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={SCREENS[name] as ComponentType}
+              // A tapped alert must open its own item, not take over a form that is open.
+              getId={({ params }) => (params && 'id' in params ? String(params.id) : undefined)}
+            />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

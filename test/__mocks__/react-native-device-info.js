@@ -1,0 +1,1 @@
+export const isTablet = jest.fn(() => false);

@@ -1,0 +1,114 @@
+import { openBooks } from '../src/api/books';
+import { connect } from '../src/api/database/connect';
+import { createDevice } from '../src/api/device';
+import { getItem } from '../src/api/item/findItems';
+import { BLANK_ITEM } from '../src/api/item/item';
+import { createItem } from '../src/api/item/saveItem';
+import { getSale } from '../src/api/sale/findSales';
+import { startCart } from '../src/api/sale/openCart';
+import { recordSale } from '../src/api/sale/recordSale';
+import { setUpBusiness } from '../src/api/settings/settings';
+import { grantPro } from '../scripts/lib/grantPro';
+import { sqlite } from './sqlite';
+
+/** Thousandths, from a quantity as a person would write it. */
+export const qty = number => Math.round(number * 1000);
+/** Ten-thousandths, from a percentage as a person would write it. */
+export const percent = number => Math.round(number * 10_000);
+
+/** New, empty books on the phone's driver and adapters. Set `clock.now` to move the time. */
+export async function openEmptyBooks(now = Date.UTC(2026, 2, 10, 12)) {
+  sqlite.reset();
+  const clock = { now };
+  const books = await openBooks(await connect(), createDevice(), { now: () => clock.now });
+  return { books, clock };
+}
+
+/** A business that is set up, at 10% tax, with short ways to stock and sell. */
+export async function openShop({ pro = true, now = undefined, ...settings } = {}) {
+  const { books, clock } = await openEmptyBooks(now);
+  await setUpBusiness(books, { name: 'Corner Crafts', currency: 'USD', taxRate: percent(10) });
+  await books.db
+    .updateTable('settings')
+    .set({ id: 1, ...settings })
+    .execute();
+  if (pro) {
+    await grantPro(books);
+  }
+
+  /** Lines are `[itemId, quantity, unitPrice?]`, the quantity as a person would write it. */
+  const cartOf = async (lines, options = {}) => ({
+    ...(await startCart(books.db)),
+    lines: await Promise.all(
+      lines.map(async ([itemId, quantity, unitPrice], key) => {
+        const { name, unit, unitCost, salePrice } = await getItem(books, itemId);
+        return {
+          key,
+          itemId,
+          name,
+          unit,
+          unitCost,
+          quantity: qty(quantity),
+          unitPrice: unitPrice ?? salePrice,
+        };
+      }),
+    ),
+    ...options,
+  });
+
+  return {
+    books,
+    clock,
+    cartOf,
+    /** By default, ten candles that cost 2.00 and sell for 5.00. Returns the id. */
+    addItem: (fields = {}) =>
+      createItem(books, {
+        ...BLANK_ITEM,
+        name: 'Candle',
+        quantity: qty(10),
+        unitCost: 200,
+        salePrice: 500,
+        ...fields,
+      }),
+    item: id => getItem(books, id),
+    /** Returns the saved sale. */
+    sell: async (lines, options = {}) =>
+      getSale(books, await recordSale(books, await cartOf(lines, options), { sellAnyway: true })),
+  };
+}
+
+/** Every row of every table, for showing that a failed write changed nothing. */
+export function dumpTables() {
+  const { run } = sqlite.file;
+  const tables = run(`select name from sqlite_schema where type = 'table' order by name`);
+  return Object.fromEntries(tables.map(({ name }) => [name, run(`select * from "${name}"`)]));
+}
+
+/**
+ * Makes each statement of `action` fail in turn, the commit included, and expects the books to be
+ * unchanged each time. Ends with a run that succeeds, and returns how many failures it injected.
+ */
+export async function failAtEachStatement(action) {
+  const before = dumpTables();
+  for (let failures = 0; ; failures++) {
+    let left = failures;
+    sqlite.beforeStatement = () => {
+      if (left-- === 0) {
+        throw new Error('disk I/O error');
+      }
+    };
+    const error = await action().then(
+      () => null,
+      thrown => thrown,
+    );
+    sqlite.beforeStatement = null;
+    if (!error) {
+      return failures;
+    }
+    expect(error.message).toContain('disk I/O error');
+    expect(dumpTables()).toEqual(before);
+  }
+}
+
+/** Lets work that a use case starts after its commit, such as an alert, run to its end. */
+export const settle = () => new Promise(resolve => setTimeout(resolve, 20));

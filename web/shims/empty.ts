@@ -1,0 +1,2 @@
+// op-sqlite needs this module only under Metro.
+export default undefined;
