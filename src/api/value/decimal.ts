@@ -14,18 +14,20 @@ export interface Decimal {
 }
 
 const MAX_LENGTH = 40;
-// Arabic, Persian, Devanagari, Bengali and Thai zeros. NFKC takes care of full-width digits.
+// Arabic, Persian, Devanagari, Bengali and Thai zeros.
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 // The two-digit groups are India's: 12,34,567.
 const GROUPED = /^[1-9]\d{0,2}([ .,])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
-/** Rewrites digits of other scripts as 0 to 9. */
+/** Rewrites full-width characters, and the digits of other scripts, as ASCII. */
 export function westernDigits(text: string): string {
-  return text.normalize('NFKC').replace(/[\u0660-\u0e59]/g, character => {
-    const code = character.charCodeAt(0);
-    const zero = ZEROS.find(start => code >= start && code <= start + 9);
-    return zero === undefined ? character : String(code - zero);
-  });
+  return text
+    .replace(/[\uff01-\uff5e]/g, wide => wide.normalize('NFKC'))
+    .replace(/[\u0660-\u0e59]/g, character => {
+      const code = character.charCodeAt(0);
+      const zero = ZEROS.find(start => code >= start && code <= start + 9);
+      return zero === undefined ? character : String(code - zero);
+    });
 }
 
 /** Reads a number as people write it, with either decimal mark and any grouping. */
