@@ -1,9 +1,11 @@
 import type { Device } from '../../src/api/device/types';
+import { nodeFiles } from './nodeFiles';
 
 /** The device that command-line programs give to the books. It has no notifications. */
 export function nodeDevice(): Device {
   return {
     locale: { tag: 'en-US', country: 'US', currency: 'USD', marks: { decimal: '.', group: ',' } },
+    files: nodeFiles(),
     notifications: {
       isAllowed: async () => false,
       ask: async () => false,

@@ -1,7 +1,8 @@
+import { files } from './files';
 import { readLocale } from './locale';
 import { notifications } from './notifications';
 import type { Device } from './types';
 
 export function createDevice(): Device {
-  return { locale: readLocale(), notifications };
+  return { locale: readLocale(), files, notifications };
 }
