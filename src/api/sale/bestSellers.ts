@@ -1,27 +1,25 @@
-import { today, type Books } from '../books';
-import { listOf } from '../database/fragments';
+import { sql } from 'kysely';
+import type { Books } from '../books';
 import { listItems } from '../item/findItems';
 import type { Item } from '../item/item';
-import { soldDuring } from '../report/itemTotals';
-import { lastDays } from '../value/day';
 
-/** The items rung up most often in the last 30 days, then others by name to make up `count`. */
+// Counted in lines rather than days, so that a stall that opens once a month keeps its tiles.
+const RECENT_LINES = 2000;
+
+/** The items rung up most often lately, then others by name to make up `count`. */
 export async function bestSellers(books: Books, count: number): Promise<Item[]> {
-  const ranked = await books.db
-    .selectFrom(soldDuring(lastDays(30, today(books))).as('sold'))
-    .select('itemId')
-    .where('archived', '=', 0)
-    .orderBy('lines', 'desc')
-    .orderBy('itemId')
-    .limit(count)
-    .execute();
-  const ids = ranked.map(row => row.itemId);
-  const best = await books.db
-    .selectFrom('item')
-    .selectAll()
-    .where('id', 'in', listOf(ids))
-    .execute();
-  best.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+  const { rows: best } = await sql<Item>`
+    with recent as (
+      select itemId from saleLine cross join sale on sale.id = saleId
+      where status <> 'void' order by saleId desc limit ${RECENT_LINES}
+    ), ranked as (
+      select itemId, count(*) as times from recent group by itemId
+      having (select not archived from item where id = itemId)
+      order by times desc, itemId limit ${count}
+    )
+    select item.* from ranked cross join item on item.id = itemId
+    order by times desc, itemId`.execute(books.db);
   const others = best.length < count ? (await listItems(books)).rows : [];
-  return [...best, ...others.filter(item => !ids.includes(item.id))].slice(0, count);
+  const isNew = (item: Item) => !best.some(({ id }) => id === item.id);
+  return [...best, ...others.filter(isNew)].slice(0, count);
 }

@@ -200,12 +200,12 @@ test('pages of sales miss and repeat nothing, when many share an instant', async
 });
 
 test('best sellers are the items rung up most often lately, then the rest by name', async () => {
-  const { books, addItem, sell, clock } = await openShop();
+  const { books, addItem, sell } = await openShop();
   const ids = {};
   for (const name of ['Soap', 'Mug', 'Candle', 'Apron', 'Gone']) {
     ids[name] = await addItem({ name });
   }
-  await sell([[ids.Candle, 9]], { soldAt: clock.now - 40 * DAY });
+  await voidSale(books, (await sell([[ids.Candle, 9]])).id);
   await sell([
     [ids.Mug, 9],
     [ids.Soap, 1],
