@@ -34,7 +34,10 @@ export default defineConfig({
     extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],
   },
   worker: { format: 'es', plugins: () => [keepBooksWhenOpeningFails()] },
-  build: { outDir: here('dist'), emptyOutDir: true, chunkSizeWarningLimit: 2500 },
-  // The books belong to the address, so it must never change.
-  preview: { host: '127.0.0.1', port: 4817, strictPort: true },
+  build: {
+    outDir: here('dist'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2500,
+    license: { fileName: 'licenses.md' },
+  },
 });
