@@ -10,6 +10,7 @@ import { KeyboardProvider } from './src/component/common/keyboard';
 import { themed } from './src/component/common/theme';
 import { ThemeProvider } from './src/component/common/ThemeProvider';
 import { ToastProvider } from './src/component/common/toast';
+import { BillingProvider } from './src/component/pro/BillingProvider';
 import { Navigator } from './src/navigation/Navigator';
 
 async function open(onChange: () => void): Promise<Books> {
@@ -23,11 +24,13 @@ export default function App(): ReactElement {
         <KeyboardProvider>
           <ThemeProvider>
             <BooksProvider open={open}>
-              <ToastProvider>
-                <AskProvider>
-                  <Navigator />
-                </AskProvider>
-              </ToastProvider>
+              <BillingProvider>
+                <ToastProvider>
+                  <AskProvider>
+                    <Navigator />
+                  </AskProvider>
+                </ToastProvider>
+              </BillingProvider>
             </BooksProvider>
           </ThemeProvider>
         </KeyboardProvider>

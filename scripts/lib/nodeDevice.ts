@@ -1,3 +1,4 @@
+import { createStandInStore } from '../../src/api/device/standInStore';
 import type { Device } from '../../src/api/device/types';
 import { nodeFiles } from './nodeFiles';
 
@@ -6,6 +7,7 @@ export function nodeDevice(): Device {
   return {
     locale: { tag: 'en-US', country: 'US', currency: 'USD', marks: { decimal: '.', group: ',' } },
     files: nodeFiles(),
+    store: createStandInStore({ platform: 'android', account: { script: 'offline' } }),
     notifications: {
       isAllowed: async () => false,
       ask: async () => false,

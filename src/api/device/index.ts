@@ -1,8 +1,9 @@
 import { files } from './files';
 import { readLocale } from './locale';
 import { notifications } from './notifications';
+import { store } from './store';
 import type { Device } from './types';
 
 export function createDevice(): Device {
-  return { locale: readLocale(), files, notifications };
+  return { locale: readLocale(), files, notifications, store };
 }

@@ -1,10 +1,12 @@
 import type { Locale } from '../value/format';
+import type { Store } from './storeTypes';
 
 /** The device's services as use cases see them. Phones, the browser and scripts each supply one. */
 export interface Device {
   locale: Locale;
   files: Files;
   notifications: Notifications;
+  store: Store;
 }
 
 export interface ItemAlert {

@@ -1,0 +1,166 @@
+import type { EventSubscription, Purchase, PurchaseAndroid } from 'react-native-iap';
+import type { Books } from '../books';
+import { PRODUCT_ID } from './config';
+import { saveNoTerm, saveTerm, termOf } from './entitlement';
+import { findOffer, type Offer } from './offer';
+import { isAlreadyOwned, outcomeOf, type Outcome, type StoreError } from './outcome';
+
+/** The library has no timeouts of its own. */
+export const STORE_WAIT_MS = 10_000;
+/** For steps where the store may be asking the owner for a password or a card. */
+export const OWNER_WAIT_MS = 120_000;
+
+/** None of these rejects. */
+export interface Billing {
+  /** Brings the saved entitlement up to date. It asks nothing of the owner. */
+  check: () => Promise<Outcome>;
+  /** Null when the store is unavailable. */
+  loadOffer: () => Promise<Offer | null>;
+  buy: (offer: Offer) => Promise<Outcome>;
+  restore: () => Promise<Outcome>;
+  /** Opens the store's page for the subscription. Resolves with whether it could. */
+  manage: () => Promise<boolean>;
+  /** Stops listening to the store, until the next call. */
+  stop: () => void;
+}
+
+function within<T>(ms: number, work: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The store did not answer')), ms);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+const isPending = ({ productId, purchaseState }: Purchase) =>
+  productId === PRODUCT_ID && purchaseState === 'pending';
+
+export function createBilling(books: Books): Billing {
+  const { store } = books.device;
+  let listeners: EventSubscription[] | null = null;
+  let buying: Promise<Outcome> | null = null;
+  /** Set while a purchase waits for its outcome, which only the listeners carry. */
+  let endPurchase: ((outcome: Outcome | Promise<Outcome>) => void) | null = null;
+  // Answers are numbered when asked for, so that a slow one never undoes a newer one.
+  let asked = 0;
+  let newest = 0;
+
+  /** Google Play drops its connection at will, so every step begins here. */
+  async function connect() {
+    listeners ??= [store.purchaseUpdatedListener(onPurchase), store.purchaseErrorListener(onError)];
+    if (!(await store.initConnection())) {
+      throw new Error('The store is not connected');
+    }
+  }
+
+  const ask = <T>(question: () => Promise<T>) => within(STORE_WAIT_MS, connect().then(question));
+
+  /** Google Play refunds what is not finished in three days. The next check retries a failure. */
+  function finish(purchase: Purchase) {
+    if (
+      purchase.productId === PRODUCT_ID &&
+      purchase.purchaseState === 'purchased' &&
+      !(purchase as PurchaseAndroid).isAcknowledgedAndroid
+    ) {
+      store.finishTransaction({ purchase, isConsumable: false }).catch(() => {});
+    }
+  }
+
+  /** Saves what the store said, and only then finishes the purchases. */
+  async function accept(purchases: Purchase[], turn: number): Promise<Outcome> {
+    const [term] = purchases
+      .flatMap(purchase => termOf(purchase, books.now()) ?? [])
+      .sort((a, b) => b.expiresAt - a.expiresAt);
+    if (turn > newest) {
+      newest = turn;
+      try {
+        await (term ? saveTerm(books, term) : saveNoTerm(books));
+      } catch {
+        return { kind: term ? 'unsaved' : 'none' };
+      }
+      purchases.forEach(finish);
+    }
+    return { kind: term ? 'pro' : purchases.some(isPending) ? 'pending' : 'none' };
+  }
+
+  function check(): Promise<Outcome> {
+    const turn = ++asked;
+    return ask(() => store.getAvailablePurchases()).then(
+      purchases => accept(purchases, turn),
+      () => ({ kind: 'unavailable' }),
+    );
+  }
+
+  async function receive(purchase: Purchase): Promise<Outcome> {
+    if (termOf(purchase, books.now())) {
+      return accept([purchase], ++asked);
+    }
+    if (isPending(purchase)) {
+      return { kind: 'pending' };
+    }
+    // A refund, or an old renewal that the App Store replays until it is finished.
+    finish(purchase);
+    return check();
+  }
+
+  /** Renewals and payments that were pending arrive here too, at any time. */
+  function onPurchase(purchase: Purchase) {
+    if (purchase.productId === PRODUCT_ID) {
+      const outcome = receive(purchase);
+      endPurchase?.(outcome);
+    }
+  }
+
+  /** A failed connection is reported here as well, so errors count only during a purchase. */
+  function onError(error: StoreError) {
+    endPurchase?.(isAlreadyOwned(error) ? check() : outcomeOf(error));
+  }
+
+  async function requestPurchase({ token }: Offer): Promise<Outcome> {
+    try {
+      await within(STORE_WAIT_MS, connect());
+      const outcome = new Promise<Outcome>(resolve => (endPurchase = resolve));
+      const sku = PRODUCT_ID;
+      const subscriptionOffers = token ? [{ sku, offerToken: token }] : [];
+      const request = store.requestPurchase({
+        type: 'subs',
+        request: { apple: { sku }, google: { skus: [sku], subscriptionOffers } },
+      });
+      // The request resolves alike whatever happened. If no listener speaks, the store is asked.
+      return await Promise.race([
+        outcome,
+        request.then(() => within(OWNER_WAIT_MS, outcome).catch(check)),
+      ]);
+    } catch (error) {
+      return outcomeOf(error as StoreError);
+    } finally {
+      endPurchase = null;
+    }
+  }
+
+  return {
+    check,
+    loadOffer: () =>
+      ask(() => store.fetchProducts({ skus: [PRODUCT_ID], type: 'subs' }))
+        .then(findOffer)
+        .catch(() => null),
+    buy: offer => (buying ??= requestPurchase(offer).finally(() => (buying = null))),
+    restore: () =>
+      within(STORE_WAIT_MS, connect())
+        .then(() => within(OWNER_WAIT_MS, store.restorePurchases()))
+        .then(check, outcomeOf),
+    async manage() {
+      try {
+        await store.deepLinkToSubscriptions({ skuAndroid: PRODUCT_ID });
+      } catch {
+        return false;
+      }
+      // An iPhone shows the page as a sheet, so the app never returns to the foreground.
+      await check();
+      return true;
+    },
+    stop() {
+      listeners?.forEach(listener => listener.remove());
+      listeners = null;
+    },
+  };
+}

@@ -1,0 +1,12 @@
+/** The monthly subscription's id, the same in App Store Connect and in the Play Console. */
+export const PRODUCT_ID = 'pro_monthly';
+
+/**
+ * The publisher's pages, to be set before release: both stores ask for a hosted privacy policy and
+ * a way to get help. The app has its own Privacy and Terms screens, and adds a key for each link.
+ */
+export const PUBLISHER_LINKS: Record<'privacy' | 'terms' | 'support', string | null> = {
+  privacy: null,
+  terms: null,
+  support: null,
+};

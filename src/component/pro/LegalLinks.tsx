@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Key } from '../common/Key';
+import { Cells } from '../common/Layout';
+
+export function LegalLinks(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Cells min={120}>
+      <Key
+        label="Privacy policy"
+        tone="quiet"
+        shape="small"
+        onPress={() => navigation.navigate('Privacy')}
+      />
+      <Key
+        label="Terms of use"
+        tone="quiet"
+        shape="small"
+        onPress={() => navigation.navigate('Terms')}
+      />
+    </Cells>
+  );
+}

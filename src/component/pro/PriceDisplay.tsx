@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { Offer } from '../../api/pro/offer';
+import { Display, Row } from '../common/Layout';
+import { Text } from '../common/Text';
+import { space, typography, useColors } from '../common/theme';
+
+interface Props {
+  /** Undefined while it loads, and null if the store is unavailable. */
+  offer: Offer | null | undefined;
+  isPro: boolean;
+}
+
+/** The stores require the subscription's name, length and price, with the price most prominent. */
+export function PriceDisplay({ offer, isPro }: Props): ReactElement {
+  const { glow } = useColors();
+  return (
+    <Display>
+      <Text variant="label" color="glowMuted">
+        Small Business Inventory Pro
+      </Text>
+      <Row wrap aria-live="polite" style={styles.line}>
+        {isPro || offer === null ? (
+          <Text variant="title" color={isPro ? 'glow' : 'glowLoss'}>
+            {isPro ? 'You have Pro' : 'Store unavailable'}
+          </Text>
+        ) : offer ? (
+          <Text variant="hero" color="glow" maxFontSizeMultiplier={1.5}>
+            {offer.price}
+            <Text variant="strong" color="glowMuted" style={styles.period}>
+              {` per ${offer.period}`}
+            </Text>
+          </Text>
+        ) : (
+          <ActivityIndicator color={glow} aria-label="Asking the store for the price" />
+        )}
+      </Row>
+    </Display>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: typography.hero.lineHeight, marginTop: space.xs },
+  // On a phone, a nested text's line height applies to the whole line.
+  period: { lineHeight: typography.hero.lineHeight },
+});
