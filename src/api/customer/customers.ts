@@ -1,8 +1,13 @@
 import { z } from 'zod';
 import { write, type Books } from '../books';
-import { check } from '../refusal';
+import { check, Refusal } from '../refusal';
+import { readOpenCart, storeCart } from '../sale/openCart';
 import { emailRule, MAX_NOTES, nameRule, textRule } from '../value/rules';
 import { searchText } from '../value/search';
+import { dialledNumber } from './contact';
+import { findCustomer } from './findCustomers';
+
+export const REMOVED_CUSTOMER = 'Removed customer';
 
 export const customerSchema = z.object({
   name: nameRule,
@@ -12,7 +17,7 @@ export const customerSchema = z.object({
   notes: textRule(MAX_NOTES),
 });
 
-export type CustomerInput = z.input<typeof customerSchema>;
+export type CustomerInput = z.infer<typeof customerSchema>;
 
 export const BLANK_CUSTOMER: CustomerInput = {
   name: '',
@@ -22,15 +27,59 @@ export const BLANK_CUSTOMER: CustomerInput = {
   notes: '',
 };
 
+/** The fields as they are stored. A phone number is found with or without its spaces and dashes. */
+export function customerColumns(fields: CustomerInput): CustomerInput & { search: string } {
+  const { name, phone, email, address, notes } = fields;
+  const search = searchText(name, phone, dialledNumber(phone), email);
+  return { name, phone, email, address, notes, search };
+}
+
 export async function createCustomer(books: Books, input: CustomerInput): Promise<number> {
-  const customer = check(customerSchema, input);
-  const search = searchText(customer.name, customer.phone, customer.email);
+  const columns = customerColumns(check(customerSchema, input));
   const { id } = await write(books, tx =>
     tx
       .insertInto('customer')
-      .values({ ...customer, search, createdAt: books.now() })
+      .values({ ...columns, createdAt: books.now() })
       .returning('id')
       .executeTakeFirstOrThrow(),
   );
   return id;
+}
+
+export async function updateCustomer(
+  books: Books,
+  id: number,
+  input: Partial<CustomerInput>,
+): Promise<void> {
+  const changes = check(customerSchema.partial(), input);
+  await write(books, async tx => {
+    const customer = await findCustomer(tx, id);
+    if (!customer) {
+      throw new Refusal('This customer has been deleted');
+    }
+    await tx
+      .updateTable('customer')
+      .set(customerColumns({ ...customer, ...changes }))
+      .where('id', '=', id)
+      .execute();
+  });
+}
+
+export async function isOnOpenCart(books: Books, id: number): Promise<boolean> {
+  return (await readOpenCart(books.db))?.customerId === id;
+}
+
+/** Wipes all that is known of a customer. Their sales stay, and issued invoices keep their copy. */
+export async function deleteCustomer(books: Books, id: number): Promise<void> {
+  await write(books, async tx => {
+    await tx
+      .updateTable('customer')
+      .set({ ...BLANK_CUSTOMER, name: REMOVED_CUSTOMER, search: '', deleted: 1 })
+      .where('id', '=', id)
+      .execute();
+    const cart = await readOpenCart(tx);
+    if (cart?.customerId === id) {
+      await storeCart(tx, { ...cart, customerId: null });
+    }
+  });
 }

@@ -1,6 +1,84 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getCustomerDetail, type CustomerDetail } from '../../api/customer/findCustomers';
+import { listSales, type SaleCursor, type SaleRow } from '../../api/sale/findSales';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../common/books';
+import { useFormat } from '../common/business';
+import { Figure } from '../common/Figure';
+import { Key } from '../common/Key';
+import { Column, Display, Panel } from '../common/Layout';
+import { PagedList } from '../common/PagedList';
+import { RecordScreen } from '../common/RecordScreen';
 import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { space } from '../common/theme';
+import { SaleListRow } from '../sale/SaleListRow';
+import { CustomerActions } from './CustomerActions';
+import { CustomerContact } from './CustomerContact';
 
-export function CustomerDetailScreen(): ReactElement {
-  return <Screen title="CustomerDetail">{null}</Screen>;
+function Summary({ customer }: { customer: CustomerDetail }) {
+  const { id, sales, spend, lastDay, unpaidSales, unpaid } = customer;
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  return (
+    <Column gap="sm">
+      <Display gap="xs">
+        <Figure label="Lifetime spend" amount={spend} variant="hero" onDisplay />
+        <Text variant="caption" color="glowMuted">
+          {lastDay
+            ? `${format.count(sales, 'sale')} · Last purchase ${format.day(lastDay)}`
+            : 'No purchases yet'}
+        </Text>
+      </Display>
+      {unpaidSales > 0 && (
+        <Key
+          label={`${format.count(unpaidSales, 'unpaid', 'unpaid')} · ${format.money(unpaid)}`}
+          icon="clock-outline"
+          tone="warning"
+          shape="small"
+          onPress={() => navigate('Sales', { customerId: id, unpaid: true })}
+        />
+      )}
+      <CustomerContact customer={customer} />
+      <CustomerActions customer={customer} />
+      <Text variant="heading" role="heading" aria-level={2} style={styles.history}>
+        Purchase history
+      </Text>
+    </Column>
+  );
 }
+
+export function CustomerView({ id }: { id: number }): ReactElement {
+  const { navigate } = useNavigation();
+  const query = useRead(['customerDetail', id], books => getCustomerDetail(books, id));
+  const open = useCallback((sale: number) => navigate('SaleDetail', { id: sale }), [navigate]);
+  return (
+    <RecordScreen noun="Customer" query={query}>
+      {customer => (
+        <Screen title={customer.name} scroll={false}>
+          <PagedList<SaleRow, SaleCursor>
+            queryKey={['customerHistory', id]}
+            read={(books, cursor) => listSales(books, { customerId: id }, cursor)}
+            row={sale => <SaleListRow sale={sale} hideCustomer onOpen={open} />}
+            header={<Summary customer={customer} />}
+            empty={
+              <Panel>
+                <Text color="muted" align="center">
+                  Choose this customer in New Sale, and the sale shows here.
+                </Text>
+              </Panel>
+            }
+          />
+        </Screen>
+      )}
+    </RecordScreen>
+  );
+}
+
+export function CustomerDetailScreen({ route }: ScreenProps<'CustomerDetail'>): ReactElement {
+  return <CustomerView id={route.params.id} />;
+}
+
+const styles = StyleSheet.create({ history: { marginTop: space.md } });

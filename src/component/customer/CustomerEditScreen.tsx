@@ -1,6 +1,27 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../common/Screen';
+import { getCustomer } from '../../api/customer/findCustomers';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../common/books';
+import { RecordScreen } from '../common/RecordScreen';
+import { CustomerForm } from './CustomerForm';
 
-export function CustomerEditScreen(): ReactElement {
-  return <Screen title="CustomerEdit">{null}</Screen>;
+function StoredCustomer({ id, onSaved }: { id: number; onSaved: () => void }) {
+  const query = useRead(['customer', id], books => getCustomer(books, id));
+  return (
+    <RecordScreen noun="Customer" query={query}>
+      {customer => <CustomerForm key={customer.id} customer={customer} onSaved={onSaved} />}
+    </RecordScreen>
+  );
+}
+
+export function CustomerEditScreen({
+  navigation,
+  route,
+}: ScreenProps<'CustomerEdit'>): ReactElement {
+  const id = route.params?.id;
+  return id === undefined ? (
+    <CustomerForm onSaved={added => navigation.replace('CustomerDetail', { id: added })} />
+  ) : (
+    <StoredCustomer id={id} onSaved={() => navigation.goBack()} />
+  );
 }

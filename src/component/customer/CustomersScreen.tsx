@@ -1,6 +1,50 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../common/Screen';
+import { useState, type ReactElement } from 'react';
+import type { CustomerInput } from '../../api/customer/customers';
+import type { ScreenProps } from '../../navigation/routes';
+import { EmptyState } from '../common/EmptyState';
+import { ListAndDetail } from '../common/ListAndDetail';
+import { useWide } from '../common/pane';
+import { Sheet } from '../common/Sheet';
+import { CustomerView } from './CustomerDetailScreen';
+import { CustomerForm } from './CustomerForm';
+import { CustomerList } from './CustomerList';
 
-export function CustomersScreen(): ReactElement {
-  return <Screen title="Customers">{null}</Screen>;
+export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): ReactElement {
+  const wide = useWide();
+  const [draft, setDraft] = useState<Partial<CustomerInput>>();
+  const closeForm = () => setDraft(undefined);
+  return (
+    <ListAndDetail<number>
+      navigate={id => navigation.navigate('CustomerDetail', { id })}
+      detail={id => <CustomerView id={id} />}
+      placeholder={
+        <EmptyState
+          icon="account-outline"
+          title="No customer open"
+          text="Choose one from the list, or add one."
+        />
+      }
+      list={(open, opened) => (
+        <>
+          <CustomerList
+            title="Customers"
+            selected={opened}
+            onOpen={open}
+            onAdd={wide ? setDraft : () => navigation.navigate('CustomerEdit')}
+          />
+          {draft && (
+            <Sheet label="New customer" onClose={closeForm}>
+              <CustomerForm
+                draft={draft}
+                onSaved={id => {
+                  closeForm();
+                  open(id);
+                }}
+              />
+            </Sheet>
+          )}
+        </>
+      )}
+    />
+  );
 }

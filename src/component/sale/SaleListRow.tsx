@@ -7,15 +7,22 @@ import { STATUS_BADGES } from './labels';
 interface Props {
   sale: SaleRow;
   selected?: boolean;
+  /** For a list that is all one customer's. */
+  hideCustomer?: boolean;
   onOpen: (id: number) => void;
 }
 
-export const SaleListRow = memo(function SaleListRow({ sale, selected, onOpen }: Props) {
+export const SaleListRow = memo(function SaleListRow({
+  sale,
+  selected,
+  hideCustomer,
+  onOpen,
+}: Props) {
   const format = useFormat();
   const voided = sale.status === 'void';
   return (
     <ListRow
-      title={sale.customerName ? `${sale.number} · ${sale.customerName}` : sale.number}
+      title={[sale.number, !hideCustomer && sale.customerName].filter(Boolean).join(' · ')}
       detail={`${format.day(sale.day)}, ${format.time(sale.soldAt)}`}
       badge={sale.status === 'paid' ? undefined : STATUS_BADGES[sale.status]}
       value={format.money(sale.total)}

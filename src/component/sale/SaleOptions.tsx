@@ -9,6 +9,7 @@ import { Field, Labelled } from '../common/Field';
 import { Cells, Panel } from '../common/Layout';
 import { NumberField } from '../common/NumberField';
 import { Toggle } from '../common/Toggle';
+import { CustomerPicker } from '../customer/CustomerPicker';
 import { METHOD_LABELS } from './labels';
 
 const METHODS = PAYMENT_METHODS.map(value => ({ value, label: METHOD_LABELS[value] }));
@@ -34,6 +35,11 @@ export const SaleOptions = memo(function SaleOptions({
     cartSchema.shape[field].safeParse(cart[field]).error?.issues[0].message;
   return (
     <Panel>
+      <CustomerPicker
+        value={cart.customerId}
+        onChange={customerId => edit({ customerId })}
+        canAdd
+      />
       <Labelled label="Payment">
         <Choices
           label="Payment"

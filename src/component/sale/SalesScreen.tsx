@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { listSales, sumSales, type SaleCursor, type SaleRow } from '../../api/sale/findSales';
 import { rangeOf, type Period } from '../../api/value/day';
@@ -12,8 +13,40 @@ import { Cells, Column, Display } from '../common/Layout';
 import { ListAndDetail } from '../common/ListAndDetail';
 import { PagedList } from '../common/PagedList';
 import { Screen } from '../common/Screen';
+import { CustomerPicker } from '../customer/CustomerPicker';
 import { SaleView } from './SaleDetailScreen';
 import { SaleListRow } from './SaleListRow';
+
+function NoSales({ unpaid, narrowed }: { unpaid: boolean; narrowed: boolean }) {
+  const { navigate } = useNavigation();
+  if (narrowed) {
+    return (
+      <EmptyState
+        icon="filter-outline"
+        title="No sales match"
+        text="Try a longer period, or fewer filters."
+      />
+    );
+  }
+  if (unpaid) {
+    return (
+      <EmptyState
+        icon="check"
+        title="Everyone has paid"
+        text="Turn off Paid in New Sale, and the sale waits here until you mark it paid."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="receipt-text-outline"
+      title="No sales yet"
+      text="Each sale you ring up is listed here."
+    >
+      <Key label="Record a sale" tone="main" onPress={() => navigate('NewSale')} />
+    </EmptyState>
+  );
+}
 
 export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactElement {
   const format = useFormat();
@@ -30,13 +63,17 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactE
         value={period}
         onChange={setPeriod}
       />
-      <Cells>
+      <Cells min={150}>
         <Key
           label="Unpaid only"
           icon="clock-outline"
           shape="small"
           selected={unpaid}
           onPress={() => navigation.setParams({ unpaid: !unpaid })}
+        />
+        <CustomerPicker
+          value={customerId ?? null}
+          onChange={id => navigation.setParams({ customerId: id ?? undefined })}
         />
       </Cells>
       {sum && (
@@ -51,22 +88,7 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactE
       )}
     </Column>
   );
-  const empty =
-    period === 'all' && !unpaid && !customerId ? (
-      <EmptyState
-        icon="receipt-text-outline"
-        title="No sales yet"
-        text="Each sale you ring up is listed here."
-      >
-        <Key label="Record a sale" tone="main" onPress={() => navigation.navigate('NewSale')} />
-      </EmptyState>
-    ) : (
-      <EmptyState
-        icon="filter-outline"
-        title="No sales match"
-        text="Try a longer period, or fewer filters."
-      />
-    );
+  const narrowed = period !== 'all' || customerId !== undefined;
 
   return (
     <ListAndDetail<number>
@@ -86,7 +108,7 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactE
             read={(books, cursor) => listSales(books, filter, cursor)}
             row={sale => <SaleListRow sale={sale} selected={sale.id === opened} onOpen={open} />}
             header={header}
-            empty={empty}
+            empty={<NoSales unpaid={unpaid} narrowed={narrowed} />}
           />
         </Screen>
       )}

@@ -1,6 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import {
+  settingsFields,
+  settingsSchema,
+  updateSettings,
+  type SettingsFields,
+  type SettingsInput,
+} from '../../api/settings/saveSettings';
+import { useSettings } from '../common/business';
+import { changedValues } from '../common/form';
+import { Key } from '../common/Key';
+import { useLeaveGuard } from '../common/leaving';
+import { useWide } from '../common/pane';
 import { Screen } from '../common/Screen';
+import { useToast } from '../common/toast';
+import { useSave } from '../common/useSave';
+import { ProSection } from '../pro/ProSection';
+import { BackupSection } from '../transfer/BackupSection';
+import { Chapters } from './Chapters';
+import { NotificationSection } from './NotificationSection';
+import { BusinessSection, DataSection, InvoiceSection, TaxSection } from './SettingsSections';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+  const form = useForm<SettingsInput, unknown, SettingsFields>({
+    resolver: zodResolver(settingsSchema),
+    // Fields that the owner has not touched follow the books, as after a sale or a restore.
+    values: settingsFields(useSettings()),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { control } = form;
+  const { dirtyFields } = form.formState;
+  const toast = useToast();
+  const leave = useLeaveGuard(Object.keys(dirtyFields).length > 0);
+  const { save, saving } = useSave(form);
+  const submit = form.handleSubmit(values =>
+    save(async books => {
+      await updateSettings(books, changedValues(values, dirtyFields));
+      toast('Settings saved');
+      leave();
+    }),
+  );
+
+  const more = (
+    <>
+      <NotificationSection control={control} />
+      <ProSection />
+      <BackupSection />
+      <DataSection />
+    </>
+  );
+  return (
+    <Screen
+      title="Settings"
+      scroll={false}
+      full={useWide()}
+      footer={<Key label="Save" tone="main" shape="large" busy={saving} onPress={submit} />}
+    >
+      <Chapters
+        halves={[
+          [
+            { label: 'Business', content: <BusinessSection control={control} /> },
+            { label: 'Tax', content: <TaxSection control={control} /> },
+            { label: 'Invoices', content: <InvoiceSection control={control} /> },
+          ],
+          [{ label: 'More', content: more }],
+        ]}
+      />
+    </Screen>
+  );
 }

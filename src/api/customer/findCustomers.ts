@@ -1,0 +1,66 @@
+import { sql, type Selectable } from 'kysely';
+import type { Books } from '../books';
+import { afterName, matching, type NameCursor } from '../database/fragments';
+import { PAGE_SIZE, toPage, type Page } from '../database/page';
+import type { CustomerTable, Db } from '../database/tables';
+import type { Day } from '../value/day';
+import type { Money } from '../value/units';
+
+export type Customer = Selectable<CustomerTable>;
+export type CustomerRow = Pick<Customer, 'id' | 'name' | 'phone' | 'email' | 'search'>;
+
+/** What a customer has bought, tax included and voided sales left out. */
+export interface Purchases {
+  sales: number;
+  spend: Money;
+  lastDay: Day | null;
+  unpaidSales: number;
+  unpaid: Money;
+}
+
+export type CustomerDetail = Customer & Purchases;
+
+/** Null for a customer who has been deleted. */
+export async function findCustomer(db: Db, id: number): Promise<Customer | null> {
+  const customer = await db
+    .selectFrom('customer')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deleted', '=', 0)
+    .executeTakeFirst();
+  return customer ?? null;
+}
+
+export function getCustomer(books: Books, id: number): Promise<Customer | null> {
+  return findCustomer(books.db, id);
+}
+
+export async function getCustomerDetail(books: Books, id: number): Promise<CustomerDetail | null> {
+  const { rows } = await sql<CustomerDetail>`
+    select * from customer, (
+      select count(*) as sales, coalesce(sum(total), 0) as spend, max(day) as lastDay,
+        count(*) filter (where status = 'unpaid') as unpaidSales,
+        coalesce(sum(total) filter (where status = 'unpaid'), 0) as unpaid
+      from sale where customerId = ${id} and status <> 'void')
+    where id = ${id} and deleted = 0`.execute(books.db);
+  return rows[0] ?? null;
+}
+
+/** Customers in name order whose name, phone or email holds every word of `term`. */
+export async function listCustomers(
+  books: Books,
+  term = '',
+  cursor: NameCursor | null = null,
+): Promise<Page<CustomerRow, NameCursor>> {
+  const rows = await books.db
+    .selectFrom('customer')
+    .select(['id', 'name', 'phone', 'email', 'search'])
+    .where('deleted', '=', 0)
+    .where(matching(term))
+    .where(afterName(cursor))
+    .orderBy('search')
+    .orderBy('id')
+    .limit(PAGE_SIZE)
+    .execute();
+  return toPage(rows, ({ search, id }) => ({ search, id }));
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { deleteCustomer, isOnOpenCart, REMOVED_CUSTOMER } from '../../api/customer/customers';
+import type { CustomerDetail } from '../../api/customer/findCustomers';
+import { useAsk } from '../common/ask';
+import { useFormat } from '../common/business';
+import { Key } from '../common/Key';
+import { Cells } from '../common/Layout';
+import { useClose } from '../common/pane';
+import { useToast } from '../common/toast';
+import { useSave } from '../common/useSave';
+
+export function CustomerActions({ customer }: { customer: CustomerDetail }): ReactElement {
+  const { id, name, unpaid } = customer;
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const ask = useAsk();
+  const toast = useToast();
+  const close = useClose();
+  const { save } = useSave();
+
+  const remove = () =>
+    save(async books => {
+      const paragraphs = [
+        "Their name, contact details and notes are wiped. This can't be undone.",
+        `Their sales stay, under "${REMOVED_CUSTOMER}". Invoices already issued keep their copy of the details.`,
+        unpaid > 0 && `They still owe you ${format.money(unpaid)}.`,
+        (await isOnOpenCart(books, id)) && 'They are also taken off the sale you have open.',
+      ];
+      const answer = await ask({
+        title: `Delete ${name}?`,
+        text: paragraphs.filter(Boolean).join('\n\n'),
+        answers: [{ label: 'Delete', tone: 'danger' }],
+      });
+      if (answer) {
+        await deleteCustomer(books, id);
+        toast(`${name} deleted`);
+        close();
+      }
+    });
+
+  return (
+    <Cells min={100}>
+      <Key
+        label="Edit"
+        icon="pencil-outline"
+        shape="small"
+        onPress={() => navigate('CustomerEdit', { id })}
+      />
+      <Key label="Delete" icon="trash-can-outline" tone="danger" shape="small" onPress={remove} />
+    </Cells>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { REMOVED_CUSTOMER, type CustomerInput } from '../../api/customer/customers';
+import { getCustomer } from '../../api/customer/findCustomers';
+import { useRead } from '../common/books';
+import { Key } from '../common/Key';
+import { Row } from '../common/Layout';
+import { Sheet } from '../common/Sheet';
+import { CustomerForm } from './CustomerForm';
+import { CustomerList } from './CustomerList';
+
+const TITLE = 'Choose customer';
+
+interface Props {
+  value: number | null;
+  onChange: (id: number | null) => void;
+  /** Offers to add a customer on the spot. */
+  canAdd?: boolean;
+}
+
+function Chooser({ value, onChange, canAdd }: Props) {
+  const [draft, setDraft] = useState<Partial<CustomerInput>>();
+  return draft ? (
+    <CustomerForm draft={draft} saveLabel="Save customer" onSaved={onChange} />
+  ) : (
+    <CustomerList
+      title={TITLE}
+      selected={value}
+      onOpen={onChange}
+      onAdd={canAdd ? setDraft : undefined}
+    />
+  );
+}
+
+function Chosen({ id, onPress }: { id: number; onPress: () => void }) {
+  const { data } = useRead(['customer', id], books => getCustomer(books, id));
+  const name = data === null ? REMOVED_CUSTOMER : (data?.name ?? '');
+  return (
+    <Key
+      label={name}
+      name={`Customer ${name}`}
+      icon="account"
+      shape="small"
+      selected
+      onPress={onPress}
+      style={styles.key}
+    />
+  );
+}
+
+/** A key that shows the chosen customer, and opens a sheet to choose another. */
+export function CustomerPicker({ value, onChange, canAdd }: Props): ReactElement {
+  const [picking, setPicking] = useState(false);
+  const open = () => setPicking(true);
+  const pick = (id: number | null) => {
+    setPicking(false);
+    onChange(id);
+  };
+  return (
+    <>
+      <Row gap="xs">
+        {value === null ? (
+          <Key
+            label={TITLE}
+            icon="account-outline"
+            shape="small"
+            onPress={open}
+            style={styles.key}
+          />
+        ) : (
+          <>
+            <Chosen id={value} onPress={open} />
+            <Key label="Clear customer" icon="close" shape="icon" onPress={() => onChange(null)} />
+          </>
+        )}
+      </Row>
+      {picking && (
+        <Sheet label={TITLE} onClose={() => setPicking(false)}>
+          <Chooser value={value} onChange={pick} canAdd={canAdd} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ key: { flex: 1 } });

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { Linking, Platform } from 'react-native';
+import { useBooks, useRead } from '../common/books';
+import { Key } from '../common/Key';
+import { Panel, Section } from '../common/Layout';
+import { Notice } from '../common/Notice';
+import { useToast } from '../common/toast';
+import { Toggle } from '../common/Toggle';
+import type { SectionProps } from './SettingsSections';
+
+function Blocked() {
+  const toast = useToast();
+  const inBrowser = Platform.OS === 'web';
+  const where = inBrowser ? "the browser's site settings" : "your device's settings";
+  return (
+    <Notice
+      tone="warning"
+      icon="bell-off-outline"
+      text={`Notifications are blocked. Allow them in ${where}. Until then, only the badge shows.`}
+    >
+      {!inBrowser && (
+        <Key
+          label="Open settings"
+          shape="small"
+          onPress={() => Linking.openSettings().catch(() => toast("Couldn't open the settings"))}
+        />
+      )}
+    </Notice>
+  );
+}
+
+export function NotificationSection({ control }: SectionProps): ReactElement {
+  const { notifications } = useBooks().device;
+  const { field } = useController({ control, name: 'lowStockNotify' });
+  // Read again on return to the foreground, as from the system's settings.
+  const allowed = useRead(['notificationsAllowed'], () => notifications.isAllowed());
+  // Android reports "never asked" as denied, so only asking tells the two apart.
+  const [refused, setRefused] = useState(false);
+  const ask = async () => {
+    setRefused(!(await notifications.ask().catch(() => false)));
+    allowed.refetch();
+  };
+  const silent = field.value && allowed.data === false;
+
+  return (
+    <Section title="Alerts">
+      <Panel>
+        <Toggle
+          label="Low-stock notifications"
+          hint="One message when an item runs low."
+          value={field.value}
+          onChange={on => {
+            field.onChange(on);
+            if (on) {
+              ask();
+            }
+          }}
+        />
+        {silent && refused && <Blocked />}
+        {silent && !refused && (
+          <Notice icon="bell-outline" text="They need your permission before they can show.">
+            <Key label="Allow notifications" shape="small" onPress={ask} />
+          </Notice>
+        )}
+      </Panel>
+    </Section>
+  );
+}

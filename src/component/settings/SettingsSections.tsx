@@ -1,0 +1,133 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { invoiceNumber } from '../../api/sale/invoiceNumber';
+import { CURRENCY_LOCKED, isCurrencyLocked } from '../../api/settings/currency';
+import type { SettingsFields, SettingsInput } from '../../api/settings/saveSettings';
+import { useRead } from '../common/books';
+import { FormNumber, FormText, FormToggle } from '../common/form';
+import { Key } from '../common/Key';
+import { Cells, Column, Divider, Panel, Section } from '../common/Layout';
+import { Text } from '../common/Text';
+import { ContactFields } from '../customer/ContactFields';
+import { CurrencyField } from './CurrencyField';
+
+export interface SectionProps {
+  control: Control<SettingsInput, unknown, SettingsFields>;
+}
+
+const CODE = { autoCapitalize: 'characters', autoCorrect: false } as const;
+
+export function BusinessSection({ control }: SectionProps): ReactElement {
+  return (
+    <Section title="Business">
+      <Panel>
+        <FormText control={control} name="name" label="Business name" autoCapitalize="words" />
+        <ContactFields control={control} />
+        <FormText
+          control={control}
+          name="taxNumber"
+          label="Tax number"
+          hint="These details head your invoices."
+          {...CODE}
+        />
+      </Panel>
+    </Section>
+  );
+}
+
+export function TaxSection({ control }: SectionProps): ReactElement {
+  const locked = useRead(['currencyLocked'], isCurrencyLocked).data;
+  const included = useWatch({ control, name: 'pricesIncludeTax' });
+  // A code typed before the lock came down must stay open to correction.
+  const changed = useFormState({ control, name: 'currency' }).dirtyFields.currency;
+  return (
+    <Section title="Currency and tax">
+      <Panel>
+        <Column gap="xs">
+          <CurrencyField
+            control={control}
+            name="currency"
+            locked={locked && !changed ? CURRENCY_LOCKED : undefined}
+          />
+          {changed && !locked && (
+            <Text variant="caption" color="muted">
+              Prices and costs keep their numbers. Nothing is converted.
+            </Text>
+          )}
+        </Column>
+        <FormNumber
+          control={control}
+          name="taxRate"
+          kind="rate"
+          label="Tax rate"
+          hint="For new sales. Past sales keep their tax."
+        />
+        <Divider />
+        <FormToggle
+          control={control}
+          name="pricesIncludeTax"
+          label="Prices include tax"
+          hint={
+            included
+              ? 'Customers pay the shelf price, and tax comes out of it.'
+              : 'Tax is added on top of your prices.'
+          }
+        />
+      </Panel>
+    </Section>
+  );
+}
+
+export function InvoiceSection({ control }: SectionProps): ReactElement {
+  const [prefix, next] = useWatch({ control, name: ['invoicePrefix', 'nextInvoiceNo'] });
+  const valid = typeof next === 'number' && next > 0;
+  return (
+    <Section title="Invoices">
+      <Panel>
+        <FormText control={control} name="invoicePrefix" label="Invoice prefix" {...CODE} />
+        <FormNumber
+          control={control}
+          name="nextInvoiceNo"
+          kind="count"
+          label="Next invoice number"
+          placeholder=""
+          hint={valid ? `The next sale will be ${invoiceNumber(prefix.trim(), next)}` : undefined}
+        />
+        <FormText
+          control={control}
+          name="invoiceFooter"
+          label="Invoice footer"
+          hint="How to pay you: bank details, terms or a thank-you."
+          multiline
+        />
+      </Panel>
+    </Section>
+  );
+}
+
+const LINKS = [
+  { route: 'Import', label: 'Import items', icon: 'file-upload-outline' },
+  { route: 'Export', label: 'Export CSV', icon: 'file-download-outline' },
+  { route: 'Categories', label: 'Expense categories', icon: 'shape-outline' },
+  { route: 'Privacy', label: 'Privacy', icon: 'shield-lock-outline' },
+] as const;
+
+export function DataSection(): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <Section title="Your data">
+      <Cells min={140}>
+        {LINKS.map(({ route, label, icon }) => (
+          <Key
+            key={route}
+            label={label}
+            icon={icon}
+            shape="stacked"
+            onPress={() => navigate(route)}
+          />
+        ))}
+      </Cells>
+    </Section>
+  );
+}
