@@ -8,6 +8,35 @@ const banImports = (...patterns) => ({
 });
 const NO_REACT = { regex: '^react(-dom)?$', message: 'React belongs in src/component.' };
 
+// Node and browsers have all of these, so no test would notice them.
+const message = 'Hermes, the engine on phones, lacks this.';
+const NOT_ON_PHONES = {
+  'no-restricted-globals': [
+    'error',
+    ...['Buffer', 'crypto', 'document', 'localStorage', 'ReadableStream', 'WebAssembly'].map(
+      name => ({ name, message }),
+    ),
+    { name: 'TextDecoder', message: 'Hermes may lack it: import it from @exodus/bytes.' },
+  ],
+  'no-restricted-properties': [
+    'error',
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message },
+    { object: 'Array', property: 'fromAsync', message },
+    { object: 'RegExp', property: 'escape', message },
+    { object: 'Uint8Array', allowProperties: ['from', 'of'], message },
+    ...['formatToParts', 'formatRange', 'toBase64', 'toHex', 'getOrInsert'].map(property => ({
+      property,
+      message,
+    })),
+    {
+      object: 'Linking',
+      property: 'canOpenURL',
+      message: 'Phones answer no for a scheme that the app has not declared. Call openURL.',
+    },
+  ],
+};
+const INTL_OPTIONS = { selector: 'Property[key.name=/^(notation|signDisplay)$/]', message };
+
 module.exports = [
   {
     ignores: [
@@ -45,6 +74,16 @@ module.exports = [
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
     },
+  },
+  {
+    // Rows are typed by their list's annotation.
+    files: ['bench/rows/**'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
+  {
+    files: ['index.js', 'App.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: { ...NOT_ON_PHONES, 'no-restricted-syntax': ['error', INTL_OPTIONS] },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -101,6 +140,7 @@ module.exports = [
       ),
       'no-restricted-syntax': [
         'error',
+        INTL_OPTIONS,
         { selector: 'MemberExpression[property.name="db"]', message: 'SQL belongs in src/api.' },
       ],
     },
