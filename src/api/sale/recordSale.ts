@@ -1,4 +1,5 @@
 import { write, type Books } from '../books';
+import { findCustomer } from '../customer/findCustomers';
 import { listOf } from '../database/fragments';
 import { insertRows } from '../database/insertRows';
 import type { Db } from '../database/tables';
@@ -64,6 +65,9 @@ export async function recordSale(
     const earlier = await findSaleOfCart(tx, cart.id);
     if (earlier) {
       return { id: earlier.id, low: [] };
+    }
+    if (cart.customerId !== null && !(await findCustomer(tx, cart.customerId))) {
+      throw new Refusal('This customer has been deleted. Choose another, or none');
     }
     const settings = await readSettings(tx);
     const lines = await withItems(tx, cart.lines);

@@ -3,7 +3,7 @@ import type { TextInput as NativeInput, TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
-import { radius, space, TARGET, themed, typography } from './theme';
+import { radius, space, TARGET, themed, typography, useColors } from './theme';
 
 export type InputRef = ComponentRef<typeof NativeInput>;
 
@@ -80,6 +80,7 @@ export function Field({
   ...input
 }: FieldProps): ReactElement {
   const styles = useStyles();
+  const hintColor = useColors().hint;
   return (
     <Labelled label={label} hint={hint} error={error}>
       <Row>
@@ -88,6 +89,7 @@ export function Field({
             {...input}
             mode="outlined"
             dense
+            placeholderTextColor={hintColor}
             aria-label={label}
             aria-invalid={Boolean(error)}
             error={Boolean(error)}
@@ -114,7 +116,11 @@ export function Field({
 
 const useStyles = themed(colors => ({
   box: { justifyContent: 'center' },
-  input: { backgroundColor: colors.surface, fontSize: typography.body.fontSize },
+  input: {
+    backgroundColor: colors.surface,
+    paddingHorizontal: 0,
+    fontSize: typography.body.fontSize,
+  },
   readOnly: { backgroundColor: colors.body },
   multiline: { minHeight: 88 },
   text: {

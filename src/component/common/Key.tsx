@@ -101,7 +101,7 @@ const useStyles = themed(colors => ({
     borderRadius: radius.md,
     borderWidth: 1,
     borderBottomWidth: 4,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.key,
     borderColor: colors.edge,
   },
   plain: {},

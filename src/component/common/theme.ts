@@ -3,7 +3,9 @@ import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
 const light = {
   body: '#E9E5DD',
   surface: '#FCFBF8',
+  key: '#FFFEFB',
   edge: '#BDB5A6',
+  hint: '#767064',
   line: '#DAD4C8',
   outline: '#847D70',
   ink: '#22201C',
@@ -29,8 +31,10 @@ export type Colors = typeof light;
 
 const dark: Colors = {
   body: '#1B1A18',
-  surface: '#2E2C29',
+  surface: '#2A2825',
+  key: '#403D38',
   edge: '#0B0A09',
+  hint: '#9A9488',
   line: '#45423C',
   outline: '#8F897D',
   ink: '#F3F0E9',

@@ -86,7 +86,7 @@ export const firstSchema: readonly string[] = [
   `create table sale (
     id integer primary key,
     ${uuid} unique,
-    number text not null unique,
+    number text not null,
     soldAt integer not null,
     ${day},
     customerId integer references customer,
@@ -107,6 +107,8 @@ export const firstSchema: readonly string[] = [
     invoiceParties text check (invoiceParties is null or json_valid(invoiceParties)),
     createdAt integer not null
   ) strict`,
+  // Ordered by prefix and then as numbers, so the highest one issued is a short look-up.
+  `create unique index saleByNumber on sale (rtrim(number, '0123456789'), length(number), number)`,
   'create index saleByDay on sale (day, soldAt)',
   `create index saleByCustomer on sale (customerId, day, soldAt, id, status, total)
     where customerId is not null`,
