@@ -8,6 +8,7 @@ export function nodeDevice(): Device {
     locale: { tag: 'en-US', country: 'US', currency: 'USD', marks: { decimal: '.', group: ',' } },
     files: nodeFiles(),
     store: createStandInStore({ platform: 'android', account: { script: 'offline' } }),
+    pdf: { make: () => Promise.reject(new Error('Only a phone or a browser can make a PDF')) },
     notifications: {
       isAllowed: async () => false,
       ask: async () => false,

@@ -1,4 +1,5 @@
 import type { Locale } from '../value/format';
+import type { Pdf } from './pdfTypes';
 import type { Store } from './storeTypes';
 
 /** The device's services as use cases see them. Phones, the browser and scripts each supply one. */
@@ -6,6 +7,7 @@ export interface Device {
   locale: Locale;
   files: Files;
   notifications: Notifications;
+  pdf: Pdf;
   store: Store;
 }
 

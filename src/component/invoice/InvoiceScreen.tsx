@@ -1,6 +1,104 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getInvoice, type Invoice } from '../../api/invoice/invoice';
+import { invoiceDocument } from '../../api/invoice/template';
+import { FREE_PDFS, getPlan, type Plan } from '../../api/pro/limits';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../common/books';
+import { useFormat } from '../common/business';
+import { Key } from '../common/Key';
+import { Column } from '../common/Layout';
+import { Notice } from '../common/Notice';
+import { RecordScreen } from '../common/RecordScreen';
 import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { space } from '../common/theme';
+import { InvoicePreview } from './InvoicePreview';
+import { useShareInvoice } from './useShareInvoice';
 
-export function InvoiceScreen(): ReactElement {
-  return <Screen title="Invoice">{null}</Screen>;
+/** What sharing will cost, or keep. */
+function terms({ issued }: Invoice, { isPro, pdfsLeft }: Plan): string {
+  if (isPro) {
+    return issued ? 'Names and addresses are as first shared.' : '';
+  }
+  const left = `${pdfsLeft} of ${FREE_PDFS} free PDFs left this month.`;
+  return issued ? `${left} Sharing this one again is free.` : left;
 }
+
+function InvoiceView({ invoice, plan }: { invoice: Invoice; plan: Plan }) {
+  const { navigate } = useNavigation();
+  const { locale } = useFormat();
+  const { html } = useMemo(() => invoiceDocument(invoice, locale), [invoice, locale]);
+  const { share, sharing, failure } = useShareInvoice(invoice.sale.id);
+  const hint = terms(invoice, plan);
+  return (
+    <Screen
+      title="Invoice"
+      scroll={false}
+      full
+      footer={
+        <Column gap="sm" style={styles.column}>
+          {hint !== '' && (
+            <Text variant="caption" color="muted" align="center" aria-live="polite">
+              {hint}
+            </Text>
+          )}
+          <Key
+            label="Share"
+            icon="share-variant"
+            tone="main"
+            shape="large"
+            busy={sharing}
+            onPress={share}
+          />
+        </Column>
+      }
+    >
+      <Column fill gap="sm" style={styles.content}>
+        {failure ? (
+          <Notice tone="danger" text={failure}>
+            <Key label="Try again" shape="small" onPress={share} />
+          </Notice>
+        ) : (
+          !invoice.issued &&
+          invoice.parties.business.address === '' && (
+            <Notice
+              tone="warning"
+              text="Your business address is missing. It can't be added to this invoice once you share it."
+            >
+              <Key label="Add address" shape="small" onPress={() => navigate('Settings')} />
+            </Notice>
+          )
+        )}
+        <InvoicePreview html={html} label={`Preview of invoice ${invoice.sale.number}`} />
+      </Column>
+    </Screen>
+  );
+}
+
+export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
+  const { id } = route.params;
+  const query = useRead(['invoice', id], async books => {
+    const invoice = await getInvoice(books, id);
+    return invoice && { invoice, plan: await getPlan(books) };
+  });
+  return (
+    <RecordScreen noun="Invoice" query={query}>
+      {data => <InvoiceView {...data} />}
+    </RecordScreen>
+  );
+}
+
+// Room for a Letter sheet and a scroll bar.
+const SHEET = 832;
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: SHEET, alignSelf: 'center' },
+  content: {
+    width: '100%',
+    maxWidth: SHEET + 2 * space.lg,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+});

@@ -1,0 +1,137 @@
+import type { Paper } from '../device/pdfTypes';
+import { markup, type Markup } from './markup';
+import type { Room } from './paginate';
+
+/** The sizes, in pixels, that the style sheet and the filling of pages must agree on. */
+export const SIZE = {
+  text: 13,
+  line: 19,
+  title: 24,
+  titleLine: 30,
+  underTitle: 6,
+  margin: 56,
+  gap: 28,
+  /** The right-hand column: the number, the facts and the totals. */
+  side: 290,
+  cellGap: 16,
+  /** A row's padding and rule. */
+  rowEdges: 15,
+  /** A label with its value, among the facts or the totals. */
+  entry: 27,
+  /** The total's own line, and the space above the totals. */
+  total: 56,
+} as const;
+
+const TOP = 52;
+const BOTTOM = 68;
+const RUNNING_HEAD = SIZE.line + 20;
+const COLUMN_HEADS = 30;
+// A page as tall as its sheet could round up, and be followed by a blank one.
+const SPARE = 12;
+
+const pixels = (points: number) => Math.floor((points * 96) / 72);
+
+export function textColumn(paper: Paper): number {
+  return pixels(paper.width) - 2 * SIZE.margin;
+}
+
+export function roomOn(paper: Paper): Room {
+  const firstPage = pixels(paper.height) - SPARE - TOP - BOTTOM;
+  return { firstPage, laterPages: firstPage - RUNNING_HEAD, columnHeads: COLUMN_HEADS };
+}
+
+/**
+ * Colour is in type and rules only, since iOS may drop backgrounds. Margins are padding, since it
+ * ignores those of `@page`. A page has a least height, not a fixed one, so it can never clip.
+ */
+export function styleSheet(paper: Paper): Markup {
+  const width = pixels(paper.width);
+  return markup`
+@page { size: ${paper.width}pt ${paper.height}pt; margin: 0 }
+:root { --teal: #0a6a65; --muted: #5b564c; --rule: #dad4c8; --red: #a92818 }
+* { box-sizing: border-box; margin: 0; padding: 0 }
+html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact }
+body {
+  font: ${SIZE.text}px/${SIZE.line}px Helvetica, Arial, Roboto, sans-serif;
+  color: #22201c; text-align: left; overflow-wrap: break-word;
+}
+.page {
+  position: relative; width: ${width}px; min-height: ${pixels(paper.height) - SPARE}px;
+  margin: 0 auto; padding: ${TOP}px ${SIZE.margin}px ${BOTTOM}px; background: #fff;
+}
+.page + .page { page-break-before: always }
+tr, .totals { page-break-inside: avoid }
+
+.split { display: flex; justify-content: space-between; padding-bottom: ${SIZE.gap}px }
+.main { flex: 1; min-width: 0; padding-right: ${SIZE.gap}px }
+.side { flex: none; width: ${SIZE.side}px }
+.letterhead { border-top: 6px solid var(--teal); padding-top: ${SIZE.gap - 6}px }
+.letterhead .side { text-align: right }
+h1, h2 { font-size: ${SIZE.title}px; line-height: ${SIZE.titleLine}px }
+h1, h2 { padding-bottom: ${SIZE.underTitle}px }
+h1 { color: var(--teal) }
+h2 { font-weight: normal; letter-spacing: 3px; margin-right: -3px; text-transform: uppercase }
+h3, th { font-size: 11px; letter-spacing: 0.6px; text-transform: uppercase; color: var(--teal) }
+.muted, dt, .edge { color: var(--muted) }
+.paragraph { min-height: ${SIZE.line}px }
+
+dl div { display: flex; justify-content: space-between; padding: 4px 0 }
+dt { flex: none; padding-right: ${SIZE.cellGap}px }
+dd { text-align: right; min-width: 0 }
+.facts div:first-child { margin-top: -4px }
+.paid { color: var(--teal) }
+.void { color: var(--red) }
+
+table { width: 100%; table-layout: fixed; border-spacing: 0 }
+th { height: ${COLUMN_HEADS}px; text-align: left; border-bottom: 2px solid var(--teal) }
+td { padding: 7px 0; vertical-align: top; border-bottom: 1px solid var(--rule) }
+th + th, td + td { padding-left: ${SIZE.cellGap}px; text-align: right }
+th, .money { white-space: nowrap }
+
+.totals { width: ${SIZE.side}px; margin-left: auto; padding-top: 10px }
+.totals .total {
+  margin-top: 6px; padding: 10px 0 9px; border-top: 2px solid var(--teal);
+  font-size: 18px; font-weight: bold;
+}
+.total dt, .total dd { color: var(--teal); white-space: nowrap }
+.passage { padding-top: ${SIZE.gap}px }
+hr { border: 0; border-top: 1px solid var(--rule); height: ${SIZE.line}px }
+
+.edge { display: flex; justify-content: space-between; font-size: 11px; white-space: nowrap }
+.edge > :first-child { overflow: hidden; text-overflow: ellipsis; padding-right: ${SIZE.cellGap}px }
+header.edge { height: ${RUNNING_HEAD}px }
+footer.edge { position: absolute; left: ${SIZE.margin}px; right: ${SIZE.margin}px; bottom: 32px }
+.stamp {
+  position: absolute; top: 50%; left: 50%; transform: translate(-50%, -50%) rotate(-30deg);
+  padding: 0.1em 0.25em; border: 0.06em solid; border-radius: 0.12em; white-space: nowrap;
+  font-size: 170px; line-height: 1; font-weight: bold; color: var(--red); opacity: 0.22;
+}
+
+@media screen {
+  .page { max-width: 100%; border-radius: 6px }
+  .page + .page { margin-top: 12px }
+}
+/* A whole sheet shrunk to a phone could not be read, so there the same page flows narrower. */
+@media screen and (max-width: 640px) {
+  .page { min-height: 0; padding: 16px 16px 56px }
+  .split { display: block; padding-bottom: 16px }
+  .main { padding: 0 0 16px }
+  .main:empty { display: none }
+  .side, .totals { width: auto }
+  .letterhead { padding-top: 14px }
+  .letterhead .side { display: flex; justify-content: space-between; align-items: baseline }
+  .letterhead .side p { min-width: 0; padding-left: 16px }
+  h1, h2 { font-size: 20px; line-height: 26px }
+  h2 { flex: none; padding: 0 }
+  table { table-layout: auto }
+  col { width: auto !important }
+  th { letter-spacing: 0 }
+  th + th, td + td { padding-left: 10px }
+  td:first-child { width: 100%; min-width: 72px; overflow-wrap: anywhere }
+  td + td { white-space: nowrap }
+  .lines { overflow-x: auto }
+  footer.edge { left: 16px; right: 16px; bottom: 14px }
+  .stamp { font-size: 24vw }
+}
+`;
+}
