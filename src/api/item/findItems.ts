@@ -4,7 +4,6 @@ import { afterName, matching, type NameCursor } from '../database/fragments';
 import { PAGE_SIZE, toPage, type Page } from '../database/page';
 import { flag, type Db } from '../database/tables';
 import { Refusal } from '../refusal';
-import { barcodeKey } from '../value/barcode';
 import type { Item } from './item';
 
 export type ItemFilter = 'all' | 'low' | 'archived';
@@ -56,23 +55,4 @@ export async function listItems(
     .limit(PAGE_SIZE)
     .execute();
   return toPage(rows, ({ search, id }) => ({ search, id }));
-}
-
-/**
- * The item with exactly this barcode, archived or not, or else those with this SKU.
- * SKUs may repeat, so there can be several; an archived one counts only if no active one does.
- */
-export async function findByCode(books: Books, code: string): Promise<Item[]> {
-  const key = barcodeKey(code);
-  if (key === null) {
-    return [];
-  }
-  const items = books.db.selectFrom('item').selectAll();
-  const byBarcode = await items.where('barcodeKey', '=', key).execute();
-  if (byBarcode.length > 0) {
-    return byBarcode;
-  }
-  const bySku = await items.where(sql<boolean>`sku = ${code.trim()} collate nocase`).execute();
-  const active = bySku.filter(item => !item.archived);
-  return active.length > 0 ? active : bySku;
 }

@@ -15,7 +15,16 @@ import {
   type ItemFields,
   type ItemInput,
 } from './item';
-import { newestSaleId, recordMoves, turnedLow } from './stock';
+import { newestSaleId, recordMoves, turnedLow, updateColumns } from './stock';
+
+const EDITED_COLUMNS = [
+  ...itemSchema.keyof().options,
+  'barcodeKey',
+  'search',
+  'lowAlertSent',
+  'costTypedAfterSale',
+  'updatedAt',
+] as const;
 
 async function checkBarcodeIsFree(tx: Db, { barcodeKey }: ItemColumns, ownId = 0): Promise<void> {
   const owner = await tx
@@ -30,17 +39,23 @@ async function checkBarcodeIsFree(tx: Db, { barcodeKey }: ItemColumns, ownId = 0
   }
 }
 
-/** Adds items and their opening stock inside the caller's transaction. Returns their ids. */
+/**
+ * Adds items and their opening stock inside the caller's transaction. Returns their ids.
+ * Either all of them bring a UUID, or none does.
+ */
 export async function insertItems(
   tx: Db,
-  items: readonly ItemColumns[],
+  items: readonly (ItemColumns & Partial<Pick<Item, 'archived' | 'uuid'>>)[],
   now: number,
 ): Promise<number[]> {
-  await requirePlan(tx, now, { limit: 'items', count: items.length });
+  await requirePlan(tx, now, {
+    limit: 'items',
+    count: items.filter(item => !item.archived).length,
+  });
   await insertRows(
     tx,
     'item',
-    items.map(item => ({ ...item, createdAt: now, updatedAt: now })),
+    items.map(item => ({ ...item, archived: item.archived ?? 0, createdAt: now, updatedAt: now })),
   );
   const newest = await tx
     .selectFrom('item')
@@ -56,7 +71,38 @@ export async function insertItems(
   return ids;
 }
 
-/** Changes an item inside the caller's transaction. A new quantity goes into its history. */
+/**
+ * Changes items inside the caller's transaction, which has checked their barcodes. A new quantity
+ * goes into the item's history. Returns the items as they now are.
+ */
+export async function changeItems(
+  tx: Db,
+  changes: readonly { item: Item; columns: ItemColumns }[],
+  now: number,
+): Promise<Item[]> {
+  const newestSale = await newestSaleId(tx);
+  const changed = changes.map(({ item, columns }) => ({
+    ...item,
+    ...columns,
+    costTypedAfterSale: columns.unitCost === item.unitCost ? item.costTypedAfterSale : newestSale,
+    updatedAt: now,
+  }));
+  await updateColumns(tx, changed, EDITED_COLUMNS);
+  const moves = changes.map(({ item, columns: { quantity, unitCost } }) => ({
+    itemId: item.id,
+    kind: 'corrected' as const,
+    change: quantity - item.quantity,
+    unitCost,
+  }));
+  await recordMoves(
+    tx,
+    moves.filter(move => move.change !== 0),
+    now,
+  );
+  return changed;
+}
+
+/** Changes one item inside the caller's transaction. */
 export async function changeItem(
   tx: Db,
   item: Item,
@@ -65,16 +111,8 @@ export async function changeItem(
 ): Promise<Item> {
   const columns = columnsOf({ ...fieldsOf(item), ...changes });
   await checkBarcodeIsFree(tx, columns, item.id);
-  const costTypedAfterSale =
-    columns.unitCost === item.unitCost ? item.costTypedAfterSale : await newestSaleId(tx);
-  const next = { ...columns, costTypedAfterSale, updatedAt: now };
-  await tx.updateTable('item').set(next).where('id', '=', item.id).execute();
-  const change = columns.quantity - item.quantity;
-  if (change !== 0) {
-    const { unitCost } = columns;
-    await recordMoves(tx, [{ itemId: item.id, kind: 'corrected', change, unitCost }], now);
-  }
-  return { ...item, ...next };
+  const [changed] = await changeItems(tx, [{ item, columns }], now);
+  return changed;
 }
 
 export async function createItem(books: Books, input: ItemInput): Promise<number> {

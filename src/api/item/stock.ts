@@ -40,14 +40,22 @@ export function turnedLow(item: Stock): boolean {
   return isLow(item) && !item.lowAlertSent && !item.archived;
 }
 
+/** Writes the named columns of any number of items, in one statement. */
+export async function updateColumns<Column extends keyof Item>(
+  tx: Db,
+  items: readonly Pick<Item, Column | 'id'>[],
+  columns: readonly Column[],
+): Promise<void> {
+  const sets = columns.map(column => sql`${sql.id(column)} = next.${sql.id(column)}`);
+  await sql`update item set ${sql.join(sets)}
+    from (${rowsOf(items, ['id', ...columns])}) as next
+    where item.id = next.id`.execute(tx);
+}
+
 /** Stores new quantities and costs. Returns the items that have just become low. */
 export async function saveStock(tx: Db, items: readonly Stock[], now: number): Promise<Stock[]> {
-  const rows = items.map(item => ({ ...item, lowAlertSent: flag(isLow(item)) }));
-  await sql`update item
-    set quantity = next.quantity, unitCost = next.unitCost, lowAlertSent = next.lowAlertSent,
-      updatedAt = ${now}
-    from (${rowsOf(rows, ['id', 'quantity', 'unitCost', 'lowAlertSent'])}) as next
-    where item.id = next.id`.execute(tx);
+  const rows = items.map(item => ({ ...item, lowAlertSent: flag(isLow(item)), updatedAt: now }));
+  await updateColumns(tx, rows, ['quantity', 'unitCost', 'lowAlertSent', 'updatedAt']);
   return items.filter(turnedLow);
 }
 

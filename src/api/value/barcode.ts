@@ -35,3 +35,13 @@ export function barcodeKey(barcode: string): string | null {
   const full = expandUpcE(code) ?? code;
   return /^\d{12}$/.test(full) ? `0${full}` : full || null;
 }
+
+/** Why scanned text cannot be an item's barcode, as with a QR code that holds a contact card. */
+export function barcodeProblem(code: string): string | null {
+  if (code.length > MAX_BARCODE) {
+    return `That code is too long for a barcode: the most is ${MAX_BARCODE} characters`;
+  }
+  return /\p{Cc}/u.test(code) || /^(wifi|mecard|mailto|tel|smsto|geo|otpauth):/i.test(code)
+    ? "That code isn't a product's barcode"
+    : null;
+}

@@ -1,44 +1,51 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput } from 'react-native';
 import type { InputRef } from './Field';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Key } from './Key';
 import { Row } from './Layout';
+import { useListening, type Listener } from './listening';
 import { radius, space, TARGET, themed, typography, useColors } from './theme';
-
-// Phones read the first, and react-native-web the second.
-const KEEP_FOCUS = { submitBehavior: 'submit', blurOnSubmit: false } as const;
 
 interface Props {
   label: string;
   placeholder?: string;
+  icon?: IconName;
   value: string;
   onChange: (value: string) => void;
   /** Enter, which a Bluetooth scanner sends after each code. The field keeps the focus. */
   onEnter?: (value: string) => void;
-  /** Takes the focus at once for a scanner, without raising the on-screen keyboard. */
+  /** Stays ready for a Bluetooth scanner, without raising the on-screen keyboard. */
   listening?: boolean;
   /** A key beside the field. */
   action?: ReactNode;
+  ref?: Ref<Listener>;
 }
 
 export function SearchField({
   label,
   placeholder = label,
+  icon = 'magnify',
   value,
   onChange,
   onEnter,
   listening = false,
   action,
+  ref,
 }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const input = useRef<InputRef>(null);
-  const [tapped, setTapped] = useState(!listening);
+  const [tapped, setTapped] = useState(false);
+  const [hasFocus, setHasFocus] = useState(false);
+  const listen = useListening(input, useIsFocused() && listening, hasFocus);
+  useImperativeHandle(ref, () => ({ listen }), [listen]);
   return (
     <Row>
       <Row fill gap="xs" style={styles.box}>
-        <Icon name="magnify" color={colors.muted} />
+        <Icon name={icon} color={colors.muted} />
         <TextInput
           ref={input}
           aria-label={label}
@@ -47,9 +54,13 @@ export function SearchField({
           value={value}
           onChangeText={onChange}
           onSubmitEditing={({ nativeEvent }) => onEnter?.(nativeEvent.text)}
-          {...KEEP_FOCUS}
-          autoFocus={listening}
-          showSoftInputOnFocus={tapped}
+          submitBehavior="submit"
+          showSoftInputOnFocus={tapped || !listening}
+          onFocus={() => setHasFocus(true)}
+          onBlur={() => {
+            setHasFocus(false);
+            setTapped(false);
+          }}
           onTouchStart={() => setTapped(true)}
           autoCapitalize="none"
           autoComplete="off"

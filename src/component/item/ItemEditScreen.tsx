@@ -1,20 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { getItem, type ItemDetail } from '../../api/item/findItems';
+import type { ItemDetail } from '../../api/item/findItems';
 import { BLANK_ITEM, fieldsOf, itemSchema, newItemSchema } from '../../api/item/item';
 import { createItem, setItemArchived, updateItem } from '../../api/item/saveItem';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRead } from '../common/books';
 import { changedValues } from '../common/form';
 import { Key } from '../common/Key';
 import { useLeaveGuard } from '../common/leaving';
 import { Notice } from '../common/Notice';
-import { RecordScreen } from '../common/RecordScreen';
 import { Screen } from '../common/Screen';
 import { useSave } from '../common/useSave';
 import { ItemFormFields } from './ItemFormFields';
 import { ItemRemoval } from './ItemRemoval';
+import { StockKeys } from './StockKeys';
+import { WithItem } from './WithItem';
 
 function ItemForm({ item, barcode = '' }: { item?: ItemDetail; barcode?: string }) {
   const form = useForm({
@@ -48,23 +48,30 @@ function ItemForm({ item, barcode = '' }: { item?: ItemDetail; barcode?: string 
           />
         </Notice>
       )}
-      <ItemFormFields control={form.control} stock={item?.quantity ?? 0} />
+      <ItemFormFields
+        control={form.control}
+        stock={item?.quantity ?? 0}
+        stockKeys={
+          item?.tracked === 1 && (
+            <StockKeys
+              id={item.id}
+              edited={Boolean(dirtyFields.quantity || dirtyFields.unitCost)}
+            />
+          )
+        }
+        onScan={code => form.setValue('barcode', code, { shouldDirty: true, shouldValidate: true })}
+      />
       {item && <ItemRemoval item={item} onDeleted={() => leave()} />}
     </Screen>
   );
 }
 
-function StoredItem({ id }: { id: number }) {
-  const query = useRead(['item', id], books => getItem(books, id));
-  return (
-    <RecordScreen noun="Item" query={query}>
-      {item => <ItemForm key={item.id} item={item} />}
-    </RecordScreen>
-  );
-}
-
 export function ItemEditor({ id, barcode }: { id?: number; barcode?: string }): ReactElement {
-  return id === undefined ? <ItemForm barcode={barcode} /> : <StoredItem id={id} />;
+  return id === undefined ? (
+    <ItemForm barcode={barcode} />
+  ) : (
+    <WithItem id={id}>{item => <ItemForm key={item.id} item={item} />}</WithItem>
+  );
 }
 
 export function ItemEditScreen({ route }: ScreenProps<'ItemEdit'>): ReactElement {

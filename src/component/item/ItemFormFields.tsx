@@ -1,18 +1,22 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import type { ItemFields, ItemInput } from '../../api/item/item';
 import { orZero } from '../../api/value/entry';
 import { useFormat, useSettings } from '../common/business';
 import { FormNumber, FormText, FormToggle } from '../common/form';
 import { Cells, Panel } from '../common/Layout';
+import { ScanBarcodeKey } from '../scanner/ScanBarcodeKey';
 
 interface Props {
   control: Control<ItemInput, unknown, ItemFields>;
   /** The stored quantity, which is cleared if tracking is turned off. */
   stock: number;
+  /** Shown under the quantity. */
+  stockKeys?: ReactNode;
+  onScan: (barcode: string) => void;
 }
 
-export function ItemFormFields({ control, stock }: Props): ReactElement {
+export function ItemFormFields({ control, stock, stockKeys, onScan }: Props): ReactElement {
   const [tracked, unit, cost, price] = useWatch({
     control,
     name: ['tracked', 'unit', 'unitCost', 'salePrice'],
@@ -73,10 +77,17 @@ export function ItemFormFields({ control, stock }: Props): ReactElement {
             />
           </Cells>
         )}
+        {tracked && stockKeys}
       </Panel>
       <Panel>
         <FormText control={control} name="sku" label="SKU" {...code} />
-        <FormText control={control} name="barcode" label="Barcode" {...code} />
+        <FormText
+          control={control}
+          name="barcode"
+          label="Barcode"
+          action={<ScanBarcodeKey onCode={onScan} />}
+          {...code}
+        />
         <FormText control={control} name="notes" label="Notes" multiline />
       </Panel>
     </>

@@ -10,8 +10,8 @@ import { Key } from '../common/Key';
 import { ListAndDetail } from '../common/ListAndDetail';
 import { PagedList } from '../common/PagedList';
 import { Screen } from '../common/Screen';
-import { SearchField } from '../common/SearchField';
 import { Toolbar } from '../common/Toolbar';
+import { ItemFinder } from '../scanner/ItemFinder';
 import { ItemEditor } from './ItemEditScreen';
 import { ItemRow } from './ItemRow';
 
@@ -90,11 +90,11 @@ export function ItemsScreen({ navigation, route }: ScreenProps<'Items'>): ReactE
           }
         >
           <Toolbar>
-            <SearchField
-              label="Search items"
+            <ItemFinder
               placeholder="Name, SKU or barcode"
-              value={term}
-              onChange={setTerm}
+              term={term}
+              onTerm={setTerm}
+              onItem={item => open(item.id)}
             />
             <Choices
               label="Show"

@@ -1,6 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { listHistory, type HistoryCursor, type HistoryRow } from '../../api/item/history';
+import type { Item } from '../../api/item/item';
+import { dayOf } from '../../api/value/day';
+import type { ScreenProps } from '../../navigation/routes';
+import { useFormat } from '../common/business';
+import { EmptyState } from '../common/EmptyState';
+import { Display } from '../common/Layout';
+import { ListRow } from '../common/ListRow';
+import { PagedList } from '../common/PagedList';
 import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { WithItem } from './WithItem';
 
-export function StockHistoryScreen(): ReactElement {
-  return <Screen title="StockHistory">{null}</Screen>;
+function ChangeRow({ row, unit }: { row: HistoryRow; unit: string }) {
+  const format = useFormat();
+  const { navigate } = useNavigation();
+  const { saleId, saleNumber, change, at } = row;
+  const cost = format.money(row.unitCost);
+  const titles = {
+    opened: `Opened at ${cost}`,
+    received: `Received at ${cost}`,
+    corrected: 'Corrected',
+    sold: `Sold on ${saleNumber}`,
+    voided: `Voided ${saleNumber}`,
+  };
+  return (
+    <ListRow
+      title={titles[row.kind]}
+      detail={`${format.day(dayOf(at))}, ${format.time(at)}`}
+      value={(change > 0 ? '+' : '') + format.quantity(change, unit)}
+      valueDetail={`${format.quantity(row.balance, unit)} in stock`}
+      onPress={saleId === null ? undefined : () => navigate('SaleDetail', { id: saleId })}
+    />
+  );
+}
+
+function History({ item }: { item: Item }) {
+  const stock = useFormat().quantity(item.quantity, item.unit);
+  return (
+    <Screen title="Stock history" scroll={false}>
+      <PagedList<HistoryRow, HistoryCursor>
+        queryKey={['history', item.id]}
+        read={(books, cursor) => listHistory(books, item.id, cursor)}
+        header={
+          <Display accessible role="group" aria-label={`${item.name}: ${stock} in stock`}>
+            <Text variant="label" color="glowMuted">
+              {item.name}, in stock
+            </Text>
+            <Text variant="hero" color={item.quantity < 0 ? 'glowLoss' : 'glow'}>
+              {stock}
+            </Text>
+          </Display>
+        }
+        row={row => <ChangeRow row={row} unit={item.unit} />}
+        empty={
+          <EmptyState
+            icon="history"
+            title="No changes yet"
+            text="Receive or sell this item, and each change of its stock shows here."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+export function StockHistoryScreen({ route }: ScreenProps<'StockHistory'>): ReactElement {
+  return <WithItem id={route.params.id}>{item => <History item={item} />}</WithItem>;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Item } from '../../api/item/item';
 import { bestSellers } from '../../api/sale/bestSellers';
@@ -11,6 +11,7 @@ import { useRead } from '../common/books';
 import { useSettings } from '../common/business';
 import { Key } from '../common/Key';
 import { Column, Section } from '../common/Layout';
+import type { Listener } from '../common/listening';
 import { useWide } from '../common/pane';
 import { RecordScreen } from '../common/RecordScreen';
 import { Screen } from '../common/Screen';
@@ -52,11 +53,13 @@ function Till({ initial, best, onSaved }: Props) {
   const problem = totalsProblem(totals);
   const searching = term.trim() !== '';
 
+  const search = useRef<Listener>(null);
   const add = useCallback((item: Item) => dispatch({ type: 'add', item }), [dispatch]);
   const addFound = useCallback(
     (item: Item) => {
       add(item);
       setTerm('');
+      search.current?.listen();
     },
     [add],
   );
@@ -116,7 +119,14 @@ function Till({ initial, best, onSaved }: Props) {
     >
       <Column fill style={styles.panes}>
         <Column fill>
-          <SaleSearch term={term} onTerm={setTerm} onAdd={add} />
+          <SaleSearch
+            ref={search}
+            inCart={tiles.inCart}
+            total={totals.total}
+            term={term}
+            onTerm={setTerm}
+            onAdd={add}
+          />
           {wide || searching ? catalogue : cartList}
         </Column>
         {wide && <Column style={styles.cart}>{cartList}</Column>}

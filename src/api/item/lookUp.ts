@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import type { Books } from '../books';
+import { barcodeKey, barcodeProblem, isProductCode } from '../value/barcode';
+import { listItems } from './findItems';
+import type { Item } from './item';
+
+const MAX_MATCHES = 20;
+
+/** What a scanned or typed code turned out to be. */
+export type LookUp = { code: string } & (
+  | { kind: 'found' | 'archived'; item: Item }
+  | { kind: 'several'; items: Item[] }
+  | { kind: 'unknown' }
+  | { kind: 'unusable'; problem: string }
+);
+
+/**
+ * The item with exactly this barcode, archived or not, or else those with this SKU.
+ * SKUs may repeat, so there can be several; an archived one counts only if no active one does.
+ */
+export async function findByCode(books: Books, code: string): Promise<Item[]> {
+  const key = barcodeKey(code);
+  if (key === null) {
+    return [];
+  }
+  const items = books.db.selectFrom('item').selectAll();
+  const byBarcode = await items.where('barcodeKey', '=', key).execute();
+  if (byBarcode.length > 0) {
+    return byBarcode;
+  }
+  // The plus keeps SQLite from walking the whole name index to save itself a sort.
+  const bySku = await items
+    .where(sql<boolean>`sku = ${code.trim()} collate nocase`)
+    .orderBy(sql`+archived`)
+    .orderBy('search')
+    .limit(MAX_MATCHES)
+    .execute();
+  return bySku.filter(item => item.archived === bySku[0].archived);
+}
+
+export async function lookUp(books: Books, text: string): Promise<LookUp> {
+  const code = text.trim();
+  const items = await findByCode(books, code);
+  if (items.length > 1) {
+    return { code, kind: 'several', items };
+  }
+  if (items.length === 1) {
+    return { code, kind: items[0].archived ? 'archived' : 'found', item: items[0] };
+  }
+  const problem = barcodeProblem(code);
+  return problem ? { code, kind: 'unusable', problem } : { code, kind: 'unknown' };
+}
+
+/** Whether text that is no item's code was meant as a search, and not sent by a scanner. */
+export async function isSearch(books: Books, text: string): Promise<boolean> {
+  if (isProductCode(text)) {
+    return false;
+  }
+  return text.includes(' ') || (await listItems(books, { term: text })).rows.length > 0;
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Key } from '../common/Key';
+import { Cells } from '../common/Layout';
+import { Text } from '../common/Text';
+
+interface Props {
+  id: number;
+  /** The form holds a new quantity or cost, which saving would write over a delivery. */
+  edited: boolean;
+}
+
+export function StockKeys({ id, edited }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <>
+      <Cells min={145}>
+        <Key
+          label="Receive stock"
+          icon="tray-arrow-down"
+          shape="small"
+          disabled={edited}
+          onPress={() => navigate('ReceiveStock', { id })}
+        />
+        <Key
+          label="Stock history"
+          icon="history"
+          shape="small"
+          onPress={() => navigate('StockHistory', { id })}
+        />
+      </Cells>
+      {edited && (
+        <Text variant="caption" color="muted">
+          Save your changes before you receive stock.
+        </Text>
+      )}
+    </>
+  );
+}

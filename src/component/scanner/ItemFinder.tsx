@@ -1,0 +1,137 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import type { Item } from '../../api/item/item';
+import { isSearch, lookUp, type LookUp } from '../../api/item/lookUp';
+import { setItemArchived } from '../../api/item/saveItem';
+import { useBooks } from '../common/books';
+import { Key } from '../common/Key';
+import type { Listener } from '../common/listening';
+import { SearchField } from '../common/SearchField';
+import { useSave } from '../common/useSave';
+import { buzz } from './buzz';
+import { MissNotice } from './MissNotice';
+import { Scanner } from './Scanner';
+
+interface Props {
+  term: string;
+  placeholder?: string;
+  onTerm: (term: string) => void;
+  onItem: (item: Item) => void;
+  /**
+   * What the Scanner shows of a sale. With it, the Scanner stays open, every miss waits to be
+   * dealt with, and an item that is created for a code goes to `onItem` too.
+   */
+  basket?: ReactNode;
+  ref?: Ref<Listener>;
+}
+
+/** The search field and Scan key. Enter looks up an exact code, as a Bluetooth scanner needs. */
+export function ItemFinder({
+  term,
+  placeholder,
+  onTerm,
+  onItem,
+  basket,
+  ref,
+}: Props): ReactElement {
+  const books = useBooks();
+  const { navigate } = useNavigation();
+  const { save } = useSave();
+  const [scanning, setScanning] = useState(false);
+  const [misses, setMisses] = useState<LookUp[]>([]);
+  const creating = useRef<string>(undefined);
+
+  const others = (all: LookUp[], code: string) =>
+    basket ? all.filter(miss => miss.code !== code) : [];
+  const dismiss = (code: string) => setMisses(all => others(all, code));
+  const moveOn = (code: string) => {
+    dismiss(code);
+    if (!basket) {
+      setScanning(false);
+    }
+  };
+  const show = (result: LookUp) => {
+    buzz(result.kind === 'found');
+    if (result.kind === 'found') {
+      moveOn(result.code);
+      onItem(result.item);
+    } else {
+      setMisses(all => [result, ...others(all, result.code)]);
+    }
+  };
+  const showFailure = (code: string) =>
+    show({ code, kind: 'unusable', problem: "Couldn't look up that code; try again" });
+  const scan = (code: string) => lookUp(books, code).then(show, () => showFailure(code));
+
+  const enter = async (code: string) => {
+    const result = await lookUp(books, code);
+    if (result.kind === 'unknown' && (await isSearch(books, code))) {
+      onTerm(code);
+    } else {
+      show(result);
+    }
+  };
+
+  const focused = useIsFocused();
+  const scanCreated = useEffectEvent(scan);
+  useEffect(() => {
+    if (focused && creating.current) {
+      scanCreated(creating.current);
+      creating.current = undefined;
+    }
+  }, [focused]);
+
+  const [miss] = misses;
+  const notice = miss && (
+    <MissNotice
+      miss={miss}
+      waiting={misses.length - 1}
+      onChoose={item => show({ code: miss.code, kind: item.archived ? 'archived' : 'found', item })}
+      onUnarchive={item =>
+        save(async () => {
+          await setItemArchived(books, item.id, false);
+          await scan(miss.code);
+        })
+      }
+      onCreate={() => {
+        creating.current = basket ? miss.code : undefined;
+        moveOn(miss.code);
+        navigate('ItemEdit', { barcode: miss.code });
+      }}
+      onDismiss={() => dismiss(miss.code)}
+    />
+  );
+
+  return (
+    <>
+      <SearchField
+        ref={ref}
+        label="Search items"
+        placeholder={placeholder}
+        value={term}
+        onChange={onTerm}
+        onEnter={text => {
+          const code = text.trim();
+          // Cleared before the look-up, since a scanner may already be typing the next code.
+          onTerm('');
+          if (code) {
+            enter(code).catch(() => showFailure(code));
+          }
+        }}
+        listening={!scanning}
+        action={
+          <Key label="Scan" icon="barcode-scan" shape="small" onPress={() => setScanning(true)} />
+        }
+      />
+      {scanning ? (
+        <Scanner onCode={scan} onClose={() => setScanning(false)}>
+          {notice}
+          {basket}
+        </Scanner>
+      ) : (
+        notice
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { Item } from '../../api/item/item';
+import type { LookUp } from '../../api/item/lookUp';
+import { useFormat } from '../common/business';
+import { Key } from '../common/Key';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { priceText, stockBadge } from '../item/ItemRow';
+
+function describe(miss: LookUp): string {
+  switch (miss.kind) {
+    case 'unusable':
+      return miss.problem;
+    case 'several':
+      return `Several items have the SKU ${miss.code}. Which is it?`;
+    case 'unknown':
+      return /^https?:\/\//i.test(miss.code)
+        ? `That code is a web link, and no item has it: ${miss.code}`
+        : `No item has the code ${miss.code}`;
+    default:
+      return `${miss.item.name} is archived`;
+  }
+}
+
+interface Props {
+  miss: LookUp;
+  /** How many earlier misses wait behind this one. */
+  waiting: number;
+  onChoose: (item: Item) => void;
+  onUnarchive: (item: Item) => void;
+  onCreate: () => void;
+  onDismiss: () => void;
+}
+
+/** Says why a code led to no item, and offers the way on. */
+export function MissNotice({
+  miss,
+  waiting,
+  onChoose,
+  onUnarchive,
+  onCreate,
+  onDismiss,
+}: Props): ReactElement {
+  const format = useFormat();
+  const more = waiting > 0 ? `\n${format.count(waiting, 'earlier scan')} also added nothing` : '';
+  return (
+    <Notice tone="warning" text={describe(miss) + more}>
+      {miss.kind === 'several' && (
+        <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.choices}>
+          {miss.items.map(item => (
+            <ListRow
+              key={item.id}
+              title={item.name}
+              badge={stockBadge(item)}
+              value={priceText(item, format)}
+              onPress={() => onChoose(item)}
+            />
+          ))}
+        </ScrollView>
+      )}
+      {miss.kind === 'archived' && (
+        <Key label="Unarchive" shape="small" onPress={() => onUnarchive(miss.item)} />
+      )}
+      {miss.kind === 'unknown' && (
+        <Key
+          label="Create item with this barcode"
+          shape="small"
+          onPress={onCreate}
+          style={styles.long}
+        />
+      )}
+      <Key label="Dismiss" shape="small" tone="quiet" onPress={onDismiss} />
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { width: '100%', maxHeight: 170 },
+  long: { flexShrink: 1 },
+});

@@ -1,0 +1,52 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { watchSightings } from '../../api/item/sightings';
+import { Key } from '../common/Key';
+import { onDemand } from '../common/onDemand';
+import { Screen } from '../common/Screen';
+import { SearchField } from '../common/SearchField';
+import { Sheet } from '../common/Sheet';
+
+// Importing the camera starts it looking for devices, and the browser's decoder is large.
+const CameraView = onDemand(async () => (await import('./CameraView')).CameraView);
+
+interface Props {
+  /** Called once for each code that is shown to the camera or typed. */
+  onCode: (code: string) => void;
+  onClose: () => void;
+  /** What came of the scans, shown under the camera. */
+  children: ReactNode;
+}
+
+export function Scanner({ onCode, onClose, children }: Props): ReactElement {
+  // Kept outside the sheet, which is put away while a new item's form is open.
+  const [sightings] = useState(watchSightings);
+  const [typed, setTyped] = useState('');
+  useEffect(() => Keyboard.dismiss(), []);
+  const enter = (text: string) => {
+    setTyped('');
+    if (text.trim()) {
+      onCode(text.trim());
+    }
+  };
+  return (
+    <Sheet label="Scanner" onClose={onClose}>
+      <Screen
+        title="Scanner"
+        footer={<Key label="Done" tone="main" shape="large" onPress={onClose} />}
+      >
+        <CameraView onFrame={codes => sightings(codes, Date.now()).forEach(code => onCode(code))} />
+        {children}
+        <SearchField
+          label="Type a code"
+          icon="keyboard-outline"
+          value={typed}
+          onChange={setTyped}
+          onEnter={enter}
+          listening
+          action={<Key label="Enter" onPress={() => enter(typed)} />}
+        />
+      </Screen>
+    </Sheet>
+  );
+}
