@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SmallBusinessInventory</string>
+    <string name="app_name">Inventory</string>
 </resources>
