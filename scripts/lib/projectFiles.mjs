@@ -1,0 +1,13 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
+export const read = path => readFileSync(path, 'utf8');
+export const readJson = path => JSON.parse(read(path));
+
+export const app = readJson('app.json');
+export const { version, dependencies } = readJson('package.json');
+export const fontFiles = readdirSync('assets/fonts').filter(name => name.endsWith('.ttf'));
+
+// Read as text, because the module itself imports React Native.
+export const theme = read('src/component/common/theme.ts');
+/** Light, then dark. */
+export const bodyColors = [...theme.matchAll(/body: '(#\w{6})'/g)].map(match => match[1]);
