@@ -121,15 +121,14 @@ export function createBilling(books: Books): Billing {
       const outcome = new Promise<Outcome>(resolve => (endPurchase = resolve));
       const sku = PRODUCT_ID;
       const subscriptionOffers = token ? [{ sku, offerToken: token }] : [];
-      const request = store.requestPurchase({
-        type: 'subs',
-        request: { apple: { sku }, google: { skus: [sku], subscriptionOffers } },
-      });
-      // The request resolves alike whatever happened. If no listener speaks, the store is asked.
-      return await Promise.race([
-        outcome,
-        request.then(() => within(OWNER_WAIT_MS, outcome).catch(check)),
-      ]);
+      // It resolves alike whatever happened, and rejects only if it could not be sent.
+      store
+        .requestPurchase({
+          type: 'subs',
+          request: { apple: { sku }, google: { skus: [sku], subscriptionOffers } },
+        })
+        .catch(onError);
+      return await within(OWNER_WAIT_MS, outcome).catch(check);
     } catch (error) {
       return outcomeOf(error as StoreError);
     } finally {

@@ -10,3 +10,6 @@ export const PUBLISHER_LINKS: Record<'privacy' | 'terms' | 'support', string | n
   terms: null,
   support: null,
 };
+
+/** The licence of an App Store app whose publisher supplies none. */
+export const APPLE_LICENCE = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';

@@ -41,18 +41,22 @@ export async function saveTerm(books: Books, term: Term): Promise<void> {
 
 /** The store answered, and listed no subscription: it was refunded, or cancelled and has run out. */
 export async function saveNoTerm(books: Books): Promise<void> {
+  const cached = await readEntitlement(books.db);
+  if (!cached?.isPro) {
+    return;
+  }
   const now = books.now();
-  const { platform } = books.device.store;
-  await write(books, async tx => {
-    const cached = await readEntitlement(tx);
-    // An iPhone answers from its own records, which miss a renewal made while it was offline.
-    const mayHaveRenewed =
-      platform === 'ios' && cached?.isPro && cached.autoRenew && now >= (cached.expiresAt ?? 0);
-    await tx
+  // An iPhone answers from its own records, which miss a renewal made while it was offline.
+  const mayHaveRenewed =
+    books.device.store.platform === 'ios' && cached.autoRenew && now >= (cached.expiresAt ?? 0);
+  await write(books, tx =>
+    tx
       .updateTable('entitlement')
       .set({ isPro: mayHaveRenewed ? 1 : 0, checkedAt: now })
-      .execute();
-  });
+      // A purchase may have been saved since the read.
+      .where('expiresAt', 'is', cached.expiresAt)
+      .execute(),
+  );
 }
 
 /** `until` is null where the store does not tell. */

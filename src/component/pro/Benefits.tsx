@@ -19,7 +19,7 @@ export const BENEFITS: Record<Limit, Benefit> = {
     icon: 'package-variant-closed',
     pro: 'Unlimited items',
     free: `Free: up to ${FREE_ITEMS} active items`,
-    reached: `The free plan holds ${FREE_ITEMS} active items. Archive some, or upgrade to add more.`,
+    reached: `The free plan holds ${FREE_ITEMS} active items. Upgrade to add more.`,
   },
   invoices: {
     icon: 'file-document-outline',
@@ -46,7 +46,7 @@ export function Benefits({ reached }: { reached?: Limit }): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   return (
-    <Panel role="list" aria-label="What Pro adds" gap="md" style={styles.panel}>
+    <Panel role="list" aria-label="What Pro adds" style={styles.panel}>
       {Object.entries(BENEFITS).map(([limit, { icon, pro, free }]) => (
         <Row key={limit} role="listitem" accessible gap="md">
           <View style={[styles.tile, limit === reached && styles.reached]}>

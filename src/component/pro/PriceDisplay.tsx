@@ -11,6 +11,13 @@ interface Props {
   isPro: boolean;
 }
 
+function captionOf({ offer, isPro }: Props): string {
+  if (isPro) {
+    return 'Everything below is yours.';
+  }
+  return offer === null ? 'Check your connection.' : 'Renews automatically. Cancel any time.';
+}
+
 /** The stores require the subscription's name, length and price, with the price most prominent. */
 export function PriceDisplay({ offer, isPro }: Props): ReactElement {
   const { glow } = useColors();
@@ -35,12 +42,15 @@ export function PriceDisplay({ offer, isPro }: Props): ReactElement {
           <ActivityIndicator color={glow} aria-label="Asking the store for the price" />
         )}
       </Row>
+      <Text variant="caption" color="glowMuted">
+        {captionOf({ offer, isPro })}
+      </Text>
     </Display>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: typography.hero.lineHeight, marginTop: space.xs },
+  line: { minHeight: typography.hero.lineHeight, marginTop: space.xs, alignContent: 'center' },
   // On a phone, a nested text's line height applies to the whole line.
   period: { lineHeight: typography.hero.lineHeight },
 });

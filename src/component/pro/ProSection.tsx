@@ -10,7 +10,6 @@ import { Loaded } from '../common/Loaded';
 import { Text } from '../common/Text';
 import { useToast } from '../common/toast';
 import { useBilling } from './BillingProvider';
-import { LegalLinks } from './LegalLinks';
 import { TestStoreLabel } from './TestStore';
 import { useStanding } from './useStanding';
 import { useStoreAction } from './useStoreAction';
@@ -72,8 +71,13 @@ export function ProSection(): ReactElement {
         <Key label="Manage subscription" shape="small" onPress={manage} />
       </Cells>
       {notice}
+      <Key
+        label="Terms of use"
+        tone="quiet"
+        shape="small"
+        onPress={() => navigation.navigate('Terms')}
+      />
       <TestStoreLabel />
-      <LegalLinks />
     </Section>
   );
 }

@@ -1,0 +1,49 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import store from 'react-native-iap';
+import { launchApp } from '../../../test/app';
+import { openShop } from '../../../test/shop';
+
+beforeEach(async () => {
+  store.refund();
+  store.play('success');
+  AppState.addEventListener.mockClear();
+  await openShop({ pro: false });
+});
+
+test('launch does not wait for a slow store, and the Paywall spins, then gives up', async () => {
+  let answer;
+  const slow = new Promise(resolve => (answer = resolve));
+  store.initConnection.mockReturnValueOnce(slow).mockReturnValueOnce(slow);
+  const { press, figure, text } = await launchApp();
+  await press('Settings');
+  await press('Upgrade');
+  expect(await figure('Asking the store for the price')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
+
+  await act(async () => answer(false));
+  expect(await text('Store unavailable')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
+
+  await press('Try again');
+  expect(await text('$4.99 per month')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeEnabled();
+});
+
+test('a phone names its own store, and notices a refund on returning to the foreground', async () => {
+  const { press, text } = await launchApp();
+  await press('Settings');
+  await press('Upgrade');
+  expect(await text(/charged to your App Store account/)).toBeOnTheScreen();
+  expect(screen.queryByText(/test store/i)).toBeNull();
+  await press('Buy');
+  expect(await text(/^Renews on/)).toBeOnTheScreen();
+
+  store.refund();
+  await act(async () => {
+    AppState.addEventListener.mock.calls
+      .filter(([event]) => event === 'change')
+      .forEach(([, listener]) => listener('active'));
+  });
+  expect(await text('Free plan')).toBeOnTheScreen();
+});

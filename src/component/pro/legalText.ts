@@ -1,0 +1,98 @@
+import { FREE_ITEMS, FREE_PDFS, FREE_REPORT_DAYS } from '../../api/pro/limits';
+
+export interface LegalText {
+  summary: string;
+  sections: { title: string; paragraphs: string[] }[];
+}
+
+/** docs/privacy.md is this text, for the publisher to host. A test keeps the two the same. */
+export const PRIVACY: LegalText = {
+  summary:
+    'Your records stay on this device. The app has no account, no server and no advertising, and its publisher receives none of your records.',
+  sections: [
+    {
+      title: 'What the app keeps',
+      paragraphs: [
+        "Your business details, items, sales, expenses and customers are kept in the app's private storage, along with whether you have Pro. Files that you recently shared or opened have a copy there too, and so do the records that a restore replaced.",
+        'Deleting a customer wipes their contact details, except on invoices already issued and in earlier backups. Deleting the app deletes all that it keeps on the device, but not your backups or the files that you shared.',
+      ],
+    },
+    {
+      title: "Your phone's own backup",
+      paragraphs: [
+        "If your phone backs itself up, or you transfer it to a new phone, your records go with it. Your phone's settings decide this, and Apple's or Google's terms apply.",
+        "Android's cloud backup skips an app that holds more than 25 MB, so make backups of your own in Settings too.",
+      ],
+    },
+    {
+      title: 'Files that you share',
+      paragraphs: [
+        "Invoices, CSV files and backups go only where you send them. They can hold your customers' names and contact details, and a backup holds all of your records. They are not encrypted, so anyone who has the file can read it.",
+      ],
+    },
+    {
+      title: 'Paying for Pro',
+      paragraphs: [
+        'The App Store or Google Play takes the payment under its own privacy policy. The app never sees your card or account details. Each time you open it, it asks the store whether you have Pro, and it sends the store none of your records.',
+      ],
+    },
+    {
+      title: 'Scanning barcodes',
+      paragraphs: [
+        "The camera is on only while the scanner is open. Barcodes are read on the device by Google's ML Kit, and no picture is saved or sent.",
+        "ML Kit sends Google diagnostics and usage figures: your device's model and system version, the app's name and version, an identifier for this installation, scanner settings and events, timings and error codes. Google's privacy policy applies to them.",
+      ],
+    },
+    {
+      title: 'Low-stock alerts',
+      paragraphs: [
+        'Alerts are made on the device and pass through no server. They name your items, which can show on the lock screen.',
+      ],
+    },
+    {
+      title: 'In a browser',
+      paragraphs: [
+        "Your records are kept in the browser's storage for the app's address, and clearing that site's data deletes them. The browser version uses neither ML Kit nor an app store.",
+      ],
+    },
+  ],
+};
+
+export const TERMS: LegalText = {
+  summary: 'The app is free to use, Pro is optional, and your records are yours either way.',
+  sections: [
+    {
+      title: 'Free and Pro',
+      paragraphs: [
+        `The free plan covers ${FREE_ITEMS} active items, ${FREE_PDFS} PDF invoices a calendar month and the last ${FREE_REPORT_DAYS} days in Reports. Pro lifts these limits and adds CSV export.`,
+      ],
+    },
+    {
+      title: 'Paying and renewing',
+      paragraphs: [
+        'Pro is a monthly subscription, at the price shown before you buy. It is charged to your store account when you confirm, and renews automatically each month until you cancel.',
+      ],
+    },
+    {
+      title: 'Cancelling and refunds',
+      paragraphs: [
+        'Cancel under Settings, Manage subscription, at least 24 hours before it renews. You keep Pro until the end of the month that you paid for. Deleting the app does not cancel it.',
+        'The store handles refunds, under its own rules. A refund ends Pro.',
+      ],
+    },
+    {
+      title: 'When Pro ends',
+      paragraphs: [
+        'Nothing is deleted. You can still sell and edit every item, reprint invoices and make backups. The free limits apply to what you add from then on, and to Reports and export.',
+        'If the store cannot be reached, Pro lasts for 7 days past its renewal date.',
+      ],
+    },
+    {
+      title: 'Your records',
+      paragraphs: [
+        'The publisher has no copy of your records and cannot recover them, so keep backups.',
+        "The app works out figures from what you enter. It gives no tax or accounting advice, and it is for you to check that your invoices and records meet your country's rules.",
+      ],
+    },
+  ],
+};
