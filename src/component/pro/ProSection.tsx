@@ -71,13 +71,13 @@ export function ProSection(): ReactElement {
         <Key label="Manage subscription" shape="small" onPress={manage} />
       </Cells>
       {notice}
+      <TestStoreLabel />
       <Key
         label="Terms of use"
         tone="quiet"
         shape="small"
         onPress={() => navigation.navigate('Terms')}
       />
-      <TestStoreLabel />
     </Section>
   );
 }

@@ -21,7 +21,7 @@ export const PRIVACY: LegalText = {
       title: "Your phone's own backup",
       paragraphs: [
         "If your phone backs itself up, or you transfer it to a new phone, your records go with it. Your phone's settings decide this, and Apple's or Google's terms apply.",
-        "Android's cloud backup skips an app that holds more than 25 MB, so make backups of your own in Settings too.",
+        "On Android this needs version 9 or later. The cloud backup there also needs a screen lock, which encrypts it, and stops once your records pass 25 MB. Make backups of your own in Settings too.",
       ],
     },
     {
@@ -84,7 +84,7 @@ export const TERMS: LegalText = {
       title: 'When Pro ends',
       paragraphs: [
         'Nothing is deleted. You can still sell and edit every item, reprint invoices and make backups. The free limits apply to what you add from then on, and to Reports and export.',
-        'If the store cannot be reached, Pro lasts for 7 days past its renewal date.',
+        'If the store cannot be reached, Pro lasts until 7 days after its renewal date.',
       ],
     },
     {
