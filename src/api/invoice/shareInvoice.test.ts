@@ -3,10 +3,11 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import Share, { shareSheet } from 'react-native-share';
 import { grantPro } from '../../../scripts/lib/grantPro';
 import { failAtEachStatement, openShop } from '../../../test/shop';
-import { BLANK_CUSTOMER, createCustomer } from '../customer/customers';
+import { BLANK_CUSTOMER, createCustomer, deleteCustomer } from '../customer/customers';
 import { getPlan, LimitReached } from '../pro/limits';
 import { Refusal } from '../refusal';
 import { setSalePaid, voidSale } from '../sale/changeSale';
+import { Cancelled } from '../transfer/job';
 import { getInvoice } from './invoice';
 import { PdfFailed, shareInvoice } from './shareInvoice';
 
@@ -64,6 +65,21 @@ describe('what is printed', () => {
     expect(original).toMatch(/12 Market Street.*Harbour Café.*4 Quay Road.*Account 111/s);
     await shareInvoice(books, second);
     expect(lastSent()).toMatch(/9 Mill Lane.*7 Dock Street.*Account 222/s);
+  });
+
+  test('an issued invoice keeps a deleted customer, and one not yet issued has no details', async () => {
+    const { books, sell } = await openFreeShop();
+    const customer = { ...BLANK_CUSTOMER, name: 'Harbour Café', address: '4 Quay Road' };
+    const customerId = await createCustomer(books, customer);
+    const [issued, other] = [await sell({ customerId }), await sell({ customerId })];
+    await shareInvoice(books, issued);
+    await deleteCustomer(books, customerId);
+
+    await shareInvoice(books, issued);
+    expect(lastSent()).toMatch(/Harbour Café.*4 Quay Road/);
+    await shareInvoice(books, other);
+    expect(lastSent()).toContain('Removed customer');
+    expect(lastSent()).not.toMatch(/Harbour|Quay/);
   });
 
   test('what freezes is what was printed, even if the details change meanwhile', async () => {
@@ -182,9 +198,9 @@ describe('free PDFs', () => {
   test('a PDF that is called off costs nothing, and is not shared', async () => {
     const { books, sell, left } = await openFreeShop();
     const job = new AbortController();
-    const sharing = shareInvoice(books, await sell(), job.signal);
+    const sharing = shareInvoice(books, await sell(), job);
     job.abort();
-    await sharing;
+    await expect(sharing).rejects.toThrow(Cancelled);
     expect([await left(), shareSheet.sent, disk.files()]).toEqual([3, [], []]);
   });
 

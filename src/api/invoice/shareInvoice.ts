@@ -1,11 +1,12 @@
 import { write, type Books } from '../books';
 import { requirePlan } from '../pro/limits';
 import { Refusal } from '../refusal';
+import { advance, type Job } from '../transfer/job';
 import { getInvoice, type Invoice } from './invoice';
 import { invoiceDocument } from './template';
 
 /** The device could not make or share the PDF. The message is for the owner, who may try again. */
-export class PdfFailed extends Error {}
+export class PdfFailed extends Refusal {}
 
 const failWith = (message: string) => (): never => {
   throw new PdfFailed(message);
@@ -34,13 +35,9 @@ function issue(books: Books, { sale, parties }: Invoice): Promise<void> {
 
 /**
  * Makes a sale's PDF and offers it for sharing. It counts once it is made, since no device says
- * whether it was then sent. If `signal` aborts before that, nothing is counted or shared.
+ * whether it was then sent. If the job is cancelled before that, nothing is counted or shared.
  */
-export async function shareInvoice(
-  books: Books,
-  saleId: number,
-  signal?: { readonly aborted: boolean },
-): Promise<void> {
+export async function shareInvoice(books: Books, saleId: number, job: Job = {}): Promise<void> {
   const invoice = await getInvoice(books, saleId);
   if (!invoice) {
     throw new Refusal('There is no such sale');
@@ -51,14 +48,14 @@ export async function shareInvoice(
   const pdf = await books.device.pdf
     .make(invoiceDocument(invoice, books.device.locale))
     .catch(failWith("Couldn't make the PDF. Check that this device has free space."));
-  if (signal?.aborted) {
-    return pdf.discard();
-  }
-  if (!invoice.issued) {
-    await issue(books, invoice).catch(async (error: unknown) => {
-      await pdf.discard();
-      throw error;
-    });
+  try {
+    advance(job, 1);
+    if (!invoice.issued) {
+      await issue(books, invoice);
+    }
+  } catch (error) {
+    await pdf.discard();
+    throw error;
   }
   await pdf.share().catch(failWith("Couldn't share the PDF."));
 }

@@ -126,7 +126,7 @@ footer.edge { position: absolute; left: ${SIZE.margin}px; right: ${SIZE.margin}p
   table { table-layout: auto }
   col { width: auto !important }
   th { letter-spacing: 0 }
-  th + th, td + td { padding-left: 10px }
+  th + th, td + td { padding-left: 12px }
   td:first-child { width: 100%; min-width: 72px; overflow-wrap: anywhere }
   td + td { white-space: nowrap }
   .lines { overflow-x: auto }

@@ -28,7 +28,7 @@ test('two taps share what the preview shows, and one free PDF is used', async ()
   const { source } = (await figure(PREVIEW)).props;
   await text('3 of 3 free PDFs left this month.');
   await press('Share');
-  await text(/2 of 3 free PDFs left this month. Sharing this one again is free/);
+  await text(/2 of 3 free PDFs left this month. Reprints are free/);
   expect(shareSheet.sent.map(file => file.bytes.toString())).toEqual([source.html]);
 });
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getInvoice, type Invoice } from '../../api/invoice/invoice';
+import { shareInvoice } from '../../api/invoice/shareInvoice';
 import { invoiceDocument } from '../../api/invoice/template';
 import { FREE_PDFS, getPlan, type Plan } from '../../api/pro/limits';
 import type { ScreenProps } from '../../navigation/routes';
@@ -14,24 +15,30 @@ import { RecordScreen } from '../common/RecordScreen';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import { space } from '../common/theme';
+import { SAVE_FAILED } from '../common/useSave';
+import { useJob } from '../transfer/useJob';
 import { InvoicePreview } from './InvoicePreview';
-import { useShareInvoice } from './useShareInvoice';
 
 /** What sharing will cost, or keep. */
 function terms({ issued }: Invoice, { isPro, pdfsLeft }: Plan): string {
   if (isPro) {
-    return issued ? 'Names and addresses are as first shared.' : '';
+    return issued
+      ? 'Names and addresses are as first shared.'
+      : 'Names and addresses are fixed once shared.';
   }
   const left = `${pdfsLeft} of ${FREE_PDFS} free PDFs left this month.`;
-  return issued ? `${left} Sharing this one again is free.` : left;
+  return issued ? `${left} Reprints are free.` : left;
 }
 
 function InvoiceView({ invoice, plan }: { invoice: Invoice; plan: Plan }) {
   const { navigate } = useNavigation();
   const { locale } = useFormat();
   const { html } = useMemo(() => invoiceDocument(invoice, locale), [invoice, locale]);
-  const { share, sharing, failure } = useShareInvoice(invoice.sale.id);
-  const hint = terms(invoice, plan);
+  const { run, label: working, problem } = useJob();
+  const share = () =>
+    run({ label: 'Making the PDF…', failure: SAVE_FAILED }, (books, job) =>
+      shareInvoice(books, invoice.sale.id, job),
+    );
   return (
     <Screen
       title="Invoice"
@@ -39,25 +46,23 @@ function InvoiceView({ invoice, plan }: { invoice: Invoice; plan: Plan }) {
       full
       footer={
         <Column gap="sm" style={styles.column}>
-          {hint !== '' && (
-            <Text variant="caption" color="muted" align="center" aria-live="polite">
-              {hint}
-            </Text>
-          )}
+          <Text variant="caption" color="muted" align="center" aria-live="polite">
+            {terms(invoice, plan)}
+          </Text>
           <Key
             label="Share"
             icon="share-variant"
             tone="main"
             shape="large"
-            busy={sharing}
+            busy={working !== null}
             onPress={share}
           />
         </Column>
       }
     >
       <Column fill gap="sm" style={styles.content}>
-        {failure ? (
-          <Notice tone="danger" text={failure}>
+        {problem ? (
+          <Notice tone="danger" text={problem}>
             <Key label="Try again" shape="small" onPress={share} />
           </Notice>
         ) : (

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Books } from '../../api/books';
+import { getCustomer } from '../../api/customer/findCustomers';
 import { getSale, type SaleLine } from '../../api/sale/findSales';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../common/books';
@@ -27,12 +29,19 @@ function Line({ line }: { line: SaleLine }) {
   );
 }
 
+/** `customer` is null if the sale has none, or theirs has been deleted. */
+async function saleAndCustomer(books: Books, id: number) {
+  const sale = await getSale(books, id);
+  const customer = sale?.customerId ? await getCustomer(books, sale.customerId) : null;
+  return sale && { sale, customer };
+}
+
 export function SaleView({ id, onNewSale }: { id: number; onNewSale: () => void }): ReactElement {
   const { navigate } = useNavigation();
-  const query = useRead(['sale', id], books => getSale(books, id));
+  const query = useRead(['saleAndCustomer', id], books => saleAndCustomer(books, id));
   return (
     <RecordScreen noun="Sale" query={query}>
-      {sale => (
+      {({ sale, customer }) => (
         <Screen
           title={sale.number}
           scroll={false}
@@ -54,7 +63,16 @@ export function SaleView({ id, onNewSale }: { id: number; onNewSale: () => void 
             renderItem={({ item }) => <Line line={item} />}
             ListHeaderComponent={
               <Column gap="sm" style={styles.header}>
-                <SaleHeadline sale={sale} />
+                <SaleHeadline sale={sale} withCustomer={!customer} />
+                {customer && (
+                  <Key
+                    label={customer.name}
+                    name={`Customer ${customer.name}`}
+                    icon="account-outline"
+                    shape="small"
+                    onPress={() => navigate('CustomerDetail', { id: customer.id })}
+                  />
+                )}
                 {sale.status !== 'void' && <SaleActions sale={sale} onReenter={onNewSale} />}
               </Column>
             }

@@ -8,12 +8,19 @@ import { Column, Display, Divider, Panel, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { METHOD_LABELS, STATUS_BADGES } from './labels';
 
-export function SaleHeadline({ sale }: { sale: Sale }): ReactElement {
+interface HeadlineProps {
+  sale: Sale;
+  /** False when a key beside it names the customer. */
+  withCustomer: boolean;
+}
+
+export function SaleHeadline({ sale, withCustomer }: HeadlineProps): ReactElement {
   const format = useFormat();
   const changedAt = sale.voidedAt ?? (sale.paidAt === sale.soldAt ? null : sale.paidAt);
   const facts = [
     `${format.day(sale.day)}, ${format.time(sale.soldAt)} · ${METHOD_LABELS[sale.paymentMethod]}`,
     changedAt && `${sale.voidedAt ? 'Voided' : 'Paid'} on ${format.day(dayOf(changedAt))}`,
+    sale.invoiceGeneratedAt && `PDF made on ${format.day(dayOf(sale.invoiceGeneratedAt))}`,
   ];
   return (
     <Display gap="xs">
@@ -23,7 +30,7 @@ export function SaleHeadline({ sale }: { sale: Sale }): ReactElement {
         </Column>
         <Badge {...STATUS_BADGES[sale.status]} />
       </Row>
-      {sale.customerName && (
+      {withCustomer && sale.customerName && (
         <Text variant="strong" color="glow">
           {sale.customerName}
         </Text>
@@ -43,16 +50,24 @@ export function SaleBreakdown({ sale }: { sale: Sale }): ReactElement {
       {sale.discount > 0 && <FigureRow label="Discount" amount={-sale.discount} />}
       <FigureRow
         label="Tax"
-        detail={sale.pricesIncludeTax ? `${rate}, included` : rate}
+        detail={sale.pricesIncludeTax && sale.taxRate > 0 ? `${rate}, included` : rate}
         amount={sale.tax}
       />
       <Divider />
       <FigureRow label="Cost of goods" amount={sale.costTotal} />
       <FigureRow label="Profit" amount={sale.profit} variant="strong" />
+      {sale.status === 'void' && (
+        <Text variant="caption" color="muted">
+          A voided sale is left out of your figures.
+        </Text>
+      )}
       {sale.note !== '' && (
         <>
           <Divider />
-          <Text color="muted">{sale.note}</Text>
+          <Text variant="label" color="muted">
+            Note on invoice
+          </Text>
+          <Text>{sale.note}</Text>
         </>
       )}
     </Panel>

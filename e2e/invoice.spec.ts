@@ -1,0 +1,102 @@
+import { expect, test, type App } from './app';
+import { printToPdf } from './pdf';
+
+/** Taps Share, and returns what the print dialog was given and the name that it would save under. */
+async function share(app: App) {
+  // Headless Chromium says that a dialog opens, but never closes it, so the test does.
+  const printed = app.page.evaluate(
+    () =>
+      new Promise<{ html: string; fileName: string }>(resolve => {
+        const watch = ({ target: frame }: Event) => {
+          if (frame instanceof HTMLIFrameElement && frame.name === 'print') {
+            frame.contentWindow!.onbeforeprint = () =>
+              resolve({ html: frame.srcdoc, fileName: document.title });
+          }
+        };
+        document.addEventListener('load', watch, true);
+      }),
+  );
+  await app.tap('Share');
+  const result = await printed;
+  await app.page
+    .locator('iframe[name=print]')
+    .evaluate((frame: HTMLIFrameElement) =>
+      frame.contentWindow!.dispatchEvent(new Event('afterprint')),
+    );
+  return result;
+}
+
+const preview = (app: App) => app.page.getByTitle(/^Preview of invoice/).contentFrame();
+
+test.beforeEach(async ({ app }) => {
+  await app.setUp();
+  await app.addItem();
+});
+
+test('check 10: two taps after a sale give a PDF with the address, customer and number @both', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.tap('Settings');
+  await app.fill({
+    Address: '12 Market Street\nSpringfield',
+    'Invoice prefix': 'INV/2026/',
+    'Next invoice number': '7',
+    'Invoice footer': 'Pay to account 12345678',
+  });
+  await app.tap('Save', 'New Sale', 'Candle', 'Choose customer', 'Add customer');
+  await app.fill({ Name: '<b>Tom & Co</b>' });
+  await app.tap('Save customer');
+  await app.fill({ 'Note on invoice': 'Gift wrapped' });
+  await app.tap('Save');
+
+  await app.tap('Create PDF invoice');
+  const { html, fileName } = await share(app);
+
+  const { pages } = await printToPdf(context, html);
+  expect(pages).toHaveLength(1);
+  for (const words of [
+    'Corner Crafts 12 Market Street Springfield',
+    '<b>Tom & Co</b>',
+    'INV/2026/0007',
+    'Total $5.50',
+    'Gift wrapped',
+    'Pay to account 12345678',
+  ]) {
+    expect(pages[0]).toContain(words);
+  }
+  expect(fileName).toBe('INV-2026-0007');
+  await expect(page).toHaveTitle('Corner Crafts');
+
+  await app.tap('Back', 'Customer <b>Tom & Co</b>');
+  await app.see('Lifetime spend $5.50');
+});
+
+test('a missing address can be added from the preview', async ({ app, page }) => {
+  await app.sell();
+  await app.tap('Create PDF invoice', 'Add address');
+  await app.fill({ Address: '9 Mill Lane' });
+  await app.tap('Save');
+  await expect(preview(app).getByText('9 Mill Lane')).toBeVisible();
+  await expect(app.button('Add address')).toBeHidden();
+
+  await share(app);
+  await page.goBack();
+  await expect(app.text(/PDF made on/)).toBeVisible();
+});
+
+test('the fourth PDF of a month opens the Paywall, and is made after buying', async ({ app }) => {
+  for (const left of [2, 1, 0]) {
+    await app.sell('Candle', '1');
+    await app.tap('Create PDF invoice');
+    await share(app);
+    await expect(app.text(`${left} of 3 free PDFs left`)).toBeVisible();
+    await app.tap('Back');
+  }
+  await app.sell('Candle', '1');
+  await app.tap('Create PDF invoice', 'Share');
+  await expect(app.heading('Upgrade to Pro')).toBeVisible();
+  await app.tap('Buy');
+  expect((await share(app)).fileName).toBe('INV-0004');
+});

@@ -1,0 +1,93 @@
+import AxeBuilder from '@axe-core/playwright';
+import { invoiceDocument } from '../src/api/invoice/template';
+import { crowdedInvoice, sampleInvoice, someLines, VOIDED } from '../test/sampleInvoices';
+import { expect, test } from './app';
+import { printToPdf } from './pdf';
+
+const htmlOf = (invoice, country = 'GB') =>
+  invoiceDocument(invoice, { tag: 'en-US', country }).html;
+
+test('60 lines repeat their heads, split no row, and show totals once and VOID throughout', async ({
+  context,
+}) => {
+  const lines = someLines(60).map((line, at) => ({
+    ...line,
+    itemName: `Start${at} ${'of a name that wraps '.repeat(at % 4)}end${at}.`,
+  }));
+  const { pages } = await printToPdf(context, htmlOf(sampleInvoice({ lines, sale: VOIDED })));
+  pages.forEach((page, at) => {
+    expect(page).toContain('ITEM QTY PRICE AMOUNT');
+    expect(page).toContain('VOID');
+    expect(page).toContain(`Page ${at + 1} of ${pages.length}`);
+  });
+  for (const { itemName } of lines) {
+    expect(pages.filter(page => page.includes(itemName))).toHaveLength(1);
+  }
+  expect(pages.filter(page => page.includes('Total'))).toEqual([pages.at(-1)]);
+});
+
+test('rupees, Arabic and Japanese print', async ({ context }) => {
+  const lines = ['شاي', '抹茶'].flatMap(itemName => someLines(1, { itemName }));
+  const { pages } = await printToPdf(context, htmlOf(sampleInvoice({ lines, currency: 'INR' })));
+  expect(pages[0]).toContain('抹茶 1 ₹4.50');
+  // A PDF holds right-to-left letters in the order that they are drawn.
+  expect([...'شاي'].filter(letter => !pages[0].includes(letter))).toEqual([]);
+});
+
+test('the sheet is A4, or Letter where that is the custom', async ({ context }) => {
+  const sizeIn = async country =>
+    (await printToPdf(context, htmlOf(sampleInvoice(), country))).size;
+  expect([await sizeIn('GB'), await sizeIn('US')]).toEqual([
+    [595, 842],
+    [612, 792],
+  ]);
+});
+
+const FILLINGS = [
+  'W',
+  'a\n',
+  'Hand-thrown mug, MATT ',
+  `a-${'m'.repeat(14)}`,
+  '抹茶、「宇治」。',
+  'شاي صيني سس ',
+  'Шишка жёлтая ',
+  'தேநீர் ணணண ',
+  'ชาเขียว',
+  '🍵',
+];
+
+test('with every field at its longest, in any script, no page outgrows its sheet', async ({
+  page,
+}) => {
+  await page.emulateMedia({ media: 'print' });
+  for (const filling of FILLINGS) {
+    for (const country of ['GB', 'US']) {
+      await page.setContent(htmlOf(crowdedInvoice(filling), country));
+      const overflowing = await page
+        .locator('.page, td, dl div')
+        .evaluateAll(boxes =>
+          boxes
+            .filter(
+              box =>
+                box.scrollWidth > box.clientWidth ||
+                (box.matches('.page') &&
+                  box.clientHeight > parseFloat(getComputedStyle(box).minHeight)),
+            )
+            .map(box => box.textContent),
+        );
+      expect(overflowing, `${filling} in ${country}`).toEqual([]);
+    }
+  }
+});
+
+test('on a narrow screen the page fits at full type size, and passes axe', async ({ page }) => {
+  await page.setViewportSize({ width: 288, height: 500 });
+  await page.setContent(htmlOf(sampleInvoice({ sale: { note: 'Gift wrapped' } })));
+  for (const cell of await page.getByRole('cell').all()) {
+    const { x, width } = (await cell.boundingBox())!;
+    expect(x + width).toBeLessThanOrEqual(288);
+    await expect(cell).toHaveCSS('font-size', '13px');
+  }
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations).toEqual([]);
+});
