@@ -36,7 +36,7 @@ async function frameOf({ code, format = 'EAN13' }: Shot): Promise<Buffer> {
     const flat = format !== 'QRCode';
     const scale = Math.floor((flat ? 420 : 340) / symbol.width);
     const [width, height] = [symbol.width * scale, flat ? 160 : symbol.height * scale];
-    const corner = ((HEIGHT - height) >> 1) * WIDTH + ((WIDTH - width) >> 1);
+    const corner = Math.floor((HEIGHT - height) / 2) * WIDTH + Math.floor((WIDTH - width) / 2);
     for (let y = 0; y < height; y++) {
       const row = flat ? 0 : Math.floor(y / scale) * symbol.width;
       for (let x = 0; x < width; x++) {

@@ -43,7 +43,11 @@ export function Navigator(): ReactElement {
 
   useEffect(() => {
     if (ready && isSetUp) {
-      return notifications.onTap(id => navigation.navigate('ItemEdit', { id }));
+      return notifications.onTap(id =>
+        id === null
+          ? navigation.navigate('Items', { filter: 'low' })
+          : navigation.navigate('ItemEdit', { id }),
+      );
     }
   }, [ready, isSetUp, notifications, navigation]);
 

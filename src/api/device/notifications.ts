@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import notifee, {
   AndroidImportance,
   AuthorizationStatus,
@@ -6,17 +7,26 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from 'react-native-notify-kit';
+import { markup } from '../invoice/markup';
 import type { Notifications } from './types';
 
 const allowed = ({ authorizationStatus }: NotificationSettings) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
-const listeners = new Set<(itemId: number) => void>();
+// Android reads a notification's title and body as HTML.
+const asText = (text: string) => (Platform.OS === 'android' ? markup`${text}`.source : text);
+
+const listeners = new Set<(itemId: number | null) => void>();
+/** A tap comes as an event, and again as the "initial notification", however long ago it was. */
+const reported = new Set<string>();
 
 function reportTap(notification: Notification | undefined): void {
-  const itemId = Number(notification?.data?.itemId);
-  if (itemId) {
-    listeners.forEach(listener => listener(itemId));
+  const { itemId, sentAt } = notification?.data ?? {};
+  const tap = `${itemId} ${sentAt}`;
+  // With no listener the app is still starting, and will ask for the initial notification.
+  if (sentAt && listeners.size > 0 && !reported.has(tap)) {
+    reported.add(tap);
+    listeners.forEach(listener => listener(Number(itemId) || null));
   }
 }
 
@@ -41,10 +51,10 @@ export const notifications: Notifications = {
       importance: AndroidImportance.HIGH,
     });
     await notifee.displayNotification({
-      id: `low-stock-${itemId}`,
-      title,
-      body,
-      data: { itemId: String(itemId) },
+      id: `low-stock-${itemId ?? 'several'}`,
+      title: asText(title),
+      body: asText(body),
+      data: { itemId: String(itemId ?? ''), sentAt: String(Date.now()) },
       android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
     });
   },

@@ -1,13 +1,13 @@
 import type { Notifications } from './types';
 
 const supported = 'Notification' in window;
-const listeners = new Set<(itemId: number) => void>();
+const listeners = new Set<(itemId: number | null) => void>();
 
 export const notifications: Notifications = {
   isAllowed: async () => supported && Notification.permission === 'granted',
   ask: async () => supported && (await Notification.requestPermission()) === 'granted',
   async show({ itemId, title, body }) {
-    const notification = new Notification(title, { body, tag: `low-stock-${itemId}` });
+    const notification = new Notification(title, { body });
     notification.onclick = () => {
       window.focus();
       notification.close();

@@ -12,7 +12,8 @@ export interface Device {
 }
 
 export interface ItemAlert {
-  itemId: number;
+  /** Null when it is about several items. */
+  itemId: number | null;
   title: string;
   body: string;
 }
@@ -23,7 +24,7 @@ export interface Notifications {
   ask: () => Promise<boolean>;
   show: (alert: ItemAlert) => Promise<void>;
   /** Reports taps, the one that launched the app included. Returns how to stop. */
-  onTap: (listener: (itemId: number) => void) => () => void;
+  onTap: (listener: (itemId: ItemAlert['itemId']) => void) => () => void;
 }
 
 /** A finished file that is waiting to be shared. */

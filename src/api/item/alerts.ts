@@ -1,7 +1,25 @@
 import type { Books } from '../books';
+import type { ItemAlert } from '../device/types';
 import { readSettings } from '../settings/settings';
-import { createFormat } from '../value/format';
+import { createFormat, type Format } from '../value/format';
 import type { Stock } from './stock';
+
+/** More than this at once become one alert: phones drop a flood, and nobody would read it. */
+const MOST_ALERTS = 3;
+
+function alertsFor(items: readonly Stock[], format: Format): ItemAlert[] {
+  if (items.length > MOST_ALERTS) {
+    const names = items.slice(0, MOST_ALERTS).map(item => item.name);
+    const title = `Low stock: ${format.count(items.length, 'item')}`;
+    const more = format.count(items.length - names.length, 'other');
+    return [{ itemId: null, title, body: `${names.join(', ')} and ${more}` }];
+  }
+  return items.map(({ id, name, quantity, unit }) => ({
+    itemId: id,
+    title: `Low stock: ${name}`,
+    body: quantity > 0 ? `${format.quantity(quantity, unit)} left` : 'None left',
+  }));
+}
 
 /** Call after the commit. It never rejects: a failed alert must not fail the write before it. */
 export async function alertLowStock(books: Books, items: readonly Stock[]): Promise<void> {
@@ -15,13 +33,7 @@ export async function alertLowStock(books: Books, items: readonly Stock[]): Prom
       return;
     }
     const format = createFormat(locale, settings.currency);
-    for (const { id, name, quantity, unit } of items) {
-      await notifications.show({
-        itemId: id,
-        title: `Low stock: ${name}`,
-        body: quantity > 0 ? `${format.quantity(quantity, unit)} left` : 'None left',
-      });
-    }
+    await Promise.all(alertsFor(items, format).map(alert => notifications.show(alert)));
   } catch {
     // The badge still shows.
   }

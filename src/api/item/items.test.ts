@@ -1,0 +1,146 @@
+import { failAtEachStatement, openShop, qty } from '../../../test/shop';
+import { LimitReached } from '../pro/limits';
+import { listItems } from './findItems';
+import { isSearch, lookUp } from './lookUp';
+import { deleteItem, setItemArchived, updateItem } from './saveItem';
+
+const SAME_PRODUCT = ['012345000065', '0012345000065', '01234565'];
+
+const names = async (books, options) =>
+  (await listItems(books, options)).rows.map(item => item.name);
+
+describe('saving', () => {
+  test('writes only what was changed', async () => {
+    const { books, addItem, item, sell } = await openShop();
+    const id = await addItem();
+    const before = await item(id);
+    await sell([[id, 3]]);
+    await updateItem(books, id, { notes: 'Top shelf' });
+    expect(await item(id)).toEqual({
+      ...before,
+      quantity: qty(7),
+      notes: 'Top shelf',
+      hasSales: true,
+    });
+  });
+
+  test('takes negative stock on an old item, and not on a new one', async () => {
+    const { books, addItem, item } = await openShop();
+    await expect(addItem({ quantity: -1 })).rejects.toMatchObject({ field: 'quantity' });
+    const id = await addItem();
+    await updateItem(books, id, { quantity: qty(-2) });
+    await updateItem(books, id, { name: '007' });
+    expect(await item(id)).toMatchObject({ name: '007', quantity: qty(-2) });
+  });
+
+  test('leaves nothing behind, whichever statement fails', async () => {
+    const { books, addItem } = await openShop();
+    expect(await failAtEachStatement(() => addItem())).toBeGreaterThan(3);
+    const edit = () => updateItem(books, 1, { quantity: qty(4) });
+    expect(await failAtEachStatement(edit)).toBeGreaterThan(3);
+  });
+});
+
+test('a sold item can only be archived, and a full free plan keeps it there', async () => {
+  const { books, addItem, sell } = await openShop({ pro: false });
+  const id = await addItem();
+  await sell([[id, 1]]);
+  await expect(deleteItem(books, id)).rejects.toThrow('can only be archived');
+  await setItemArchived(books, id, true);
+  expect([await names(books), await names(books, { filter: 'archived' })]).toEqual([
+    [],
+    ['Candle'],
+  ]);
+
+  for (let count = 0; count < 50; count++) {
+    await addItem({ name: 'Jar' });
+  }
+  await expect(setItemArchived(books, id, false)).rejects.toBeInstanceOf(LimitReached);
+  await deleteItem(books, id + 1);
+  await setItemArchived(books, id, false);
+  expect(await names(books, { term: 'candle' })).toEqual(['Candle']);
+});
+
+describe('barcodes', () => {
+  test.each(SAME_PRODUCT)('%s is found, and taken, in each of its forms', async barcode => {
+    const { books, addItem } = await openShop();
+    const id = await addItem({ barcode });
+    for (const code of SAME_PRODUCT) {
+      expect(await lookUp(books, ` ${code}\n`)).toMatchObject({ kind: 'found', item: { id } });
+      await expect(addItem({ barcode: code })).rejects.toThrow('Already used by Candle');
+    }
+  });
+
+  test('blank is none', async () => {
+    const { books, addItem } = await openShop();
+    await addItem({ barcode: '' });
+    await addItem({ barcode: '  ' });
+    expect(await lookUp(books, ' ')).toMatchObject({ kind: 'unknown' });
+  });
+
+  test('an archived item keeps its own', async () => {
+    const { books, addItem } = await openShop();
+    await setItemArchived(books, await addItem({ barcode: 'A-1' }), true);
+    expect(await lookUp(books, 'A-1')).toMatchObject({ kind: 'archived' });
+    await expect(addItem({ barcode: 'A-1' })).rejects.toThrow('Candle (archived)');
+  });
+
+  test('a barcode wins over an SKU, and active items over archived ones', async () => {
+    const { books, addItem } = await openShop();
+    await setItemArchived(books, await addItem({ name: 'Old', sku: 'mug' }), true);
+    await addItem({ name: 'Red', sku: 'MUG' });
+    expect(await lookUp(books, 'Mug')).toMatchObject({ kind: 'found', item: { name: 'Red' } });
+    await addItem({ name: 'Blue', sku: 'mug' });
+    expect(await lookUp(books, 'Mug')).toMatchObject({
+      kind: 'several',
+      items: [{ name: 'Blue' }, { name: 'Red' }],
+    });
+    await addItem({ name: 'Green', barcode: 'Mug' });
+    expect(await lookUp(books, 'Mug')).toMatchObject({ kind: 'found', item: { name: 'Green' } });
+  });
+
+  test.each([
+    ["' or 1=1 --", 'unknown'],
+    ['%', 'unknown'],
+    ['9'.repeat(128), 'unknown'],
+    ['9'.repeat(129), 'unusable'],
+    ['WIFI:S:Shop;T:WPA;P:secret;;', 'unusable'],
+    ['BEGIN:VCARD\nEND:VCARD', 'unusable'],
+    ['A-1\u0000', 'unusable'],
+  ])('%j is %s', async (code, kind) => {
+    const { books, addItem } = await openShop();
+    await addItem({ barcode: 'A-1', sku: 'B-1' });
+    expect((await lookUp(books, code)).kind).toBe(kind);
+  });
+});
+
+describe('search', () => {
+  test.each([
+    ['чай', ['Чай']],
+    ['creme', ['Crème']],
+    ['CRÈME', ['Crème']],
+    ['%', ['100% wool']],
+    ['_', ['tea_towel']],
+    ['wool 100', ['100% wool']],
+    ['w-77', ['100% wool']],
+    ['6381333', ['Чай']],
+  ])('%s finds %j', async (term, found) => {
+    const { books, addItem } = await openShop();
+    await addItem({ name: 'Чай', barcode: '4006381333931' });
+    await addItem({ name: 'Crème' });
+    await addItem({ name: '100% wool', sku: 'W-77' });
+    await addItem({ name: 'tea_towel' });
+    expect(await names(books, { term })).toEqual(found);
+  });
+
+  test.each([
+    ['cand', true],
+    ['blue mug', true],
+    ['MUG-042', false],
+    ['96385074', false],
+  ])('Enter on %j is a search: %s', async (text, expected) => {
+    const { books, addItem } = await openShop();
+    await addItem({ barcode: '196385074' });
+    expect(await isSearch(books, text)).toBe(expected);
+  });
+});
