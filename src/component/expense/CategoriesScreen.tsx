@@ -1,6 +1,62 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { listCategoryUse, type CategoryUse } from '../../api/expense/categories';
+import { useRead } from '../common/books';
+import { useFormat } from '../common/business';
+import { EmptyState } from '../common/EmptyState';
+import { Key } from '../common/Key';
+import { Column } from '../common/Layout';
+import { ListRow } from '../common/ListRow';
+import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
+import { CategoryRemoval } from './CategoryRemoval';
+import { CategorySheet } from './CategorySheet';
 
 export function CategoriesScreen(): ReactElement {
-  return <Screen title="Categories">{null}</Screen>;
+  const format = useFormat();
+  const query = useRead(['categoryUse'], listCategoryUse);
+  const [opened, setOpened] = useState<CategoryUse | 'new' | null>(null);
+  const close = () => setOpened(null);
+
+  return (
+    <Screen
+      title="Categories"
+      footer={
+        <Key
+          label="Add category"
+          icon="plus"
+          tone="main"
+          shape="large"
+          onPress={() => setOpened('new')}
+        />
+      }
+    >
+      <Loaded query={query}>
+        {categories => (
+          <Column>
+            {categories.map(category => (
+              <ListRow
+                key={category.id}
+                title={category.name}
+                detail={format.count(category.expenses, 'expense')}
+                onPress={() => setOpened(category)}
+              />
+            ))}
+            {categories.length === 0 && (
+              <EmptyState
+                icon="shape-outline"
+                title="No categories"
+                text="Every expense needs one. Add a category such as Rent or Supplies."
+              />
+            )}
+            {opened === 'new' && <CategorySheet onClose={close} />}
+            {opened && opened !== 'new' && (
+              <CategorySheet category={opened} onClose={close}>
+                <CategoryRemoval category={opened} all={categories} onDeleted={close} />
+              </CategorySheet>
+            )}
+          </Column>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,6 +1,113 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { listCategories } from '../../api/expense/categories';
+import {
+  listExpenses,
+  sumExpenses,
+  type ExpenseCursor,
+  type ExpenseRow,
+} from '../../api/expense/findExpenses';
+import { rangeOf, type Period } from '../../api/value/day';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../common/books';
+import { useFormat, useToday } from '../common/business';
+import { RangePicker, usePeriodText } from '../common/dates';
+import { EmptyState } from '../common/EmptyState';
+import { Figure } from '../common/Figure';
+import { Key } from '../common/Key';
+import { Column, Display } from '../common/Layout';
+import { ListAndDetail } from '../common/ListAndDetail';
+import { PagedList } from '../common/PagedList';
 import { Screen } from '../common/Screen';
+import { CategoryFilter } from './CategoryFilter';
+import { ExpenseEditor } from './ExpenseEditScreen';
+import { ExpenseListRow } from './ExpenseListRow';
 
-export function ExpensesScreen(): ReactElement {
-  return <Screen title="Expenses">{null}</Screen>;
+export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactElement {
+  const format = useFormat();
+  const [period, setPeriod] = useState<Period>('all');
+  const dates = usePeriodText(period);
+  const categories = useRead(['categories'], listCategories).data ?? [];
+  const [categoryId, setCategoryId] = useState<number>();
+  // Looked up, so that the filter ends when its category is deleted.
+  const category = categories.find(({ id }) => id === categoryId);
+  const filter = { range: rangeOf(period, useToday()), categoryId: category?.id };
+  const sum = useRead(['expensesSum', filter], books => sumExpenses(books, filter)).data;
+
+  const header = (
+    <Column gap="sm">
+      <RangePicker presets={['all', 'month', 'lastMonth']} value={period} onChange={setPeriod} />
+      <CategoryFilter categories={categories} value={category} onChange={setCategoryId} />
+      {sum && (
+        <Display>
+          <Figure
+            label="Total"
+            detail={`· ${format.count(sum.expenses, 'expense')} · ${dates}`}
+            amount={sum.amount}
+            variant="hero"
+            onDisplay
+          />
+        </Display>
+      )}
+    </Column>
+  );
+  const empty =
+    period === 'all' && !category ? (
+      <EmptyState
+        icon="wallet-outline"
+        title="No expenses yet"
+        text="Add rent, fees and other running costs, and net profit shows what you really keep."
+      />
+    ) : (
+      <EmptyState
+        icon="filter-outline"
+        title="No expenses match"
+        text="Try a longer period, or all categories."
+      />
+    );
+
+  return (
+    <ListAndDetail<number | 'new'>
+      navigate={id => navigation.navigate('ExpenseEdit', id === 'new' ? undefined : { id })}
+      detail={id => <ExpenseEditor id={id === 'new' ? undefined : id} />}
+      placeholder={
+        <EmptyState
+          icon="wallet-outline"
+          title="No expense open"
+          text="Choose one from the list, or add one."
+        />
+      }
+      list={(open, opened) => (
+        <Screen
+          title="Expenses"
+          scroll={false}
+          actions={
+            <Key
+              label="Categories"
+              shape="small"
+              onPress={() => navigation.navigate('Categories')}
+            />
+          }
+          footer={
+            <Key
+              label="Add expense"
+              icon="plus"
+              tone="main"
+              shape="large"
+              onPress={() => open('new')}
+            />
+          }
+        >
+          <PagedList<ExpenseRow, ExpenseCursor>
+            queryKey={['expenses', filter]}
+            read={(books, cursor) => listExpenses(books, filter, cursor)}
+            row={expense => (
+              <ExpenseListRow expense={expense} selected={expense.id === opened} onOpen={open} />
+            )}
+            header={header}
+            empty={empty}
+          />
+        </Screen>
+      )}
+    />
+  );
 }

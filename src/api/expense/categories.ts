@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { write, type Books } from '../books';
+import type { Db } from '../database/tables';
+import { check, Refusal } from '../refusal';
+import { nameRule } from '../value/rules';
+
+export const MAX_CATEGORIES = 200;
+
+export const categorySchema = z.object({ name: nameRule });
+
+export type CategoryInput = z.input<typeof categorySchema>;
+
+export interface Category {
+  id: number;
+  name: string;
+}
+
+export type CategoryUse = Category & { expenses: number };
+
+function active(db: Db) {
+  return db.selectFrom('expenseCategory').select(['id', 'name']).where('deleted', '=', 0);
+}
+
+function withUse(db: Db) {
+  return active(db).select(eb =>
+    eb
+      .selectFrom('expense')
+      .select(eb.fn.countAll<number>().as('expenses'))
+      .whereRef('categoryId', '=', 'expenseCategory.id')
+      .$asScalar()
+      .as('expenses'),
+  );
+}
+
+/** In the order they were added, so that a key keeps its place under the thumb. */
+export function listCategories(books: Books): Promise<Category[]> {
+  return active(books.db).orderBy('id').execute();
+}
+
+/** The categories, each with how many expenses it holds. */
+export function listCategoryUse(books: Books): Promise<CategoryUse[]> {
+  return withUse(books.db).orderBy('id').execute();
+}
+
+export async function requireCategory(tx: Db, id: number, field?: string): Promise<void> {
+  if (!(await active(tx).where('id', '=', id).executeTakeFirst())) {
+    throw new Refusal('That category has been deleted. Choose another', field);
+  }
+}
+
+async function freeName(tx: Db, input: CategoryInput, ownId = 0) {
+  const { name } = check(categorySchema, input);
+  // By way of upper case, so that ß meets SS and ς meets σ.
+  const nameKey = name.toUpperCase().toLowerCase().normalize('NFC');
+  const owner = await active(tx)
+    .where('nameKey', '=', nameKey)
+    .where('id', '!=', ownId)
+    .executeTakeFirst();
+  if (owner) {
+    throw new Refusal(`There is already a category called ${owner.name}`, 'name');
+  }
+  return { name, nameKey };
+}
+
+export function createCategory(books: Books, input: CategoryInput): Promise<number> {
+  return write(books, async tx => {
+    const named = await freeName(tx, input);
+    if ((await active(tx).execute()).length >= MAX_CATEGORIES) {
+      throw new Refusal(`You can have at most ${MAX_CATEGORIES} categories`, 'name');
+    }
+    const { id } = await tx
+      .insertInto('expenseCategory')
+      .values(named)
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return id;
+  });
+}
+
+export async function renameCategory(
+  books: Books,
+  id: number,
+  input: CategoryInput,
+): Promise<void> {
+  await write(books, async tx => {
+    await requireCategory(tx, id);
+    const named = await freeName(tx, input, id);
+    await tx.updateTable('expenseCategory').set(named).where('id', '=', id).execute();
+  });
+}
+
+/** A category that holds expenses goes only with `moveTo`, the category that takes them over. */
+export async function deleteCategory(
+  books: Books,
+  id: number,
+  { moveTo = id }: { moveTo?: number } = {},
+): Promise<void> {
+  await write(books, async tx => {
+    const category = await withUse(tx).where('id', '=', id).executeTakeFirst();
+    if (category?.expenses) {
+      if (moveTo === id) {
+        throw new Refusal(`Move the expenses in ${category.name} to another category first`);
+      }
+      await requireCategory(tx, moveTo);
+      await tx
+        .updateTable('expense')
+        .set({ categoryId: moveTo })
+        .where('categoryId', '=', id)
+        .execute();
+    }
+    await tx.updateTable('expenseCategory').set({ deleted: 1 }).where('id', '=', id).execute();
+  });
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { deleteCategory, type CategoryUse } from '../../api/expense/categories';
+import { useAsk } from '../common/ask';
+import { useFormat } from '../common/business';
+import { Key } from '../common/Key';
+import { useToast } from '../common/toast';
+import { useSave } from '../common/useSave';
+
+interface Props {
+  category: CategoryUse;
+  all: readonly CategoryUse[];
+  onDeleted: () => void;
+}
+
+/** Delete. A category in use first asks where its expenses go, and both happen in one step. */
+export function CategoryRemoval({ category, all, onDeleted }: Props): ReactElement {
+  const ask = useAsk();
+  const toast = useToast();
+  const format = useFormat();
+  const { save } = useSave();
+  const { id, name, expenses } = category;
+  const held = format.count(expenses, 'expense');
+
+  const remove = (heir?: CategoryUse) =>
+    save(async books => {
+      await deleteCategory(books, id, { moveTo: heir?.id });
+      toast(heir ? `${name} deleted, and ${held} moved to ${heir.name}` : `${name} deleted`);
+      onDeleted();
+    });
+
+  const confirm = async () => {
+    const title = `Delete ${name}?`;
+    if (expenses === 0) {
+      const answers = [{ label: 'Delete', tone: 'danger' }] as const;
+      return (await ask({ title, text: 'It holds no expenses.', answers })) && remove();
+    }
+    const heirs = all
+      .filter(other => other.id !== id)
+      .map(heir => ({ heir, label: `Move to ${heir.name}`, tone: 'plain' as const }));
+    const answer = await ask({
+      title,
+      text:
+        heirs.length > 0
+          ? `It holds ${held}, which must move to another category as it goes.`
+          : `It holds ${held}, with no other category to move to. Add one first.`,
+      answers: heirs,
+    });
+    return answer && remove(heirs.find(({ label }) => label === answer)?.heir);
+  };
+
+  return <Key label="Delete" icon="trash-can-outline" tone="danger" onPress={confirm} />;
+}

@@ -1,0 +1,24 @@
+import { memo } from 'react';
+import type { ExpenseRow } from '../../api/expense/findExpenses';
+import { useFormat } from '../common/business';
+import { ListRow } from '../common/ListRow';
+
+interface Props {
+  expense: ExpenseRow;
+  selected: boolean;
+  onOpen: (id: number) => void;
+}
+
+export const ExpenseListRow = memo(function ExpenseListRow({ expense, selected, onOpen }: Props) {
+  const format = useFormat();
+  const { id, day, amount, category, description } = expense;
+  return (
+    <ListRow
+      title={description || category}
+      detail={description ? `${format.day(day)} · ${category}` : format.day(day)}
+      value={format.money(amount)}
+      selected={selected}
+      onPress={() => onOpen(id)}
+    />
+  );
+});
