@@ -1,0 +1,154 @@
+import AxeBuilder from '@axe-core/playwright';
+import { readFile } from 'node:fs/promises';
+import { expect, test, type App } from './app';
+
+test.beforeEach(({ page }) => page.clock.install({ time: new Date('2026-03-25T10:00-04:00') }));
+
+const tapDay = (app: App, date: number) =>
+  app.page.getByTestId(`react-native-paper-dates-day-2026-2-${date}`).click();
+
+/** From Home or Expenses, on a day of March 2026. */
+async function spend(app: App, amount: string, category: string, date?: number) {
+  await app.tap('Add expense');
+  await app.fill({ Amount: amount });
+  await app.tap(category);
+  if (date) {
+    await app.tap('Date Today');
+    await tapDay(app, date);
+  }
+  await app.tap('Save');
+  await expect(app.field('Amount')).toBeHidden();
+}
+
+async function typeRange(app: App, From: string, To: string) {
+  await app.tap('Custom');
+  await app.fill({ From, To });
+  await app.tap('Apply');
+}
+
+test('check 8: expenses from 1 to 15 March total 40.00 @both', async ({ app }) => {
+  await app.setUp();
+  await app.tap('Expenses');
+  await spend(app, '40', 'Rent', 3);
+  await spend(app, '60', 'Supplies', 20);
+  await app.see('Total $100.00');
+
+  await app.tap('Custom');
+  await tapDay(app, 15);
+  await tapDay(app, 1);
+  await app.tap('Apply');
+  await app.see('Total $40.00');
+  await expect(app.text('Mar 1 – Mar 15, 2026')).toBeVisible();
+  await expect(app.button('Rent, Mar 3, 2026, $40.00')).toBeVisible();
+  await expect(app.button(/^Supplies/)).toBeHidden();
+
+  await app.tap('This month', 'All categories', 'Supplies');
+  await app.see('Total $60.00');
+});
+
+test('check 9: gross profit is 60.00 and net profit 35.00 @both', async ({ app, page }) => {
+  await app.setUp();
+  await app.addItem({ 'Unit cost': '4', 'Sale price': '10' });
+  await app.sell('Candle', '10');
+  await app.home();
+  await spend(app, '25', 'Rent', 3);
+  await app.tap('Reports');
+  await typeRange(app, '3/1/2026', '3/31/2026');
+  await expect(app.text('Net profit · Mar 1 – Mar 31, 2026')).toBeVisible();
+  await app.see(
+    'Revenue $100.00',
+    'Cost of goods $40.00',
+    'Gross profit $60.00',
+    'Rent $25.00',
+    'Net profit $35.00',
+    'Tax collected $10.00',
+    'Unpaid $0.00',
+  );
+  await expect(
+    page.getByRole('img', { name: /Best: Mar 25, 2026, revenue \$100.00, gross profit \$60.00/ }),
+  ).toBeVisible();
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+
+  await app.tap('By item');
+  await expect(app.text('Candle10 sold$100.00Profit $60.00')).toBeVisible();
+  await app.tap('By day');
+  await expect(app.text('Mar 25, 2026Wed · 1 sale$100.00Profit $60.00')).toBeVisible();
+});
+
+test('an expense takes three taps from Home @both', async ({ app, page }) => {
+  await app.setUp();
+  await app.tap('Add expense');
+  await expect(app.field('Amount')).toBeFocused();
+  await page.keyboard.type('12.5');
+  await app.tap('Transport');
+  // A second tap must add nothing.
+  await app.button('Save').dblclick();
+  await expect(app.text('$12.50 expense saved')).toBeVisible();
+  await app.home();
+  await app.see('Net profit -$12.50');
+});
+
+test('an expense is checked, edited, moved with its category and deleted @both', async ({
+  app,
+}) => {
+  await app.setUp();
+  await app.tap('Expenses', 'Add expense', 'Save');
+  await expect(app.text('Enter an amount')).toBeVisible();
+  await expect(app.text('Choose a category')).toBeVisible();
+  await app.fill({ Amount: '8', Description: 'Saturday' });
+  await app.tap('New category');
+  await app.fill({ Name: 'rent' });
+  await app.answer('Save');
+  await expect(app.text('There is already a category called Rent')).toBeVisible();
+  await app.fill({ Name: 'Stall fees' });
+  await app.answer('Save');
+  await expect(app.button('Stall fees')).toHaveAttribute('aria-pressed', 'true');
+  await app.tap('Save', /^Saturday.*Stall fees/);
+  await app.fill({ Amount: '9' });
+  await app.tap('Save');
+  await app.see('Total $9.00');
+
+  await app.tap('Categories', 'Stall fees, 1 expense', 'Delete');
+  await app.answer('Move to Other');
+  await expect(app.button('Other, 1 expense')).toBeVisible();
+  await app.tap('Back', /^Saturday.*Other/, 'Delete');
+  await app.answer('Delete');
+  await app.see('Total $0.00');
+});
+
+test('an earlier start offers 30 days or Pro, which also exports the report', async ({
+  app,
+  page,
+}) => {
+  await app.setUp();
+  await spend(app, '25', 'Rent');
+  await app.tap('Reports', 'This year');
+  await expect(app.text('Free reports cover the last 30 days')).toBeVisible();
+  await expect(app.figure('Expenses $25.00')).toBeHidden();
+  await app.tap('Last 30 days');
+  await app.see('Expenses $25.00');
+
+  await app.tap('This year', 'Upgrade', 'Buy');
+  await expect(app.text('Net profit · Jan 1 – Dec 31, 2026')).toBeVisible();
+  const download = page.waitForEvent('download');
+  await app.tap('Export CSV');
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    'Net profit,2026-01-01,2026-12-31,-25.00',
+  );
+});
+
+test.describe('in Britain', () => {
+  test.use({ locale: 'en-GB', timezoneId: 'Europe/London' });
+
+  test('typed dates put the day first, must exist, and are swapped if reversed', async ({
+    app,
+  }) => {
+    await app.setUp();
+    await app.tap('Expenses');
+    await typeRange(app, '31/2/2026', '1/3/26');
+    await expect(app.text('Enter a date like 25/03/2026')).toBeVisible();
+    await app.fill({ From: '12/3/2026' });
+    await app.tap('Apply');
+    await expect(app.text('1 Mar – 12 Mar 2026')).toBeVisible();
+  });
+});

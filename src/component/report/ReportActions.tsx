@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { exportReport } from '../../api/report/exportReport';
+import type { DayRange } from '../../api/value/day';
+import { Key } from '../common/Key';
+import { Cells } from '../common/Layout';
+import { JobProgress } from '../transfer/JobProgress';
+import { useJob } from '../transfer/useJob';
+
+const WORDS = { label: 'Exporting the report', failure: "Couldn't export the report; try again" };
+
+export function ReportActions({ range }: { range: DayRange }): ReactElement {
+  const { navigate } = useNavigation();
+  const job = useJob();
+  return (
+    <JobProgress job={job}>
+      <Cells>
+        <Key
+          label="All records"
+          name="All records for your accountant"
+          shape="large"
+          onPress={() => navigate('Export')}
+        />
+        <Key
+          label="Export CSV"
+          tone="main"
+          shape="large"
+          onPress={() => job.run(WORDS, (books, run) => exportReport(books, range, run))}
+        />
+      </Cells>
+    </JobProgress>
+  );
+}

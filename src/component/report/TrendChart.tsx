@@ -1,0 +1,107 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Trend } from '../../api/report/trend';
+import type { Day } from '../../api/value/day';
+import { useFormat } from '../common/business';
+import { Key } from '../common/Key';
+import { Column, Panel, Row } from '../common/Layout';
+import { Measured } from '../common/Measured';
+import { Text } from '../common/Text';
+import { space, useColors } from '../common/theme';
+import { stretchAround, worthDrawing } from './longTrend';
+import { trendColors } from './TrendBars';
+import { TrendPlot } from './TrendPlot';
+import { bestOf, bucketName } from './trendText';
+
+function Legend({ color, text }: { color: string; text: string }) {
+  return (
+    <Row gap="xs">
+      <View style={[styles.swatch, { backgroundColor: color }]} />
+      <Text variant="label">{text}</Text>
+    </Row>
+  );
+}
+
+/** Revenue and gross profit over time, with the exact figures of one bar: at first, the best. */
+export function TrendChart({ trend }: { trend: Trend }): ReactElement {
+  const format = useFormat();
+  const ink = trendColors(useColors());
+  const { unit } = trend;
+  const buckets = worthDrawing(trend.buckets);
+  const [chosen, setChosen] = useState<Day>();
+  const best = bestOf(buckets);
+  const marked = buckets.find(bucket => bucket.from === chosen) ?? best;
+  const at = marked ? buckets.indexOf(marked) : buckets.length - 1;
+  const shown = stretchAround(buckets, at);
+  const partial = shown.length < buckets.length;
+
+  const step = (label: string, icon: 'chevron-left' | 'chevron-right', by: number) => {
+    const next = Math.min(Math.max(at + by * (partial ? 12 : 1), 0), buckets.length - 1);
+    return (
+      <Key
+        label={`${label} ${partial ? 'year' : unit}`}
+        icon={icon}
+        shape="icon"
+        disabled={next === at}
+        onPress={() => setChosen(buckets[next].from)}
+      />
+    );
+  };
+
+  return (
+    <Panel>
+      <Row style={styles.title}>
+        <Text variant="heading" role="heading" aria-level={2}>
+          Sales trend
+        </Text>
+        <Text variant="caption" color="muted">
+          By {unit}
+          {partial && ` · ${shown.length} of ${buckets.length}`}
+          {!partial && buckets.length < trend.buckets.length && ' · first sale to last'}
+        </Text>
+      </Row>
+      <Measured>
+        {width => (
+          <TrendPlot
+            trend={trend}
+            shown={shown}
+            marked={best && marked}
+            onMark={bucket => setChosen(bucket.from)}
+            width={width}
+          />
+        )}
+      </Measured>
+      {best && marked ? (
+        <Column gap="sm" aria-live="polite">
+          <Row>
+            {buckets.length > 1 && step('Previous', 'chevron-left', -1)}
+            <Column fill>
+              <Text variant="label" color="muted" align="center">
+                {bucketName(marked, format)}
+                {marked === best && buckets.length > 1 && ` · best ${unit}`}
+              </Text>
+            </Column>
+            {buckets.length > 1 && step('Next', 'chevron-right', 1)}
+          </Row>
+          <Row wrap style={styles.legends}>
+            <Legend color={ink.revenue} text={`Revenue ${format.money(marked.revenue)}`} />
+            <Legend
+              color={marked.profit < 0 ? ink.loss : ink.profit}
+              text={`Gross profit ${format.money(marked.profit)}`}
+            />
+          </Row>
+        </Column>
+      ) : (
+        <Text color="muted" align="center">
+          Nothing to draw. Try a longer period.
+        </Text>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { justifyContent: 'space-between', flexWrap: 'wrap' },
+  legends: { justifyContent: 'center', columnGap: space.lg, rowGap: 2 },
+  swatch: { width: space.md, height: space.md, borderRadius: 2 },
+});

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Bucket, Trend } from '../../api/report/trend';
+import { useFormat } from '../common/business';
+import { Column, Row } from '../common/Layout';
+import { Text } from '../common/Text';
+import { themed } from '../common/theme';
+import { TrendBars } from './TrendBars';
+import { axisLabel, describeTrend } from './trendText';
+
+const HEIGHT = 140;
+const LEAST_SIDE = 4;
+
+interface Props {
+  trend: Trend;
+  /** The buckets that are in view. They are drawn to the scale of the whole trend. */
+  shown: readonly Bucket[];
+  marked: Bucket | undefined;
+  onMark: (bucket: Bucket) => void;
+  width: number;
+}
+
+/** The bars, between lines for the highest revenue and the largest loss. A tap marks a bar. */
+export function TrendPlot({ trend, shown, marked, onMark, width }: Props): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const top = Math.max(...trend.buckets.map(bucket => bucket.revenue));
+  const bottom = Math.min(0, ...trend.buckets.map(bucket => bucket.profit));
+  const scale = Math.max(1, top - bottom) / HEIGHT;
+  const below = bottom < 0 ? Math.max(-bottom / scale, LEAST_SIDE) : 0;
+  const above = top === 0 && bottom === 0 ? HEIGHT / 4 : Math.max(top / scale, LEAST_SIDE);
+  const slot = width / shown.length;
+  const at = marked ? shown.indexOf(marked) : -1;
+  const middle = shown.length % 2 === 1 || shown.length > 12 ? [Math.floor(shown.length / 2)] : [];
+  const ticks = [...new Set([0, ...middle, shown.length - 1])];
+  const caption = (text: string, key?: number) => (
+    <Text key={key} variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+      {text}
+    </Text>
+  );
+
+  return (
+    <Column gap="xs" accessible role="img" aria-label={describeTrend(trend, format)}>
+      {caption(format.money(top))}
+      <View
+        style={{ height: above + below }}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={({ nativeEvent }) => {
+          const bucket = shown[Math.floor(nativeEvent.locationX / slot)];
+          return bucket && onMark(bucket);
+        }}
+      >
+        <View style={styles.drawing}>
+          {at >= 0 && shown.length > 1 && (
+            <View style={[styles.mark, { left: at * slot, width: slot }]} />
+          )}
+          <View style={[styles.rule, styles.top]} />
+          {below > 0 && <View style={[styles.rule, styles.bottom]} />}
+          <TrendBars buckets={shown} scale={scale} above={above} below={below} width={width} />
+          <View style={[styles.rule, styles.zero, { top: above - 1 }]} />
+        </View>
+      </View>
+      {bottom < 0 && caption(format.money(bottom))}
+      <Row style={ticks.length > 1 ? styles.spread : styles.centred}>
+        {ticks.map(index => caption(axisLabel(shown[index], trend.unit, format), index))}
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themed(colors => ({
+  drawing: { flex: 1, overflow: 'hidden', pointerEvents: 'none' },
+  mark: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    backgroundColor: colors.line,
+  },
+  rule: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.line },
+  top: { top: 0 },
+  bottom: { bottom: 0 },
+  zero: { backgroundColor: colors.outline },
+  spread: { justifyContent: 'space-between' },
+  centred: { justifyContent: 'center' },
+}));

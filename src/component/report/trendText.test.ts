@@ -1,0 +1,25 @@
+import { createFormat } from '../../api/value/format';
+import { describeTrend } from './trendText';
+
+const format = createFormat({ tag: 'en-US' }, 'USD');
+const NONE = { sales: 0, revenue: 0, profit: 0 };
+
+test('the description names the best and the worst, and a part of a month by its days', () => {
+  const buckets = [
+    { from: '2026-01-20', to: '2026-01-31', sales: 1, revenue: 100, profit: -250 },
+    { from: '2026-02-01', to: '2026-02-28', sales: 2, revenue: 900, profit: 400 },
+    { from: '2026-03-01', to: '2026-03-31', ...NONE },
+  ];
+  expect(describeTrend({ unit: 'month', buckets }, format)).toBe(
+    'Sales trend by month, Jan 20 – Mar 31, 2026. Sales in 2 of 3 months. ' +
+      'Best: Feb 2026, revenue $9.00, gross profit $4.00. ' +
+      '1 month at a loss. Worst: Jan 20 – Jan 31, 2026, revenue $1.00, gross profit -$2.50',
+  );
+});
+
+test('the description says when there were no sales', () => {
+  const buckets = [{ from: '2026-03-01', to: '2026-03-01', ...NONE }];
+  expect(describeTrend({ unit: 'day', buckets }, format)).toBe(
+    'Sales trend by day, Mar 1, 2026. No sales',
+  );
+});

@@ -1,0 +1,39 @@
+import type { Bucket, Trend, TrendUnit } from '../../api/report/trend';
+import { calendarRange } from '../../api/value/day';
+import type { Format } from '../../api/value/format';
+
+/** A bucket's dates. Only a whole month goes by its name. */
+export function bucketName(bucket: Bucket, format: Format): string {
+  const month = calendarRange('month', bucket.from);
+  return month.from === bucket.from && month.to === bucket.to
+    ? format.day(bucket.from, 'month')
+    : format.range(bucket);
+}
+
+export function axisLabel(bucket: Bucket, unit: TrendUnit, format: Format): string {
+  return format.day(bucket.from, unit === 'month' ? 'month' : 'short');
+}
+
+/** The bucket with the most revenue, of those with sales. */
+export function bestOf(buckets: readonly Bucket[]): Bucket | undefined {
+  return buckets.filter(bucket => bucket.sales > 0).sort((a, b) => b.revenue - a.revenue)[0];
+}
+
+/** What the chart shows, for those who cannot see it. */
+export function describeTrend({ unit, buckets }: Trend, format: Format): string {
+  const span = format.range({ from: buckets[0].from, to: buckets[buckets.length - 1].to });
+  const sold = buckets.filter(bucket => bucket.sales > 0);
+  const losses = sold.filter(bucket => bucket.profit < 0).sort((a, b) => a.profit - b.profit);
+  const best = bestOf(buckets);
+  const figures = (bucket: Bucket) =>
+    `${bucketName(bucket, format)}, revenue ${format.money(bucket.revenue)}, ` +
+    `gross profit ${format.money(bucket.profit)}`;
+  return [
+    `Sales trend by ${unit}, ${span}`,
+    best ? `Sales in ${sold.length} of ${format.count(buckets.length, unit)}` : 'No sales',
+    best && `Best: ${figures(best)}`,
+    losses[0] && `${format.count(losses.length, unit)} at a loss. Worst: ${figures(losses[0])}`,
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
