@@ -1,6 +1,111 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../common/EmptyState';
+import { Key } from '../common/Key';
+import { Column, Panel } from '../common/Layout';
+import { useWide } from '../common/pane';
 import { Screen } from '../common/Screen';
+import { Scroll } from '../common/Scroll';
+import { Text } from '../common/Text';
+import { space } from '../common/theme';
+import { ColumnsSheet } from './import/ColumnsSheet';
+import { EncodingKey } from './import/EncodingKey';
+import { ImportKeys } from './import/ImportKeys';
+import { Review } from './import/Review';
+import { StepList } from './import/StepList';
+import { useImport } from './import/useImport';
+import { JobProgress } from './JobProgress';
+
+const TITLE = 'Import items';
+const HINTS = [
+  ['From a spreadsheet', 'Save it as CSV, with headings such as Name, Quantity, Cost and Price.'],
+  [
+    'From another app',
+    'Export your items as CSV from Square, Shopify, Loyverse, WooCommerce, Zoho or Etsy.',
+  ],
+];
+
+function Welcome() {
+  return (
+    <>
+      <EmptyState
+        icon="file-upload-outline"
+        title="Bring your items in"
+        text="You see every row first, and nothing changes until you import."
+      />
+      <Panel>
+        {HINTS.map(([title, text]) => (
+          <Column key={title} gap="xs">
+            <Text variant="strong">{title}</Text>
+            <Text color="muted">{text}</Text>
+          </Column>
+        ))}
+      </Panel>
+    </>
+  );
+}
 
 export function ImportScreen(): ReactElement {
-  return <Screen title="Import">{null}</Screen>;
+  const wide = useWide();
+  const { preview, job, pick, revise, start } = useImport();
+  const [mapping, setMapping] = useState(false);
+
+  if (!preview?.sheet) {
+    return (
+      <Screen
+        title={TITLE}
+        footer={
+          <JobProgress job={job}>
+            <Key label="Choose file" icon="file-outline" tone="main" shape="large" onPress={pick} />
+          </JobProgress>
+        }
+      >
+        {preview ? (
+          <EmptyState icon="alert-outline" title={preview.fileName} text={preview.reason}>
+            <EncodingKey encoding={preview.encoding} onChange={encoding => revise({ encoding })} />
+          </EmptyState>
+        ) : (
+          <Welcome />
+        )}
+      </Screen>
+    );
+  }
+
+  const review = <Review preview={preview} revise={revise} onColumns={() => setMapping(true)} />;
+  return (
+    <Screen
+      title={TITLE}
+      scroll={false}
+      full={wide}
+      actions={<Key label="Change file" shape="small" onPress={pick} />}
+      footer={
+        <JobProgress job={job}>
+          <ImportKeys preview={preview} onImport={start} />
+        </JobProgress>
+      }
+    >
+      <Column fill style={styles.panes}>
+        {wide && (
+          <Column style={styles.side}>
+            <Scroll contentContainerStyle={styles.review}>{review}</Scroll>
+          </Column>
+        )}
+        <StepList steps={preview.plan.steps}>{!wide && review}</StepList>
+      </Column>
+      {mapping && (
+        <ColumnsSheet
+          preview={preview}
+          job={job}
+          revise={revise}
+          onClose={() => setMapping(false)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  panes: { flexDirection: 'row' },
+  side: { width: '42%', minWidth: 340, maxWidth: 480 },
+  review: { paddingLeft: space.lg, paddingBottom: space.lg },
+});

@@ -1,0 +1,59 @@
+import { expect, test, type App } from './app';
+
+async function choose(app: App, content: string | Buffer, key = 'Choose file') {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.tap(key);
+  await (
+    await chooser
+  ).setFiles({ name: 'stock.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.setUp();
+  await app.tap('Items', 'Import items');
+});
+
+test('a European sheet is corrected, imported, and then updates its items @both', async ({
+  app,
+}) => {
+  const sheet = (price: string, quantity: string) =>
+    Buffer.from(`Name;Qty;Cost;Tag\r\nCrêpe pan;${quantity};4;${price}\r\n;1;1;1\r\n`, 'latin1');
+  const correct = async () => {
+    await app.tap('Encoding: Unicode (UTF-8)', 'Western European');
+    await expect(app.text('Crêpe pan')).toBeVisible();
+    await app.tap('Change columns', /^Sale price/, /^Tag/, 'Done');
+  };
+  await choose(app, sheet('1.250', '3'));
+  await expect(app.text("Row 2 has letters that can't be read").first()).toBeVisible();
+  await expect(app.button('Import')).toBeDisabled();
+  await correct();
+  await app.tap('1250', '1 to check');
+  await expect(app.text('Left out: it has no name.')).toBeVisible();
+  await app.tap('Import 1 item');
+  await expect(app.button(/^Crêpe pan, 3 in stock, \$1,250\.00/)).toBeVisible();
+
+  await app.page.goto('/import');
+  await choose(app, sheet('9,50', '8'));
+  await correct();
+  await expect(app.button('Nothing to import')).toBeDisabled();
+  await app.tap('Update them', 'Import 1 item');
+  await expect(app.button(/^Crêpe pan, 3 in stock, \$9\.50/)).toBeVisible();
+});
+
+test('past the free limit, the rows that fit come in, and the rest after Upgrade', async ({
+  app,
+}) => {
+  const sheet = `Name,Qty,Cost,Price\n${Array.from({ length: 60 }, (_, n) => `Peg ${n},1,1,2`).join('\n')}`;
+  await choose(app, 'PK\x03\x04');
+  await expect(app.text('Save it as CSV first')).toBeVisible();
+  await choose(app, sheet);
+  await app.tap('Import the 50 that fit');
+  await expect(app.text('50 items added, 10 rows left out')).toBeVisible();
+
+  await app.page.goto('/import');
+  await choose(app, sheet);
+  await app.tap('Upgrade', 'Buy', 'Import 10 items');
+  await expect(app.text('10 items added')).toBeVisible();
+  await app.home();
+  await app.see('Inventory value $60.00');
+});

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FREE_ITEMS } from '../../../api/pro/limits';
+import type { Readable } from '../../../api/transfer/import/preview';
+import { useFormat } from '../../common/business';
+import { Key } from '../../common/Key';
+import { Cells } from '../../common/Layout';
+import { Text } from '../../common/Text';
+
+interface Props {
+  preview: Readable;
+  onImport: () => void;
+}
+
+export function ImportKeys({ preview: { reading, plan }, onImport }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const { add, update, overLimit } = plan.counts;
+  const count = add + update;
+
+  if (reading.hold || overLimit === 0) {
+    const ready = count > 0 ? `Import ${format.count(count, 'item')}` : 'Nothing to import';
+    return (
+      <Key
+        label={reading.hold ? 'Import' : ready}
+        tone="main"
+        shape="large"
+        disabled={reading.hold !== null || count === 0}
+        onPress={onImport}
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="label" align="center">
+        {`The free plan holds ${FREE_ITEMS} items, so ${format.count(overLimit, "doesn't", "don't")} fit.`}
+      </Text>
+      <Cells>
+        {count > 0 && (
+          <Key
+            label={`Import the ${format.count(count, 'that fits', 'that fit')}`}
+            shape="large"
+            onPress={onImport}
+          />
+        )}
+        <Key
+          label="Upgrade"
+          tone="main"
+          shape="large"
+          onPress={() => navigate('Paywall', { limit: 'items' })}
+        />
+      </Cells>
+    </>
+  );
+}

@@ -1,0 +1,150 @@
+import type { ReactElement } from 'react';
+import { FIELD_LABELS, SHOWN_FIELDS } from '../../../api/transfer/import/headings';
+import type { NumberQuestion } from '../../../api/transfer/import/marks';
+import type { Readable } from '../../../api/transfer/import/preview';
+import { useFormat } from '../../common/business';
+import { Choices } from '../../common/Choices';
+import { Key } from '../../common/Key';
+import { Cells, Column, Display, Panel } from '../../common/Layout';
+import { Notice } from '../../common/Notice';
+import { Text } from '../../common/Text';
+import { Toggle } from '../../common/Toggle';
+import { EncodingKey } from './EncodingKey';
+import type { Revise } from './useImport';
+import { columnsText, planLines } from './words';
+
+const EXISTING = [
+  { value: 'skip', label: 'Skip them' },
+  { value: 'update', label: 'Update them' },
+] as const;
+
+interface Props {
+  preview: Readable;
+  revise: Revise;
+}
+
+function Summary({ preview: { fileName, reading, plan } }: Pick<Props, 'preview'>) {
+  const format = useFormat();
+  const { steps, counts } = plan;
+  return (
+    <Display gap="xs">
+      <Text variant="label" color="glowMuted" numberOfLines={1}>
+        {[reading.source.name, fileName].filter(Boolean).join(' · ')}
+      </Text>
+      <Text variant="title" color="glow">
+        {format.count(steps.length - counts.leftOut, 'item')}
+      </Text>
+      <Text variant="label" color="glowMuted">
+        {planLines(counts, format).join(' · ') || 'Nothing to import yet'}
+      </Text>
+    </Display>
+  );
+}
+
+function Question({ preview, revise, question }: Props & { question: NumberQuestion }) {
+  const { corrections } = preview;
+  const { field, row, text, readings, answer } = question;
+  const label = FIELD_LABELS[field];
+  return (
+    <Notice
+      tone={answer ? 'good' : 'warning'}
+      icon="help-circle-outline"
+      text={`${label} in row ${row} is “${text}”. Which number is that? Others like it are read the same way.`}
+    >
+      <Column fill>
+        <Choices
+          label={`${label} in row ${row}`}
+          choices={readings}
+          value={answer}
+          onChange={mark =>
+            revise({
+              corrections: { ...corrections, marks: { ...corrections.marks, [field]: mark } },
+            })
+          }
+        />
+      </Column>
+    </Notice>
+  );
+}
+
+function Existing({ preview: { plan, choices }, revise }: Props) {
+  const format = useFormat();
+  const count = plan.counts.skip + plan.counts.update + plan.counts.unchanged;
+  if (count === 0 && choices.existing === 'skip') {
+    return null;
+  }
+  return (
+    <Panel>
+      <Text variant="strong">
+        {`${format.count(count, 'row matches an item', 'rows match items')} that you have`}
+      </Text>
+      <Choices
+        label="Items that you have"
+        choices={EXISTING}
+        value={choices.existing}
+        onChange={existing => revise({ choices: { ...choices, existing } })}
+      />
+      {choices.existing === 'update' && (
+        <Toggle
+          label="Update stock too"
+          hint="Replaces your counts with the file's. A blank cell never changes anything."
+          value={choices.updateStock}
+          onChange={updateStock => revise({ choices: { ...choices, updateStock } })}
+        />
+      )}
+    </Panel>
+  );
+}
+
+/** What the file holds, and all that the owner can decide about it. */
+export function Review({
+  preview,
+  revise,
+  onColumns,
+}: Props & { onColumns: () => void }): ReactElement {
+  const { sheet, reading, encoding } = preview;
+  const { hold, questions, remarks } = reading;
+  const encodingKey = (
+    <EncodingKey encoding={encoding} onChange={next => revise({ encoding: next })} />
+  );
+  const matched = SHOWN_FIELDS.filter(field => columnsText(reading, field));
+  return (
+    <Column gap="md">
+      <Summary preview={preview} />
+      {hold?.needs === 'encoding' && (
+        <Notice tone="warning" text={`${hold.message} Choose the one that makes it read well.`}>
+          <Column fill>{encodingKey}</Column>
+        </Notice>
+      )}
+      {hold?.needs === 'columns' && (
+        <Notice tone="warning" text={`${hold.message} Choose the column that holds the names.`} />
+      )}
+      {hold?.needs === 'items' && <Notice tone="warning" text={hold.message} />}
+      {questions.map(question => (
+        <Question key={question.field} preview={preview} revise={revise} question={question} />
+      ))}
+      {remarks.map(({ row, message }) => (
+        <Notice key={`${row} ${message}`} tone="warning" text={`Row ${row}: ${message}`} />
+      ))}
+      <Existing preview={preview} revise={revise} />
+      <Panel>
+        {matched.length > 0 && (
+          <Cells min={90}>
+            {matched.map(field => (
+              <Column key={field} accessible>
+                <Text variant="caption" color="muted">
+                  {FIELD_LABELS[field]}
+                </Text>
+                <Text variant="label" numberOfLines={1}>
+                  {columnsText(reading, field)}
+                </Text>
+              </Column>
+            ))}
+          </Cells>
+        )}
+        <Key label="Change columns" icon="table-edit" shape="small" onPress={onColumns} />
+        {!sheet.marked && hold?.needs !== 'encoding' && encodingKey}
+      </Panel>
+    </Column>
+  );
+}
