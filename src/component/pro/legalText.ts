@@ -21,7 +21,7 @@ export const PRIVACY: LegalText = {
       title: "Your phone's own backup",
       paragraphs: [
         "If your phone backs itself up, or you transfer it to a new phone, your records go with it. Your phone's settings decide this, and Apple's or Google's terms apply.",
-        "On Android this needs version 9 or later. The cloud backup there also needs a screen lock, which encrypts it, and stops once your records pass 25 MB. Make backups of your own in Settings too.",
+        'On Android this needs version 9 or later. The cloud backup there also needs a screen lock, which encrypts it, and stops once your records pass 25 MB. Make backups of your own in Settings too.',
       ],
     },
     {
