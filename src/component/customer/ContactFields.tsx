@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
 import { FormText } from '../common/form';
-import { Cells } from '../common/Layout';
 
 type Contact = Record<'phone' | 'email' | 'address', string>;
 
@@ -14,16 +13,14 @@ export function ContactFields<Values extends Contact, Output>({
   const bind = (name: keyof Contact) => ({ control, name: name as FieldPath<Values> });
   return (
     <>
-      <Cells min={220}>
-        <FormText {...bind('phone')} label="Phone" inputMode="tel" />
-        <FormText
-          {...bind('email')}
-          label="Email"
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      </Cells>
+      <FormText {...bind('phone')} label="Phone" inputMode="tel" />
+      <FormText
+        {...bind('email')}
+        label="Email"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       <FormText {...bind('address')} label="Address" autoCapitalize="words" multiline />
     </>
   );

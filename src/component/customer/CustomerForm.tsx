@@ -71,7 +71,7 @@ export function CustomerForm({
           control={control}
           name="notes"
           label="Notes"
-          hint="Only you see these. They are never printed."
+          hint="Never printed on an invoice."
           multiline
         />
       </Panel>

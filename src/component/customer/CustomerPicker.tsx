@@ -3,9 +3,12 @@ import { StyleSheet } from 'react-native';
 import { REMOVED_CUSTOMER, type CustomerInput } from '../../api/customer/customers';
 import { getCustomer } from '../../api/customer/findCustomers';
 import { useRead } from '../common/books';
+import { Icon } from '../common/Icon';
 import { Key } from '../common/Key';
 import { Row } from '../common/Layout';
 import { Sheet } from '../common/Sheet';
+import { Text } from '../common/Text';
+import { useColors } from '../common/theme';
 import { CustomerForm } from './CustomerForm';
 import { CustomerList } from './CustomerList';
 
@@ -39,12 +42,16 @@ function Chosen({ id, onPress }: { id: number; onPress: () => void }) {
     <Key
       label={name}
       name={`Customer ${name}`}
-      icon="account"
       shape="small"
       selected
       onPress={onPress}
       style={styles.key}
-    />
+    >
+      <Icon name="account" color={useColors().onTint} />
+      <Text variant="label" color="onTint" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+    </Key>
   );
 }
 
@@ -83,4 +90,4 @@ export function CustomerPicker({ value, onChange, canAdd }: Props): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ key: { flex: 1 } });
+const styles = StyleSheet.create({ key: { flex: 1 }, name: { flexShrink: 1 } });

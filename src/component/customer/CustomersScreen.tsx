@@ -3,14 +3,12 @@ import type { CustomerInput } from '../../api/customer/customers';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState } from '../common/EmptyState';
 import { ListAndDetail } from '../common/ListAndDetail';
-import { useWide } from '../common/pane';
 import { Sheet } from '../common/Sheet';
 import { CustomerView } from './CustomerDetailScreen';
 import { CustomerForm } from './CustomerForm';
 import { CustomerList } from './CustomerList';
 
 export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): ReactElement {
-  const wide = useWide();
   const [draft, setDraft] = useState<Partial<CustomerInput>>();
   const closeForm = () => setDraft(undefined);
   return (
@@ -26,12 +24,7 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
       }
       list={(open, opened) => (
         <>
-          <CustomerList
-            title="Customers"
-            selected={opened}
-            onOpen={open}
-            onAdd={wide ? setDraft : () => navigation.navigate('CustomerEdit')}
-          />
+          <CustomerList title="Customers" selected={opened} onOpen={open} onAdd={setDraft} />
           {draft && (
             <Sheet label="New customer" onClose={closeForm}>
               <CustomerForm

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { listSales, sumSales, type SaleCursor, type SaleRow } from '../../api/sale/findSales';
 import { rangeOf, type Period } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';
@@ -9,13 +10,15 @@ import { RangePicker, usePeriodText } from '../common/dates';
 import { EmptyState } from '../common/EmptyState';
 import { Figure } from '../common/Figure';
 import { Key } from '../common/Key';
-import { Cells, Column, Display } from '../common/Layout';
+import { Column, Display, Row } from '../common/Layout';
 import { ListAndDetail } from '../common/ListAndDetail';
 import { PagedList } from '../common/PagedList';
 import { Screen } from '../common/Screen';
 import { CustomerPicker } from '../customer/CustomerPicker';
 import { SaleView } from './SaleDetailScreen';
 import { SaleListRow } from './SaleListRow';
+
+const PICKER_WIDTH = 170;
 
 function NoSales({ unpaid, narrowed }: { unpaid: boolean; narrowed: boolean }) {
   const { navigate } = useNavigation();
@@ -50,6 +53,7 @@ function NoSales({ unpaid, narrowed }: { unpaid: boolean; narrowed: boolean }) {
 
 export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactElement {
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const [period, setPeriod] = useState<Period>('all');
   const dates = usePeriodText(period);
   const { unpaid = false, customerId } = route.params ?? {};
@@ -63,19 +67,20 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactE
         value={period}
         onChange={setPeriod}
       />
-      <Cells min={150}>
+      <Row wrap gap="xs">
         <Key
           label="Unpaid only"
-          icon="clock-outline"
           shape="small"
           selected={unpaid}
           onPress={() => navigation.setParams({ unpaid: !unpaid })}
         />
-        <CustomerPicker
-          value={customerId ?? null}
-          onChange={id => navigation.setParams({ customerId: id ?? undefined })}
-        />
-      </Cells>
+        <Column style={[styles.picker, { flexBasis: PICKER_WIDTH * fontScale }]}>
+          <CustomerPicker
+            value={customerId ?? null}
+            onChange={id => navigation.setParams({ customerId: id ?? undefined })}
+          />
+        </Column>
+      </Row>
       {sum && (
         <Display>
           <Figure
@@ -115,3 +120,5 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactE
     />
   );
 }
+
+const styles = StyleSheet.create({ picker: { flexGrow: 1, flexShrink: 1 } });

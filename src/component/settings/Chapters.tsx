@@ -1,5 +1,6 @@
 import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, type NativeScrollEvent } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { sum } from '../../api/value/exact';
 import { Choices } from '../common/Choices';
 import { Column } from '../common/Layout';
 import { useWide } from '../common/pane';
@@ -15,68 +16,60 @@ interface Chapter {
 /** How far above a chapter's top the page counts as having reached it. */
 const LEAD = 120;
 
-function OneColumn({ chapters }: { chapters: readonly Chapter[] }) {
+/** A long page with keys that jump to its parts. A tablet shows the two halves side by side. */
+export function Chapters({ halves }: { halves: readonly (readonly Chapter[])[] }): ReactElement {
+  const wide = useWide();
+  const labels = halves.flat().map(chapter => chapter.label);
   const scroll = useRef<ComponentRef<typeof Scroll>>(null);
-  const heights = useRef<number[]>([]);
-  const [current, setCurrent] = useState(0);
+  const heights = useRef(new Map<string, number>());
+  const [current, setCurrent] = useState(labels[0]);
+
   // From heights, since a browser reports no layout for a view that only moves.
-  const topOf = (index: number) => heights.current.slice(0, index).reduce((a, b) => a + b, 0);
-  const follow = ({ contentOffset }: NativeScrollEvent) =>
-    setCurrent(chapters.slice(1).filter((_, at) => topOf(at + 1) - LEAD <= contentOffset.y).length);
-  const jump = (index: number) => {
-    scroll.current?.scrollTo({ y: topOf(index), animated: false });
-    setCurrent(index);
+  const topOf = (label: string) =>
+    sum(labels.slice(0, labels.indexOf(label)).map(above => heights.current.get(above) ?? 0));
+  const follow = (offset: number) =>
+    setCurrent(labels.filter(label => topOf(label) - LEAD <= offset).at(-1) ?? labels[0]);
+  const jump = (label: string) => {
+    scroll.current?.scrollTo({ y: topOf(label), animated: false });
+    setCurrent(label);
   };
+
   return (
     <>
-      <Toolbar>
-        <Choices
-          label="Go to"
-          choices={chapters.map(({ label }, value) => ({ value, label }))}
-          value={current}
-          onChange={jump}
-        />
-      </Toolbar>
+      {!wide && (
+        <Toolbar>
+          <Choices
+            label="Go to"
+            choices={labels.map(label => ({ value: label, label }))}
+            value={current}
+            onChange={jump}
+          />
+        </Toolbar>
+      )}
       <Scroll
         ref={scroll}
-        onScroll={({ nativeEvent }) => follow(nativeEvent)}
+        onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
         scrollEventThrottle={16}
-        contentContainerStyle={styles.page}
+        contentContainerStyle={[styles.page, wide && styles.halves]}
       >
-        {chapters.map(({ label, content }, index) => (
-          <Column
-            key={label}
-            gap="xl"
-            style={styles.chapter}
-            onLayout={({ nativeEvent }) => {
-              heights.current[index] = nativeEvent.layout.height;
-            }}
-          >
-            {content}
+        {halves.map(half => (
+          <Column key={half[0].label} fill={wide}>
+            {half.map(({ label, content }) => (
+              <Column
+                key={label}
+                gap="xl"
+                style={styles.chapter}
+                onLayout={({ nativeEvent }) => {
+                  heights.current.set(label, nativeEvent.layout.height);
+                }}
+              >
+                {content}
+              </Column>
+            ))}
           </Column>
         ))}
       </Scroll>
     </>
-  );
-}
-
-/** A long page with keys that jump to its parts. A tablet shows the two halves side by side. */
-export function Chapters({ halves }: { halves: readonly (readonly Chapter[])[] }): ReactElement {
-  if (!useWide()) {
-    return <OneColumn chapters={halves.flat()} />;
-  }
-  return (
-    <Scroll contentContainerStyle={[styles.page, styles.halves]}>
-      {halves.map(half => (
-        <Column key={half[0].label} fill>
-          {half.map(({ label, content }) => (
-            <Column key={label} gap="xl" style={styles.chapter}>
-              {content}
-            </Column>
-          ))}
-        </Column>
-      ))}
-    </Scroll>
   );
 }
 

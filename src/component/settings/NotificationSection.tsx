@@ -59,7 +59,7 @@ export function NotificationSection({ control }: SectionProps): ReactElement {
         />
         {silent && refused && <Blocked />}
         {silent && !refused && (
-          <Notice icon="bell-outline" text="They need your permission before they can show.">
+          <Notice icon="bell-outline" text="Notifications need your permission first.">
             <Key label="Allow notifications" shape="small" onPress={ask} />
           </Notice>
         )}

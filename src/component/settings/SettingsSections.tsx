@@ -6,6 +6,7 @@ import { CURRENCY_LOCKED, isCurrencyLocked } from '../../api/settings/currency';
 import type { SettingsFields, SettingsInput } from '../../api/settings/saveSettings';
 import { useRead } from '../common/books';
 import { FormNumber, FormText, FormToggle } from '../common/form';
+import type { IconName } from '../common/Icon';
 import { Key } from '../common/Key';
 import { Cells, Column, Divider, Panel, Section } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -106,27 +107,22 @@ export function InvoiceSection({ control }: SectionProps): ReactElement {
   );
 }
 
-const LINKS = [
-  { route: 'Import', label: 'Import items', icon: 'file-upload-outline' },
-  { route: 'Export', label: 'Export CSV', icon: 'file-download-outline' },
-  { route: 'Categories', label: 'Expense categories', icon: 'shape-outline' },
-  { route: 'Privacy', label: 'Privacy', icon: 'shield-lock-outline' },
-] as const;
-
 export function DataSection(): ReactElement {
   const { navigate } = useNavigation();
+  const link = (
+    route: 'Import' | 'Export' | 'Categories' | 'Privacy',
+    label: string,
+    icon: IconName,
+  ) => <Key label={label} icon={icon} shape="stacked" onPress={() => navigate(route)} />;
   return (
     <Section title="Your data">
-      <Cells min={140}>
-        {LINKS.map(({ route, label, icon }) => (
-          <Key
-            key={route}
-            label={label}
-            icon={icon}
-            shape="stacked"
-            onPress={() => navigate(route)}
-          />
-        ))}
+      <Cells>
+        {link('Import', 'Import items', 'file-upload-outline')}
+        {link('Export', 'Export CSV', 'file-download-outline')}
+      </Cells>
+      <Cells>
+        {link('Categories', 'Expense categories', 'shape-outline')}
+        {link('Privacy', 'Privacy', 'shield-lock-outline')}
       </Cells>
     </Section>
   );
