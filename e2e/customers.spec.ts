@@ -47,6 +47,7 @@ test('a customer added in New Sale builds a history, and pays up @both', async (
 
 test('a customer is added, corrected and found under the new name @both', async ({ app }) => {
   await app.tap('Customers', 'Add customer');
+  await expect(app.field('Name')).toBeFocused();
   await app.fill({ Name: 'Tom', Email: 'tom@example' });
   await app.tap('Save');
   await expect(app.text('Enter an email like name@example.com')).toBeVisible();
