@@ -10,12 +10,17 @@ export interface Unreadable {
 /** What a number field holds: whole units, nothing, or text that could not be read. */
 export type Entry = number | null | Unreadable;
 
-export function readEntry(text: string, decimals: number, marks: Marks): Entry {
+export function readEntry(
+  text: string,
+  decimals: number,
+  marks: Marks,
+  { mayLookLikeCode = false }: { mayLookLikeCode?: boolean } = {},
+): Entry {
   if (text.trim() === '') {
     return null;
   }
   // A scanner types into whichever field has the focus.
-  if (isProductCode(text.trim())) {
+  if (!mayLookLikeCode && isProductCode(text.trim())) {
     return { text, problem: 'That looks like a barcode. If it is an amount, group its digits' };
   }
   const decimal = readDecimal(text, marks);

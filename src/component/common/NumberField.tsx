@@ -47,7 +47,7 @@ export function useNumberInput({ kind, value, onChange }: NumberProps): NumberIn
       inputMode: decimals === 0 ? 'numeric' : 'decimal',
       selectTextOnFocus: true,
       onChangeText: next => {
-        const entry = readEntry(next, decimals, marks);
+        const entry = readEntry(next, decimals, marks, { mayLookLikeCode: kind === 'count' });
         setTyped({ text: next, entry });
         onChange(entry);
       },

@@ -17,6 +17,7 @@ import { Screen } from '../common/Screen';
 import { space } from '../common/theme';
 import { SaleActions } from './SaleActions';
 import { SaleBreakdown, SaleHeadline } from './SaleSummary';
+import { useNewSale } from './useNewSale';
 
 function Line({ line }: { line: SaleLine }) {
   const format = useFormat();
@@ -36,7 +37,8 @@ async function saleAndCustomer(books: Books, id: number) {
   return sale && { sale, customer };
 }
 
-export function SaleView({ id, onNewSale }: { id: number; onNewSale: () => void }): ReactElement {
+export function SaleView({ id }: { id: number }): ReactElement {
+  const onNewSale = useNewSale();
   const { navigate } = useNavigation();
   const query = useRead(['saleAndCustomer', id], books => saleAndCustomer(books, id));
   return (
@@ -85,9 +87,8 @@ export function SaleView({ id, onNewSale }: { id: number; onNewSale: () => void 
   );
 }
 
-export function SaleDetailScreen({ navigation, route }: ScreenProps<'SaleDetail'>): ReactElement {
-  // Replacing keeps the stack short through a day of sales.
-  return <SaleView id={route.params.id} onNewSale={() => navigation.replace('NewSale')} />;
+export function SaleDetailScreen({ route }: ScreenProps<'SaleDetail'>): ReactElement {
+  return <SaleView id={route.params.id} />;
 }
 
 const styles = StyleSheet.create({

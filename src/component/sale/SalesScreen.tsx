@@ -98,7 +98,7 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactE
   return (
     <ListAndDetail<number>
       navigate={id => navigation.navigate('SaleDetail', { id })}
-      detail={id => <SaleView id={id} onNewSale={() => navigation.navigate('NewSale')} />}
+      detail={id => <SaleView id={id} />}
       placeholder={
         <EmptyState
           icon="receipt-text-outline"

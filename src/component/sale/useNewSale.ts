@@ -1,0 +1,13 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
+/**
+ * Opens New Sale straight above Home. The stack stays short through a day of sales, and never
+ * holds an older New Sale whose cart has since been sold or replaced.
+ */
+export function useNewSale(): () => void {
+  const navigation = useNavigation();
+  return () =>
+    navigation.dispatch(state =>
+      CommonActions.reset({ index: 1, routes: [state.routes[0], { name: 'NewSale' }] }),
+    );
+}
