@@ -50,6 +50,16 @@ test('untouched fields follow the books, and typed ones stay', async () => {
   expect(await getSettings(books)).toMatchObject({ address: '1 Market Row', nextInvoiceNo: 41 });
 });
 
+test('an invoice number that would pass for a barcode is taken as typed', async () => {
+  const { books } = await openShop();
+  const { press, fill, text } = await launchApp();
+  await press('Settings');
+  await fill('Next invoice number', '20270001');
+  await press('Save');
+  await text('Settings saved');
+  expect(await getSettings(books)).toMatchObject({ nextInvoiceNo: 20_270_001 });
+});
+
 test('a bad email is shown at its field, and nothing is saved', async () => {
   const { books } = await openShop();
   const { press, fill, text } = await launchApp();
