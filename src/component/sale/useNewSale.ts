@@ -8,6 +8,9 @@ export function useNewSale(): () => void {
   const navigation = useNavigation();
   return () =>
     navigation.dispatch(state =>
-      CommonActions.reset({ index: 1, routes: [state.routes[0], { name: 'NewSale' }] }),
+      CommonActions.reset({
+        index: 1,
+        routes: [{ name: 'Home', key: state.routes[0].key }, { name: 'NewSale' }],
+      }),
     );
 }
