@@ -4,7 +4,7 @@ import { PAGE_SIZE, toPage, type Page } from '../database/page';
 import type { Db } from '../database/tables';
 import { inOrder, type Day, type DayRange } from '../value/day';
 import type { Money, Quantity } from '../value/units';
-import { soldDuring } from './itemTotals';
+import { revenueDuring, soldDuring } from './itemTotals';
 
 const DAYS_IN_PAGE = 366;
 
@@ -21,35 +21,36 @@ export type DayRow = Earnings & { id: Day; sales: number };
 
 const profit = sql<Money>`revenue - cost`.as('profit');
 
-/** The items sold in the range, by revenue. They are ranked first, and only `limit` get names. */
-export function readItemRows(
-  db: Db,
-  range: DayRange,
-  { after = null, limit }: { after?: ItemCursor | null; limit?: number } = {},
-): Promise<ItemRow[]> {
-  let ranked = db
+function itemRows(db: Db, range: DayRange) {
+  return db
     .selectFrom(soldDuring(range).as('sold'))
-    .select(['itemId', 'quantity', 'revenue', 'cost'])
+    .innerJoin('item', 'item.id', 'itemId')
+    .select(['id', 'name', 'unit', 'sold.quantity', 'revenue', 'cost', profit])
     .orderBy('revenue', 'desc')
     .orderBy('itemId');
-  if (after) {
-    ranked = ranked.where(sql<boolean>`(-revenue, itemId) > (${-after.revenue}, ${after.id})`);
-  }
-  return db
-    .selectFrom(ranked.limit(limit ?? -1).as('ranked'))
-    .innerJoin('item', 'item.id', 'ranked.itemId')
-    .select(['id', 'name', 'unit', 'ranked.quantity', 'revenue', 'cost', profit])
-    .orderBy('revenue', 'desc')
-    .orderBy('itemId')
-    .execute();
 }
 
+/** Every item sold in the range, most revenue first. */
+export function readItemRows(db: Db, range: DayRange): Promise<ItemRow[]> {
+  return itemRows(db, range).execute();
+}
+
+/** Ranks by revenue alone, and reads the rest for one page. */
 export async function readItemPage(
   db: Db,
   range: DayRange,
   after: ItemCursor | null,
 ): Promise<Page<ItemRow, ItemCursor>> {
-  const rows = await readItemRows(db, range, { after, limit: PAGE_SIZE });
+  let ranked = db
+    .selectFrom(revenueDuring(range).as('ranked'))
+    .select('itemId')
+    .orderBy('revenue', 'desc')
+    .orderBy('itemId')
+    .limit(PAGE_SIZE);
+  if (after) {
+    ranked = ranked.where(sql<boolean>`(-revenue, itemId) > (${-after.revenue}, ${after.id})`);
+  }
+  const rows = await itemRows(db, range).where('itemId', 'in', ranked).execute();
   return toPage(rows, ({ revenue, id }) => ({ revenue, id }));
 }
 

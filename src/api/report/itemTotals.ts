@@ -53,3 +53,18 @@ export function soldDuring(range: DayRange): RawBuilder<ItemSales> {
       (select max(day) from itemTotal where itemId = item.id and day < ${from})
     where last.lines > coalesce(prior.lines, 0))`;
 }
+
+/** As `soldDuring`, with only what ranking needs, in half the look-ups. */
+export function revenueDuring(range: DayRange): RawBuilder<Pick<ItemSales, 'itemId' | 'revenue'>> {
+  const { from, to } = inOrder(range);
+  const latest = (figure: RawBuilder<unknown>, days: RawBuilder<unknown>) =>
+    sql`(select ${figure} from itemTotal where itemId = item.id and ${days} order by day desc limit 1)`;
+  const prior = latest(sql`revenue`, sql`day < ${from}`);
+  const earned = latest(sql`revenue - coalesce(${prior}, 0)`, sql`day between ${from} and ${to}`);
+  // The offset stops SQLite from copying the look-ups into each place that names `revenue`.
+  // Revenue of 0 is an item given away, or one whose sales are all void and so was not sold.
+  return sql`(select itemId, revenue
+    from (select id as itemId, ${earned} as revenue from item limit -1 offset 0) as earned
+    where revenue > 0 or (revenue = 0 and exists
+      (select 1 from ${soldDuring(range)} as sold where sold.itemId = earned.itemId)))`;
+}

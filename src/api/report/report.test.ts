@@ -133,8 +133,9 @@ describe('breakdowns', () => {
     expect((await salesByItem(books, MARCH)).rows.map(row => row.revenue)).toEqual([467, 467, 466]);
   });
 
-  test('pages of items hold each once, through ties and free items', async () => {
+  test('pages of items hold each once, through ties, gifts and voids', async () => {
     const { books, addItem, sell } = await openShop();
+    await voidSale(books, (await sell([[await addItem(), 1]])).id);
     const items = [];
     for (let index = 0; index < 130; index++) {
       const revenue = (index % 2) * 100;

@@ -22,6 +22,9 @@ const FIRST_DAY = {
   month: sql<Day>`substr(day, 1, 8) || '01'`,
 };
 
+// Several times faster than moment's format, and a long range has thousands of buckets.
+const dayAt = (utc: number): Day => new Date(utc).toISOString().slice(0, 10);
+
 function unitFor(range: DayRange): TrendUnit {
   const days = countDays(range);
   return days <= 31 ? 'day' : days <= 182 ? 'week' : 'month';
@@ -40,11 +43,8 @@ export async function readTrend(db: Db, anyWay: DayRange): Promise<Trend> {
 
   const buckets: Bucket[] = [];
   const date = moment.utc(range.from).startOf(unit === 'week' ? 'isoWeek' : unit);
-  const read = () => date.toISOString().slice(0, 10);
-  for (let first = read(); first <= range.to; first = read()) {
-    date.add(1, unit).subtract(1, 'day');
-    const last = read();
-    date.add(1, 'day');
+  for (let first = dayAt(+date); first <= range.to; first = dayAt(+date)) {
+    const last = dayAt(+date.add(1, unit) - 1);
     const { sales = 0, revenue = 0, cost = 0 } = sold.get(first) ?? {};
     buckets.push({
       from: first < range.from ? range.from : first,
