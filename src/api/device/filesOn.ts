@@ -55,6 +55,6 @@ export function filesOn(disk: Disk): Omit<Files, 'share' | 'pick'> {
     clearOld,
     keep: (name, fill) => writeWhole(`kept/${name}`, fill, `kept/${name}`),
     openKept: name => disk.open(`kept/${name}`),
-    clearKept: except => clear('kept', name => name !== except),
+    clearKept: except => clear('kept', name => !except.includes(name)),
   };
 }

@@ -57,8 +57,8 @@ export interface Files {
   /** Makes a private file that lasts. */
   keep: (name: string, fill: Fill) => Promise<void>;
   openKept: (name: string) => Promise<ReadableFile | null>;
-  /** Removes every private file but the one named. */
-  clearKept: (except?: string) => Promise<void>;
+  /** Removes every private file but those named. */
+  clearKept: (except: readonly string[]) => Promise<void>;
   /** Lets the owner choose any file. Resolves null if they back out. */
   pick: () => Promise<ReadableFile | null>;
 }

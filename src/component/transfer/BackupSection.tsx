@@ -1,3 +1,45 @@
-export function BackupSection(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { getLastBackup } from '../../api/transfer/backup/lastBackup';
+import { useRead } from '../common/books';
+import { Key } from '../common/Key';
+import { Cells, Panel, Section } from '../common/Layout';
+import { Loaded } from '../common/Loaded';
+import { Text } from '../common/Text';
+import { JobProgress } from './JobProgress';
+import { BACKUP_CAUTION, useBackup } from './useBackup';
+import { useMoment } from './useMoment';
+
+export function BackupSection(): ReactElement {
+  const { navigate } = useNavigation();
+  const moment = useMoment();
+  const { job, backUp } = useBackup();
+  const query = useRead(['lastBackup'], getLastBackup);
+  return (
+    <Section title="Backup">
+      <Loaded query={query}>
+        {last => (
+          <Panel gap="xs" accessible>
+            <Text variant="strong">
+              {last ? `Last backup: ${moment(last.madeAt)}` : 'No backup yet'}
+            </Text>
+            <Text color="muted">
+              {`One file with all your books, for a new phone or a lost one. ${BACKUP_CAUTION}`}
+            </Text>
+          </Panel>
+        )}
+      </Loaded>
+      <JobProgress job={job}>
+        <Cells min={150}>
+          <Key label="Back up now" icon="tray-arrow-up" shape="small" onPress={backUp} />
+          <Key
+            label="Restore a backup"
+            icon="backup-restore"
+            shape="small"
+            onPress={() => navigate('Restore')}
+          />
+        </Cells>
+      </JobProgress>
+    </Section>
+  );
 }

@@ -1,6 +1,82 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { checkBackup, checkSafetyCopy } from '../../api/transfer/backup/restoreBackup';
+import { restoreBackup, type CheckedBackup } from '../../api/transfer/backup/restoreBackup';
+import type { SafetyCopy } from '../../api/transfer/backup/safetyCopies';
+import type { ScreenProps } from '../../navigation/routes';
+import { EmptyState } from '../common/EmptyState';
+import { Key } from '../common/Key';
 import { Screen } from '../common/Screen';
+import { useToast } from '../common/toast';
+import { JobProgress } from './JobProgress';
+import { RestorePreview } from './RestorePreview';
+import { SafetyCopies } from './SafetyCopies';
+import { useJob } from './useJob';
 
-export function RestoreScreen(): ReactElement {
-  return <Screen title="Restore">{null}</Screen>;
+const CHECKING = {
+  label: 'Checking the backup',
+  failure: "Couldn't read that file. Save it to this device and choose it again.",
+};
+const RESTORING = {
+  label: 'Restoring',
+  failure: "Couldn't restore, so nothing has changed. Check your free space and try again.",
+};
+
+export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
+  const [backup, setBackup] = useState<CheckedBackup>();
+  const job = useJob();
+  const toast = useToast();
+  const busy = job.label !== null;
+
+  const pick = () =>
+    job.run(CHECKING, async (books, progress) => {
+      setBackup(undefined);
+      const file = await books.device.files.pick();
+      setBackup(file ? await checkBackup(books, file, progress) : undefined);
+    });
+  const checkCopy = (copy: SafetyCopy) =>
+    job.run(CHECKING, async (books, progress) =>
+      setBackup(await checkSafetyCopy(books, copy, progress)),
+    );
+  const restore = (checked: CheckedBackup) =>
+    job.run(RESTORING, async (books, progress) => {
+      await restoreBackup(books, checked, progress);
+      toast(`${checked.contents.business} is restored.`);
+      // Any screen beneath still shows the old books. A first set-up goes to Home by itself.
+      if (checked.replaces) {
+        navigation.reset({ routes: [{ name: 'Home' }] });
+      }
+    });
+
+  return (
+    <Screen
+      title="Restore"
+      footer={
+        <JobProgress job={job}>
+          <Key
+            label={backup ? 'Restore this backup' : 'Choose a backup'}
+            icon={backup ? 'backup-restore' : 'folder-open-outline'}
+            tone="main"
+            shape="large"
+            onPress={() => (backup ? restore(backup) : pick())}
+          />
+        </JobProgress>
+      }
+    >
+      {backup ? (
+        <>
+          <RestorePreview backup={backup} />
+          <Key label="Choose another file" tone="quiet" disabled={busy} onPress={pick} />
+        </>
+      ) : (
+        <>
+          <EmptyState
+            icon="backup-restore"
+            title="Bring your books back"
+            text="Choose the .backup file that Back up now made, on this device or another. You'll see what it holds before anything changes."
+          />
+          <SafetyCopies disabled={busy} onChoose={checkCopy} />
+        </>
+      )}
+    </Screen>
+  );
 }

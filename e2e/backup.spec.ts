@@ -1,0 +1,80 @@
+import { readFile } from 'node:fs/promises';
+import { drive, expect, test, type App } from './app';
+import { buyPro } from './pro';
+
+async function backUp(app: App) {
+  const [file] = await Promise.all([app.page.waitForEvent('download'), app.tap('Back up now')]);
+  return readFile(await file.path());
+}
+
+async function choose(app: App, buffer: Buffer) {
+  const [picker] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.tap('Choose a backup'),
+  ]);
+  await picker.setFiles({ name: 'shop.backup', mimeType: 'application/octet-stream', buffer });
+}
+
+async function shopWithOneSale(app: App) {
+  await app.setUp();
+  await app.addItem();
+  await app.sell();
+  await app.home();
+}
+
+test('a shop moves to a fresh profile, without its Pro @both', async ({ app, browser }) => {
+  await shopWithOneSale(app);
+  await buyPro(app);
+  await app.tap('Settings');
+  await expect(app.text('No backup yet')).toBeVisible();
+  const backup = await backUp(app);
+  await expect(app.text(/^Last backup: /)).toBeVisible();
+
+  const profile = await browser.newContext();
+  const fresh = drive(await profile.newPage());
+  await fresh.page.goto('/');
+  await fresh.tap('Restore a backup');
+  await choose(fresh, backup);
+  await fresh.see('Sales: 1 in the backup', 'Items: 1 in the backup');
+  await fresh.tap('Restore this backup');
+
+  await expect(fresh.heading('Corner Crafts')).toBeVisible();
+  await fresh.see('Revenue $15.00', 'Net profit $9.00', 'Inventory value $14.00');
+  await fresh.home();
+  await fresh.sell();
+  await expect(fresh.text('INV-0002').first()).toBeVisible();
+  await fresh.page.goto('/settings');
+  await expect(fresh.text('Free plan')).toBeVisible();
+  await profile.close();
+});
+
+test('a bad file is refused, and a restore can be undone after a restart', async ({ app }) => {
+  await shopWithOneSale(app);
+  await app.tap('Settings');
+  const backup = await backUp(app);
+  await app.home();
+  await app.sell('Candle', '1');
+  await app.home();
+
+  await app.tap('Settings', 'Restore a backup');
+  await choose(app, backup.subarray(0, -40));
+  await expect(app.page.getByRole('alert')).toContainText('cut off');
+  await choose(app, backup);
+  await app.see('Sales: 1 in the backup, 2 now');
+  await app.tap('Restore this backup');
+  await app.see('Revenue $15.00');
+
+  await app.home();
+  await app.tap('Settings', 'Restore a backup', /^Go back to this/, 'Restore this backup');
+  await app.see('Revenue $20.00');
+});
+
+test('Home reminds when a month of sales has no backup', async ({ app }) => {
+  await app.page.clock.setFixedTime('2026-03-01T12:00:00Z');
+  await shopWithOneSale(app);
+  await app.page.clock.setFixedTime('2026-04-01T12:00:00Z');
+  await app.home();
+  await expect(app.text('Time for a backup')).toBeVisible();
+  await backUp(app);
+  await expect(app.text('Time for a backup')).toBeHidden();
+});

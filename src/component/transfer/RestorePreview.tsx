@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Contents } from '../../api/transfer/backup/contents';
+import type { CheckedBackup } from '../../api/transfer/backup/restoreBackup';
+import type { Format } from '../../api/value/format';
+import { ONE } from '../../api/value/units';
+import { useFormat } from '../common/business';
+import { Column, Display, Divider, Panel, Row } from '../common/Layout';
+import { Notice } from '../common/Notice';
+import { Text } from '../common/Text';
+import { useMoment } from './useMoment';
+
+const count =
+  (field: 'sales' | 'items' | 'customers' | 'expenses') => (contents: Contents, format: Format) =>
+    format.quantity(contents[field] * ONE);
+
+const FACTS: Record<string, (contents: Contents, format: Format) => string> = {
+  Sales: count('sales'),
+  Items: count('items'),
+  Customers: count('customers'),
+  Expenses: count('expenses'),
+  'Last sale': ({ lastSaleDay }, format) => (lastSaleDay ? format.day(lastSaleDay) : 'None'),
+};
+
+interface FactProps {
+  label: string;
+  inBackup: string;
+  /** Null if there are no books on the device to compare with. */
+  now: string | null;
+}
+
+function Fact({ label, inBackup, now }: FactProps) {
+  const name = `${label}: ${inBackup} in the backup${now === null ? '' : `, ${now} now`}`;
+  return (
+    <Row accessible role="group" aria-label={name}>
+      <Text color="muted" style={styles.cell}>
+        {label}
+      </Text>
+      {now !== null && (
+        <Text align="right" style={styles.cell}>
+          {now}
+        </Text>
+      )}
+      <Text variant="strong" align="right" style={styles.cell}>
+        {inBackup}
+      </Text>
+    </Row>
+  );
+}
+
+/** What a backup holds, beside what it would replace. */
+export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElement {
+  const { contents, replaces, madeAt, copy } = backup;
+  const format = useFormat();
+  const moment = useMoment();
+  return (
+    <>
+      <Display gap="xs" accessible>
+        <Text variant="label" color="glowMuted">
+          {`${copy ? 'Safety copy' : 'Backup'} of ${moment(madeAt)}`}
+        </Text>
+        <Text variant="title" color="glow" numberOfLines={3}>
+          {contents.business}
+        </Text>
+      </Display>
+      <Panel>
+        {replaces && (
+          <>
+            <Row aria-hidden>
+              <Column style={styles.cell} />
+              {['Now', 'Backup'].map(head => (
+                <Text key={head} variant="label" color="muted" align="right" style={styles.cell}>
+                  {head}
+                </Text>
+              ))}
+            </Row>
+            <Divider />
+          </>
+        )}
+        {Object.entries(FACTS).map(([label, text]) => (
+          <Fact
+            key={label}
+            label={label}
+            inBackup={text(contents, format)}
+            now={replaces && text(replaces, format)}
+          />
+        ))}
+      </Panel>
+      {replaces && (
+        <Notice
+          tone="warning"
+          text={`This replaces all the books and settings of ${replaces.business} on this device. A safety copy is kept, so you can go back.`}
+        />
+      )}
+      <Text variant="caption" color="muted">
+        {replaces
+          ? 'Your plan stays as it is, and invoice numbers never go backwards.'
+          : 'Pro is not part of a backup. If you have it, Restore purchases is in Settings.'}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { flex: 1 } });

@@ -1,0 +1,42 @@
+import { willPick } from '@react-native-documents/picker';
+import { crc32 } from '@exodus/bytes/crc.js';
+import { shareSheet } from 'react-native-share';
+import { makeBackup } from '../../src/api/transfer/backup/makeBackup';
+import { checkBackup, restoreBackup } from '../../src/api/transfer/backup/restoreBackup';
+
+/** The bytes that the share sheet was given. */
+export async function backUp(books) {
+  await makeBackup(books);
+  return shareSheet.sent.pop().bytes;
+}
+
+export async function pickAndCheck(books, bytes, job = {}) {
+  willPick('shop.backup', bytes);
+  return checkBackup(books, await books.device.files.pick(), job);
+}
+
+export async function restore(books, bytes, ...options) {
+  await restoreBackup(books, await pickAndCheck(books, bytes), ...options);
+}
+
+/** Changes the parsed lines after the title, and gives them right checksums again. */
+export function rewrite(bytes, change) {
+  const [title, ...lines] = bytes.toString().trimEnd().split('\n');
+  const records = lines.map(line => JSON.parse(line.replace(/^\w+ \d+ /, '')));
+  const table = name => {
+    const at = records.findIndex(record => record.table === name);
+    const { columns } = records[at];
+    const set = (column, value) => (records[at + 1][0][columns.indexOf(column)] = value);
+    return { at, columns, rows: records[at + 1], set };
+  };
+  change({ records, table });
+  const signed = records.map((record, index) => {
+    const text = ` ${index + 2} ${JSON.stringify(record)}`;
+    return (
+      crc32(new Uint8Array(Buffer.from(text)))
+        .toString(16)
+        .padStart(8, '0') + text
+    );
+  });
+  return Buffer.from([title, ...signed, ''].join('\n'));
+}
