@@ -55,6 +55,8 @@ test('hours sell with no stock, no warning and no inventory value', async ({ app
   await app.setUp({ 'Tax rate': '19' });
   await app.tap('Items', 'Add item');
   await app.fill({ Name: 'Repair', 'Sale price': '85', 'Unit cost': '20', 'Sold by': 'h' });
+  // Once it is hidden, this mistake must not stand in the way.
+  await app.fill({ Quantity: 'none' });
   await app.toggle('Track stock').click();
   await app.tap('Save');
   await expect(app.button('Repair, Not tracked, $85.00/h')).toBeVisible();

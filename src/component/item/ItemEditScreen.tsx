@@ -26,7 +26,7 @@ function ItemForm({ item, barcode = '' }: { item?: ItemDetail; barcode?: string 
   const { dirtyFields } = form.formState;
   const leave = useLeaveGuard(Object.keys(dirtyFields).length > 0);
   const { save, saving } = useSave(form);
-  const submit = form.handleSubmit(values =>
+  const saveForm = form.handleSubmit(values =>
     save(async books => {
       await (item
         ? updateItem(books, item.id, changedValues(values, dirtyFields))
@@ -34,6 +34,14 @@ function ItemForm({ item, barcode = '' }: { item?: ItemDetail; barcode?: string 
       leave();
     }),
   );
+  const submit = () => {
+    // A mistake in a field that is no longer shown would block the save unseen.
+    if (!form.getValues('tracked')) {
+      form.resetField('quantity');
+      form.resetField('lowStockThreshold');
+    }
+    return saveForm();
+  };
 
   return (
     <Screen

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import type { ItemFields, ItemInput } from '../../api/item/item';
+import { cartTotals } from '../../api/sale/cart';
 import { orZero } from '../../api/value/entry';
+import { ONE } from '../../api/value/units';
 import { useFormat, useSettings } from '../common/business';
 import { FormNumber, FormText, FormToggle } from '../common/form';
 import { Cells, Panel } from '../common/Layout';
@@ -22,8 +24,12 @@ export function ItemFormFields({ control, stock, stockKeys, onScan }: Props): Re
     name: ['tracked', 'unit', 'unitCost', 'salePrice'],
   });
   const format = useFormat();
-  const { pricesIncludeTax } = useSettings();
-  const belowCost = typeof price === 'number' && price < orZero(cost);
+  const settings = useSettings();
+  const lines = [{ quantity: ONE, unitPrice: price, unitCost: orZero(cost) }];
+  const { profit } = cartTotals({ lines, discount: null, taxed: true }, settings);
+  const [priceHint, lossHint] = settings.pricesIncludeTax
+    ? ['With tax', 'After tax, less than it costs']
+    : [undefined, 'Less than it costs'];
   const untrackedHint =
     stock === 0
       ? 'A service has no stock, warnings or inventory value.'
@@ -39,7 +45,7 @@ export function ItemFormFields({ control, stock, stockKeys, onScan }: Props): Re
             name="salePrice"
             kind="money"
             label="Sale price"
-            hint={belowCost ? 'Less than it costs' : pricesIncludeTax ? 'With tax' : undefined}
+            hint={typeof price === 'number' && profit < 0 ? lossHint : priceHint}
           />
           <FormNumber control={control} name="unitCost" kind="money" label="Unit cost" />
         </Cells>

@@ -91,7 +91,7 @@ export function ItemsScreen({ navigation, route }: ScreenProps<'Items'>): ReactE
         >
           <Toolbar>
             <ItemFinder
-              placeholder="Name, SKU or barcode"
+              placeholder="Name or code"
               term={term}
               onTerm={setTerm}
               onItem={item => open(item.id)}

@@ -38,7 +38,6 @@ function DeliveryForm({ item }: { item: Item }) {
 
   const typed = deliverySchema.safeParse(useWatch({ control })).data;
   const after = typed && addLot(item, typed);
-  const now = `${stock(item.quantity)} at ${format.money(item.unitCost)}`;
   return (
     <Screen
       title="Receive stock"
@@ -53,7 +52,7 @@ function DeliveryForm({ item }: { item: Item }) {
         />
         <Text variant="label" color="glowMuted">
           {after
-            ? `${stock(after.quantity)} in stock, from ${now}`
+            ? `Was ${format.money(item.unitCost)}. Stock goes from ${stock(item.quantity)} to ${stock(after.quantity)}.`
             : `${stock(item.quantity)} in stock`}
         </Text>
       </Display>

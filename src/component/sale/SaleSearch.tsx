@@ -31,12 +31,12 @@ export function SaleSearch({ inCart, total, onAdd, ...search }: Props): ReactEle
   const quantity = last && inCart.get(last.id);
   const basket = (
     <Display gap="xs">
+      <Figure label="Total so far" amount={total} variant="hero" onDisplay />
       <Text role="status" variant="heading" color={quantity ? 'glow' : 'glowMuted'}>
         {quantity
           ? `${format.quantity(quantity, last.unit)} × ${last.name}`
           : 'Scan an item to add it'}
       </Text>
-      <Figure label="Total so far" amount={total} variant="hero" onDisplay />
     </Display>
   );
   return (

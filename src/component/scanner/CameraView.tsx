@@ -17,7 +17,6 @@ import { CameraTrouble, Viewfinder, type CameraViewProps } from './Viewfinder';
 
 // A new array would rebuild the native scanner on each render.
 const FORMATS: TargetBarcodeFormat[] = ['ean-13', 'ean-8', 'upc-a', 'upc-e', 'code-128', 'qr-code'];
-const HOW_TO_ALLOW = 'Allow it in the settings';
 
 /** Undefined while the cameras are being listed, and null if there is none. */
 function useDevice(): CameraDevice | null | undefined {
@@ -80,7 +79,7 @@ function LiveCamera({
         />
       </Viewfinder>
       {failed && (
-        <CameraTrouble trouble="failed" howToAllow={HOW_TO_ALLOW}>
+        <CameraTrouble trouble="failed">
           <Key label="Try again" onPress={onRetry} />
         </CameraTrouble>
       )}
@@ -104,7 +103,7 @@ export function CameraView({ onFrame }: CameraViewProps): ReactElement {
 
   if (device === null || !hasPermission) {
     return (
-      <CameraTrouble trouble={device === null ? 'none' : 'denied'} howToAllow={HOW_TO_ALLOW}>
+      <CameraTrouble trouble={device === null ? 'none' : 'denied'}>
         <Key label="Open settings" icon="cog-outline" onPress={() => Linking.openSettings()} />
       </CameraTrouble>
     );

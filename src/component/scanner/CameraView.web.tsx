@@ -93,7 +93,7 @@ export function CameraView({ onFrame }: CameraViewProps): ReactElement {
   }
   // A page cannot open the browser's settings.
   return (
-    <CameraTrouble trouble={trouble} howToAllow="Allow it in the site settings, by the address bar">
+    <CameraTrouble trouble={trouble} settings="this site's settings, by the address bar">
       <Key label="Try again" onPress={() => setTrouble(undefined)} />
     </CameraTrouble>
   );

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import type { Item } from '../../api/item/item';
 import { isSearch, lookUp, type LookUp } from '../../api/item/lookUp';
 import { setItemArchived } from '../../api/item/saveItem';
@@ -38,6 +39,7 @@ export function ItemFinder({
   const books = useBooks();
   const { navigate } = useNavigation();
   const { save } = useSave();
+  const { height } = useWindowDimensions();
   const [scanning, setScanning] = useState(false);
   const [misses, setMisses] = useState<LookUp[]>([]);
   const creating = useRef<string>(undefined);
@@ -130,7 +132,11 @@ export function ItemFinder({
           {basket}
         </Scanner>
       ) : (
-        notice
+        notice && (
+          <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: height * 0.32 }}>
+            {notice}
+          </ScrollView>
+        )
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../api/item/item';
 import type { LookUp } from '../../api/item/lookUp';
 import { useFormat } from '../common/business';
@@ -47,7 +47,7 @@ export function MissNotice({
   return (
     <Notice tone="warning" text={describe(miss) + more}>
       {miss.kind === 'several' && (
-        <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled" style={styles.choices}>
+        <View style={styles.choices}>
           {miss.items.map(item => (
             <ListRow
               key={item.id}
@@ -57,7 +57,7 @@ export function MissNotice({
               onPress={() => onChoose(item)}
             />
           ))}
-        </ScrollView>
+        </View>
       )}
       {miss.kind === 'archived' && (
         <Key label="Unarchive" shape="small" onPress={() => onUnarchive(miss.item)} />
@@ -76,6 +76,6 @@ export function MissNotice({
 }
 
 const styles = StyleSheet.create({
-  choices: { width: '100%', maxHeight: 170 },
+  choices: { width: '100%' },
   long: { flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { EmptyState } from '../common/EmptyState';
 import { Key } from '../common/Key';
-import { Notice } from '../common/Notice';
 import { radius, space, themed } from '../common/theme';
 
 /** What the phone's camera and the browser's have in common. */
@@ -11,30 +11,35 @@ export interface CameraViewProps {
 }
 
 const TROUBLES = {
-  denied: "This app isn't allowed to use the camera, which it needs to read barcodes.",
-  none: 'No camera was found on this device.',
-  failed: "The camera isn't working. Another app may be using it.",
+  denied: ['The camera is blocked', "This app isn't allowed to use the camera to read barcodes."],
+  none: ['No camera was found', 'A Bluetooth scanner works without one.'],
+  failed: ["The camera isn't working", 'Another app may be using it.'],
 };
 
 export type Trouble = keyof typeof TROUBLES;
 
 interface TroubleProps {
   trouble: Trouble;
-  /** How to allow the camera on this platform. */
-  howToAllow: string;
+  /** Where the camera is allowed on this platform. */
+  settings?: string;
   children: ReactNode;
 }
 
-export function CameraTrouble({ trouble, howToAllow, children }: TroubleProps): ReactElement {
-  const advice = trouble === 'denied' ? `${howToAllow}, or type` : 'You can type';
+export function CameraTrouble({
+  trouble,
+  settings = 'the settings',
+  children,
+}: TroubleProps): ReactElement {
+  const [title, reason] = TROUBLES[trouble];
+  const advice = trouble === 'denied' ? `Allow it in ${settings}, or type` : 'You can also type';
   return (
-    <Notice
-      tone="neutral"
+    <EmptyState
       icon="camera-off-outline"
-      text={`${TROUBLES[trouble]} ${advice} the code below.`}
+      title={title}
+      text={`${reason} ${advice} the code below.`}
     >
       {children}
-    </Notice>
+    </EmptyState>
   );
 }
 
@@ -85,6 +90,9 @@ const useStyles = themed(colors => ({
     width: '72%',
     height: '52%',
     pointerEvents: 'none',
+    borderRadius: radius.md,
+    // Dims the picture around the target, so that the brackets show on a white label.
+    boxShadow: `0 0 0 400px ${colors.backdrop}`,
   },
   bracket: { width: space.xl, borderWidth: 4, borderColor: colors.glow },
   left: { borderRightWidth: 0, borderTopLeftRadius: radius.md, borderBottomLeftRadius: radius.md },
