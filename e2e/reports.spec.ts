@@ -69,6 +69,9 @@ test('check 9: gross profit is 60.00 and net profit 35.00 @both', async ({ app, 
   ).toBeVisible();
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 
+  await page.getByRole('img', { name: /^Sales trend/ }).click({ position: { x: 3, y: 60 } });
+  await expect(app.text('Gross profit $0.00')).toBeVisible();
+
   await app.tap('By item');
   await expect(app.text('Candle10 sold$100.00Profit $60.00')).toBeVisible();
   await app.tap('By day');
@@ -152,3 +155,18 @@ test.describe('in Britain', () => {
     await expect(app.text('1 Mar – 12 Mar 2026')).toBeVisible();
   });
 });
+
+for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
+  test.describe(`in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('an expense tapped onto 1 March is on 1 March', async ({ app }) => {
+      await app.setUp();
+      await app.tap('Expenses');
+      await spend(app, '40', 'Rent', 1);
+      await expect(app.button('Rent, Mar 1, 2026, $40.00')).toBeVisible();
+      await app.tap('Last month');
+      await app.see('Total $0.00');
+    });
+  });
+}

@@ -7,6 +7,9 @@ import { addDays, dayOf, noonOf } from '../../api/value/day';
 // Loaded up front, so that compiling the chart library does not count against a test's time.
 import './ReportsScreen';
 
+// The chart library starts timers that it never clears, and real ones would outlive the tests.
+jest.useFakeTimers({ advanceTimers: true });
+
 /** Jest has no layout engine, so whatever waits for its size is told one. */
 async function layOut() {
   const layout = { x: 0, y: 0, width: 300, height: 600 };

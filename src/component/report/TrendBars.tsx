@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { BarChart } from 'react-native-gifted-charts';
 import type { Bucket } from '../../api/report/trend';
 import type { Money } from '../../api/value/units';
+import { BARE_CHART } from '../common/bareChart';
 import { useColors, type Colors } from '../common/theme';
 
 const WIDEST_BAR = 40;
@@ -39,6 +40,7 @@ export function TrendBars({ buckets, scale, above, below, width }: Props): React
   }));
   return (
     <BarChart
+      {...BARE_CHART}
       stackData={stackData}
       maxValue={above + below}
       height={above + below}
@@ -46,16 +48,6 @@ export function TrendBars({ buckets, scale, above, below, width }: Props): React
       barWidth={barWidth}
       spacing={slot - barWidth}
       initialSpacing={(slot - barWidth) / 2}
-      endSpacing={0}
-      hideAxesAndRules
-      hideYAxisText
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      yAxisExtraHeight={0}
-      xAxisLabelsHeight={0}
-      disableScroll
-      disablePress
     />
   );
 }
