@@ -18,6 +18,14 @@ export interface Connection {
   close: () => Promise<void>;
 }
 
+export const PRAGMAS = [
+  'pragma foreign_keys = on',
+  // Android 12 and older give SQLite no folder for temporary files.
+  'pragma temp_store = memory',
+  // Up to 32 MB. Sales by item reads a page for each item, which the default 2 MB cannot hold.
+  'pragma cache_size = -32000',
+];
+
 /** Kysely queues all access to the one connection, so no read sees half a transaction. */
 export function createDatabase({ execute, close }: Connection): Db {
   const connection: DatabaseConnection = {
@@ -33,9 +41,9 @@ export function createDatabase({ execute, close }: Connection): Db {
   };
   const driver: Driver = {
     async init() {
-      await run('pragma foreign_keys = on');
-      // Android 12 and older give SQLite no folder for temporary files.
-      await run('pragma temp_store = memory');
+      for (const pragma of PRAGMAS) {
+        await run(pragma);
+      }
     },
     acquireConnection: async () => connection,
     releaseConnection: async () => {},
