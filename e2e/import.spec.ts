@@ -25,7 +25,7 @@ test('a European sheet is corrected, imported, and then updates its items @both'
   };
   await choose(app, sheet('1.250', '3'));
   await expect(app.text("Row 2 has letters that can't be read").first()).toBeVisible();
-  await expect(app.button('Import')).toBeDisabled();
+  await expect(app.button('Choose the encoding first')).toBeDisabled();
   await correct();
   await app.tap('1250', '1 to check');
   await expect(app.text('Left out: it has no name.')).toBeVisible();

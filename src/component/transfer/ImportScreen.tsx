@@ -47,7 +47,7 @@ function Welcome() {
 
 export function ImportScreen(): ReactElement {
   const wide = useWide();
-  const { preview, job, pick, revise, start } = useImport();
+  const { preview, picks, job, pick, revise, start } = useImport();
   const [mapping, setMapping] = useState(false);
 
   if (!preview?.sheet) {
@@ -84,13 +84,13 @@ export function ImportScreen(): ReactElement {
         </JobProgress>
       }
     >
-      <Column fill style={styles.panes}>
+      <Column key={picks} fill style={styles.panes}>
         {wide && (
           <Column style={styles.side}>
             <Scroll contentContainerStyle={styles.review}>{review}</Scroll>
           </Column>
         )}
-        <StepList steps={preview.plan.steps}>{!wide && review}</StepList>
+        <StepList plan={preview.plan}>{!wide && review}</StepList>
       </Column>
       {mapping && (
         <ColumnsSheet

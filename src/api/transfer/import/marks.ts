@@ -11,7 +11,7 @@ export interface NumberQuestion {
   field: NumberField;
   row: number;
   text: string;
-  /** What the cell means under each decimal mark, with no grouping. */
+  /** What the cell means under each decimal mark, written with a point and no grouping. */
   readings: { value: Mark; label: string }[];
   answer: Mark | null;
 }
@@ -25,7 +25,7 @@ interface Survey {
 function readingsOf(text: string, field: NumberField): NumberQuestion['readings'] {
   return (['.', ','] as const).map(value => {
     const { whole = '', fraction = '' } = readNumber(text, field, value)?.decimal ?? {};
-    return { value, label: whole + (fraction && value + fraction) };
+    return { value, label: whole + (fraction && `.${fraction}`) };
   });
 }
 

@@ -24,6 +24,7 @@ const WORD = /(?:[a-z]{2}\.(?= |\d)|[^\d\s.,+−-]+)?/i.source;
 const DIGITS = /[-−]?[.,]?\d(?:[\d .,'’\u066b\u066c]*\d)?/.source;
 // As in "-$5.00", "USD 12", "12,- kr" and "2.5 kg".
 const PARTS = new RegExp(`^([-−+]?) ?(${WORD}) ?(${DIGITS})(?:[.,]-*)? ?([^\\d\\s-]*)$`, 'i');
+const SIMPLE = /^(\d{1,9})(?:([.,])(?=\d\d?$)(\d?[1-9])?0*)?$/;
 const EXPONENT = /^(-?)(\d+)(?:([.,])(\d+))?e([+-]?\d\d?)$/i;
 const UNIT = /^(kg|g|lbs?|oz|l|ml|m|cm|ft|h|pcs?|ea|each|units?|x)\.?$/i;
 
@@ -41,6 +42,13 @@ function withoutExponent(text: string): string {
 
 /** Reads a number as a spreadsheet shows it. `mark` decides only a cell that could be read two ways. */
 export function readNumber(text: string, field: NumberField, mark: Mark): NumberCell | null {
+  // Nearly every cell is this simple, and a file can have 400,000 of them.
+  const simple = SIMPLE.exec(text);
+  if (simple) {
+    const [, whole, proves = null, fraction = ''] = simple;
+    const decimal = { negative: false, whole, fraction, ambiguous: false };
+    return { decimal, sign: '', proves: proves as Mark | null };
+  }
   if (text.length > MAX_LENGTH) {
     return null;
   }

@@ -32,6 +32,8 @@ export interface Step {
 
 export interface ImportPlan {
   steps: Step[];
+  /** The steps that have problems. */
+  toCheck: Step[];
   counts: Counts;
 }
 
@@ -117,5 +119,5 @@ export async function planImport(
     steps.push(step);
     counts[step.action] += 1;
   });
-  return { steps, counts };
+  return { steps, toCheck: steps.filter(step => step.problems.length > 0), counts };
 }

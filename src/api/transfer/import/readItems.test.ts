@@ -235,7 +235,7 @@ describe('numbers', () => {
   ])('the owner is asked when %s', async (_, rows) => {
     const file = `Name;Qty;Price\n${rows}`;
     const asked = await read(file);
-    expect(asked.hold.message).toBe('Row 2: Quantity “1,250” could be 1250 or 1,25.');
+    expect(asked.hold.message).toBe('Row 2: Quantity “1,250” could be 1250 or 1.25.');
     expect(asked.rows[0].given.quantity).toBeUndefined();
     for (const [mark, quantity] of [
       ['.', 1250],
@@ -280,7 +280,7 @@ Total,,,7,,39`);
     ['Vase', '', '', 1, 100, 2500],
   ]);
   expect(problems).toEqual([
-    '2: Barcode 12345000065 had lost its first 0, which is put back.',
+    '2: Barcode “12345000065” is read as 012345000065.',
     '2: There is no sale price, so it is set to 0.',
     '2: Its stock is negative. That is kept, as after an oversell.',
     '3: Left out: it is a duplicate of row 2.',
@@ -298,6 +298,17 @@ Total,,,7,,39`);
 test('a row that an unquoted comma may have shifted is named, even if it ends blank', async () => {
   const { problems } = await read('Name,Cost,Price,Notes\nPeg,1,2,\nPin,2,50,4,\nTack,1,2,');
   expect(problems).toEqual(['3: It has an extra separator, so its cells may have shifted.']);
+});
+
+test.each([
+  ['5,901,234,123,457', '5901234123457'],
+  ['5901234123457.0', '5901234123457'],
+  ['5 901234 123457', '5901234123457'],
+  ['5 901234 123458', '5 901234 123458'],
+])('the barcode %s comes in as %s', async (text, barcode) => {
+  const { items, problems } = await read(`Name;Barcode;Price\nPeg;${text};1`);
+  expect(items).toMatchObject([{ barcode }]);
+  expect(problems).toHaveLength(text === barcode ? 0 : 1);
 });
 
 test('a long name keeps its variant', async () => {

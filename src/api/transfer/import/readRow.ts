@@ -65,16 +65,12 @@ function give(draft: Draft, field: keyof typeof DEFAULTS, value: string | number
 function readCode(draft: Draft, field: 'sku' | 'barcode'): void {
   const cell = draft.cell(field);
   const code = text.plainCode(cell);
-  const edited = draft.layout.source !== OWN_EXPORT;
+  const mendable = field === 'barcode' && draft.layout.source !== OWN_EXPORT;
+  const mended = mendable ? text.mendBarcode(code) : code;
   if (text.isShortened(cell)) {
     reject(draft, field, 'was shortened by a spreadsheet');
-  } else if (field === 'barcode' && edited && text.lostZero(code)) {
-    give(draft, field, `0${code}`);
-    draft.row.problems.push({
-      message: `Barcode ${code} had lost its first 0, which is put back.`,
-    });
-  } else if (code) {
-    give(draft, field, code);
+  } else if (code && give(draft, field, mended) && mended !== code) {
+    draft.row.problems.push({ message: `Barcode ${quote(code)} is read as ${mended}.` });
   }
 }
 

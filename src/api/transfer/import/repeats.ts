@@ -1,35 +1,37 @@
 import { barcodeKey } from '../../value/barcode';
 import { leaveOut, sameKey, type ImportRow } from './row';
 
-/** Makes a check for the rows of one file, in order, that names what repeats an earlier row. */
-export function repeatChecker(): (row: ImportRow) => ImportRow {
+/** Makes a memory that gives the first row with a value, once another row has it too. */
+function firstWith(): (row: ImportRow, value?: string | null) => ImportRow | undefined {
   const seen = new Map<string, ImportRow>();
-  /** The first row with this value, if that is another one. */
-  const earlier = (row: ImportRow, kind: string, value: string | null | undefined) => {
-    const first = value ? seen.get(kind + value) : undefined;
+  return (row, value) => {
+    const first = value ? seen.get(value) : undefined;
     if (value && !first) {
-      seen.set(kind + value, row);
+      seen.set(value, row);
     }
     return first;
   };
+}
+
+const nameOf = (row: ImportRow) => sameKey(row.wholeName ?? row.given.name ?? '');
+
+/** Makes a check for the rows of one file, in order, that names what repeats an earlier row. */
+export function repeatChecker(): (row: ImportRow) => ImportRow {
+  const [withId, withCells, withBarcode, withSku, withName] = Array.from({ length: 5 }, firstWith);
 
   return row => {
     const { item, given, problems } = row;
     if (!item) {
       return row;
     }
-    if (earlier(row, 'id:', row.uuid)) {
+    if (withId(row, row.uuid)) {
       // A row that was copied in a spreadsheet to make a new item.
       delete row.uuid;
     }
-    const name = sameKey(row.wholeName ?? item.name);
-    const copy = earlier(row, 'row:', JSON.stringify([name, row.archived, given]));
-    if (copy && !row.uuid) {
-      return leaveOut(row, `it is a duplicate of row ${copy.row}.`);
-    }
-    const holder = earlier(row, 'barcode:', barcodeKey(item.barcode));
-    if (holder?.item && sameKey(holder.wholeName ?? holder.item.name) === name) {
-      return leaveOut(row, `it is a duplicate of row ${holder.row}, by name and barcode.`);
+    const name = nameOf(row);
+    const holder = withBarcode(row, barcodeKey(item.barcode));
+    if (holder && nameOf(holder) === name) {
+      return leaveOut(row, `it is a duplicate of row ${holder.row}.`);
     }
     if (holder) {
       problems.push({
@@ -38,8 +40,13 @@ export function repeatChecker(): (row: ImportRow) => ImportRow {
       item.barcode = '';
       delete given.barcode;
     }
-    const sameSku = earlier(row, 'sku:', sameKey(item.sku));
-    const sameName = earlier(row, 'name:', name);
+    // A row with a barcode is known by that.
+    const copy = withCells(row, item.barcode ? null : JSON.stringify([name, row.archived, given]));
+    if (copy && !row.uuid) {
+      return leaveOut(row, `it is a duplicate of row ${copy.row}.`);
+    }
+    const sameSku = withSku(row, sameKey(item.sku));
+    const sameName = withName(row, name);
     const twin = sameSku ?? (item.sku || item.barcode ? undefined : sameName);
     // Rows with IDs of their own are known to be different items.
     if (twin && !row.uuid) {

@@ -7,8 +7,10 @@ import { DEFAULT_ENCODING } from './encodings';
 import { breathe } from './pace';
 
 const MAX_BYTES = 50 * 1024 * 1024;
-export const MAX_ROWS = 100_000;
+const MAX_ROWS = 100_000;
 const TOO_LONG = 'This file has over 100,000 rows. Split it, and import each part.';
+/** A spreadsheet may pad a file with empty rows, but has only about a million. */
+const MAX_WITH_EMPTY = 2_000_000;
 const MAX_COLUMNS = 2000;
 const MAX_ROW_LENGTH = 1_000_000;
 /** The headings must be among this many rows. */
@@ -100,7 +102,7 @@ function splitLines(text: string, dialect: Dialect, job: Job): Promise<Line[]> {
         lines.push({ row, cells });
       }
     }
-    if (lines.length > MAX_ROWS + HEAD_ROWS) {
+    if (lines.length > MAX_ROWS + HEAD_ROWS || row > MAX_WITH_EMPTY) {
       throw new Refusal(TOO_LONG);
     }
     if (fed - meta.cursor > MAX_ROW_LENGTH) {

@@ -38,8 +38,12 @@ export function plainCode(cell: string): string {
 /** As in 4.00638E+12: the digits after the sixth are gone for good. */
 export const isShortened = (cell: string): boolean => /^\d([.,]\d+)?E\+\d\d$/i.test(cell);
 
-/** A UPC-A code that a spreadsheet took for a number. */
-export const lostZero = (code: string): boolean => code.length === 11 && isProductCode(`0${code}`);
+/** Undoes a spreadsheet's grouping, decimals or lost first 0, where the check digit bears it out. */
+export function mendBarcode(code: string): string {
+  const digits = code.replace(/[.,]00?$/, '').replace(/[\s.,]/g, '');
+  const whole = digits.length === 11 ? `0${digits}` : digits;
+  return whole !== code && isProductCode(whole) ? whole : code;
+}
 
 const YES = /^(y|yes|true|1|x|s[ií]m?|oui|ja|да|archived|inactive)$/i;
 const NO = /^(n|no|false|0|n[aã]o|non|nein|нет|active|draft|unlisted)$/i;

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ENCODINGS } from '../../../api/transfer/import/encodings';
+import { DEFAULT_ENCODING, ENCODINGS } from '../../../api/transfer/import/encodings';
 import { Key } from '../../common/Key';
 import { Column } from '../../common/Layout';
 import { Screen } from '../../common/Screen';
@@ -17,7 +17,8 @@ export function EncodingKey({ encoding, onChange }: Props): ReactElement {
   return (
     <>
       <Key
-        label={`Encoding: ${current}`}
+        label={encoding === DEFAULT_ENCODING ? 'Encoding' : current}
+        name={`Encoding: ${current}`}
         icon="translate"
         shape="small"
         onPress={() => setOpen(true)}

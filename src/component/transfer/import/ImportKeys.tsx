@@ -7,6 +7,13 @@ import { Key } from '../../common/Key';
 import { Cells } from '../../common/Layout';
 import { Text } from '../../common/Text';
 
+const HELD = {
+  encoding: 'Choose the encoding first',
+  columns: 'Choose the columns first',
+  answer: 'Answer the question first',
+  items: 'Nothing to import',
+};
+
 interface Props {
   preview: Readable;
   onImport: () => void;
@@ -22,7 +29,7 @@ export function ImportKeys({ preview: { reading, plan }, onImport }: Props): Rea
     const ready = count > 0 ? `Import ${format.count(count, 'item')}` : 'Nothing to import';
     return (
       <Key
-        label={reading.hold ? 'Import' : ready}
+        label={reading.hold ? HELD[reading.hold.needs] : ready}
         tone="main"
         shape="large"
         disabled={reading.hold !== null || count === 0}
@@ -33,7 +40,7 @@ export function ImportKeys({ preview: { reading, plan }, onImport }: Props): Rea
   return (
     <>
       <Text variant="label" align="center">
-        {`The free plan holds ${FREE_ITEMS} items, so ${format.count(overLimit, "doesn't", "don't")} fit.`}
+        {`The free plan holds ${FREE_ITEMS} items.`}
       </Text>
       <Cells>
         {count > 0 && (

@@ -1,22 +1,25 @@
 import type { ReactElement } from 'react';
-import { FIELD_LABELS, SHOWN_FIELDS } from '../../../api/transfer/import/headings';
+import { FIELD_LABELS, SHOWN_FIELDS, type ShownField } from '../../../api/transfer/import/headings';
 import type { NumberQuestion } from '../../../api/transfer/import/marks';
 import type { Readable } from '../../../api/transfer/import/preview';
 import { useFormat } from '../../common/business';
 import { Choices } from '../../common/Choices';
 import { Key } from '../../common/Key';
-import { Cells, Column, Display, Panel } from '../../common/Layout';
+import { Cells, Column, Display, Panel, Row } from '../../common/Layout';
 import { Notice } from '../../common/Notice';
 import { Text } from '../../common/Text';
 import { Toggle } from '../../common/Toggle';
 import { EncodingKey } from './EncodingKey';
 import type { Revise } from './useImport';
-import { columnsText, planLines } from './words';
+import { columnsText, planText } from './words';
 
 const EXISTING = [
   { value: 'skip', label: 'Skip them' },
   { value: 'update', label: 'Update them' },
 ] as const;
+
+/** Listed even when the file has no column for them. */
+const MAIN_FIELDS: readonly ShownField[] = ['name', 'quantity', 'unitCost', 'salePrice'];
 
 interface Props {
   preview: Readable;
@@ -35,7 +38,7 @@ function Summary({ preview: { fileName, reading, plan } }: Pick<Props, 'preview'
         {format.count(steps.length - counts.leftOut, 'item')}
       </Text>
       <Text variant="label" color="glowMuted">
-        {planLines(counts, format).join(' · ') || 'Nothing to import yet'}
+        {planText(plan, format)}
       </Text>
     </Display>
   );
@@ -45,6 +48,7 @@ function Question({ preview, revise, question }: Props & { question: NumberQuest
   const { corrections } = preview;
   const { field, row, text, readings, answer } = question;
   const label = FIELD_LABELS[field];
+  const { marks } = useFormat().locale;
   return (
     <Notice
       tone={answer ? 'good' : 'warning'}
@@ -54,7 +58,7 @@ function Question({ preview, revise, question }: Props & { question: NumberQuest
       <Column fill>
         <Choices
           label={`${label} in row ${row}`}
-          choices={readings}
+          choices={readings.map(r => ({ ...r, label: r.label.replace('.', marks.decimal) }))}
           value={answer}
           onChange={mark =>
             revise({
@@ -96,6 +100,30 @@ function Existing({ preview: { plan, choices }, revise }: Props) {
   );
 }
 
+function MatchedColumns({ reading }: Pick<Readable, 'reading'>) {
+  const fields = SHOWN_FIELDS.filter(f => MAIN_FIELDS.includes(f) || columnsText(reading, f));
+  return (
+    <Column gap="xs">
+      {fields.map(field => (
+        <Row key={field} accessible>
+          <Text variant="caption" color="muted">
+            {FIELD_LABELS[field]}
+          </Text>
+          <Column fill>
+            <Text
+              variant="label"
+              align="right"
+              color={columnsText(reading, field) ? 'ink' : 'warning'}
+            >
+              {columnsText(reading, field) || 'No column'}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
 /** What the file holds, and all that the owner can decide about it. */
 export function Review({
   preview,
@@ -107,7 +135,6 @@ export function Review({
   const encodingKey = (
     <EncodingKey encoding={encoding} onChange={next => revise({ encoding: next })} />
   );
-  const matched = SHOWN_FIELDS.filter(field => columnsText(reading, field));
   return (
     <Column gap="md">
       <Summary preview={preview} />
@@ -128,22 +155,17 @@ export function Review({
       ))}
       <Existing preview={preview} revise={revise} />
       <Panel>
-        {matched.length > 0 && (
-          <Cells min={90}>
-            {matched.map(field => (
-              <Column key={field} accessible>
-                <Text variant="caption" color="muted">
-                  {FIELD_LABELS[field]}
-                </Text>
-                <Text variant="label" numberOfLines={1}>
-                  {columnsText(reading, field)}
-                </Text>
-              </Column>
-            ))}
-          </Cells>
-        )}
-        <Key label="Change columns" icon="table-edit" shape="small" onPress={onColumns} />
-        {!sheet.marked && hold?.needs !== 'encoding' && encodingKey}
+        <MatchedColumns reading={reading} />
+        <Cells min={110}>
+          <Key
+            label="Columns"
+            name="Change columns"
+            icon="table-edit"
+            shape="small"
+            onPress={onColumns}
+          />
+          {!sheet.marked && hold?.needs !== 'encoding' && encodingKey}
+        </Cells>
       </Panel>
     </Column>
   );

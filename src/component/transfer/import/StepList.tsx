@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Step } from '../../../api/transfer/import/plan';
+import type { ImportPlan, Step } from '../../../api/transfer/import/plan';
 import { useFormat } from '../../common/business';
 import { Choices } from '../../common/Choices';
 import { Column } from '../../common/Layout';
@@ -14,24 +14,23 @@ const renderStep = ({ item }: { item: Step }) => <StepRow step={item} />;
 
 /** Every row of the file, or those with problems. `children` scroll with them, above. */
 export function StepList({
-  steps,
+  plan: { steps, toCheck },
   children,
 }: {
-  steps: readonly Step[];
+  plan: ImportPlan;
   children?: ReactNode;
 }): ReactElement {
   const format = useFormat();
   const [filter, setFilter] = useState<'all' | 'problems'>('all');
-  const flawed = useMemo(() => steps.filter(step => step.problems.length > 0), [steps]);
   const header = (
-    <Column gap="md" style={(Boolean(children) || flawed.length > 0) && styles.header}>
+    <Column gap="md" style={(Boolean(children) || toCheck.length > 0) && styles.header}>
       {children}
-      {flawed.length > 0 && (
+      {toCheck.length > 0 && (
         <Choices
           label="Show"
           choices={[
             { value: 'all', label: format.count(steps.length, 'row') },
-            { value: 'problems', label: format.count(flawed.length, 'to check', 'to check') },
+            { value: 'problems', label: format.count(toCheck.length, 'to check', 'to check') },
           ]}
           value={filter}
           onChange={setFilter}
@@ -43,7 +42,7 @@ export function StepList({
     <Column fill>
       <FlashList
         {...listDefaults}
-        data={filter === 'problems' && flawed.length > 0 ? flawed : steps}
+        data={filter === 'problems' && toCheck.length > 0 ? toCheck : steps}
         keyExtractor={keyOf}
         renderItem={renderStep}
         ListHeaderComponent={header}

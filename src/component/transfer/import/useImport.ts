@@ -19,6 +19,8 @@ export type Revise = (changes: Partial<Decisions>) => void;
 
 interface Importer {
   preview: Preview | null;
+  /** How many files have been opened, so that each starts at its top. */
+  picks: number;
   job: JobState;
   pick: () => void;
   revise: Revise;
@@ -38,6 +40,7 @@ export function useImport(): Importer {
   const toast = useToast();
   const job = useJob();
   const [preview, setPreview] = useState<Preview | null>(null);
+  const [picks, setPicks] = useState(0);
   const leave = useLeaveGuard(preview?.corrections.columns !== undefined);
 
   const pick = () =>
@@ -45,6 +48,7 @@ export function useImport(): Importer {
       const file = await books.device.files.pick();
       if (file) {
         setPreview(await openPreview(books, file, progress));
+        setPicks(count => count + 1);
       }
     });
 
@@ -75,5 +79,5 @@ export function useImport(): Importer {
     }, []),
   );
 
-  return { preview, job, pick, revise, start };
+  return { preview, picks, job, pick, revise, start };
 }

@@ -1,28 +1,29 @@
 import { columnName } from '../../../api/transfer/import/columns';
 import type { ShownField } from '../../../api/transfer/import/headings';
-import type { Counts } from '../../../api/transfer/import/plan';
+import type { Counts, ImportPlan } from '../../../api/transfer/import/plan';
 import type { Reading } from '../../../api/transfer/import/readItems';
 import type { Format } from '../../../api/value/format';
 
-type Part = readonly [count: number, one: string, many: string];
+/** A count, its words, and their plural if it differs. */
+type Part = readonly [count: number, one: string, many?: string];
 
 function list(parts: readonly Part[], format: Format): string[] {
-  return parts.filter(([count]) => count > 0).map(part => format.count(...part));
+  return parts
+    .filter(([count]) => count > 0)
+    .map(([count, one, many = one]) => format.count(count, one, many));
 }
 
-/** What becomes of each kind of row. */
-export function planLines(counts: Counts, format: Format): string[] {
-  return list(
-    [
-      [counts.add, 'new', 'new'],
-      [counts.update, 'to update', 'to update'],
-      [counts.unchanged, 'unchanged', 'unchanged'],
-      [counts.skip, 'skipped', 'skipped'],
-      [counts.overLimit, 'over the free limit', 'over the free limit'],
-      [counts.leftOut, 'left out', 'left out'],
-    ],
-    format,
-  );
+export function planText({ counts, toCheck }: ImportPlan, format: Format): string {
+  const parts: Part[] = [
+    [counts.add, 'new'],
+    [counts.update, 'to update'],
+    [counts.unchanged, 'unchanged'],
+    [counts.skip, 'skipped'],
+    [counts.overLimit, 'over the free limit'],
+    [counts.leftOut, 'left out'],
+    [toCheck.length, 'to check'],
+  ];
+  return list(parts, format).join(' · ') || 'Nothing to import yet';
 }
 
 export function doneText(counts: Counts, format: Format): string {
