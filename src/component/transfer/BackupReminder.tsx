@@ -19,10 +19,10 @@ export function BackupReminder(): ReactElement | null {
     <Panel>
       <Column gap="xs" accessible>
         <Text variant="strong">Time for a backup</Text>
-        <Text color="muted">{`You have over a month of sales in no backup. ${BACKUP_CAUTION}`}</Text>
+        <Text color="muted">{`Some sales have gone a month without one. ${BACKUP_CAUTION}`}</Text>
       </Column>
       <JobProgress job={job}>
-        <Cells>
+        <Cells min={110}>
           <Key label="Back up now" tone="warning" shape="small" onPress={backUp} />
           <Key label="Not now" shape="small" onPress={() => save(snoozeBackupReminder)} />
         </Cells>

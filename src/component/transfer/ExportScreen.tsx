@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { getPlan } from '../../api/pro/limits';
 import { chooseDialect, getDialect, type Dialect } from '../../api/transfer/csv/dialect';
-import { DATASETS, exportData, fileNameOf } from '../../api/transfer/export/exportData';
-import type { DatasetName } from '../../api/transfer/export/exportData';
+import { DATASETS, exportData, type DatasetName } from '../../api/transfer/export/exportData';
 import { rangeOf, type Period } from '../../api/value/day';
 import { useRead } from '../common/books';
 import { useFormat, useToday } from '../common/business';
@@ -75,7 +74,10 @@ export function ExportScreen(): ReactElement {
       }
     >
       {plan?.isPro === false && (
-        <Notice icon="star-outline" text="Export is part of Pro. Backups, in Settings, are free." />
+        <Notice
+          icon="star-four-points-outline"
+          text="Export is part of Pro. Backups, in Settings, are free."
+        />
       )}
       <Section title="What to export">
         <Choices label="Data" choices={DATA_CHOICES} value={chosen} onChange={setChosen} />
@@ -87,9 +89,6 @@ export function ExportScreen(): ReactElement {
             value={period}
             onChange={setPeriod}
           />
-          <Text variant="caption" color="muted">
-            {dates}
-          </Text>
         </Section>
       )}
       <Section title="Separator">
@@ -100,7 +99,7 @@ export function ExportScreen(): ReactElement {
           onChange={value => save(books => chooseDialect(books, value))}
         />
         <Text variant="caption" color="muted">
-          If a spreadsheet puts everything in one column, try the other.
+          All in one column? Try the other separator.
         </Text>
       </Section>
       <Panel>
@@ -108,7 +107,9 @@ export function ExportScreen(): ReactElement {
           <Row key={name} gap="md">
             <Icon name="file-table-outline" color={colors.main} />
             <Column fill>
-              <Text variant="label">{fileNameOf(DATASETS[name], range, today)}</Text>
+              <Text variant="label">
+                {[CONTENTS[name].label, DATASETS[name].dated && dates].filter(Boolean).join(' · ')}
+              </Text>
               <Text variant="caption" color="muted">
                 {CONTENTS[name].holds}
               </Text>

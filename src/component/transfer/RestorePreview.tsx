@@ -5,7 +5,7 @@ import type { CheckedBackup } from '../../api/transfer/backup/restoreBackup';
 import type { Format } from '../../api/value/format';
 import { ONE } from '../../api/value/units';
 import { useFormat } from '../common/business';
-import { Column, Display, Divider, Panel, Row } from '../common/Layout';
+import { Display, Divider, Panel, Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { useMoment } from './useMoment';
@@ -32,16 +32,16 @@ interface FactProps {
 function Fact({ label, inBackup, now }: FactProps) {
   const name = `${label}: ${inBackup} in the backup${now === null ? '' : `, ${now} now`}`;
   return (
-    <Row accessible role="group" aria-label={name}>
-      <Text color="muted" style={styles.cell}>
+    <Row wrap accessible role="group" aria-label={name} style={styles.row}>
+      <Text variant="label" color="muted" style={styles.label}>
         {label}
       </Text>
       {now !== null && (
-        <Text align="right" style={styles.cell}>
+        <Text variant="label" color="muted" align="right" style={styles.cell}>
           {now}
         </Text>
       )}
-      <Text variant="strong" align="right" style={styles.cell}>
+      <Text variant="label" align="right" style={styles.cell}>
         {inBackup}
       </Text>
     </Row>
@@ -66,8 +66,7 @@ export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElem
       <Panel>
         {replaces && (
           <>
-            <Row aria-hidden>
-              <Column style={styles.cell} />
+            <Row aria-hidden style={styles.row}>
               {['Now', 'Backup'].map(head => (
                 <Text key={head} variant="label" color="muted" align="right" style={styles.cell}>
                   {head}
@@ -95,10 +94,14 @@ export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElem
       <Text variant="caption" color="muted">
         {replaces
           ? 'Your plan stays as it is, and invoice numbers never go backwards.'
-          : 'Pro is not part of a backup. If you have it, Restore purchases is in Settings.'}
+          : 'Pro is not part of a backup. If you have it, tap Restore purchases in Settings afterwards.'}
       </Text>
     </>
   );
 }
 
-const styles = StyleSheet.create({ cell: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  label: { flexGrow: 1 },
+  cell: { width: '32%' },
+});

@@ -2,7 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { checkBackup, checkSafetyCopy } from '../../api/transfer/backup/restoreBackup';
 import { restoreBackup, type CheckedBackup } from '../../api/transfer/backup/restoreBackup';
 import type { SafetyCopy } from '../../api/transfer/backup/safetyCopies';
+import type { Job } from '../../api/transfer/job';
 import type { ScreenProps } from '../../navigation/routes';
+import { useBooks } from '../common/books';
 import { EmptyState } from '../common/EmptyState';
 import { Key } from '../common/Key';
 import { Screen } from '../common/Screen';
@@ -23,23 +25,25 @@ const RESTORING = {
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
   const [backup, setBackup] = useState<CheckedBackup>();
+  const books = useBooks();
   const job = useJob();
   const toast = useToast();
   const busy = job.label !== null;
 
+  const check = (work: (progress: Job) => Promise<CheckedBackup>) => {
+    setBackup(undefined);
+    return job.run(CHECKING, async (_, progress) => setBackup(await work(progress)));
+  };
   const pick = () =>
-    job.run(CHECKING, async (books, progress) => {
-      setBackup(undefined);
-      const file = await books.device.files.pick();
-      setBackup(file ? await checkBackup(books, file, progress) : undefined);
-    });
-  const checkCopy = (copy: SafetyCopy) =>
-    job.run(CHECKING, async (books, progress) =>
-      setBackup(await checkSafetyCopy(books, copy, progress)),
+    books.device.files.pick().then(
+      file => file && check(progress => checkBackup(books, file, progress)),
+      () => toast("Couldn't open that file; try again"),
     );
+  const checkCopy = (copy: SafetyCopy) => check(progress => checkSafetyCopy(books, copy, progress));
   const restore = (checked: CheckedBackup) =>
-    job.run(RESTORING, async (books, progress) => {
+    job.run(RESTORING, async (_, progress) => {
       await restoreBackup(books, checked, progress);
+      setBackup(undefined);
       toast(`${checked.contents.business} is restored.`);
       // Any screen beneath still shows the old books. A first set-up goes to Home by itself.
       if (checked.replaces) {
@@ -72,7 +76,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
           <EmptyState
             icon="backup-restore"
             title="Bring your books back"
-            text="Choose the .backup file that Back up now made, on this device or another. You'll see what it holds before anything changes."
+            text="Choose a .backup file made in Settings, on this device or another. You'll see what it holds before anything changes."
           />
           <SafetyCopies disabled={busy} onChoose={checkCopy} />
         </>

@@ -39,7 +39,7 @@ export function SafetyCopies({ disabled, onChoose }: Props): ReactElement | null
   return (
     <Section title="Safety copies">
       <Text variant="caption" color="muted">
-        {`Your books as they were before each restore. The last ${MAX_SAFETY_COPIES} are kept.`}
+        {`Your books before each of the last ${MAX_SAFETY_COPIES} restores.`}
       </Text>
       {copies.map(copy => {
         const { business, sales, items } = copy.contents;

@@ -15,7 +15,7 @@ export const MAX_BACKUP_BYTES = 4_000_000_000;
 
 export const NOT_A_BACKUP = "That isn't a backup from this app. Choose a file ending in .backup.";
 export const NEWER = 'That backup was made by a newer version. Update the app to restore it.';
-export const CUT_OFF = 'That backup is cut off. Copy or download it again, all the way to the end.';
+export const CUT_OFF = 'That backup is cut off. Copy or download the whole file again.';
 export const DAMAGED = "That backup is damaged and can't be restored. Try another copy.";
 export const TOO_LARGE = 'A backup can be at most 4 GB.';
 

@@ -21,7 +21,7 @@ export interface ExportRequest {
   range: DayRange;
 }
 
-export function fileNameOf({ file, dated }: Dataset, { from, to }: DayRange, now: Day): string {
+function fileNameOf({ file, dated }: Dataset, { from, to }: DayRange, now: Day): string {
   if (!dated || (from === ALL_DAYS.from && to === ALL_DAYS.to)) {
     return `${file}-${dated ? 'all-' : ''}${now}.csv`;
   }

@@ -1,0 +1,70 @@
+import { willPick } from '@react-native-documents/picker';
+import { act, screen } from '@testing-library/react-native';
+import BlobUtil, { disk } from 'react-native-blob-util';
+import { shareSheet } from 'react-native-share';
+import { launchApp } from '../../../test/app';
+import { backUp } from '../../../test/backups/helpers';
+import { openEmptyBooks, openShop } from '../../../test/shop';
+
+beforeEach(() => {
+  disk.reset();
+  shareSheet.reset();
+});
+
+async function openExport() {
+  await openShop();
+  const app = await launchApp();
+  await app.press('Settings');
+  await app.press('Export CSV');
+  await app.text('What to export');
+  return app;
+}
+
+test('a failed export says so and shares nothing, and can be tried again', async () => {
+  const app = await openExport();
+  disk.beforeWrite = () => {
+    throw new Error('disk full');
+  };
+  await app.press('Export CSV');
+  await app.text(/Couldn't export, so nothing was shared/);
+  expect(shareSheet.sent).toEqual([]);
+
+  disk.beforeWrite = null;
+  await app.press('Export CSV');
+  await app.text('Exported 0 rows');
+  expect(shareSheet.sent).toHaveLength(1);
+  expect(screen.queryByText(/Couldn't export/)).toBeNull();
+});
+
+test('an export shows its progress, and Cancel stops it quietly', async () => {
+  const app = await openExport();
+  let finishWrite;
+  const slowWrite = new Promise(resolve => (finishWrite = resolve));
+  jest.spyOn(BlobUtil.fs, 'appendFile').mockReturnValueOnce(slowWrite);
+  await app.press('Export CSV');
+  expect(await screen.findByRole('progressbar', { name: 'Exporting' })).toBeOnTheScreen();
+  await app.press('Cancel');
+  await act(async () => finishWrite());
+
+  await screen.findByRole('button', { name: 'Export CSV' });
+  expect([...disk.files(), ...shareSheet.sent]).toEqual([]);
+  expect(screen.queryByText(/Couldn't/)).toBeNull();
+});
+
+test('a new phone restores from Onboarding, after a wrong file', async () => {
+  const shop = await openShop({ now: Date.now() });
+  await shop.sell([[await shop.addItem(), 3]]);
+  const bytes = await backUp(shop.books);
+  await openEmptyBooks();
+  const app = await launchApp();
+
+  await app.press('Restore a backup');
+  willPick('items.csv', 'Name\nCandle\n');
+  await app.press('Choose a backup');
+  await app.text(/isn't a backup from this app/);
+  willPick('shop.backup', bytes);
+  await app.press('Choose a backup');
+  await app.press('Restore this backup');
+
+  expect(await app.figure('Inventory value $14.00')).toBeOnTheScreen();
+});
