@@ -14,7 +14,10 @@ import { BillingProvider } from './src/component/pro/BillingProvider';
 import { Navigator } from './src/navigation/Navigator';
 
 async function open(onChange: () => void): Promise<Books> {
-  return openBooks(await connect(), createDevice(), { onChange });
+  const books = await openBooks(await connect(), createDevice(), { onChange });
+  // Shared files can hold customers' details, so they do not stay in the cache.
+  books.device.files.clearOld();
+  return books;
 }
 
 export default function App(): ReactElement {

@@ -32,13 +32,3 @@ export function total<Name extends string>(column: Name): AliasedRawBuilder<numb
 export function listOf<T extends number | string>(values: readonly T[]): RawBuilder<T> {
   return sql`(select value from json_each(${JSON.stringify(values)}))`;
 }
-
-/** Selects the given rows as a table, in their order, through one parameter. */
-export function rowsOf<Row extends object>(
-  rows: readonly Row[],
-  columns: readonly (keyof Row & string)[],
-): RawBuilder<Row> {
-  const picks = columns.map((column, index) => `value ->> ${index} as "${column}"`).join(', ');
-  const values = JSON.stringify(rows.map(row => columns.map(column => row[column])));
-  return sql`select ${sql.raw(picks)} from json_each(${values})`.$castTo<Row>();
-}

@@ -1,5 +1,5 @@
 import { write, type Books } from '../books';
-import { insertRows } from '../database/insertRows';
+import { insertRows, updateColumns } from '../database/bulk';
 import { flag, type Db } from '../database/tables';
 import { requirePlan } from '../pro/limits';
 import { check, Refusal } from '../refusal';
@@ -15,7 +15,7 @@ import {
   type ItemFields,
   type ItemInput,
 } from './item';
-import { newestSaleId, recordMoves, turnedLow, updateColumns } from './stock';
+import { newestSaleId, recordMoves, turnedLow } from './stock';
 
 const EDITED_COLUMNS = [
   ...itemSchema.keyof().options,

@@ -1,6 +1,5 @@
-import { sql, type Insertable } from 'kysely';
-import { rowsOf } from '../database/fragments';
-import { insertRows } from '../database/insertRows';
+import type { Insertable } from 'kysely';
+import { insertRows, updateColumns } from '../database/bulk';
 import { flag, type Db, type StockMoveTable } from '../database/tables';
 import { divide } from '../value/exact';
 import type { Money, Quantity } from '../value/units';
@@ -38,18 +37,6 @@ export function addLot(held: Lot, added: Lot): Lot {
 /** Whether an item with its new quantity, and its flag as last stored, is on its way into low. */
 export function turnedLow(item: Stock): boolean {
   return isLow(item) && !item.lowAlertSent && !item.archived;
-}
-
-/** Writes the named columns of any number of items, in one statement. */
-export async function updateColumns<Column extends keyof Item>(
-  tx: Db,
-  items: readonly Pick<Item, Column | 'id'>[],
-  columns: readonly Column[],
-): Promise<void> {
-  const sets = columns.map(column => sql`${sql.id(column)} = next.${sql.id(column)}`);
-  await sql`update item set ${sql.join(sets)}
-    from (${rowsOf(items, ['id', ...columns])}) as next
-    where item.id = next.id`.execute(tx);
 }
 
 /** Stores new quantities and costs. Returns the items that have just become low. */

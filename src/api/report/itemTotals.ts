@@ -1,9 +1,30 @@
 import { sql, type RawBuilder } from 'kysely';
+import { precompiled } from '../database/precompiled';
 import type { Db, Flag, Tables } from '../database/tables';
 import { inOrder, type Day, type DayRange } from '../value/day';
 
 const SUMS = sql`count(*) as lines, sum(quantity) as quantity, sum(revenue) as revenue,
   sum(lineCost) as cost`;
+
+const MEASURES = ['lines', 'quantity', 'revenue', 'cost'].map(name => sql.raw(name));
+
+// The plus keeps SQLite on the sale's own lines, rather than the index of every item's.
+const linesOf = (saleId: number) =>
+  sql`(select itemId, ${SUMS} from saleLine where saleId = ${saleId} group by +itemId)`;
+
+const changeTheDay = precompiled((db, saleId: number, day: Day, sign: number) =>
+  sql`replace into itemTotal
+    select sold.itemId, ${day},
+      ${sql.join(MEASURES.map(name => sql`coalesce(last.${name}, 0) + ${sign} * sold.${name}`))}
+    from ${linesOf(saleId)} as sold left join itemTotal as last on last.itemId = sold.itemId
+      and last.day = (select max(day) from itemTotal where itemId = sold.itemId and day <= ${day})`.compile(
+    db,
+  ),
+);
+
+const findLaterDay = precompiled((db, day: Day) =>
+  db.selectFrom('dayTotal').select('day').where('day', '>', day).limit(1).compile(),
+);
 
 /** Adds a sale's lines to the running totals of its day and every later one; -1 takes them out. */
 export async function addToItemTotals(
@@ -11,18 +32,13 @@ export async function addToItemTotals(
   { id, day }: { id: number; day: Day },
   sign: 1 | -1,
 ): Promise<void> {
-  await sql`insert or ignore into itemTotal
-    select line.itemId, ${day}, coalesce(last.lines, 0), coalesce(last.quantity, 0),
-      coalesce(last.revenue, 0), coalesce(last.cost, 0)
-    from saleLine as line left join itemTotal as last on last.itemId = line.itemId
-      and last.day = (select max(day) from itemTotal where itemId = line.itemId and day < ${day})
-    where line.saleId = ${id}`.execute(tx);
-  const plus = sql.raw(sign === 1 ? '+' : '-');
-  await sql`update itemTotal as running
-    set lines = running.lines ${plus} sold.lines, quantity = running.quantity ${plus} sold.quantity,
-      revenue = running.revenue ${plus} sold.revenue, cost = running.cost ${plus} sold.cost
-    from (select itemId, ${SUMS} from saleLine where saleId = ${id} group by +itemId) as sold
-    where running.itemId = sold.itemId and running.day >= ${day}`.execute(tx);
+  await changeTheDay(tx, id, day, sign);
+  if ((await findLaterDay(tx, day)).length > 0) {
+    await sql`update itemTotal as running
+      set ${sql.join(MEASURES.map(name => sql`${name} = running.${name} + ${sign} * sold.${name}`))}
+      from ${linesOf(id)} as sold
+      where running.itemId = sold.itemId and running.day > ${day}`.execute(tx);
+  }
 }
 
 /** Works the running totals out afresh, after sales were written in bulk. */

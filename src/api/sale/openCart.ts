@@ -42,7 +42,7 @@ export async function startCart(db: Db): Promise<Cart> {
   return { ...EMPTY_CART, id, paymentMethod: method ?? 'cash' };
 }
 
-export function findSaleOfCart(db: Db, cartId: string): Promise<{ id: number } | undefined> {
+function findSaleOfCart(db: Db, cartId: string): Promise<{ id: number } | undefined> {
   return db.selectFrom('sale').select('id').where('uuid', '=', cartId).executeTakeFirst();
 }
 

@@ -1,19 +1,18 @@
+import { sql } from 'kysely';
 import { write, type Books } from '../books';
 import { findCustomer } from '../customer/findCustomers';
-import { listOf } from '../database/fragments';
-import { insertRows } from '../database/insertRows';
+import { insertRows } from '../database/bulk';
+import { precompiled } from '../database/precompiled';
 import type { Db } from '../database/tables';
 import { alertLowStock } from '../item/alerts';
 import { saveStock, STOCK_COLUMNS, type Stock } from '../item/stock';
 import { check, Refusal } from '../refusal';
 import { addToItemTotals } from '../report/itemTotals';
-import { readSettings } from '../settings/settings';
 import { dayOf } from '../value/day';
 import { allocate } from '../value/exact';
 import type { Quantity } from '../value/units';
 import { cartSchema, cartTotals, totalsProblem, type SaleInput } from './cart';
 import { invoiceNumber } from './invoiceNumber';
-import { findSaleOfCart } from './openCart';
 
 export interface Shortage {
   item: Stock;
@@ -27,15 +26,37 @@ export class Oversold extends Error {
   }
 }
 
+const readTill = precompiled((db, cartId: string) =>
+  db
+    .selectFrom('settings')
+    .select(['taxRate', 'pricesIncludeTax', 'invoicePrefix', 'nextInvoiceNo'])
+    .select(eb => [
+      eb.selectFrom('sale').select('sale.id').where('uuid', '=', cartId).as('soldAs'),
+      sql<number>`(select coalesce(max(id), 0) + 1 from sale)`.as('nextSaleId'),
+    ])
+    .compile(),
+);
+
+const readStock = precompiled((db, idsAsJson: string) =>
+  db
+    .selectFrom(sql<{ value: number }>`json_each(${idsAsJson})`.as('wanted'))
+    .innerJoin('item', 'item.id', 'wanted.value')
+    .select(STOCK_COLUMNS.map(column => `item.${column}` as const))
+    .compile(),
+);
+
+const countInvoice = precompiled(db =>
+  db
+    .updateTable('settings')
+    .set(eb => ({ nextInvoiceNo: eb('nextInvoiceNo', '+', 1) }))
+    .compile(),
+);
+
 async function withItems<Line extends { itemId: number }>(
   tx: Db,
   lines: Line[],
 ): Promise<(Line & { item: Stock; unitCost: number })[]> {
-  const items = await tx
-    .selectFrom('item')
-    .select(STOCK_COLUMNS)
-    .where('id', 'in', listOf(lines.map(line => line.itemId)))
-    .execute();
+  const items = await readStock(tx, JSON.stringify(lines.map(line => line.itemId)));
   const byId = new Map(items.map(item => [item.id, item]));
   return lines.map(line => {
     const item = byId.get(line.itemId);
@@ -62,14 +83,13 @@ export async function recordSale(
 ): Promise<number> {
   const cart = check(cartSchema, input);
   const { id, low } = await write(books, async tx => {
-    const earlier = await findSaleOfCart(tx, cart.id);
-    if (earlier) {
-      return { id: earlier.id, low: [] };
+    const [{ soldAs, nextSaleId: saleId, ...settings }] = await readTill(tx, cart.id);
+    if (soldAs !== null) {
+      return { id: soldAs, low: [] };
     }
     if (cart.customerId !== null && !(await findCustomer(tx, cart.customerId))) {
       throw new Refusal('This customer has been deleted. Choose another, or none');
     }
-    const settings = await readSettings(tx);
     const lines = await withItems(tx, cart.lines);
     const totals = cartTotals({ ...cart, lines }, settings);
     const problem = totalsProblem(totals);
@@ -85,9 +105,9 @@ export async function recordSale(
     const now = books.now();
     const soldAt = cart.soldAt ?? now;
     const day = dayOf(soldAt);
-    const sale = await tx
-      .insertInto('sale')
-      .values({
+    await insertRows(tx, 'sale', [
+      {
+        id: saleId,
         uuid: cart.id,
         number: invoiceNumber(settings.invoicePrefix, settings.nextInvoiceNo),
         soldAt,
@@ -106,9 +126,8 @@ export async function recordSale(
         note: cart.note,
         paidAt: cart.paid ? soldAt : null,
         createdAt: now,
-      })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+      },
+    ]);
     const shares = allocate(
       totals.revenue,
       totals.lines.map(line => line.lineTotal),
@@ -119,7 +138,7 @@ export async function recordSale(
       lines.map(({ item, ...line }, position) => ({
         ...line,
         ...totals.lines[position],
-        saleId: sale.id,
+        saleId,
         position,
         itemName: item.name,
         unit: item.unit,
@@ -127,13 +146,10 @@ export async function recordSale(
         tookStock: item.tracked,
       })),
     );
-    await addToItemTotals(tx, { id: sale.id, day }, 1);
-    await tx
-      .updateTable('settings')
-      .set({ nextInvoiceNo: settings.nextInvoiceNo + 1 })
-      .execute();
+    await addToItemTotals(tx, { id: saleId, day }, 1);
+    await countInvoice(tx);
     const left = taken.map(({ item, wanted }) => ({ ...item, quantity: item.quantity - wanted }));
-    return { id: sale.id, low: await saveStock(tx, left, now) };
+    return { id: saleId, low: await saveStock(tx, left, now) };
   });
   // Not awaited: a slow notification service must not hold up the queue at the counter.
   alertLowStock(books, low);

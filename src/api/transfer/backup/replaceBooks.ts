@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { insertRows } from '../../database/insertRows';
+import { insertRows } from '../../database/bulk';
 import { applyMigration, type MIGRATIONS } from '../../database/migrate';
 import type { Db } from '../../database/tables';
 import { Refusal } from '../../refusal';

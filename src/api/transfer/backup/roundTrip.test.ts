@@ -6,7 +6,7 @@ import { backUp, pickAndCheck, restore } from '../../../../test/backups/helpers'
 import { dumpTables, openEmptyBooks, openShop, qty } from '../../../../test/shop';
 import { sqlite } from '../../../../test/sqlite';
 import { createCustomer, deleteCustomer } from '../../customer/customers';
-import { insertRows } from '../../database/insertRows';
+import { insertRows } from '../../database/bulk';
 import { migrate, MIGRATIONS, schemaVersion } from '../../database/migrate';
 import { receiveStock } from '../../item/receiveStock';
 import { setItemArchived } from '../../item/saveItem';

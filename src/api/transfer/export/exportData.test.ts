@@ -3,7 +3,7 @@ import { disk } from 'react-native-blob-util';
 import { shareSheet } from 'react-native-share';
 import { failAtEachStatement, openShop, qty } from '../../../../test/shop';
 import { sqlite } from '../../../../test/sqlite';
-import { insertRows } from '../../database/insertRows';
+import { insertRows } from '../../database/bulk';
 import { LimitReached } from '../../pro/limits';
 import { voidSale } from '../../sale/changeSale';
 import { ALL_DAYS } from '../../value/day';
