@@ -6,6 +6,7 @@ import { hasOpenCart, keepCart } from '../../sale/openCart';
 import { updateSettings } from '../../settings/saveSettings';
 import { chooseDialect, getDialect } from '../csv/dialect';
 import { Cancelled } from '../job';
+import { tidyFiles } from '../tidyFiles';
 import { getLastBackup } from './lastBackup';
 import { checkSafetyCopy, restoreBackup } from './restoreBackup';
 import { deleteSafetyCopy, listSafetyCopies, MAX_SAFETY_COPIES } from './safetyCopies';
@@ -104,6 +105,15 @@ test('old, deleted and lost safety copies leave the list and the disk', async ()
   disk.reset();
   expect(await listSafetyCopies(books)).toEqual([]);
   await expect(checkSafetyCopy(books, next)).rejects.toThrow('no longer on this device');
+});
+
+test('tidying removes the copy of a restore that the app died in, and no other', async () => {
+  const { books, bytes } = await shopAheadOfBackup();
+  await restore(books, bytes);
+  const listed = keptFiles();
+  await books.device.files.keep('unfinished', append => append(new Uint8Array(9)));
+  await tidyFiles(books);
+  expect(keptFiles()).toEqual(listed);
 });
 
 test('a new phone needs no safety copy', async () => {

@@ -4,11 +4,12 @@ import type { Instant } from '../../database/tables';
 import type { ReadableFile } from '../../device/types';
 import { Refusal } from '../../refusal';
 import { advance, stage, type Job } from '../job';
+import { tidyFiles } from '../tidyFiles';
 import { readContents, type Contents } from './contents';
 import { backupUpToNow, setLastBackup } from './lastBackup';
 import { openBackup } from './readBackup';
 import { replaceBooks } from './replaceBooks';
-import { keepSafetyCopy, removeUnlistedCopies, type SafetyCopy } from './safetyCopies';
+import { keepSafetyCopy, type SafetyCopy } from './safetyCopies';
 
 /** A file that has been read to its end and found whole. */
 export interface CheckedBackup {
@@ -66,7 +67,6 @@ export async function restoreBackup(
       advance(job, 1);
     });
   } finally {
-    // Only tidying: the next restore tries again.
-    await removeUnlistedCopies(books).catch(() => {});
+    await tidyFiles(books);
   }
 }
