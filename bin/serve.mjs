@@ -32,7 +32,14 @@ function readOptions() {
 function serve(port) {
   const address = `http://${HOST}:${port}`;
   // Packages carry no true file dates, so a browser could mistake a new version for the old one.
-  const sendFile = serveStatic(APP, { etag: false, lastModified: false });
+  const sendFile = serveStatic(APP, {
+    etag: false,
+    lastModified: false,
+    // An asset's name changes with its content.
+    setHeaders: (response, path) =>
+      path.startsWith(join(APP, 'assets')) &&
+      response.setHeader('Cache-Control', 'max-age=31536000, immutable'),
+  });
 
   const server = createServer((request, response) => {
     if (request.headers.host === `localhost:${port}` && request.url.startsWith('/')) {
