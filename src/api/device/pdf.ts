@@ -34,10 +34,10 @@ async function convert({ html, name, paper }: Printable): Promise<MadePdf> {
       ...paper,
       // Never used twice, so that a failed write cannot pass off an earlier invoice as this one.
       fileName: `${DRAFT}${Date.now()}-${++drafts}`,
-      // For iOS, which would otherwise add margins and a beige ground.
+      // For iOS, which would otherwise add margins and a beige ground. `shouldPrintBackgrounds`
+      // stays unset, since the library would apply it to WebKit off the main thread.
       padding: 0,
       bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
     }),
   );
   // iOS reports success even if it wrote nothing, in which case the move fails.
