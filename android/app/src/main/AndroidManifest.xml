@@ -20,6 +20,7 @@
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
+    <!-- The app is in English, so a right-to-left system language must not mirror it. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -30,7 +31,7 @@
       android:enableOnBackInvokedCallback="false"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false">
       <!-- A Bluetooth scanner changes keyboard and navigation, which must not restart a sale. -->
       <activity
         android:name=".MainActivity"
