@@ -1,25 +1,58 @@
+import { createContext, useContext, useEffect, useId, useSyncExternalStore } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 interface Props {
-  /** Its name, for screen readers. */
+  /** Its name, for a browser's screen reader. */
   label: string;
+  /** Its children cover their parent by themselves, and keep VoiceOver inside. */
+  selfContained?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** The system's modal layer: it holds the focus, and closes on Android's Back and on Escape. */
-export function Overlay({ label, onClose, children }: Props): ReactElement {
+/** The overlays that are open, the topmost last. */
+let open: string[] = [];
+const watchers = new Set<() => void>();
+const OverlayId = createContext<string | undefined>(undefined);
+
+function setOpen(next: string[]) {
+  open = next;
+  watchers.forEach(watcher => watcher());
+}
+
+function watch(watcher: () => void) {
+  watchers.add(watcher);
+  return () => watchers.delete(watcher);
+}
+
+/** Whether an overlay lies over the caller. A phone lets a covered field take the focus. */
+export function useCovered(): boolean {
+  const own = useContext(OverlayId);
+  return useSyncExternalStore(watch, () => open.at(-1) !== own);
+}
+
+/** A layer over the app, which closes on Android's Back. */
+export function Overlay({ selfContained, onClose, children }: Props): ReactElement {
+  const id = useId();
+  useEffect(() => {
+    setOpen([...open, id]);
+    return () => setOpen(open.filter(other => other !== id));
+  }, [id]);
+  const content = <OverlayId value={id}>{children}</OverlayId>;
+  // While one modal closes, iOS ignores a request to open or close another, such as a share sheet.
+  if (selfContained && Platform.OS === 'ios') {
+    return content;
+  }
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={label}
       onRequestClose={onClose}
     >
-      {children}
+      {content}
     </Modal>
   );
 }

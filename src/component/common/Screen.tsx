@@ -1,9 +1,16 @@
 import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Key } from './Key';
-import { KeyboardStickyView } from './keyboard';
+import { AboveKeyboard } from './keyboard';
 import { Column, Row } from './Layout';
 import { PaneContext, useClose } from './pane';
 import { FooterHeight, Scroll } from './Scroll';
@@ -24,6 +31,9 @@ interface Props {
   children: ReactNode;
 }
 
+/** How far above the window's bottom a screen ends, when it is a card. */
+export const GapBelow = createContext(0);
+
 /** The frame of every screen: header, insets, keyboard, footer and messages. */
 export function Screen({
   title,
@@ -42,6 +52,7 @@ export function Screen({
   const isFirst = useNavigationState(state => state.routes[0]?.key === key);
   const [footerHeight, setFooterHeight] = useState(0);
   const canLeave = pane ? pane.kind !== 'beside' : !isFirst;
+  const spare = insets.bottom + useContext(GapBelow);
   const width = [styles.width, !full && styles.column];
   const edges = {
     paddingTop: insets.top,
@@ -49,6 +60,18 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: footer ? 0 : insets.bottom,
   };
+
+  // A detail that covers its list is no route, so Android's Back would otherwise leave both.
+  const coversList = focused && pane?.kind === 'over';
+  useEffect(() => {
+    if (coversList && Platform.OS === 'android') {
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        close();
+        return true;
+      });
+      return () => listener.remove();
+    }
+  }, [coversList, close]);
 
   return (
     <View style={[styles.screen, edges]}>
@@ -85,10 +108,10 @@ export function Screen({
             </Column>
           )}
         </FooterHeight>
-        {focused && <ToastOutlet />}
+        {focused && <ToastOutlet spare={spare} />}
       </Column>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
+        <AboveKeyboard spare={spare} style={styles.footer}>
           <Column
             gap="sm"
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
@@ -96,7 +119,7 @@ export function Screen({
           >
             {footer}
           </Column>
-        </KeyboardStickyView>
+        </AboveKeyboard>
       ) : null}
     </View>
   );

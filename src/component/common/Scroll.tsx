@@ -5,6 +5,7 @@ import {
   type ComponentProps,
   type ComponentRef,
 } from 'react';
+import { Platform } from 'react-native';
 import { KeyboardAwareScrollView } from './keyboard';
 import { space } from './theme';
 
@@ -21,6 +22,8 @@ export const Scroll = forwardRef<
       ref={ref}
       bottomOffset={useContext(FooterHeight) + space.xxl}
       keyboardShouldPersistTaps="handled"
+      // An iPhone's number pad has no key that closes it.
+      keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
       // So that a keyboard can scroll it when it holds no control.
       tabIndex={0}
       {...props}

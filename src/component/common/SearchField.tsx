@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Key } from './Key';
 import { Row } from './Layout';
 import { useListening, type Listener } from './listening';
+import { useCovered } from './Overlay';
 import { radius, space, TARGET, themed, typography, useColors } from './theme';
 
 interface Props {
@@ -40,11 +41,12 @@ export function SearchField({
   const input = useRef<InputRef>(null);
   const [tapped, setTapped] = useState(false);
   const [hasFocus, setHasFocus] = useState(false);
-  const listen = useListening(input, useIsFocused() && listening, hasFocus);
+  const covered = useCovered();
+  const listen = useListening(input, useIsFocused() && listening && !covered, hasFocus);
   useImperativeHandle(ref, () => ({ listen }), [listen]);
   return (
     <Row>
-      <Row fill gap="xs" style={styles.box}>
+      <Row fill gap="xs" style={[styles.box, hasFocus && styles.focused]}>
         <Icon name={icon} color={colors.muted} />
         <TextInput
           ref={input}
@@ -93,6 +95,12 @@ const useStyles = themed(colors => ({
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: colors.main,
+    outlineColor: colors.main,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
   },
   input: {
     flex: 1,

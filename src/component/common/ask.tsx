@@ -1,6 +1,14 @@
-import { createContext, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { useAnnounce } from './announce';
 import { Key, type KeyProps } from './Key';
 import { Column } from './Layout';
 import { Overlay } from './Overlay';
@@ -29,10 +37,14 @@ export function useAsk(): Ask {
 
 export function AskProvider({ children }: { children: ReactNode }): ReactElement {
   const [open, setOpen] = useState<Question<string> & { pick: (index: number) => void }>();
+  const waiting = useRef<(answer: null) => void>(null);
   const ask = useCallback<Ask>(
     question =>
       new Promise(resolve => {
         Keyboard.dismiss();
+        // Whoever asked the question that this one replaces must not wait for ever.
+        waiting.current?.(null);
+        waiting.current = resolve;
         const pick = (index: number) => {
           setOpen(undefined);
           resolve(question.answers[index]?.label ?? null);
@@ -42,13 +54,14 @@ export function AskProvider({ children }: { children: ReactNode }): ReactElement
     [],
   );
   const cancel = () => open?.pick(-1);
+  useAnnounce(open && `${open.title} ${open.text}`);
   return (
     <AskContext value={ask}>
       {children}
       {open && (
-        <Overlay label={open.title} onClose={cancel}>
+        <Overlay selfContained label={open.title} onClose={cancel}>
           <Dialog visible onDismiss={cancel} style={styles.dialog}>
-            <ScrollView contentContainerStyle={styles.content}>
+            <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
               <Text variant="title" role="heading" aria-level={2}>
                 {open.title}
               </Text>

@@ -2,8 +2,10 @@ import { createContext, useCallback, useEffect, useId, useMemo, useRef, useState
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useAnnounce } from './announce';
+import { AboveKeyboard } from './keyboard';
 import { useRequired } from './required';
-import { COLUMN, space } from './theme';
+import { COLUMN, space, TARGET } from './theme';
 
 type Action = { label: string; onPress: () => void };
 type Show = (text: string, action?: Action) => void;
@@ -40,6 +42,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       setToast(current => (current?.action ? null : current));
     };
   }, []);
+  useAnnounce(toast?.text);
   const value = useMemo(
     () => ({ toast, top: outlets.at(-1), register, dismiss: () => setToast(null) }),
     [toast, outlets, register],
@@ -51,8 +54,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-/** Sits inside a screen, so that a message never covers the footer's keys. */
-export function ToastOutlet(): ReactElement | null {
+/** Sits inside a screen, so that a message is above both the footer's keys and the keyboard. */
+export function ToastOutlet({ spare }: { spare: number }): ReactElement | null {
   const { toast, top, register, dismiss } = useRequired(OutletsContext);
   const id = useId();
   useEffect(() => register(id), [register, id]);
@@ -60,19 +63,23 @@ export function ToastOutlet(): ReactElement | null {
     return null;
   }
   return (
-    <Snackbar
-      key={toast.id}
-      visible
-      duration={toast.action ? 7000 : 4000}
-      action={toast.action}
-      onDismiss={dismiss}
-      wrapperStyle={styles.wrapper}
-    >
-      {toast.text}
-    </Snackbar>
+    <AboveKeyboard spare={spare} style={styles.layer}>
+      <Snackbar
+        key={toast.id}
+        visible
+        duration={toast.action ? 7000 : 4000}
+        action={toast.action && { ...toast.action, contentStyle: styles.action }}
+        onDismiss={dismiss}
+        wrapperStyle={styles.wrapper}
+      >
+        {toast.text}
+      </Snackbar>
+    </AboveKeyboard>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  action: { minHeight: TARGET },
   wrapper: { maxWidth: COLUMN, alignSelf: 'center', paddingBottom: 0, paddingHorizontal: space.sm },
 });

@@ -39,7 +39,7 @@ export function ItemFinder({
   const books = useBooks();
   const { navigate } = useNavigation();
   const { save } = useSave();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const [scanning, setScanning] = useState(false);
   const [misses, setMisses] = useState<LookUp[]>([]);
   const creating = useRef<string>(undefined);
@@ -123,7 +123,12 @@ export function ItemFinder({
         }}
         listening={!scanning}
         action={
-          <Key label="Scan" icon="barcode-scan" shape="small" onPress={() => setScanning(true)} />
+          <Key
+            label="Scan"
+            icon="barcode-scan"
+            shape={fontScale > 1.3 ? 'icon' : 'small'}
+            onPress={() => setScanning(true)}
+          />
         }
       />
       {scanning ? (
