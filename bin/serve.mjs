@@ -14,6 +14,7 @@ const USAGE = `Usage: small-business-inventory [--port NUMBER]
 
 Serves the app at http://${HOST}:${PORT}. Each port has its own, separate books.`;
 
+/** @type {(message: string) => never} */
 function fail(message) {
   console.error(message);
   process.exit(1);
@@ -25,10 +26,11 @@ function readOptions() {
       options: { port: { type: 'string', default: PORT }, help: { type: 'boolean', short: 'h' } },
     }).values;
   } catch (error) {
-    return fail(`${error.message}\n\n${USAGE}`);
+    return fail(`${error instanceof Error ? error.message : error}\n\n${USAGE}`);
   }
 }
 
+/** @param {number} port */
 function serve(port) {
   const address = `http://${HOST}:${port}`;
   // Packages carry no true file dates, so a browser could mistake a new version for the old one.
@@ -42,14 +44,16 @@ function serve(port) {
   });
 
   const server = createServer((request, response) => {
-    if (request.headers.host === `localhost:${port}` && request.url.startsWith('/')) {
+    const path = request.url ?? '';
+    if (request.headers.host === `localhost:${port}` && path.startsWith('/')) {
       // To the browser that is another address, with empty books.
-      response.writeHead(307, { Location: address + request.url }).end();
+      response.writeHead(307, { Location: address + path }).end();
       return;
     }
+    /** @param {{ status: number }} [error] */
     const refuse = error => response.writeHead(error?.status ?? 404).end();
     sendFile(request, response, error => {
-      if (error || request.url.startsWith('/assets/')) {
+      if (error || path.startsWith('/assets/')) {
         refuse(error);
       } else {
         // Any other path is one of the app's screens.
@@ -59,7 +63,7 @@ function serve(port) {
     });
   });
 
-  server.on('error', error =>
+  server.on('error', (/** @type {NodeJS.ErrnoException} */ error) =>
     fail(
       error.code === 'EADDRINUSE'
         ? `Port ${port} is in use. If the app is already running, open ${address}\n` +

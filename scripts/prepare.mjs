@@ -3,7 +3,7 @@
 import { existsSync } from 'node:fs';
 import { sep } from 'node:path';
 
-const { INIT_CWD, npm_command: command } = process.env;
+const { INIT_CWD, npm_command: command = '' } = process.env;
 const startedHere = `${INIT_CWD}${sep}`.startsWith(`${process.cwd()}${sep}`);
 
 if (!(startedHere && ['ci', 'install'].includes(command))) {

@@ -2,7 +2,7 @@ import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import { test } from 'node:test';
-import { app, bodyColors, dependencies, read, version } from '../lib/projectFiles.mjs';
+import { app, bodyColors, dependencies, read, version } from './projectFiles.mjs';
 
 const MAIN = 'android/app/src/main';
 const RES = `${MAIN}/res`;

@@ -4,15 +4,7 @@ import { basename, join } from 'node:path';
 import { test } from 'node:test';
 import plist from 'plist';
 import xcode from 'xcode';
-import {
-  app,
-  bodyColors,
-  fontFiles,
-  read,
-  readJson,
-  theme,
-  version,
-} from '../lib/projectFiles.mjs';
+import { app, bodyColors, fontFiles, read, readJson, theme, version } from './projectFiles.mjs';
 
 const APP = `ios/${app.name}`;
 const CATALOGUE = `${APP}/Images.xcassets`;

@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { basename } from 'node:path';
 import { test } from 'node:test';
-import { dependencies, readJson } from '../lib/projectFiles.mjs';
+import { dependencies, readJson } from './projectFiles.mjs';
 
 const reactNative = (...args) =>
   execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...args], {
