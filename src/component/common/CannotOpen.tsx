@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Refusal } from '../../api/refusal';
 import { EmptyState } from './EmptyState';
 import { Key } from './Key';
-import { Column } from './Layout';
 
 export function CannotOpen({
   error,
@@ -12,16 +12,21 @@ export function CannotOpen({
   error: unknown;
   onRetry: () => void;
 }): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
   const cause = error instanceof Error ? error.message : String(error);
   const text =
     error instanceof Refusal ? cause : `Nothing has been changed or deleted. The cause: ${cause}`;
   return (
-    <Column fill role="alert" style={styles.centre}>
+    <ScrollView
+      role="alert"
+      style={{ marginTop: top, marginBottom: bottom }}
+      contentContainerStyle={styles.centre}
+    >
       <EmptyState icon="book-alert-outline" title="Can't open your books" text={text}>
         <Key label="Try again" tone="main" onPress={() => onRetry()} />
       </EmptyState>
-    </Column>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ centre: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ centre: { flexGrow: 1, justifyContent: 'center' } });

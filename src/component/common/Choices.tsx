@@ -23,20 +23,31 @@ export function Choices<Value extends string | number>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  const keys = choices.map(choice => (
+    <Key
+      key={choice.value}
+      label={choice.label}
+      shape="small"
+      selected={choice.value === value}
+      onPress={() => onChange(choice.value)}
+      style={styles.choice}
+    />
+  ));
+  // In a long row the last two wrap together, so that one key is never left on a line of its own.
+  const pair = keys.length > 3 && keys.splice(-2);
   return (
     <Row wrap gap="xs" role="group" aria-label={label}>
-      {choices.map(choice => (
-        <Key
-          key={choice.value}
-          label={choice.label}
-          shape="small"
-          selected={choice.value === value}
-          onPress={() => onChange(choice.value)}
-          style={styles.choice}
-        />
-      ))}
+      {keys}
+      {pair && (
+        <Row wrap gap="xs" style={styles.pair}>
+          {pair}
+        </Row>
+      )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ choice: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 } });
+const styles = StyleSheet.create({
+  choice: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 3 },
+  pair: { flexGrow: 2, flexShrink: 1 },
+});

@@ -1,5 +1,9 @@
-import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
-import type { TextInput as NativeInput, TextInputProps } from 'react-native';
+import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useWindowDimensions,
+  type TextInput as NativeInput,
+  type TextInputProps,
+} from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -81,14 +85,20 @@ export function Field({
 }: FieldProps): ReactElement {
   const styles = useStyles();
   const hintColor = useColors().hint;
+  // Large text leaves room in the field for the digits alone.
+  const inLabel = useWindowDimensions().fontScale > 1.3;
+  const inside = inLabel ? '' : suffix;
+  const [suffixWidth, setSuffixWidth] = useState(0);
   return (
-    <Labelled label={label} hint={hint} error={error}>
+    <Labelled label={suffix && inLabel ? `${label} (${suffix})` : label} hint={hint} error={error}>
       <Row>
         <Column fill style={styles.box}>
           <TextInput
             {...input}
             mode="outlined"
             dense
+            // Paper stops at 150% unless it is told.
+            maxFontSizeMultiplier={2}
             placeholderTextColor={hintColor}
             aria-label={label}
             aria-invalid={Boolean(error)}
@@ -98,13 +108,20 @@ export function Field({
             contentStyle={[
               styles.text,
               input.multiline && styles.multilineText,
-              suffix ? styles.beforeSuffix : null,
+              inside ? { paddingRight: suffixWidth + space.lg } : null,
             ]}
             outlineStyle={styles.outline}
           />
-          {suffix ? (
-            <Text variant="label" color="muted" numberOfLines={1} aria-hidden style={styles.suffix}>
-              {suffix}
+          {inside ? (
+            <Text
+              variant="label"
+              color="muted"
+              numberOfLines={1}
+              aria-hidden
+              onLayout={({ nativeEvent }) => setSuffixWidth(nativeEvent.layout.width)}
+              style={styles.suffix}
+            >
+              {inside}
             </Text>
           ) : null}
         </Column>
@@ -130,7 +147,6 @@ const useStyles = themed(colors => ({
     fontVariant: ['tabular-nums'],
   },
   multilineText: { minHeight: 88, paddingTop: space.md, paddingBottom: space.md },
-  beforeSuffix: { paddingRight: TARGET },
   outline: { borderRadius: radius.sm },
-  suffix: { position: 'absolute', right: space.md, maxWidth: 36, pointerEvents: 'none' },
+  suffix: { position: 'absolute', right: space.md, maxWidth: '45%', pointerEvents: 'none' },
 }));

@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 're
 import { Icon, type IconName } from './Icon';
 import { selection } from './selection';
 import { Text } from './Text';
-import { radius, space, TARGET, themed, useColors, type Colors } from './theme';
+import { PINNED_SCALE, radius, space, TARGET, themed, useColors, type Colors } from './theme';
 
 const INK = {
   plain: 'ink',
@@ -77,7 +77,13 @@ export function Key({
             )
           )}
           {shape !== 'icon' && (
-            <Text variant={LABELS[shape]} color={ink} align="center" style={styles.label}>
+            <Text
+              variant={LABELS[shape]}
+              color={ink}
+              align="center"
+              maxFontSizeMultiplier={shape === 'large' ? PINNED_SCALE : undefined}
+              style={styles.label}
+            >
               {label}
             </Text>
           )}

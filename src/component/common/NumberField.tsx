@@ -44,7 +44,8 @@ export function useNumberInput({ kind, value, onChange }: NumberProps): NumberIn
   return {
     input: {
       value: text,
-      inputMode: decimals === 0 ? 'numeric' : 'decimal',
+      // Even yen need a mark, to group digits that would pass for a barcode.
+      inputMode: kind === 'count' ? 'numeric' : 'decimal',
       selectTextOnFocus: true,
       onChangeText: next => {
         const entry = readEntry(next, decimals, marks, { mayLookLikeCode: kind === 'count' });

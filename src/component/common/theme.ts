@@ -64,6 +64,8 @@ export const radius = { sm: 6, md: 10, lg: 14 } as const;
 export const TARGET = 48;
 /** The widest that a column of text or a form gets. */
 export const COLUMN = 680;
+/** The most that text grows where it cannot scroll away, so that it leaves room for the content. */
+export const PINNED_SCALE = 1.5;
 
 // Each weight is a family of its own, named as its file is, which both phones resolve alike.
 export const fonts = { regular: 'Rubik-Regular', medium: 'Rubik-Medium', bold: 'Rubik-SemiBold' };

@@ -14,7 +14,7 @@ import { Notice } from '../common/Notice';
 import { RecordScreen } from '../common/RecordScreen';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
-import { space } from '../common/theme';
+import { PINNED_SCALE, space } from '../common/theme';
 import { SAVE_FAILED } from '../common/useSave';
 import { useJob } from '../transfer/useJob';
 import { InvoicePreview } from './InvoicePreview';
@@ -46,7 +46,13 @@ function InvoiceView({ invoice, plan }: { invoice: Invoice; plan: Plan }) {
       full
       footer={
         <Column gap="sm" style={styles.column}>
-          <Text variant="caption" color="muted" align="center" aria-live="polite">
+          <Text
+            variant="caption"
+            color="muted"
+            align="center"
+            maxFontSizeMultiplier={PINNED_SCALE}
+            aria-live="polite"
+          >
             {terms(invoice, plan)}
           </Text>
           <Key
@@ -70,7 +76,7 @@ function InvoiceView({ invoice, plan }: { invoice: Invoice; plan: Plan }) {
           invoice.parties.business.address === '' && (
             <Notice
               tone="warning"
-              text="Your business address is missing. It can't be added to this invoice once you share it."
+              text="Your address is missing, and can't be added once you share."
             >
               <Key label="Add address" shape="small" onPress={() => navigate('Settings')} />
             </Notice>

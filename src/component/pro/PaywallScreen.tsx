@@ -58,7 +58,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       <>
         {notice}
         <TestStoreLabel />
-        <Cells min={120}>
+        <Cells min={70}>
           <Key
             label="Restore"
             shape="large"

@@ -32,10 +32,10 @@ export function PriceDisplay({ offer, isPro }: Props): ReactElement {
             {isPro ? 'You have Pro' : 'Store unavailable'}
           </Text>
         ) : offer ? (
-          <Text variant="hero" color="glow" maxFontSizeMultiplier={1.5}>
+          <Text variant="hero" color="glow" maxFontSizeMultiplier={1.5} style={styles.price}>
             {offer.price}
             <Text variant="strong" color="glowMuted" style={styles.period}>
-              {` per ${offer.period}`}
+              {` per\u00a0${offer.period}`}
             </Text>
           </Text>
         ) : (
@@ -51,6 +51,7 @@ export function PriceDisplay({ offer, isPro }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   line: { minHeight: typography.hero.lineHeight, marginTop: space.xs, alignContent: 'center' },
+  price: { flexShrink: 1 },
   // On a phone, a nested text's line height applies to the whole line.
   period: { lineHeight: typography.hero.lineHeight },
 });
