@@ -10,6 +10,7 @@ import { Key } from '../common/Key';
 import { useLeaveGuard } from '../common/leaving';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
+import { useToast } from '../common/toast';
 import { useSave } from '../common/useSave';
 import { ItemFormFields } from './ItemFormFields';
 import { ItemRemoval } from './ItemRemoval';
@@ -26,11 +27,14 @@ function ItemForm({ item, barcode = '' }: { item?: ItemDetail; barcode?: string 
   const { dirtyFields } = form.formState;
   const leave = useLeaveGuard(Object.keys(dirtyFields).length > 0);
   const { save, saving } = useSave(form);
+  const toast = useToast();
   const saveForm = form.handleSubmit(values =>
     save(async books => {
       await (item
         ? updateItem(books, item.id, changedValues(values, dirtyFields))
         : createItem(books, values));
+      // In a long list the row may be out of sight.
+      toast(item ? 'Item saved' : 'Item added');
       leave();
     }),
   );
@@ -58,6 +62,7 @@ function ItemForm({ item, barcode = '' }: { item?: ItemDetail; barcode?: string 
       )}
       <ItemFormFields
         control={form.control}
+        isNew={!item}
         stock={item?.quantity ?? 0}
         stockKeys={
           item?.tracked === 1 && (

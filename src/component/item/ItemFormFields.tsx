@@ -1,16 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import type { ItemFields, ItemInput } from '../../api/item/item';
-import { cartTotals } from '../../api/sale/cart';
-import { orZero } from '../../api/value/entry';
-import { ONE } from '../../api/value/units';
-import { useFormat, useSettings } from '../common/business';
+import { useFormat } from '../common/business';
 import { FormNumber, FormText, FormToggle } from '../common/form';
 import { Cells, Panel } from '../common/Layout';
 import { ScanBarcodeKey } from '../scanner/ScanBarcodeKey';
+import { PriceFields } from './PriceFields';
+import { quantityWidth } from './quantityWidth';
 
 interface Props {
   control: Control<ItemInput, unknown, ItemFields>;
+  isNew: boolean;
   /** The stored quantity, which is cleared if tracking is turned off. */
   stock: number;
   /** Shown under the quantity. */
@@ -18,18 +18,10 @@ interface Props {
   onScan: (barcode: string) => void;
 }
 
-export function ItemFormFields({ control, stock, stockKeys, onScan }: Props): ReactElement {
-  const [tracked, unit, cost, price] = useWatch({
-    control,
-    name: ['tracked', 'unit', 'unitCost', 'salePrice'],
-  });
+export function ItemFormFields({ control, isNew, stock, stockKeys, onScan }: Props): ReactElement {
+  const [tracked, typedUnit] = useWatch({ control, name: ['tracked', 'unit'] });
+  const unit = typedUnit.trim();
   const format = useFormat();
-  const settings = useSettings();
-  const lines = [{ quantity: ONE, unitPrice: price, unitCost: orZero(cost) }];
-  const { profit } = cartTotals({ lines, discount: null, taxed: true }, settings);
-  const [priceHint, lossHint] = settings.pricesIncludeTax
-    ? ['With tax', 'After tax, less than it costs']
-    : [undefined, 'Less than it costs'];
   const untrackedHint =
     stock === 0
       ? 'A service has no stock, warnings or inventory value.'
@@ -38,24 +30,16 @@ export function ItemFormFields({ control, stock, stockKeys, onScan }: Props): Re
   return (
     <>
       <Panel>
-        <FormText control={control} name="name" label="Name" />
-        <Cells>
-          <FormNumber
-            control={control}
-            name="salePrice"
-            kind="money"
-            label="Sale price"
-            hint={typeof price === 'number' && profit < 0 ? lossHint : priceHint}
-          />
-          <FormNumber control={control} name="unitCost" kind="money" label="Unit cost" />
-        </Cells>
+        <FormText control={control} name="name" label="Name" autoFocus={isNew} />
         <FormText
           control={control}
           name="unit"
           label="Sold by"
-          placeholder="Each, or a unit such as kg or h"
+          placeholder="Each"
+          hint="Blank for each, or a unit such as kg or h"
           {...code}
         />
+        <PriceFields control={control} unit={unit} />
       </Panel>
       <Panel>
         <FormToggle
@@ -65,7 +49,7 @@ export function ItemFormFields({ control, stock, stockKeys, onScan }: Props): Re
           hint={tracked ? 'Turn off for a service.' : untrackedHint}
         />
         {tracked && (
-          <Cells>
+          <Cells min={quantityWidth(unit)}>
             <FormNumber
               control={control}
               name="quantity"

@@ -30,6 +30,7 @@ export function ItemRemoval({ item, onDeleted }: Props): ReactElement {
         title: "This item can't be deleted",
         text: `${item.name} is on a sale, and your records need it. Archived, it stays out of your lists and inventory value.`,
         answers: item.archived ? [] : [{ label: 'Archive' }],
+        cancel: item.archived ? 'OK' : 'Cancel',
       });
       return answer && archive();
     }

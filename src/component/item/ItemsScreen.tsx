@@ -83,7 +83,8 @@ export function ItemsScreen({ navigation, route }: ScreenProps<'Items'>): ReactE
             <Key
               label="Add item"
               icon="plus"
-              tone="main"
+              // Beside an open item, its Save is the main action.
+              tone={opened === null ? 'main' : 'plain'}
               shape="large"
               onPress={() => open('new')}
             />

@@ -15,6 +15,7 @@ import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import { useToast } from '../common/toast';
 import { useSave } from '../common/useSave';
+import { quantityWidth } from './quantityWidth';
 import { WithItem } from './WithItem';
 
 function DeliveryForm({ item }: { item: Item }) {
@@ -58,7 +59,7 @@ function DeliveryForm({ item }: { item: Item }) {
       </Display>
       <Panel>
         <Text variant="heading">{item.name}</Text>
-        <Cells>
+        <Cells min={quantityWidth(item.unit)}>
           <FormNumber
             control={control}
             name="quantity"

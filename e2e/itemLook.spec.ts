@@ -1,0 +1,47 @@
+import { expect, test } from './app';
+import { boxOf, isCut } from './layout';
+
+test('a new item is ready to type into, and says what a unit of it earns', async ({
+  app,
+  page,
+}) => {
+  await app.setUp({ 'Tax rate': '20' });
+  await app.tap('Settings');
+  await app.toggle('Prices include tax').click();
+  await app.tap('Save', 'Add your first item');
+  await expect(app.field('Name')).toBeFocused();
+  await page.keyboard.type('Cheddar');
+  await app.fill({ 'Sold by': 'kg', 'Sale price': '24.50', 'Unit cost': '21' });
+  await expect(app.text('Per kg, with tax')).toBeVisible();
+  await app.see('Profit per kg -$0.58');
+  await app.fill({ 'Unit cost': '13.20' });
+  await app.see('Profit per kg $7.22');
+  await app.tap('Save');
+  await expect(app.text('Item added')).toBeVisible();
+});
+
+test('an open item has the only main key @tablet', async ({ app }) => {
+  await app.setUp();
+  await app.tap('Items');
+  const main = await app.button('Add item').evaluate(key => getComputedStyle(key).backgroundColor);
+  await app.tap('Add item');
+  await expect(app.button('Save')).toHaveCSS('background-color', main);
+  await expect(app.button('Add item')).not.toHaveCSS('background-color', main);
+});
+
+test.describe('at 320 wide', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+  test.beforeEach(({ app }) => app.setUp());
+
+  test('no period is left on a line of its own', async ({ app }) => {
+    const top = async (name: string) => (await boxOf(app.button(name))).y;
+    expect(await top('Custom')).toBe(await top('This month'));
+  });
+
+  test('a long unit and a large quantity are both shown whole', async ({ app }) => {
+    await app.tap('Items', 'Add item');
+    await app.fill({ 'Sold by': 'half-wheels', Quantity: '999999.999' });
+    expect(await isCut(app.text(/^half-wheels$/).first())).toBe(false);
+    expect(await isCut(app.field('Quantity'))).toBe(false);
+  });
+});

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { itemSchema, type ItemFields, type ItemInput } from '../../api/item/item';
+import { cartTotals } from '../../api/sale/cart';
+import { ONE } from '../../api/value/units';
+import { useSettings } from '../common/business';
+import { FigureRow } from '../common/Figure';
+import { FormNumber } from '../common/form';
+import { Cells } from '../common/Layout';
+
+interface Props {
+  control: Control<ItemInput, unknown, ItemFields>;
+  unit: string;
+}
+
+const pricesSchema = itemSchema.pick({ salePrice: true, unitCost: true });
+
+/** Price and cost, and what selling one would earn. */
+export function PriceFields({ control, unit }: Props): ReactElement {
+  const [salePrice, unitCost] = useWatch({ control, name: ['salePrice', 'unitCost'] });
+  const settings = useSettings();
+  const typed = pricesSchema.safeParse({ salePrice, unitCost }).data;
+  const lines = typed
+    ? [{ quantity: ONE, unitPrice: typed.salePrice, unitCost: typed.unitCost }]
+    : [];
+  const { profit } = cartTotals({ lines, discount: null, taxed: true }, settings);
+
+  const per = unit ? `Per ${unit}` : 'Each';
+  const tax = settings.pricesIncludeTax ? 'with tax' : 'before tax';
+  return (
+    <>
+      <Cells>
+        <FormNumber
+          control={control}
+          name="salePrice"
+          kind="money"
+          label="Sale price"
+          hint={settings.taxRate > 0 ? `${per}, ${tax}` : per}
+        />
+        <FormNumber control={control} name="unitCost" kind="money" label="Unit cost" hint={per} />
+      </Cells>
+      <FigureRow label={unit ? `Profit per ${unit}` : 'Profit on each'} amount={profit} />
+    </>
+  );
+}
