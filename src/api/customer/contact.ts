@@ -1,4 +1,4 @@
-import { westernDigits } from '../value/decimal';
+import { plainCharacters } from '../value/text';
 
 const FIRST_NUMBER = /\+?\d[\d\s()./\u2010-\u2015-]*/;
 const SHORTEST = 5;
@@ -7,7 +7,7 @@ const WHOLE_NUMBER = 7;
 
 /** The digits and leading plus of the first number in the text, without a label or extension. */
 export function dialledNumber(phone: string): string {
-  const written = FIRST_NUMBER.exec(westernDigits(phone))?.[0] ?? '';
+  const written = FIRST_NUMBER.exec(plainCharacters(phone))?.[0] ?? '';
   // The zero in +44 (0)20 is dialled only in place of the country code.
   const parts = written.replace(/^(\+.*)\(0\)/, '$1').split('/');
   return parts.reduce(

@@ -28,7 +28,7 @@ export const BLANK_CUSTOMER: CustomerInput = {
 };
 
 /** The fields as they are stored. A phone number is found with or without its spaces and dashes. */
-export function customerColumns(fields: CustomerInput): CustomerInput & { search: string } {
+function customerColumns(fields: CustomerInput): CustomerInput & { search: string } {
   const { name, phone, email, address, notes } = fields;
   const search = searchText(name, phone, dialledNumber(phone), email);
   return { name, phone, email, address, notes, search };

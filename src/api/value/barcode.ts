@@ -1,4 +1,9 @@
+import { plainCharacters } from './text';
+
 export const MAX_BARCODE = 128;
+
+// A product has only one short form. Allowing others would give two EAN-8 codes the same key.
+const UPC_E = /^[01]\d\d(?:\d{3}[0-2]|[3-9]\d\d3|\d[1-9]\d4|\d\d[1-9][5-9])\d$/;
 
 function hasCheckDigit(digits: string): boolean {
   let total = 0;
@@ -10,7 +15,7 @@ function hasCheckDigit(digits: string): boolean {
 
 /** The UPC-A code that a UPC-E code abbreviates, or null if this is no UPC-E code. */
 function expandUpcE(code: string): string | null {
-  if (!/^[01]\d{7}$/.test(code)) {
+  if (!UPC_E.test(code)) {
     return null;
   }
   const mode = Number(code[6]);
@@ -31,7 +36,10 @@ export function isProductCode(code: string): boolean {
  * EAN-13, so all three become EAN-13. Blank is no barcode.
  */
 export function barcodeKey(barcode: string): string | null {
-  const code = barcode.trim();
+  const typed = plainCharacters(barcode).trim();
+  // As it is printed under the bars, or as the GTIN-14 of a supplier's list.
+  const digits = typed.replace(/[\s-]/g, '').replace(/^0(?=\d{13}$)/, '');
+  const code = isProductCode(digits) ? digits : typed;
   const full = expandUpcE(code) ?? code;
   return /^\d{12}$/.test(full) ? `0${full}` : full || null;
 }

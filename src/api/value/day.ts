@@ -35,9 +35,9 @@ export function noonOf(day: Day): Date {
 /** The instant on `day` at which the local clock reads as it does at `instant`. */
 export function sameTimeOn(day: Day, instant: number): number {
   const date = moment(day, FORMAT);
-  return moment(instant)
-    .set({ year: date.year(), month: date.month(), date: date.date() })
-    .valueOf();
+  const moved = new Date(instant).setFullYear(date.year(), date.month(), date.date());
+  // Where daylight saving skips the hour before midnight, that time would fall on the next day.
+  return dayOf(moved) === day ? moved : noonOf(day).getTime();
 }
 
 export function addDays(day: Day, count: number): Day {

@@ -1,3 +1,5 @@
+import { plainCharacters } from './text';
+
 /** The marks that a locale writes numbers with. */
 export interface Marks {
   decimal: string;
@@ -14,21 +16,10 @@ export interface Decimal {
 }
 
 const MAX_LENGTH = 40;
-// Arabic, Persian, Devanagari, Bengali and Thai zeros.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+// At either end only: 5$50 is not 550. Nor is 50¢ fifty dollars.
+const CURRENCY_SIGN = /(?![¢￠])(?:(?<=^[\s−-]*)\p{Sc}|\p{Sc}(?=\s*$))/u;
 // The two-digit groups are India's: 12,34,567.
 const GROUPED = /^[1-9]\d{0,2}([ .,])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
-
-/** Rewrites full-width characters, and the digits of other scripts, as ASCII. */
-export function westernDigits(text: string): string {
-  return text
-    .replace(/[\uff01-\uff5e]/g, wide => wide.normalize('NFKC'))
-    .replace(/[\u0660-\u0e59]/g, character => {
-      const code = character.charCodeAt(0);
-      const zero = ZEROS.find(start => code >= start && code <= start + 9);
-      return zero === undefined ? character : String(code - zero);
-    });
-}
 
 /** Reads a number as people write it, with either decimal mark and any grouping. */
 export function readDecimal(text: string, marks: Marks): Decimal | null {
@@ -36,8 +27,8 @@ export function readDecimal(text: string, marks: Marks): Decimal | null {
     return null;
   }
   const match = /^([-−+]?) ?([\d .,\u066b]*)$/.exec(
-    westernDigits(text)
-      .replace(/[\u200e\u200f\u061c]/g, '')
+    plainCharacters(text)
+      .replace(CURRENCY_SIGN, '')
       .trim()
       .replace(/(\d)[\s'’\u066c](?=\d)/g, '$1 '),
   );
@@ -46,7 +37,9 @@ export function readDecimal(text: string, marks: Marks): Decimal | null {
   }
   const [, sign, body] = match;
   const ambiguous = /^[1-9]\d{0,2}[.,]\d{3}$/.test(body);
-  const allGroups = ambiguous ? body.includes(marks.group) : GROUPED.test(body);
+  // Arabic's own grouping mark is written as a comma on a Latin keypad.
+  const group = marks.group === '\u066c' ? ',' : marks.group;
+  const allGroups = ambiguous ? body.includes(group) : GROUPED.test(body);
   const at = allGroups ? -1 : body.search(/[.,\u066b]\d*$/);
   const whole = at < 0 ? body : body.slice(0, at);
   if (!/^\d*$/.test(whole) && !(GROUPED.test(whole) && (at < 0 || !whole.includes(body[at])))) {

@@ -19,8 +19,8 @@ export function readEntry(
   if (text.trim() === '') {
     return null;
   }
-  // A scanner types into whichever field has the focus.
-  if (!mayLookLikeCode && isProductCode(text.trim())) {
+  // A scanner types into whichever field has the focus. But 12500000 dong passes for an EAN-8 too.
+  if (!mayLookLikeCode && isProductCode(text.trim()) && !/^[1-9]\d{4}000$/.test(text.trim())) {
     return { text, problem: 'That looks like a barcode. If it is an amount, group its digits' };
   }
   const decimal = readDecimal(text, marks);

@@ -54,26 +54,36 @@ export function createFormat(locale: Locale, currency: string): Format {
     // A formatter keeps the time zone it was made in, and the device can travel.
     const key = `${style} ${at.getTimezoneOffset()}`;
     const formatter =
-      dateFormats.get(key) ?? new Intl.DateTimeFormat(locale.tag, DATE_STYLES[style]);
+      dateFormats.get(key) ??
+      // Periods and the date picker are Gregorian, so March must not be named as a Persian month.
+      new Intl.DateTimeFormat(locale.tag, { ...DATE_STYLES[style], calendar: 'gregory' });
     dateFormats.set(key, formatter);
     return formatter.format(at);
   };
   const day: Format['day'] = (value, style = 'full') => date(noonOf(value), style);
+  const range: Format['range'] = ({ from, to }) => {
+    const [first, last] = [day(from), day(to)];
+    if (from === to || from.slice(0, 4) !== to.slice(0, 4)) {
+      return from === to ? last : `${first} – ${last}`;
+    }
+    // The one year goes at whichever end the locale writes it.
+    return first.startsWith(from.slice(0, 4))
+      ? `${first} – ${day(to, 'short')}`
+      : `${day(from, 'short')} – ${last}`;
+  };
 
   return {
     locale,
     currency,
     decimals,
-    money: amount => money.format(shown(amount, decimals)),
+    // The app's typeface has no full-width yen sign.
+    money: amount => money.format(shown(amount, decimals)).replace('￥', '¥'),
     quantity: (quantity, unit) =>
       plain.format(shown(quantity, QUANTITY_DECIMALS)) + (unit ? ` ${unit}` : ''),
     rate: rate => `${plain.format(shown(rate, RATE_DECIMALS))}%`,
     count: (count, one, many = `${one}s`) => `${plain.format(count)} ${count === 1 ? one : many}`,
     day,
-    range: ({ from, to }) =>
-      from === to
-        ? day(to)
-        : `${day(from, from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'full')} – ${day(to)}`,
+    range,
     time: instant => date(new Date(instant), 'time'),
   };
 }

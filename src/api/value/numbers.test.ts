@@ -11,6 +11,8 @@ import { amountFor } from './units';
 
 const US = { decimal: '.', group: ',' };
 const GERMAN = { decimal: ',', group: '.' };
+const SWISS = { decimal: '.', group: '’' };
+const ARABIC = { decimal: '\u066b', group: '\u066c' };
 const FRENCH = { decimal: ',', group: '\u202f' };
 
 test.each([
@@ -57,6 +59,18 @@ describe('typed numbers', () => {
     ['١٢٫٥', US, 1250],
     ['١٬٢٥٠', US, 125000],
     ['１２．５０', US, 1250],
+    ['၁၂.၅', US, 1250],
+    ['૧૨', US, 1200],
+    ['1’250.50', SWISS, 125050],
+    ['1,250', SWISS, 125],
+    ['1,250', ARABIC, 125000],
+    ['1.250', ARABIC, 125],
+    ['\u202a12.50\u202c', US, 1250],
+    ['$12.50', US, 1250],
+    ['-$5', US, -500],
+    ['₹1,25,000.00', US, 12500000],
+    ['1\u202f250,50\u00a0€', FRENCH, 125050],
+    ['12500000', US, 1250000000],
     ['-0', US, 0],
     ['  ', US, null],
   ])('%p', (text, marks, units) => {
@@ -71,6 +85,9 @@ describe('typed numbers', () => {
     ['12 5', 2, 'Enter a number'],
     ['1e3', 2, 'Enter a number'],
     ['5²', 2, 'Enter a number'],
+    ['5$50', 2, 'Enter a number'],
+    ['50¢', 2, 'Enter a number'],
+    ['$', 2, 'Enter a number'],
     ['.', 2, 'Enter a number'],
     ['96385074', 2, 'barcode'],
     ['4006381333931', 0, 'barcode'],
@@ -129,3 +146,18 @@ test('currencies have the decimals of ISO 4217', () => {
   expect(createFormat(locale, 'JPY').money(1099)).toBe('¥1,099');
   expect(createFormat(locale, 'USD').money(-999_999_999_999_999)).toBe('-$9,999,999,999,999.99');
 });
+
+test('7,99 is 7.99, and again once it has been shown and saved', () => {
+  for (const marks of [US, GERMAN]) {
+    const shown = writeUnits(readEntry('7,99', 2, marks), 2, { mark: marks.decimal });
+    expect(readEntry(shown, 2, marks)).toBe(799);
+  }
+});
+
+test.each(['arab', 'arabext', 'beng', 'deva', 'mymr', 'tamldec', 'thai', 'tibt', 'mathmono'])(
+  'all ten %s digits are read',
+  numberingSystem => {
+    const format = new Intl.NumberFormat('en', { numberingSystem, useGrouping: false });
+    expect(readEntry(format.format(1234567890), 0, US)).toBe(1234567890);
+  },
+);

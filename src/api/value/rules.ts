@@ -59,7 +59,12 @@ export const rateRule = numberRule(HUNDRED_PERCENT, 'Must be between 0 and 100')
 
 /** Optional text. Blank is the empty string, in forms and in the database. */
 export function textRule(max: number): z.ZodString {
-  return z.string().trim().max(max, `Use at most ${max} characters`);
+  // A NUL ends the text for SQLite's own functions, and makes a CSV file look binary.
+  return z
+    .string()
+    .overwrite(text => text.replaceAll('\0', ''))
+    .trim()
+    .max(max, `Use at most ${max} characters`);
 }
 
 export const nameRule = textRule(MAX_NAME).min(1, 'Enter a name');

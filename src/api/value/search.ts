@@ -1,4 +1,6 @@
-// Letters that Unicode does not split into a base and an accent.
+import { plainCharacters } from './text';
+
+// Letters that Unicode does not split into a base and an accent, or that keyboards write two ways.
 const PLAIN: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -6,22 +8,30 @@ const PLAIN: Record<string, string> = {
   ø: 'o',
   ł: 'l',
   đ: 'd',
+  ð: 'd',
+  ħ: 'h',
   ı: 'i',
   ς: 'σ',
+  '‘': "'",
+  '’': "'",
+  // Persian yeh and kaf, and alef maksura.
+  '\u06cc': '\u064a',
+  '\u06a9': '\u0643',
+  '\u0649': '\u064a',
 };
-// Latin, Greek and Cyrillic accents, and Hebrew and Arabic vowel points. Other scripts' marks,
-// such as Devanagari vowels, are part of the spelling.
-const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]/g;
+const VARIANTS = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
+// Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, and the tatweel. Other
+// scripts' marks, such as Devanagari vowels, are part of the spelling.
+const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|\u0670|\u0640/g;
 const MAX_WORDS = 8;
 
 /** Drops case and accents, which SQLite can only do for ASCII. */
 export function fold(text: string): string {
-  return text
+  return plainCharacters(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
-    .replace(/[ßæœøłđıς]/g, letter => PLAIN[letter])
-    .replace(/[‘’]/g, "'");
+    .replace(VARIANTS, letter => PLAIN[letter]);
 }
 
 /** The stored column that a search looks in. The name goes first, so it also sorts the list. */

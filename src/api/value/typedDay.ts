@@ -1,5 +1,5 @@
 import { isDay, type Day, type DayRange } from './day';
-import { westernDigits } from './decimal';
+import { plainCharacters } from './text';
 
 export const FIRST_YEAR = 1900;
 export const LAST_YEAR = 2099;
@@ -27,7 +27,9 @@ export function dayPattern(tag: string): DayPattern {
     calendar: 'gregory',
     numberingSystem: 'latn',
   }).format(new Date(2033, 10, 22, 12));
-  const order = (westernDigits(sample).match(/\d+/g) ?? []).flatMap(digits => SAMPLE[digits] ?? []);
+  const order = (plainCharacters(sample).match(/\d+/g) ?? []).flatMap(
+    digits => SAMPLE[digits] ?? [],
+  );
   return order.length === 3 ? { order, mark: /[./-]/.exec(sample)?.[0] ?? '/' } : ISO;
 }
 
@@ -51,7 +53,7 @@ function split(text: string, order: readonly Part[]): string[] {
  * and a two-digit one is in this century. Null if there is no such day: 31 February never rolls on.
  */
 export function readDay(text: string, pattern: DayPattern, today: Day): Day | null {
-  const plain = westernDigits(text);
+  const plain = plainCharacters(text);
   const groups = /\p{L}/u.test(plain) ? [] : split(plain, pattern.order);
   let { order } = groups[0]?.length === 4 ? ISO : pattern;
   if (groups.length === 2) {

@@ -1,4 +1,5 @@
-import { readDecimal, toUnits, westernDigits, type Decimal } from '../../value/decimal';
+import { readDecimal, toUnits, type Decimal } from '../../value/decimal';
+import { plainCharacters } from '../../value/text';
 import { isCurrency } from './money';
 
 export type Mark = '.' | ',';
@@ -52,8 +53,8 @@ export function readNumber(text: string, field: NumberField, mark: Mark): Number
   if (text.length > MAX_LENGTH) {
     return null;
   }
-  const plain = westernDigits(withoutExponent(text))
-    .replace(/[\u200b-\u200f\u061c]|^'/g, '')
+  const plain = plainCharacters(withoutExponent(text))
+    .replace(/^'/, '')
     .replace(/\s+/g, ' ')
     .replace(/^\((.*)\)$|^(.*\d)-$/, '-$1$2');
   const [, minus, before, digits, after] = PARTS.exec(plain) ?? [];

@@ -156,7 +156,8 @@ export async function readSheet(
   }
   // Excel hides this line, so it is not counted as a row.
   const declared = /^"?sep=([,;\t|:^~])"?[,;\t ]*(\r*\n|\r)/i.exec(whole);
-  const text = whole.slice(declared?.[0].length);
+  // No field of the books takes a NUL.
+  const text = whole.slice(declared?.[0].length).replaceAll('\0', '');
   const dialect = findDialect(text, declared?.[1]);
   const lines = /[^\s,;]/.test(text) ? await splitLines(text, dialect, job) : [];
   if (lines.length === 0) {

@@ -1,0 +1,37 @@
+import { dayOf, sameTimeOn, untilMidnight } from './day';
+import { createFormat } from './format';
+
+const HOUR = 3_600_000;
+
+afterEach(() => global.setTimeZone('UTC'));
+
+test.each([
+  ['America/New_York', '2026-03-08', 2, 3],
+  ['America/New_York', '2026-02-28', 2, 2],
+  ['America/Santiago', '2026-09-06', 0, 1],
+  ['America/Nuuk', '2026-03-28', 23, 12],
+])('in %s, a sale dated back to %s at hour %i stays on that day', (zone, day, hour, becomes) => {
+  global.setTimeZone(zone);
+  const soldAt = sameTimeOn(day, new Date(2026, 9, 31, hour, 30).getTime());
+  expect([dayOf(soldAt), new Date(soldAt).getHours()]).toEqual([day, becomes]);
+});
+
+test.each([
+  [2, 8, 23],
+  [10, 1, 25],
+])('midnight in New York comes on time when the clocks change (%#)', (month, date, hours) => {
+  global.setTimeZone('America/New_York');
+  expect(untilMidnight(new Date(2026, month, date).getTime())).toBe(hours * HOUR);
+});
+
+test('a month has one name from its first day to its last, where the calendar is Persian', () => {
+  const { day } = createFormat({ tag: 'fa-IR' }, 'IRR');
+  expect(day('2026-03-01', 'month')).toBe(day('2026-03-31', 'month'));
+});
+
+test.each([
+  ['en-GB', '1 Nov – 30 Nov 2026'],
+  ['ja-JP', '2026年11月1日 – 11月30日'],
+])('in %s, a range names its year once', (tag, text) => {
+  expect(createFormat({ tag }, 'USD').range({ from: '2026-11-01', to: '2026-11-30' })).toBe(text);
+});
