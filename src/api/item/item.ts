@@ -65,8 +65,12 @@ export function isLow(item: Pick<Item, 'tracked' | 'quantity' | 'lowStockThresho
   );
 }
 
-export function checkStockValue({ quantity, unitCost }: Pick<Item, 'quantity' | 'unitCost'>): void {
-  if (amountFor(quantity, unitCost) > MAX_TOTAL) {
+export function isWorthTooMuch(stock: Pick<Item, 'quantity' | 'unitCost'>): boolean {
+  return amountFor(stock.quantity, stock.unitCost) > MAX_TOTAL;
+}
+
+export function checkStockValue(stock: Pick<Item, 'quantity' | 'unitCost'>): void {
+  if (isWorthTooMuch(stock)) {
     throw new Refusal('Quantity times cost is too large', 'quantity');
   }
 }

@@ -10,6 +10,16 @@ const names = async (books, options) =>
   (await listItems(books, options)).rows.map(item => item.name);
 
 describe('saving', () => {
+  test('keeps any text but a NUL, and counts an emoji as one character', async () => {
+    const { addItem, item } = await openShop();
+    const fields = { name: '😀'.repeat(80), notes: 'شاي\u200f\n抹茶' };
+    expect(await item(await addItem({ ...fields, sku: 'A\0B' }))).toMatchObject({
+      ...fields,
+      sku: 'AB',
+    });
+    await expect(addItem({ name: '\0 ' })).rejects.toThrow('Enter a name');
+  });
+
   test('writes only what was changed', async () => {
     const { books, addItem, item, sell } = await openShop();
     const id = await addItem();

@@ -12,7 +12,6 @@ import {
   newItemSchema,
   type Item,
   type ItemColumns,
-  type ItemFields,
   type ItemInput,
 } from './item';
 import { newestSaleId, recordMoves, turnedLow } from './stock';
@@ -73,13 +72,13 @@ export async function insertItems(
 
 /**
  * Changes items inside the caller's transaction, which has checked their barcodes. A new quantity
- * goes into the item's history. Returns the items as they now are.
+ * goes into the item's history.
  */
 export async function changeItems(
   tx: Db,
   changes: readonly { item: Item; columns: ItemColumns }[],
   now: number,
-): Promise<Item[]> {
+): Promise<void> {
   const newestSale = await newestSaleId(tx);
   const changed = changes.map(({ item, columns }) => ({
     ...item,
@@ -99,20 +98,6 @@ export async function changeItems(
     moves.filter(move => move.change !== 0),
     now,
   );
-  return changed;
-}
-
-/** Changes one item inside the caller's transaction. */
-export async function changeItem(
-  tx: Db,
-  item: Item,
-  changes: Partial<ItemFields>,
-  now: number,
-): Promise<Item> {
-  const columns = columnsOf({ ...fieldsOf(item), ...changes });
-  await checkBarcodeIsFree(tx, columns, item.id);
-  const [changed] = await changeItems(tx, [{ item, columns }], now);
-  return changed;
 }
 
 export async function createItem(books: Books, input: ItemInput): Promise<number> {
@@ -136,8 +121,10 @@ export async function updateItem(
   const changes = check(itemSchema.partial(), input);
   const after = await write(books, async tx => {
     const item = await readItem(tx, id);
-    const { lowAlertSent } = item;
-    return { ...(await changeItem(tx, item, changes, books.now())), lowAlertSent };
+    const columns = columnsOf({ ...fieldsOf(item), ...changes });
+    await checkBarcodeIsFree(tx, columns, id);
+    await changeItems(tx, [{ item, columns }], books.now());
+    return { ...item, ...columns, lowAlertSent: item.lowAlertSent };
   });
   const asked = changes.lowStockThreshold ? offerAlerts(books) : Promise.resolve();
   asked.then(() => alertLowStock(books, [after].filter(turnedLow)));

@@ -177,3 +177,44 @@ describe('the history', () => {
     expect(new Set(rows.map(row => row.id)).size).toBe(rows.length);
   });
 });
+
+describe('the limits of stock', () => {
+  test('hold for overselling', async () => {
+    const { addItem, sell, item } = await openShop();
+    const id = await addItem({ quantity: 0 });
+    await sell([[id, 999_999.999]]);
+    await expect(sell([[id, 0.001]])).rejects.toThrow('Candle must stay within a million');
+    expect((await item(id)).quantity).toBe(-MAX_QUANTITY);
+  });
+
+  test.each([
+    [{ quantity: qty(1) }, 'Candle must stay within a million'],
+    [{ unitCost: MAX_AMOUNT }, 'Candle would be worth too much'],
+  ])('hold for a void after %j, until that is corrected', async (changes, message) => {
+    const { books, addItem, sell } = await openShop();
+    const id = await addItem({ quantity: qty(999_999) });
+    const sale = await sell([[id, 999_999]]);
+    await updateItem(books, id, changes);
+    await expect(voidSale(books, sale.id)).rejects.toThrow(message);
+    await updateItem(books, id, { quantity: 0, unitCost: 200 });
+    await voidSale(books, sale.id);
+    expect(await inventoryValue(books)).toBe(999_999 * 200);
+  });
+});
+
+test.each([
+  ['while tracking is off returns nothing', false, 0],
+  ['after tracking is on again adds to the new count', true, 7],
+])('a void %s, and the history adds up', async (_, tracked, left) => {
+  const { books, addItem, sell, item } = await openShop();
+  const id = await addItem();
+  const sale = await sell([[id, 3]]);
+  await updateItem(books, id, { tracked: false });
+  await updateItem(books, id, { tracked, quantity: qty(4) });
+  await voidSale(books, sale.id);
+  expect((await item(id)).quantity).toBe(qty(left));
+  expect((await listHistory(books, id)).rows.at(-1)).toMatchObject({
+    kind: 'opened',
+    balance: qty(10),
+  });
+});

@@ -1,9 +1,10 @@
 import type { Insertable } from 'kysely';
 import { insertRows, updateColumns } from '../database/bulk';
 import { flag, type Db, type StockMoveTable } from '../database/tables';
+import { Refusal } from '../refusal';
 import { divide } from '../value/exact';
-import type { Money, Quantity } from '../value/units';
-import { isLow, type Item } from './item';
+import { MAX_QUANTITY, type Money, type Quantity } from '../value/units';
+import { isLow, isWorthTooMuch, type Item } from './item';
 
 export const STOCK_COLUMNS = [
   'id',
@@ -39,8 +40,19 @@ export function turnedLow(item: Stock): boolean {
   return isLow(item) && !item.lowAlertSent && !item.archived;
 }
 
+/** Sales and voids keep to the form's limits, or totals would overflow and the form never save. */
+function checkLimits(item: Stock): void {
+  if (Math.abs(item.quantity) > MAX_QUANTITY) {
+    throw new Refusal(`Stock of ${item.name} must stay within a million. Correct it first`);
+  }
+  if (isWorthTooMuch(item)) {
+    throw new Refusal(`Stock of ${item.name} would be worth too much. Correct its cost first`);
+  }
+}
+
 /** Stores new quantities and costs. Returns the items that have just become low. */
 export async function saveStock(tx: Db, items: readonly Stock[], now: number): Promise<Stock[]> {
+  items.forEach(checkLimits);
   const rows = items.map(item => ({ ...item, lowAlertSent: flag(isLow(item)), updatedAt: now }));
   await updateColumns(tx, rows, ['quantity', 'unitCost', 'lowAlertSent', 'updatedAt']);
   return items.filter(turnedLow);
