@@ -1,5 +1,5 @@
 import type { PaymentMethod, SaleStatus } from '../database/tables';
-import type { Sale } from '../sale/findSales';
+import { paidDay, type Sale } from '../sale/findSales';
 import { dayOf } from '../value/day';
 import { sum } from '../value/exact';
 import type { Format } from '../value/format';
@@ -63,12 +63,10 @@ function statusEntry(sale: Sale, format: Format): Markup {
   if (sale.voidedAt !== null) {
     return entry('Voided on', format.day(dayOf(sale.voidedAt)));
   }
-  if (sale.paidAt === null) {
-    return entry('Amount due', markup`<b>${format.money(sale.total)}</b>`);
-  }
-  // Paid at the counter is paid on the sale's own day, wherever the device is now.
-  const day = sale.paidAt === sale.soldAt ? sale.day : dayOf(sale.paidAt);
-  return entry(PAID_WITH[sale.paymentMethod], format.day(day));
+  const day = paidDay(sale);
+  return day === null
+    ? entry('Amount due', markup`<b>${format.money(sale.total)}</b>`)
+    : entry(PAID_WITH[sale.paymentMethod], format.day(day));
 }
 
 export function customerAndFacts(

@@ -4,6 +4,7 @@ import type { Db } from '../database/tables';
 import { addLot, recordMoves, saveStock, STOCK_COLUMNS, type Move } from '../item/stock';
 import { Refusal } from '../refusal';
 import { addToItemTotals } from '../report/itemTotals';
+import { dayOf, sameTimeOn } from '../value/day';
 import { readSale, type SaleDetail } from './findSales';
 import { startCart, storeCart } from './openCart';
 
@@ -56,7 +57,8 @@ async function fillCartFrom(tx: Db, sale: SaleDetail): Promise<void> {
     taxed: sale.taxRate > 0,
     paymentMethod: sale.paymentMethod,
     paid: sale.paidAt !== null,
-    soldAt: sale.soldAt,
+    // The same instant can be another day, now that the device is in another time zone.
+    soldAt: dayOf(sale.soldAt) === sale.day ? sale.soldAt : sameTimeOn(sale.day, sale.soldAt),
     note: sale.note,
   });
 }

@@ -3,7 +3,7 @@ import type { Books } from '../books';
 import { during } from '../database/fragments';
 import { PAGE_SIZE, toPage, type Page } from '../database/page';
 import type { Db, SaleLineTable, SaleTable } from '../database/tables';
-import { ALL_DAYS, inOrder, type DayRange } from '../value/day';
+import { ALL_DAYS, dayOf, inOrder, type Day, type DayRange } from '../value/day';
 import type { Money } from '../value/units';
 import { salesTotals } from '../report/profit';
 
@@ -25,6 +25,18 @@ export interface SaleFilter {
 const customerName = sql<string | null>`(select name from customer where id = customerId)`.as(
   'customerName',
 );
+
+/** Paid at the counter is paid on the sale's own day, wherever the device is now. */
+export function paidDay({
+  paidAt,
+  soldAt,
+  day,
+}: Pick<Sale, 'paidAt' | 'soldAt' | 'day'>): Day | null {
+  if (paidAt === null) {
+    return null;
+  }
+  return paidAt === soldAt ? day : dayOf(paidAt);
+}
 
 export async function readSale(db: Db, id: number): Promise<SaleDetail | null> {
   const sale = await db

@@ -106,6 +106,18 @@ describe('saving a sale', () => {
 });
 
 describe('voiding', () => {
+  afterEach(() => global.setTimeZone('UTC'));
+
+  test('and re-entering keeps the month of the sale, after travel', async () => {
+    global.setTimeZone('America/Los_Angeles');
+    const { books, addItem, sell } = await openShop({ now: Date.UTC(2026, 3, 1, 3) });
+    const { id } = await sell([[await addItem(), 1]]);
+    global.setTimeZone('Pacific/Auckland');
+    await voidSale(books, id, { reenter: true });
+    const again = await recordSale(books, await resumeCart(books));
+    expect((await getSale(books, again)).day).toBe('2026-03-31');
+  });
+
   test('restores stock once, to an archived item too, and frees no number', async () => {
     const { books, addItem, sell, item, clock } = await openShop();
     const candle = await addItem();

@@ -181,3 +181,13 @@ test('a failed or cancelled export shares nothing and leaves no file', async () 
   expect(shareSheet.sent).toHaveLength(5);
   expect(disk.files()).toHaveLength(5);
 });
+
+test('a sale paid at the counter is paid on its own day, after travel too', async () => {
+  global.setTimeZone('Pacific/Auckland');
+  const { books, addItem, sell } = await openShop({ now: Date.UTC(2026, 2, 31, 20) });
+  await sell([[await addItem(), 1]]);
+  global.setTimeZone('UTC');
+  expect(await exported(books, 'sales')).toMatchObject([
+    { Date: '2026-04-01', 'Paid on': '2026-04-01' },
+  ]);
+});

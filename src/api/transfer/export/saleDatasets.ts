@@ -1,6 +1,7 @@
 import { sql, type Selectable } from 'kysely';
 import { during } from '../../database/fragments';
 import type { SaleLineTable, SaleTable } from '../../database/tables';
+import { paidDay } from '../../sale/findSales';
 import { dayOf } from '../../value/day';
 import type { Money } from '../../value/units';
 import { countRows } from '../countRows';
@@ -17,8 +18,6 @@ const placeOf = ({ range }: Scope, last?: Place) =>
 const counted = ({ status }: Pick<Sale, 'status'>, amount: Money) => ({
   money: status === 'void' ? 0 : amount,
 });
-
-const dayOrBlank = (instant: number | null) => (instant === null ? null : dayOf(instant));
 
 export const sales = defineDataset<
   Omit<Sale, 'invoiceParties' | 'invoiceGeneratedAt' | 'createdAt' | 'customerId'> & {
@@ -57,8 +56,8 @@ export const sales = defineDataset<
     Currency: (_, { currency }) => currency,
     'Tax rate (%)': sale => ({ rate: sale.taxRate }),
     'Prices include tax': sale => yesOrNo(sale.pricesIncludeTax),
-    'Paid on': sale => dayOrBlank(sale.paidAt),
-    'Voided on': sale => dayOrBlank(sale.voidedAt),
+    'Paid on': paidDay,
+    'Voided on': sale => (sale.voidedAt === null ? null : dayOf(sale.voidedAt)),
     'Voided total': sale => (sale.status === 'void' ? { money: sale.total } : null),
     Note: sale => sale.note,
     ID: sale => sale.uuid,
