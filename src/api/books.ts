@@ -40,6 +40,12 @@ export async function write<T>(
   return result;
 }
 
+/** Runs several reads with no write between them. As in `write`, use only `db` inside. */
+export function read<T>(books: Books, work: (db: Db) => Promise<T>): Promise<T> {
+  // There is one connection, so holding it is enough, and saves a begin and a commit.
+  return books.db.connection().execute(work);
+}
+
 export function today(books: Books): Day {
   return dayOf(books.now());
 }

@@ -1,5 +1,6 @@
-import { today, type Books } from '../books';
+import { read, today, type Books } from '../books';
 import { during, total } from '../database/fragments';
+import type { Db } from '../database/tables';
 import { addDays, inOrder, lastDays, type Day, type DayRange } from '../value/day';
 import type { Money } from '../value/units';
 import { profitAndLoss, type ProfitAndLoss } from './profit';
@@ -18,11 +19,13 @@ export interface Dashboard {
   trend: { day: Day; revenue: Money }[];
 }
 
-export async function getDashboard(books: Books, range: DayRange): Promise<Dashboard> {
-  const { db } = books;
+export function getDashboard(books: Books, range: DayRange): Promise<Dashboard> {
   const [end] = [inOrder(range).to, today(books)].sort();
-  const week = lastDays(POINTS, end);
-  const profit = await profitAndLoss(books, range);
+  return read(books, db => readDashboard(db, range, lastDays(POINTS, end)));
+}
+
+async function readDashboard(db: Db, range: DayRange, week: DayRange): Promise<Dashboard> {
+  const profit = await profitAndLoss({ db }, range);
   const stock = await db
     .selectFrom('stockTotal')
     .selectAll()

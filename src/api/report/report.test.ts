@@ -1,9 +1,11 @@
 import { shareSheet } from 'react-native-share';
 import { disk } from 'react-native-blob-util';
 import { openShop } from '../../../test/shop';
+import { sqlite } from '../../../test/sqlite';
 import { createExpense } from '../expense/saveExpense';
 import { LimitReached } from '../pro/limits';
 import { voidSale } from '../sale/changeSale';
+import { recordSale } from '../sale/recordSale';
 import { ALL_DAYS, addDays, lastDays, noonOf, rangeOf } from '../value/day';
 import { CALENDAR } from '../value/typedDay';
 import { getDashboard } from './dashboard';
@@ -214,4 +216,24 @@ describe('the CSV', () => {
     await expect(exportReport(books, MARCH)).rejects.toThrow('No space left');
     expect(shareSheet.sent).toEqual([]);
   });
+});
+
+test('a sale saved during a read is in all of its figures or in none', async () => {
+  const { books, addItem, cartOf } = await openShop();
+  const candle = await addItem();
+  const range = { from: '2026-03-10', to: '2026-03-10' };
+  const during = async read => {
+    const cart = await cartOf([[candle, 1]]);
+    let saving;
+    sqlite.beforeStatement = sql => {
+      saving ??= sql.includes('dayTotal') ? recordSale(books, cart) : undefined;
+    };
+    const result = await read(books, range);
+    await saving;
+    return result;
+  };
+  const home = await during(getDashboard);
+  expect([home.profit.revenue, home.trend[6].revenue, home.inventoryValue]).toEqual([0, 0, 2000]);
+  const { statement, trend } = await during(getReport);
+  expect([statement.revenue, trend.buckets[0].revenue]).toEqual([500, 500]);
 });

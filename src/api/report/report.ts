@@ -1,4 +1,4 @@
-import type { Books } from '../books';
+import { read, type Books } from '../books';
 import type { Page } from '../database/page';
 import type { Db } from '../database/tables';
 import { requirePlan } from '../pro/limits';
@@ -24,12 +24,16 @@ async function reportable(books: Books, range: DayRange): Promise<Db> {
 
 export async function getReport(books: Books, anyWay: DayRange): Promise<Report> {
   const range = inOrder(anyWay);
-  const db = await reportable(books, range);
+  await reportable(books, range);
   // The trend has a bucket for every month, so its length needs a bound.
   if (range.from < CALENDAR.from || range.to > CALENDAR.to) {
     throw new Refusal(OUTSIDE_CALENDAR);
   }
-  return { range, statement: await profitAndLoss(books, range), trend: await readTrend(db, range) };
+  return read(books, async db => ({
+    range,
+    statement: await profitAndLoss({ db }, range),
+    trend: await readTrend(db, range),
+  }));
 }
 
 export async function salesByItem(
