@@ -1,7 +1,7 @@
-import moment from 'moment';
 import type { Books } from '../books';
 import type { Db } from '../database/tables';
 import { dayOf, inOrder, lastDays, type Day, type DayRange } from '../value/day';
+import { readCountedPdfs } from './pdfCount';
 
 export const FREE_ITEMS = 50;
 export const FREE_PDFS = 3;
@@ -31,16 +31,11 @@ export async function readPlan(db: Db, now: number): Promise<Plan> {
     return { isPro: true, itemsLeft: Infinity, pdfsLeft: Infinity, firstReportDay: null };
   }
   const { items } = await db.selectFrom('stockTotal').select('items').executeTakeFirstOrThrow();
-  const { pdfs } = await db
-    .selectFrom('sale')
-    .select(eb => eb.fn.countAll<number>().as('pdfs'))
-    .where('invoiceGeneratedAt', '>=', moment(now).startOf('month').valueOf())
-    .where('invoiceGeneratedAt', '<=', moment(now).endOf('month').valueOf())
-    .executeTakeFirstOrThrow();
+  const pdfs = await readCountedPdfs(db, now);
   return {
     isPro: false,
     itemsLeft: Math.max(0, FREE_ITEMS - items),
-    pdfsLeft: Math.max(0, FREE_PDFS - pdfs),
+    pdfsLeft: Math.max(0, FREE_PDFS - pdfs.length),
     firstReportDay: lastDays(FREE_REPORT_DAYS, dayOf(now)).from,
   };
 }

@@ -1,9 +1,12 @@
 import { sql } from 'kysely';
+import { z } from 'zod';
+import { readLocal, writeLocal } from '../database/localState';
 import type { Db } from '../database/tables';
 
 /** The largest next number that can be typed. */
 export const MAX_INVOICE_NO = 999_999_999;
 
+const KEY = 'issuedNumbers';
 const PADDED = 4;
 // Selling can carry the counter one digit past what can be typed.
 const LONGEST = String(MAX_INVOICE_NO).length + 1;
@@ -12,11 +15,32 @@ export function invoiceNumber(prefix: string, counter: number): string {
   return prefix + String(counter).padStart(PADDED, '0');
 }
 
-/**
- * The lowest counter from which `prefix` can never repeat an issued number, whichever prefix that
- * was issued under: `INV-1` and 1 make the same number as `INV-` and 10001.
- */
-export async function firstFreeInvoiceNo(db: Db, prefix: string): Promise<number> {
+async function readRemembered(db: Db): Promise<string[]> {
+  return (await readLocal(db, KEY, z.array(z.string()))) ?? [];
+}
+
+/** Call before a restore drops the sales, so that this device never issues their numbers again. */
+export async function rememberIssuedNumbers(tx: Db): Promise<void> {
+  // The last of each ten thousand, which holds the last under any prefix, wherever that ends.
+  const { rows } = await sql<{ last: string }>`
+    select max(number) as last
+    from (select number from sale
+      union all select value from json_each(${JSON.stringify(await readRemembered(tx))}))
+    group by substr(number, 1, length(number) - ${PADDED})`.execute(tx);
+  await writeLocal(
+    tx,
+    KEY,
+    rows.map(row => row.last),
+  );
+}
+
+/** The counter that makes `number` with this prefix, or 0 if none does. */
+function counterOf(number: string, prefix: string): number {
+  const counter = Number(/^\d+$/.exec(number.slice(prefix.length))?.[0] ?? 0);
+  return counter < 10 ** LONGEST && invoiceNumber(prefix, counter) === number ? counter : 0;
+}
+
+async function lastCounterInBooks(db: Db, prefix: string): Promise<number> {
   // Numbers sort as their counters do only among those of one length, so each length is one seek.
   for (let digits = LONGEST; digits >= PADDED; digits--) {
     const lowest = digits === PADDED ? 1 : 10 ** (digits - 1);
@@ -31,8 +55,17 @@ export async function firstFreeInvoiceNo(db: Db, prefix: string): Promise<number
       .limit(1)
       .executeTakeFirst();
     if (issued) {
-      return Number(issued.number.slice(-digits)) + 1;
+      return counterOf(issued.number, prefix);
     }
   }
-  return 1;
+  return 0;
+}
+
+/**
+ * The lowest counter from which `prefix` can never repeat an issued number, whichever prefix that
+ * was issued under: `INV-1` and 1 make the same number as `INV-` and 10001.
+ */
+export async function firstFreeInvoiceNo(db: Db, prefix: string): Promise<number> {
+  const remembered = (await readRemembered(db)).map(number => counterOf(number, prefix));
+  return Math.max(await lastCounterInBooks(db, prefix), ...remembered) + 1;
 }

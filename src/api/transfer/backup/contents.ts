@@ -9,7 +9,6 @@ export const instantRule = z.int().min(0).max(Date.UTC(9999, 0));
 /** Backups of every format start with this, so a field that is added later must be optional. */
 export const contentsSchema = z.object({
   business: z.string(),
-  invoicePrefix: z.string(),
   items: count,
   sales: count,
   customers: count,
@@ -22,7 +21,7 @@ export type Contents = z.output<typeof contentsSchema>;
 
 /** Null until the business has been set up. */
 export async function readContents(db: Db): Promise<Contents | null> {
-  const { rows } = await sql<Contents>`select name as business, invoicePrefix,
+  const { rows } = await sql<Contents>`select name as business,
       (select count(*) from item) as items,
       (select count(*) from sale) as sales,
       (select count(*) from customer where deleted = 0) as customers,

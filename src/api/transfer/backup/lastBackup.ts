@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { write, type Books } from '../../books';
 import { readLocal, writeLocal } from '../../database/localState';
 import type { Db, Instant } from '../../database/tables';
+import { newestSaleId } from '../../item/stock';
 
 const KEY = 'lastBackup';
 const SNOOZE_KEY = 'backupReminderSnoozedAt';
@@ -24,8 +25,7 @@ export function setLastBackup(tx: Db, backup: LastBackup): Promise<void> {
 
 /** The record of a backup that holds the books as they are now. */
 export async function backupUpToNow(tx: Db, madeAt: Instant): Promise<LastBackup> {
-  const sale = await tx.selectFrom('sale').select('id').orderBy('id', 'desc').limit(1).execute();
-  return { madeAt, newestSale: sale[0]?.id ?? 0 };
+  return { madeAt, newestSale: await newestSaleId(tx) };
 }
 
 /** Whether the oldest sale that is in no backup was saved a month ago or more. */

@@ -6,6 +6,7 @@ import { Refusal } from '../../refusal';
 import { rebuildItemTotals } from '../../report/itemTotals';
 import { firstFreeInvoiceNo } from '../../sale/invoiceNumber';
 import { startCart, storeCart } from '../../sale/openCart';
+import { readSettings } from '../../settings/settings';
 import { countRows } from '../countRows';
 import { DAMAGED } from './format';
 import { expectIntact, type Backup } from './readBackup';
@@ -58,12 +59,7 @@ export async function replaceBooks(
   const deviceRows = await Promise.all(
     DEVICE_TABLES.map(table => tx.selectFrom(table).selectAll().execute()),
   );
-  const settings = await tx.selectFrom('settings').select('nextInvoiceNo').executeTakeFirst();
-  // The backup may bring back a prefix that this device used for longer, and has since changed.
-  const lowestInvoiceNo = Math.max(
-    settings?.nextInvoiceNo ?? 1,
-    await firstFreeInvoiceNo(tx, backup.contents.invoicePrefix),
-  );
+  const before = await tx.selectFrom('settings').select('nextInvoiceNo').executeTakeFirst();
 
   for (const { name } of (await readTables(tx)).reverse()) {
     await sql`drop table ${sql.id(name)}`.execute(tx);
@@ -81,14 +77,17 @@ export async function replaceBooks(
     throw BAD_ROWS.test(String(error)) ? new Refusal(DAMAGED) : error;
   }
 
-  await tx
-    .updateTable('settings')
-    .set({ nextInvoiceNo: sql`max(nextInvoiceNo, ${lowestInvoiceNo})` })
-    .execute();
   for (const [index, table] of DEVICE_TABLES.entries()) {
     await tx.deleteFrom(table).execute();
     await insertRows(tx, table, deviceRows[index]);
   }
+  // The backup may bring back a prefix that this device used for longer, and has since changed.
+  const { invoicePrefix, nextInvoiceNo } = await readSettings(tx);
+  const free = await firstFreeInvoiceNo(tx, invoicePrefix);
+  await tx
+    .updateTable('settings')
+    .set({ nextInvoiceNo: Math.max(nextInvoiceNo, before?.nextInvoiceNo ?? 1, free) })
+    .execute();
   // The open cart's items and customer were rows of the old books.
   await storeCart(tx, await startCart(tx));
 }

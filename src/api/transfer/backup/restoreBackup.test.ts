@@ -1,7 +1,8 @@
 import { disk } from 'react-native-blob-util';
 import { backUp, pickAndCheck, restore } from '../../../../test/backups/helpers';
 import { dumpTables, failAtEachStatement, openEmptyBooks, openShop } from '../../../../test/shop';
-import { getPlan } from '../../pro/limits';
+import { shareInvoice } from '../../invoice/shareInvoice';
+import { getPlan, LimitReached } from '../../pro/limits';
 import { hasOpenCart, keepCart } from '../../sale/openCart';
 import { updateSettings } from '../../settings/saveSettings';
 import { chooseDialect, getDialect } from '../csv/dialect';
@@ -51,6 +52,38 @@ test('numbers are not repeated when the backup brings back an old prefix', async
   await updateSettings(books, { invoicePrefix: '2027-', nextInvoiceNo: 1 });
   await restore(books, bytes);
   expect((await sellOne()).number).toBe('INV-0006');
+});
+
+test('numbers that the replaced books issued cannot be set again, under any prefix', async () => {
+  const { books, bytes, sellOne } = await shopAheadOfBackup();
+  for (const invoicePrefix of ['2026', '2027']) {
+    await updateSettings(books, { invoicePrefix, nextInvoiceNo: 50 });
+    await sellOne();
+  }
+  await restore(books, bytes);
+  await restore(books, bytes);
+  await expect(updateSettings(books, { nextInvoiceNo: 4 })).rejects.toThrow('INV-0005 is already');
+  await expect(updateSettings(books, { invoicePrefix: '2026', nextInvoiceNo: 1 })).rejects.toThrow(
+    '20260050 is already',
+  );
+  await updateSettings(books, { nextInvoiceNo: 6 });
+  expect((await sellOne()).number).toBe('INV-0006');
+});
+
+test("a restore gives back none of this month's free PDFs, and counts none twice", async () => {
+  const { books, clock, bytes } = await shopAheadOfBackup({ pro: false });
+  const pdfsLeft = async () => (await getPlan(books)).pdfsLeft;
+  await shareInvoice(books, 1);
+  await shareInvoice(books, 5);
+  await restore(books, bytes);
+  expect(await pdfsLeft()).toBe(1);
+  await restoreBackup(books, await checkSafetyCopy(books, (await listSafetyCopies(books))[0]));
+  expect(await pdfsLeft()).toBe(1);
+  await shareInvoice(books, 2);
+  await restore(books, bytes);
+  await expect(shareInvoice(books, 3)).rejects.toThrow(LimitReached);
+  clock.now = Date.UTC(2026, 3, 1);
+  expect(await pdfsLeft()).toBe(3);
 });
 
 test('a counter that was set ahead stays ahead', async () => {

@@ -2,7 +2,9 @@ import { write, type Books } from '../../books';
 import { MIGRATIONS, schemaVersion } from '../../database/migrate';
 import type { Instant } from '../../database/tables';
 import type { ReadableFile } from '../../device/types';
+import { rememberCountedPdfs } from '../../pro/pdfCount';
 import { Refusal } from '../../refusal';
+import { rememberIssuedNumbers } from '../../sale/invoiceNumber';
 import { advance, stage, type Job } from '../job';
 import { tidyFiles } from '../tidyFiles';
 import { readContents, type Contents } from './contents';
@@ -61,6 +63,8 @@ export async function restoreBackup(
     await write(books, async tx => {
       await keepSafetyCopy(books, tx, stage(job, 0, copied));
       const backup = await openBackup(file, migrations.length, stage(job, copied, 0.9));
+      await rememberIssuedNumbers(tx);
+      await rememberCountedPdfs(tx, books.now());
       await replaceBooks(tx, backup, migrations);
       // A safety copy never left the device, so it does not count as a backup.
       await setLastBackup(tx, copy ? copy.lastBackup : await backupUpToNow(tx, backup.madeAt));
