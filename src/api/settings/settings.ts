@@ -1,7 +1,7 @@
 import type { Selectable } from 'kysely';
 import { z } from 'zod';
 import { write, type Books } from '../books';
-import type { Db, SettingsTable } from '../database/tables';
+import { flag, type Db, type SettingsTable } from '../database/tables';
 import { check } from '../refusal';
 import { currencyRule, nameRule, rateRule } from '../value/rules';
 
@@ -11,6 +11,7 @@ export const businessSchema = z.object({
   name: nameRule,
   currency: currencyRule,
   taxRate: rateRule,
+  pricesIncludeTax: z.boolean().optional(),
 });
 
 /** Null until the business has been set up. */
@@ -27,11 +28,16 @@ export async function setUpBusiness(
   books: Books,
   input: z.input<typeof businessSchema>,
 ): Promise<void> {
-  const business = check(businessSchema, input);
+  const { pricesIncludeTax = false, ...business } = check(businessSchema, input);
   await write(books, tx =>
     tx
       .insertInto('settings')
-      .values({ ...business, id: 1, createdAt: books.now() })
+      .values({
+        ...business,
+        pricesIncludeTax: flag(pricesIncludeTax),
+        id: 1,
+        createdAt: books.now(),
+      })
       .execute(),
   );
 }
