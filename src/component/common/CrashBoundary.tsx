@@ -21,7 +21,7 @@ export class CrashBoundary extends Component<Props, { crashed: boolean }> {
       return this.props.children;
     }
     return (
-      <Screen title="Something went wrong">
+      <Screen title="Sorry">
         <EmptyState
           icon="alert-outline"
           title="This screen stopped working"

@@ -5,6 +5,7 @@ import {
   type TextInputProps,
 } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { useAnnounce } from './announce';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { radius, space, TARGET, themed, typography, useColors } from './theme';
@@ -19,6 +20,7 @@ export interface LabelProps {
 }
 
 export function FieldError({ error }: { error?: string }): ReactNode {
+  useAnnounce(error);
   return error ? (
     <Text variant="label" color="danger" role="alert" aria-live="polite">
       {error}
@@ -90,7 +92,7 @@ export function Field({
   const inside = inLabel ? '' : suffix;
   const [suffixWidth, setSuffixWidth] = useState(0);
   return (
-    <Labelled label={suffix && inLabel ? `${label} (${suffix})` : label} hint={hint} error={error}>
+    <Labelled label={suffix && inLabel ? `${label} in ${suffix}` : label} hint={hint} error={error}>
       <Row>
         <Column fill style={styles.box}>
           <TextInput

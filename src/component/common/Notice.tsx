@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useAnnounce } from './announce';
 import { TONES } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Column, Panel, Row } from './Layout';
@@ -23,6 +24,7 @@ export function Notice({ text, tone = 'good', icon, children }: Props): ReactEle
   const [ground, ink] = TONES[tone];
   const { fontScale } = useWindowDimensions();
   const urgent = tone === 'warning' || tone === 'danger';
+  useAnnounce(urgent ? text : undefined);
   return (
     <Panel gap="sm" style={[styles.notice, { backgroundColor: colors[ground] }]}>
       <Row

@@ -21,7 +21,7 @@ export function ItemRemoval({ item, onDeleted }: Props): ReactElement {
   const archive = () =>
     save(async books => {
       await setItemArchived(books, item.id, true);
-      toast(`${item.name} archived`);
+      toast('Item archived');
     });
 
   const remove = async () => {
@@ -35,12 +35,12 @@ export function ItemRemoval({ item, onDeleted }: Props): ReactElement {
       return answer && archive();
     }
     const answer = await ask({
-      title: `Delete ${item.name}?`,
-      text: "Its stock and history go with it. This can't be undone.",
+      title: 'Delete this item?',
+      text: `${item.name} goes, with its stock and history. This can't be undone.`,
       answers: [{ label: 'Delete', tone: 'danger' }],
     });
     if (answer && (await save(books => deleteItem(books, item.id)))) {
-      toast(`${item.name} deleted`);
+      toast('Item deleted');
       onDeleted();
     }
   };
