@@ -59,7 +59,7 @@ test('hours sell with no stock, no warning and no inventory value', async ({ app
   await app.fill({ Quantity: 'none' });
   await app.toggle('Track stock').click();
   await app.tap('Save');
-  await expect(app.button('Repair, Not tracked, $85.00/h')).toBeVisible();
+  await expect(app.button('Repair, Not tracked, $85.00, per h')).toBeVisible();
   await app.tap('Back');
   await app.sell('Repair', '7.5');
   await app.see('Total $758.63');

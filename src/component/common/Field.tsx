@@ -1,11 +1,8 @@
 import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import {
-  useWindowDimensions,
-  type TextInput as NativeInput,
-  type TextInputProps,
-} from 'react-native';
+import type { TextInput as NativeInput, TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useAnnounce } from './announce';
+import { useLargeText } from './largeText';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { radius, space, TARGET, themed, typography, useColors } from './theme';
@@ -88,7 +85,7 @@ export function Field({
   const styles = useStyles();
   const hintColor = useColors().hint;
   // Large text leaves room in the field for the digits alone.
-  const inLabel = useWindowDimensions().fontScale > 1.3;
+  const inLabel = useLargeText();
   const inside = inLabel ? '' : suffix;
   const [suffixWidth, setSuffixWidth] = useState(0);
   return (

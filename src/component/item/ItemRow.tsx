@@ -35,7 +35,8 @@ export const ItemRow = memo(function ItemRow({ item, selected, onOpen }: Props) 
       title={item.name}
       detail={item.sku ? `${stock} · ${item.sku}` : stock}
       badge={stockBadge(item)}
-      value={priceText(item, format)}
+      value={format.money(item.salePrice)}
+      valueDetail={item.unit && `per ${item.unit}`}
       selected={selected}
       onPress={() => onOpen(item.id)}
     />
