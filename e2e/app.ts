@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 /** Drives the app as a person would, finding everything by role and name. */
 export function drive(page: Page) {
@@ -28,6 +29,17 @@ export function drive(page: Page) {
       for (const name of figures) {
         await expect(app.figure(name)).toBeVisible();
       }
+    },
+    /** Taps a key that asks for a file, and gives it one. */
+    async choose(key: string, name: string, content: string | Buffer) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(key)]);
+      const buffer = Buffer.from(content);
+      await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
+    },
+    /** Taps a key that shares a file, and returns the file. */
+    async download(key: string) {
+      const [file] = await Promise.all([page.waitForEvent('download'), app.tap(key)]);
+      return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
     },
 
     async home() {

@@ -1,19 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { drive, expect, test, type App } from './app';
 import { buyPro } from './pro';
 
-async function backUp(app: App) {
-  const [file] = await Promise.all([app.page.waitForEvent('download'), app.tap('Back up now')]);
-  return readFile(await file.path());
-}
-
-async function choose(app: App, buffer: Buffer) {
-  const [picker] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.tap('Choose a backup'),
-  ]);
-  await picker.setFiles({ name: 'shop.backup', mimeType: 'application/octet-stream', buffer });
-}
+const backUp = async (app: App) => (await app.download('Back up now')).bytes;
+const choose = (app: App, bytes: Buffer) => app.choose('Choose a backup', 'shop.backup', bytes);
 
 async function shopWithOneSale(app: App) {
   await app.setUp();

@@ -1,14 +1,13 @@
-import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { expect, test, type App } from './app';
 import { buyPro } from './pro';
 
 async function download(app: App, delimiter = ',') {
-  const [file] = await Promise.all([app.page.waitForEvent('download'), app.tap('Export CSV')]);
-  const text = await readFile(await file.path(), 'utf8');
+  const { name, bytes } = await app.download('Export CSV');
+  const text = bytes.toString();
   const { data, errors } = Papa.parse(text, { header: true, skipEmptyLines: true, delimiter });
   expect([text[0], errors]).toEqual(['\ufeff', []]);
-  return { name: file.suggestedFilename(), rows: data };
+  return { name, rows: data };
 }
 
 async function openExport(app: App) {

@@ -1,12 +1,7 @@
 import { expect, test, type App } from './app';
 
-async function choose(app: App, content: string | Buffer, key = 'Choose file') {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.tap(key);
-  await (
-    await chooser
-  ).setFiles({ name: 'stock.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
+const choose = (app: App, content: string | Buffer) =>
+  app.choose('Choose file', 'stock.csv', content);
 
 test.beforeEach(async ({ app }) => {
   await app.setUp();
@@ -56,4 +51,15 @@ test('past the free limit, the rows that fit come in, and the rest after Upgrade
   await expect(app.text('10 items added')).toBeVisible();
   await app.home();
   await app.see('Inventory value $60.00');
+});
+
+test('a sheet whose prices were not found says so before it is imported', async ({ app }) => {
+  await choose(app, 'Name,Qty,Outlay,Tag\nJacket,1,8,30');
+  await expect(app.text('No column was found for unit cost or sale price')).toBeVisible();
+  await app.tap('Choose the columns', /^Unit cost/, /^Outlay/);
+  await expect(app.button(/^Unit cost, Outlay/)).toBeVisible();
+  await app.tap(/^Sale price/, /^Tag/, 'Done');
+  await expect(app.text('No column was found')).toBeHidden();
+  await app.tap('Import 1 item');
+  await expect(app.button(/^Jacket, 1 in stock, \$30\.00/)).toBeVisible();
 });

@@ -22,19 +22,19 @@ export function CustomerActions({ customer }: { customer: CustomerDetail }): Rea
   const remove = () =>
     save(async books => {
       const paragraphs = [
-        "Their name, contact details and notes are wiped. This can't be undone.",
+        `The name, contact details and notes of ${name} are wiped. This can't be undone.`,
         `Their sales stay, under "${REMOVED_CUSTOMER}". Invoices already issued keep their copy of the details.`,
         unpaid > 0 && `They still owe you ${format.money(unpaid)}.`,
         (await isOnOpenCart(books, id)) && 'They are also taken off the sale you have open.',
       ];
       const answer = await ask({
-        title: `Delete ${name}?`,
+        title: 'Delete this customer?',
         text: paragraphs.filter(Boolean).join('\n\n'),
         answers: [{ label: 'Delete', tone: 'danger' }],
       });
       if (answer) {
         await deleteCustomer(books, id);
-        toast(`${name} deleted`);
+        toast('Customer deleted');
         close();
       }
     });

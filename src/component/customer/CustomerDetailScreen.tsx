@@ -19,12 +19,15 @@ import { CustomerActions } from './CustomerActions';
 import { CustomerContact } from './CustomerContact';
 
 function Summary({ customer }: { customer: CustomerDetail }) {
-  const { id, sales, spend, lastDay, unpaidSales, unpaid } = customer;
+  const { id, name, sales, spend, lastDay, unpaidSales, unpaid } = customer;
   const { navigate } = useNavigation();
   const format = useFormat();
   return (
     <Column gap="sm">
       <Display gap="xs">
+        <Text variant="heading" color="glow" role="heading" aria-level={2} selectable>
+          {name}
+        </Text>
         <Figure label="Lifetime spend" amount={spend} variant="hero" onDisplay />
         <Text variant="caption" color="glowMuted">
           {lastDay
@@ -57,7 +60,7 @@ export function CustomerView({ id }: { id: number }): ReactElement {
   return (
     <RecordScreen noun="Customer" query={query}>
       {customer => (
-        <Screen title={customer.name} scroll={false}>
+        <Screen title="Customer" scroll={false}>
           <PagedList<SaleRow, SaleCursor>
             queryKey={['customerHistory', id]}
             read={(books, cursor) => listSales(books, { customerId: id }, cursor)}

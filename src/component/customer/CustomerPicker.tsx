@@ -19,6 +19,8 @@ interface Props {
   onChange: (id: number | null) => void;
   /** Offers to add a customer on the spot. */
   canAdd?: boolean;
+  /** What the key says while nobody is chosen. */
+  none?: string;
 }
 
 function Chooser({ value, onChange, canAdd }: Props) {
@@ -56,7 +58,7 @@ function Chosen({ id, onPress }: { id: number; onPress: () => void }) {
 }
 
 /** A key that shows the chosen customer, and opens a sheet to choose another. */
-export function CustomerPicker({ value, onChange, canAdd }: Props): ReactElement {
+export function CustomerPicker({ value, onChange, canAdd, none = TITLE }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const open = () => setPicking(true);
   const pick = (id: number | null) => {
@@ -68,7 +70,7 @@ export function CustomerPicker({ value, onChange, canAdd }: Props): ReactElement
       <Row gap="xs">
         {value === null ? (
           <Key
-            label={TITLE}
+            label={none}
             icon="account-outline"
             shape="small"
             onPress={open}

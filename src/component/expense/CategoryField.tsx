@@ -4,9 +4,8 @@ import { listCategories } from '../../api/expense/categories';
 import { useRead } from '../common/books';
 import { Labelled } from '../common/Field';
 import { Key } from '../common/Key';
-import { Cells, Column } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { Loaded } from '../common/Loaded';
-import { useWide } from '../common/pane';
 import { CategorySheet } from './CategorySheet';
 
 interface Props {
@@ -19,33 +18,30 @@ interface Props {
 export function CategoryField({ value, onChange, error }: Props): ReactElement {
   const query = useRead(['categories'], listCategories);
   const [adding, setAdding] = useState(false);
-  const wide = useWide();
   return (
     <Labelled label="Category" error={error}>
       <Loaded query={query}>
         {categories => (
-          <Column role="group" aria-label="Category">
-            <Cells min={wide ? 170 : 90}>
-              {categories.map(({ id, name }) => (
-                <Key
-                  key={id}
-                  label={name}
-                  shape="small"
-                  selected={id === value}
-                  onPress={() => onChange(id)}
-                  style={styles.key}
-                />
-              ))}
+          <Row wrap role="group" aria-label="Category">
+            {categories.map(({ id, name }) => (
               <Key
-                label="New"
-                name="New category"
-                icon="plus"
+                key={id}
+                label={name}
                 shape="small"
-                onPress={() => setAdding(true)}
+                selected={id === value}
+                onPress={() => onChange(id)}
                 style={styles.key}
               />
-            </Cells>
-          </Column>
+            ))}
+            <Key
+              label="New"
+              name="New category"
+              icon="plus"
+              shape="small"
+              onPress={() => setAdding(true)}
+              style={styles.key}
+            />
+          </Row>
         )}
       </Loaded>
       {adding && <CategorySheet onAdded={onChange} onClose={() => setAdding(false)} />}
@@ -53,4 +49,5 @@ export function CategoryField({ value, onChange, error }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ key: { flexGrow: 1 } });
+// Three to a row, but a long name takes the room that it needs.
+const styles = StyleSheet.create({ key: { flexGrow: 1, minWidth: '31%', maxWidth: '100%' } });

@@ -24,15 +24,15 @@ export function CategoryRemoval({ category, all, onDeleted }: Props): ReactEleme
   const remove = (heir?: CategoryUse) =>
     save(async books => {
       await deleteCategory(books, id, { moveTo: heir?.id });
-      toast(heir ? `${name} deleted, and ${held} moved to ${heir.name}` : `${name} deleted`);
+      toast(heir ? `Category deleted, and ${held} moved to ${heir.name}` : 'Category deleted');
       onDeleted();
     });
 
   const confirm = async () => {
-    const title = `Delete ${name}?`;
+    const title = 'Delete this category?';
     if (expenses === 0) {
       const answers = [{ label: 'Delete', tone: 'danger' }] as const;
-      return (await ask({ title, text: 'It holds no expenses.', answers })) && remove();
+      return (await ask({ title, text: `${name} holds no expenses.`, answers })) && remove();
     }
     const heirs = all
       .filter(other => other.id !== id)
@@ -41,8 +41,8 @@ export function CategoryRemoval({ category, all, onDeleted }: Props): ReactEleme
       title,
       text:
         heirs.length > 0
-          ? `It holds ${held}, which must move to another category as it goes.`
-          : `It holds ${held}, with no other category to move to. Add one first.`,
+          ? `${name} holds ${held}. Choose the category that takes over.`
+          : `${name} holds ${held}, with no other category to move to. Add one first.`,
       answers: heirs,
     });
     return answer && remove(heirs.find(({ label }) => label === answer)?.heir);

@@ -59,7 +59,7 @@ function CategoryForm({ title, category, onAdded, children }: Props & { title: s
 }
 
 export function CategorySheet(props: Props): ReactElement {
-  const title = props.category?.name ?? 'New category';
+  const title = props.category ? 'Edit category' : 'New category';
   return (
     <Sheet label={title} onClose={props.onClose}>
       <CategoryForm {...props} title={title} />

@@ -15,9 +15,11 @@ import { bestOf, bucketName } from './trendText';
 
 function Legend({ color, text }: { color: string; text: string }) {
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.legend}>
       <View style={[styles.swatch, { backgroundColor: color }]} />
-      <Text variant="label">{text}</Text>
+      <Text variant="label" style={styles.legendText}>
+        {text}
+      </Text>
     </Row>
   );
 }
@@ -103,5 +105,7 @@ export function TrendChart({ trend }: { trend: Trend }): ReactElement {
 const styles = StyleSheet.create({
   title: { justifyContent: 'space-between', flexWrap: 'wrap' },
   legends: { justifyContent: 'center', columnGap: space.lg, rowGap: 2 },
+  legend: { maxWidth: '100%' },
+  legendText: { flexShrink: 1 },
   swatch: { width: space.md, height: space.md, borderRadius: 2 },
 });

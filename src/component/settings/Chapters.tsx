@@ -1,5 +1,5 @@
 import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type NativeScrollEvent } from 'react-native';
 import { sum } from '../../api/value/exact';
 import { Choices } from '../common/Choices';
 import { Column } from '../common/Layout';
@@ -27,8 +27,15 @@ export function Chapters({ halves }: { halves: readonly (readonly Chapter[])[] }
   // From heights, since a browser reports no layout for a view that only moves.
   const topOf = (label: string) =>
     sum(labels.slice(0, labels.indexOf(label)).map(above => heights.current.get(above) ?? 0));
-  const follow = (offset: number) =>
-    setCurrent(labels.filter(label => topOf(label) - LEAD <= offset).at(-1) ?? labels[0]);
+  const follow = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) => {
+    const offset = contentOffset.y;
+    if (offset + layoutMeasurement.height < contentSize.height - 1) {
+      setCurrent(labels.filter(label => topOf(label) - LEAD <= offset).at(-1) ?? labels[0]);
+    } else {
+      // The last chapters are too short to reach the top, so one that was jumped to stays chosen.
+      setCurrent(chosen => (topOf(chosen) >= offset - 1 ? chosen : labels[labels.length - 1]));
+    }
+  };
   const jump = (label: string) => {
     scroll.current?.scrollTo({ y: topOf(label), animated: false });
     setCurrent(label);
@@ -48,7 +55,7 @@ export function Chapters({ halves }: { halves: readonly (readonly Chapter[])[] }
       )}
       <Scroll
         ref={scroll}
-        onScroll={({ nativeEvent }) => follow(nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) => follow(nativeEvent)}
         scrollEventThrottle={16}
         contentContainerStyle={[styles.page, wide && styles.halves]}
       >

@@ -42,10 +42,15 @@ export function SettingsScreen(): ReactElement {
     }),
   );
 
-  const more = (
+  const business = (
     <>
+      <BusinessSection control={control} />
+      <TaxSection control={control} />
       <NotificationSection control={control} />
-      <ProSection />
+    </>
+  );
+  const data = (
+    <>
       <BackupSection />
       <DataSection />
     </>
@@ -59,12 +64,12 @@ export function SettingsScreen(): ReactElement {
     >
       <Chapters
         halves={[
+          [{ label: 'Business', content: business }],
           [
-            { label: 'Business', content: <BusinessSection control={control} /> },
-            { label: 'Tax', content: <TaxSection control={control} /> },
             { label: 'Invoices', content: <InvoiceSection control={control} /> },
+            { label: 'Data', content: data },
+            { label: 'Pro', content: <ProSection /> },
           ],
-          [{ label: 'More', content: more }],
         ]}
       />
     </Screen>

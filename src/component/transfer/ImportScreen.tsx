@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../common/EmptyState';
+import { HeaderKey } from '../common/HeaderKey';
 import { Key } from '../common/Key';
 import { Column, Panel } from '../common/Layout';
 import { useWide } from '../common/pane';
@@ -77,7 +78,7 @@ export function ImportScreen(): ReactElement {
       title={TITLE}
       scroll={false}
       full={wide}
-      actions={<Key label="Change file" shape="small" onPress={pick} />}
+      actions={<HeaderKey label="Change file" icon="folder-open-outline" onPress={pick} />}
       footer={
         <JobProgress job={job}>
           <ImportKeys preview={preview} onImport={start} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Contents } from '../../api/transfer/backup/contents';
 import type { CheckedBackup } from '../../api/transfer/backup/restoreBackup';
 import type { Format } from '../../api/value/format';
@@ -29,13 +29,11 @@ interface FactProps {
   now: string | null;
 }
 
-function Fact({ label, inBackup, now }: FactProps) {
-  const name = `${label}: ${inBackup} in the backup${now === null ? '' : `, ${now} now`}`;
+/** The two columns, which move under their label together when the text is large. */
+function Pair({ now, inBackup }: Omit<FactProps, 'label'>) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row wrap accessible role="group" aria-label={name} style={styles.row}>
-      <Text variant="label" color="muted" style={styles.label}>
-        {label}
-      </Text>
+    <Row style={fontScale > 1.2 ? styles.under : styles.beside}>
       {now !== null && (
         <Text variant="label" color="muted" align="right" style={styles.cell}>
           {now}
@@ -44,6 +42,18 @@ function Fact({ label, inBackup, now }: FactProps) {
       <Text variant="label" align="right" style={styles.cell}>
         {inBackup}
       </Text>
+    </Row>
+  );
+}
+
+function Fact({ label, inBackup, now }: FactProps) {
+  const name = `${label}: ${inBackup} in the backup${now === null ? '' : `, ${now} now`}`;
+  return (
+    <Row wrap accessible role="group" aria-label={name} style={styles.row}>
+      <Text variant="label" color="muted" style={styles.label}>
+        {label}
+      </Text>
+      <Pair now={now} inBackup={inBackup} />
     </Row>
   );
 }
@@ -59,7 +69,7 @@ export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElem
         <Text variant="label" color="glowMuted">
           {`${copy ? 'Safety copy' : 'Backup'} of ${moment(madeAt)}`}
         </Text>
-        <Text variant="title" color="glow" numberOfLines={3}>
+        <Text variant="title" color="glow" maxFontSizeMultiplier={1.3}>
           {contents.business}
         </Text>
       </Display>
@@ -67,11 +77,7 @@ export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElem
         {replaces && (
           <>
             <Row aria-hidden style={styles.row}>
-              {['Now', 'Backup'].map(head => (
-                <Text key={head} variant="label" color="muted" align="right" style={styles.cell}>
-                  {head}
-                </Text>
-              ))}
+              <Pair now="Now" inBackup="Backup" />
             </Row>
             <Divider />
           </>
@@ -88,7 +94,7 @@ export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElem
       {replaces && (
         <Notice
           tone="warning"
-          text={`This replaces all the books and settings of ${replaces.business} on this device. A safety copy is kept, so you can go back.`}
+          text={`This replaces all the books and settings on this device. A safety copy is kept, so you can go back.`}
         />
       )}
       <Text variant="caption" color="muted">
@@ -101,7 +107,9 @@ export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'flex-end' },
+  row: { justifyContent: 'flex-end', rowGap: 0 },
   label: { flexGrow: 1 },
-  cell: { width: '32%' },
+  beside: { width: '67%' },
+  under: { width: '100%' },
+  cell: { flex: 1 },
 });

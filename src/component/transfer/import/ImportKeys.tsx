@@ -39,7 +39,7 @@ export function ImportKeys({ preview: { reading, plan }, onImport }: Props): Rea
   }
   return (
     <>
-      <Text variant="label" align="center">
+      <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
         {`The free plan holds ${FREE_ITEMS} items.`}
       </Text>
       <Cells>

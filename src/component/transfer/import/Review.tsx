@@ -18,8 +18,9 @@ const EXISTING = [
   { value: 'update', label: 'Update them' },
 ] as const;
 
+const PRICE_FIELDS = ['unitCost', 'salePrice'] as const;
 /** Listed even when the file has no column for them. */
-const MAIN_FIELDS: readonly ShownField[] = ['name', 'quantity', 'unitCost', 'salePrice'];
+const MAIN_FIELDS: readonly ShownField[] = ['name', 'quantity', ...PRICE_FIELDS];
 
 interface Props {
   preview: Readable;
@@ -31,7 +32,7 @@ function Summary({ preview: { fileName, reading, plan } }: Pick<Props, 'preview'
   const { steps, counts } = plan;
   return (
     <Display gap="xs">
-      <Text variant="label" color="glowMuted" numberOfLines={1}>
+      <Text variant="label" color="glowMuted">
         {[reading.source.name, fileName].filter(Boolean).join(' · ')}
       </Text>
       <Text variant="title" color="glow">
@@ -100,6 +101,21 @@ function Existing({ preview: { plan, choices }, revise }: Props) {
   );
 }
 
+/** A file without prices imports without fault, but makes every profit figure wrong. */
+function MissingPrices({ preview, onColumns }: Pick<Props, 'preview'> & { onColumns: () => void }) {
+  const { reading, plan } = preview;
+  const missing = PRICE_FIELDS.filter(field => reading.mapping[field].length === 0);
+  if (reading.hold || missing.length === 0 || plan.counts.add + plan.counts.overLimit === 0) {
+    return null;
+  }
+  const names = missing.map(field => FIELD_LABELS[field].toLowerCase()).join(' or ');
+  return (
+    <Notice tone="warning" text={`No column was found for ${names}, so new items get 0.`}>
+      <Key label="Choose the columns" shape="small" onPress={onColumns} />
+    </Notice>
+  );
+}
+
 function MatchedColumns({ reading }: Pick<Readable, 'reading'>) {
   const fields = SHOWN_FIELDS.filter(f => MAIN_FIELDS.includes(f) || columnsText(reading, f));
   return (
@@ -147,6 +163,7 @@ export function Review({
         <Notice tone="warning" text={`${hold.message} Choose the column that holds the names.`} />
       )}
       {hold?.needs === 'items' && <Notice tone="warning" text={hold.message} />}
+      <MissingPrices preview={preview} onColumns={onColumns} />
       {questions.map(question => (
         <Question key={question.field} preview={preview} revise={revise} question={question} />
       ))}
