@@ -27,7 +27,7 @@ test('a customer added in New Sale builds a history, and pays up @both', async (
   await app.sell();
   await app.tap('Back', 'Sales');
   await app.see('Sold $22.00');
-  await app.tap('Choose customer', /^Zoë Hart/);
+  await app.tap('All customers', /^Zoë Hart/);
   await app.see('Sold $5.50');
   await expect(app.button(/^INV-0002/)).toBeHidden();
   await app.tap('Clear customer', 'Unpaid only');

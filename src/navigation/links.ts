@@ -1,8 +1,15 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
+import { readPeriod, writePeriod } from './periodLink';
 import type { Routes } from './routes';
 
 const withId = (path: string) => ({ path, parse: { id: Number } });
+const withPeriod = (path: string, parse = {}) => ({
+  path,
+  parse: { ...parse, period: readPeriod },
+  stringify: { period: writePeriod },
+});
+const isTrue = (text: string) => text === 'true';
 
 /** Each screen's address in the browser. Phones take no links from outside. */
 export function linksFrom(first: 'Home' | 'Onboarding'): LinkingOptions<Routes> {
@@ -19,17 +26,17 @@ export function linksFrom(first: 'Home' | 'Onboarding'): LinkingOptions<Routes> 
         ReceiveStock: withId('item/:id/receive'),
         StockHistory: withId('item/:id/history'),
         NewSale: 'new-sale',
-        Sales: { path: 'sales', parse: { unpaid: text => text === 'true', customerId: Number } },
+        Sales: withPeriod('sales', { unpaid: isTrue, customerId: Number }),
         SaleDetail: withId('sale/:id'),
         Invoice: withId('sale/:id/invoice'),
         Customers: 'customers',
         CustomerDetail: withId('customer/:id'),
         CustomerEdit: withId('edit-customer/:id?'),
-        Expenses: 'expenses',
+        Expenses: withPeriod('expenses'),
         ExpenseEdit: withId('expense/:id?'),
         Categories: 'categories',
-        Reports: 'reports',
-        Export: 'export',
+        Reports: withPeriod('reports'),
+        Export: withPeriod('export', { everything: isTrue }),
         Import: 'import',
         Restore: 'restore',
         Settings: 'settings',

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ItemFilter } from '../api/item/findItems';
 import type { Limit } from '../api/pro/limits';
+import type { Period } from '../api/value/day';
 
 export type Routes = {
   Onboarding: undefined;
@@ -10,17 +11,17 @@ export type Routes = {
   ReceiveStock: { id: number };
   StockHistory: { id: number };
   NewSale: undefined;
-  Sales: { unpaid?: boolean; customerId?: number } | undefined;
+  Sales: { unpaid?: boolean; customerId?: number; period?: Period } | undefined;
   SaleDetail: { id: number };
   Invoice: { id: number };
   Customers: undefined;
   CustomerDetail: { id: number };
   CustomerEdit: { id?: number } | undefined;
-  Expenses: undefined;
+  Expenses: { period?: Period } | undefined;
   ExpenseEdit: { id?: number } | undefined;
   Categories: undefined;
-  Reports: undefined;
-  Export: undefined;
+  Reports: { period?: Period } | undefined;
+  Export: { period?: Period; everything?: boolean } | undefined;
   Import: undefined;
   Restore: undefined;
   Settings: undefined;

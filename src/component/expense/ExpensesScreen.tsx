@@ -6,17 +6,19 @@ import {
   type ExpenseCursor,
   type ExpenseRow,
 } from '../../api/expense/findExpenses';
-import { rangeOf, type Period } from '../../api/value/day';
+import { rangeOf } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../common/books';
 import { useFormat, useToday } from '../common/business';
 import { RangePicker, usePeriodText } from '../common/dates';
 import { EmptyState } from '../common/EmptyState';
 import { Figure } from '../common/Figure';
+import { HeaderKey } from '../common/HeaderKey';
 import { Key } from '../common/Key';
 import { Column, Display } from '../common/Layout';
 import { ListAndDetail } from '../common/ListAndDetail';
 import { PagedList } from '../common/PagedList';
+import { usePeriod } from '../common/period';
 import { Screen } from '../common/Screen';
 import { CategoryFilter } from './CategoryFilter';
 import { ExpenseEditor } from './ExpenseEditScreen';
@@ -24,7 +26,7 @@ import { ExpenseListRow } from './ExpenseListRow';
 
 export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactElement {
   const format = useFormat();
-  const [period, setPeriod] = useState<Period>('all');
+  const [period, setPeriod] = usePeriod('all');
   const dates = usePeriodText(period);
   const categories = useRead(['categories'], listCategories).data ?? [];
   const [categoryId, setCategoryId] = useState<number>();
@@ -81,9 +83,9 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
           title="Expenses"
           scroll={false}
           actions={
-            <Key
+            <HeaderKey
               label="Categories"
-              shape="small"
+              icon="shape-outline"
               onPress={() => navigation.navigate('Categories')}
             />
           }

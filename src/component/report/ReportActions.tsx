@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { exportReport } from '../../api/report/exportReport';
-import type { DayRange } from '../../api/value/day';
+import type { DayRange, Period } from '../../api/value/day';
 import { Key } from '../common/Key';
 import { Cells } from '../common/Layout';
 import { JobProgress } from '../transfer/JobProgress';
@@ -9,7 +9,13 @@ import { useJob } from '../transfer/useJob';
 
 const WORDS = { label: 'Exporting the report', failure: "Couldn't export the report; try again" };
 
-export function ReportActions({ range }: { range: DayRange }): ReactElement {
+export function ReportActions({
+  period,
+  range,
+}: {
+  period: Period;
+  range: DayRange;
+}): ReactElement {
   const { navigate } = useNavigation();
   const job = useJob();
   return (
@@ -19,7 +25,7 @@ export function ReportActions({ range }: { range: DayRange }): ReactElement {
           label="All records"
           name="All records for your accountant"
           shape="large"
-          onPress={() => navigate('Export')}
+          onPress={() => navigate('Export', { period, everything: true })}
         />
         <Key
           label="Export CSV"

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { LimitReached } from '../../api/pro/limits';
 import { getReport, type Report } from '../../api/report/report';
-import { rangeOf, type Period } from '../../api/value/day';
+import { rangeOf } from '../../api/value/day';
 import { useRead } from '../common/books';
 import { useFormat, useToday } from '../common/business';
 import { Choices } from '../common/Choices';
@@ -11,6 +11,7 @@ import { Figure } from '../common/Figure';
 import { Column, Display } from '../common/Layout';
 import { ReadFailed } from '../common/Loaded';
 import { useWide } from '../common/pane';
+import { usePeriod } from '../common/period';
 import { Screen } from '../common/Screen';
 import { Scroll } from '../common/Scroll';
 import { space } from '../common/theme';
@@ -48,7 +49,7 @@ function Headline({ report, repeated }: { report: Report; repeated: boolean }) {
 
 export function ReportsScreen(): ReactElement {
   // The free plan always covers these days, which is not so of a month on its 31st.
-  const [period, setPeriod] = useState<Period>('thirtyDays');
+  const [period, setPeriod] = usePeriod('thirtyDays');
   const [view, setView] = useState<By | 'summary'>('summary');
   const range = rangeOf(period, useToday());
   const dates = usePeriodText(period);
@@ -71,7 +72,7 @@ export function ReportsScreen(): ReactElement {
       title="Reports"
       scroll={false}
       full={wide}
-      footer={!error && <ReportActions range={range} />}
+      footer={!error && <ReportActions period={period} range={range} />}
     >
       {wide ? (
         <>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { listSales, sumSales, type SaleCursor, type SaleRow } from '../../api/sale/findSales';
-import { rangeOf, type Period } from '../../api/value/day';
+import { rangeOf } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../common/books';
 import { useFormat, useToday } from '../common/business';
@@ -13,6 +13,7 @@ import { Key } from '../common/Key';
 import { Column, Display, Row } from '../common/Layout';
 import { ListAndDetail } from '../common/ListAndDetail';
 import { PagedList } from '../common/PagedList';
+import { usePeriod } from '../common/period';
 import { Screen } from '../common/Screen';
 import { CustomerPicker } from '../customer/CustomerPicker';
 import { SaleView } from './SaleDetailScreen';
@@ -54,7 +55,7 @@ function NoSales({ unpaid, narrowed }: { unpaid: boolean; narrowed: boolean }) {
 export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactElement {
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
-  const [period, setPeriod] = useState<Period>('all');
+  const [period, setPeriod] = usePeriod('all');
   const dates = usePeriodText(period);
   const { unpaid = false, customerId } = route.params ?? {};
   const filter = { range: rangeOf(period, useToday()), unpaid, customerId };
@@ -70,12 +71,14 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactE
       <Row wrap gap="xs">
         <Key
           label="Unpaid only"
+          style={styles.unpaid}
           shape="small"
           selected={unpaid}
-          onPress={() => navigation.setParams({ unpaid: !unpaid })}
+          onPress={() => navigation.setParams({ unpaid: unpaid ? undefined : true })}
         />
         <Column style={[styles.picker, { flexBasis: PICKER_WIDTH * fontScale }]}>
           <CustomerPicker
+            none="All customers"
             value={customerId ?? null}
             onChange={id => navigation.setParams({ customerId: id ?? undefined })}
           />
@@ -87,6 +90,7 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactE
             label={unpaid ? 'Unpaid' : 'Sold'}
             detail={`· ${format.count(sum.sales, 'sale')} · ${dates}`}
             amount={sum.total}
+            variant="hero"
             onDisplay
           />
         </Display>
@@ -121,4 +125,7 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactE
   );
 }
 
-const styles = StyleSheet.create({ picker: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  unpaid: { flexGrow: 1 },
+  picker: { flexGrow: 3, flexShrink: 1 },
+});

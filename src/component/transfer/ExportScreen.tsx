@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { getPlan } from '../../api/pro/limits';
 import { chooseDialect, getDialect, type Dialect } from '../../api/transfer/csv/dialect';
 import { DATASETS, exportData, type DatasetName } from '../../api/transfer/export/exportData';
-import { rangeOf, type Period } from '../../api/value/day';
+import { rangeOf } from '../../api/value/day';
+import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../common/books';
 import { useFormat, useToday } from '../common/business';
 import { Choices, type Choice } from '../common/Choices';
@@ -11,6 +12,7 @@ import { Icon } from '../common/Icon';
 import { Key } from '../common/Key';
 import { Column, Panel, Row, Section } from '../common/Layout';
 import { Notice } from '../common/Notice';
+import { usePeriod } from '../common/period';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import { useColors } from '../common/theme';
@@ -41,9 +43,11 @@ const WORDS = {
   failure: "Couldn't export, so nothing was shared. Check your free space and try again.",
 };
 
-export function ExportScreen(): ReactElement {
-  const [chosen, setChosen] = useState<DatasetName | 'all'>('sales');
-  const [period, setPeriod] = useState<Period>('month');
+export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
+  const [chosen, setChosen] = useState<DatasetName | 'all'>(
+    route.params?.everything ? 'all' : 'sales',
+  );
+  const [period, setPeriod] = usePeriod('month');
   const today = useToday();
   const dates = usePeriodText(period);
   const format = useFormat();
