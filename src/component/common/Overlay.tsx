@@ -47,6 +47,8 @@ export function Overlay({ selfContained, onClose, children }: Props): ReactEleme
   return (
     <Modal
       transparent
+      // The camera's picture on Android is drawn only in an accelerated window.
+      hardwareAccelerated
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}

@@ -31,6 +31,16 @@ function Guarded({ onClose, children, closeRef }: Props & { closeRef: Ref<() => 
   const margin = Math.max(useWindowDimensions().height * CARD_MARGIN, insets.top, insets.bottom);
   const close = () => whenFree(onClose);
   useImperativeHandle(closeRef, () => close);
+  const navigation = useNavigation();
+  // The browser's Back closes the sheet and no more, as Android's does.
+  useEffect(() => {
+    if (Platform.OS === 'web') {
+      return navigation.addListener('beforeRemove', event => {
+        event.preventDefault();
+        close();
+      });
+    }
+  });
   return (
     <PaneContext value={{ kind: 'sheet', close, changed }}>
       <SafeAreaInsetsContext value={card ? NO_INSETS : insets}>
