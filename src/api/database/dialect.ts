@@ -22,6 +22,8 @@ export const PRAGMAS = [
   'pragma foreign_keys = on',
   // Android 12 and older give SQLite no folder for temporary files.
   'pragma temp_store = memory',
+  // Or a deleted customer's details would stay in the file's unused space.
+  'pragma secure_delete = on',
   // Up to 32 MB. Sales by item reads a page for each item, which the default 2 MB cannot hold.
   'pragma cache_size = -32000',
 ];

@@ -3,23 +3,24 @@ import { precompiled } from '../database/precompiled';
 import type { Db, Flag, Tables } from '../database/tables';
 import { inOrder, type Day, type DayRange } from '../value/day';
 
-const SUMS = sql`count(*) as lines, sum(quantity) as quantity, sum(revenue) as revenue,
-  sum(lineCost) as cost`;
-
 const MEASURES = ['lines', 'quantity', 'revenue', 'cost'].map(name => sql.raw(name));
 
-// The plus keeps SQLite on the sale's own lines, rather than the index of every item's.
-const linesOf = (saleId: number) =>
-  sql`(select itemId, ${SUMS} from saleLine where saleId = ${saleId} group by +itemId)`;
+// The plus keeps SQLite on the sales' own lines, rather than the index of every item's.
+const linesOf = (saleIds: number | RawBuilder<unknown>) =>
+  sql`(select itemId, count(*) as lines, sum(quantity) as quantity, sum(revenue) as revenue,
+      sum(lineCost) as cost
+    from saleLine where saleId in (${saleIds}) group by +itemId)`;
 
-const changeTheDay = precompiled((db, saleId: number, day: Day, sign: number) =>
+/** Writes each item's total for `day`: its latest one up to then, with the lines added or taken. */
+const changeTheDay = (lines: RawBuilder<unknown>, day: Day, sign: number) =>
   sql`replace into itemTotal
     select sold.itemId, ${day},
       ${sql.join(MEASURES.map(name => sql`coalesce(last.${name}, 0) + ${sign} * sold.${name}`))}
-    from ${linesOf(saleId)} as sold left join itemTotal as last on last.itemId = sold.itemId
-      and last.day = (select max(day) from itemTotal where itemId = sold.itemId and day <= ${day})`.compile(
-    db,
-  ),
+    from ${lines} as sold left join itemTotal as last on last.itemId = sold.itemId
+      and last.day = (select max(day) from itemTotal where itemId = sold.itemId and day <= ${day})`;
+
+const changeSalesDay = precompiled((db, saleId: number, day: Day, sign: number) =>
+  changeTheDay(linesOf(saleId), day, sign).compile(db),
 );
 
 const findLaterDay = precompiled((db, day: Day) =>
@@ -32,7 +33,7 @@ export async function addToItemTotals(
   { id, day }: { id: number; day: Day },
   sign: 1 | -1,
 ): Promise<void> {
-  await changeTheDay(tx, id, day, sign);
+  await changeSalesDay(tx, id, day, sign);
   if ((await findLaterDay(tx, day)).length > 0) {
     await sql`update itemTotal as running
       set ${sql.join(MEASURES.map(name => sql`${name} = running.${name} + ${sign} * sold.${name}`))}
@@ -41,15 +42,13 @@ export async function addToItemTotals(
   }
 }
 
-/** Works the running totals out afresh, after sales were written in bulk. */
+/** Works the running totals out afresh after sales were written in bulk, one day in memory at a time. */
 export async function rebuildItemTotals(tx: Db): Promise<void> {
   await tx.deleteFrom('itemTotal').execute();
-  await sql`insert into itemTotal
-    select itemId, day, sum(lines) over run, sum(quantity) over run, sum(revenue) over run,
-      sum(cost) over run
-    from (select itemId, day, ${SUMS} from sale join saleLine on saleId = sale.id
-      where status <> 'void' group by itemId, day)
-    window run as (partition by itemId order by day)`.execute(tx);
+  for (const { day } of await tx.selectFrom('dayTotal').select('day').orderBy('day').execute()) {
+    const sales = sql`select id from sale where day = ${day} and status <> 'void'`;
+    await changeTheDay(linesOf(sales), day, 1).execute(tx);
+  }
 }
 
 export type ItemSales = Omit<Tables['itemTotal'], 'day'> & { archived: Flag };
