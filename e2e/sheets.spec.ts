@@ -13,3 +13,14 @@ test("the browser's Back closes an open sheet first, and then its screen @both",
   await app.page.goBack();
   await expect(app.button('Reports')).toBeVisible();
 });
+
+test('Back from a changed form in a sheet asks, and keeps the sale under it', async ({ app }) => {
+  await app.setUp();
+  await app.addItem();
+  await app.tap('New Sale', 'Candle', 'Choose customer', 'Add customer');
+  await app.fill({ Name: 'Corner Cafe' });
+  await app.page.goBack();
+  await app.answer('Discard');
+  await expect(app.field('Name')).toBeHidden();
+  await expect(app.field('Quantity of Candle')).toBeVisible();
+});

@@ -39,10 +39,12 @@ export function useLeaveGuard(isChanged: boolean): (go?: () => void) => void {
   const navigation = useNavigation();
   const ask = useAsk();
   const close = useClose();
-  const paneChanged = useContext(PaneContext)?.changed;
+  const pane = useContext(PaneContext);
+  const paneChanged = pane?.changed;
   const finished = useRef(false);
 
-  usePreventRemove(isChanged, async ({ data }) => {
+  // A sheet takes Back for itself, and asks from `paneChanged`.
+  usePreventRemove(isChanged && pane?.kind !== 'sheet', async ({ data }) => {
     if (finished.current || (await mayDiscard(ask))) {
       navigation.dispatch(data.action);
     }
