@@ -1,11 +1,18 @@
-import { dumpTables, failAtEachStatement, openShop, percent, qty } from '../../../test/shop';
+import {
+  dumpTables,
+  failAtEachStatement,
+  openEmptyBooks,
+  openShop,
+  percent,
+  qty,
+} from '../../../test/shop';
 import { updateItem } from '../item/saveItem';
 import { getSale } from '../sale/findSales';
 import { voidSale } from '../sale/changeSale';
 import { keepCart, resumeCart } from '../sale/openCart';
 import { isCurrencyLocked } from './currency';
 import { settingsFields, updateSettings } from './saveSettings';
-import { getSettings } from './settings';
+import { getSettings, setUpBusiness } from './settings';
 
 async function expectRefusal(books, changes, field, message) {
   const before = dumpTables();
@@ -49,6 +56,17 @@ test.each([
   ['invoiceFooter', 'x'.repeat(1001), 'at most 1000'],
 ])('a bad %s is refused at its field (%#)', async (field, value, message) => {
   await expectRefusal((await openShop()).books, { [field]: value }, field, message);
+});
+
+test('set-up can say that prices include tax', async () => {
+  const { books } = await openEmptyBooks();
+  await setUpBusiness(books, {
+    name: 'Stall',
+    currency: 'GBP',
+    taxRate: 0,
+    pricesIncludeTax: true,
+  });
+  expect((await getSettings(books)).pricesIncludeTax).toBe(1);
 });
 
 test('a change of tax applies to new sales, and leaves earlier ones alone', async () => {
@@ -158,7 +176,7 @@ describe('the currency', () => {
   test.each([
     ['JPY', { salePrice: 550 }, 'Candle would lose decimals, as JPY has none'],
     ['JPY', { unitCost: 1 }, 'Candle would lose decimals'],
-    ['BHD', { salePrice: 1_000_000_000 }, 'Candle is too large for BHD'],
+    ['BHD', { salePrice: 10_000_000_000 }, 'Candle is too large for BHD'],
     ['BHD', { unitCost: 100_000_000, quantity: qty(100) }, 'Candle is too large for BHD'],
   ])('cannot change to %s with an item of %j', async (currency, fields, message) => {
     const { books, addItem } = await openShop();
@@ -182,7 +200,7 @@ describe('the currency', () => {
   test.each([
     ['JPY', 1, 450, null],
     ['JPY', 1, 500, 50],
-    ['BHD', 1, 1_000_000_000, null],
+    ['BHD', 0.5, 10_000_000_000, null],
     ['BHD', 100, 100_000_000, null],
   ])('cannot spoil the open sale (%#)', async (currency, quantity, price, discount) => {
     const { books, addItem, cartOf } = await openShop();

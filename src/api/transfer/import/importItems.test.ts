@@ -275,3 +275,19 @@ test('any items come back from our own export unchanged, in both dialects', asyn
     { numRuns: 80 },
   );
 });
+
+test('stock that is worth too much in all is refused whole', async () => {
+  const { books } = await openShop();
+  const rows = Array.from({ length: 10_001 }, (_, n) => `Gem ${n},1,999999999.99\n`);
+  await expect(load(books, `Name,Qty,Cost\n${rows.join('')}`)).rejects.toThrow('worth too much');
+  expect(dumpTables().item).toEqual([]);
+});
+
+test("a reseller's Paid and List price are the cost and the price, and a NUL is dropped", async () => {
+  const { books } = await openShop();
+  await load(books, 'Item,Paid,List price\nBoots,8,45\nCo\0at,5,30\n');
+  expect(dumpTables().item).toMatchObject([
+    { name: 'Boots', unitCost: 800, salePrice: 4500 },
+    { name: 'Coat' },
+  ]);
+});

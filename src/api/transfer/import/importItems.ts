@@ -5,6 +5,7 @@ import { columnsOf } from '../../item/item';
 import { changeItems, insertItems } from '../../item/saveItem';
 import { LimitReached } from '../../pro/limits';
 import { Refusal } from '../../refusal';
+import { MAX_FIGURE } from '../../value/units';
 import { advance, stage, type Job } from '../job';
 import { inSlices } from './pace';
 import { planImport, type Counts, type ImportChoices, type Step } from './plan';
@@ -29,6 +30,16 @@ async function carryOut(tx: Db, steps: readonly Step[], now: number): Promise<vo
   }
 }
 
+/** Each item has its own limit, but a file can hold enough of them to pass any. */
+async function checkInventoryValue(tx: Db): Promise<void> {
+  const { value } = await tx.selectFrom('stockTotal').select('value').executeTakeFirstOrThrow();
+  if (value > MAX_FIGURE) {
+    throw new Refusal(
+      'This stock is worth too much to add up. Check the quantity and cost columns.',
+    );
+  }
+}
+
 /**
  * Imports in one transaction, deciding each row again inside it. Past the free limit it throws
  * LimitReached, unless `onlyWhatFits`. An item that comes in low raises no alert.
@@ -50,6 +61,7 @@ export async function importItems(
     }
     const steps = plan.steps.filter(({ action }) => action === 'add' || action === 'update');
     await inSlices(steps, stage(job, 0.2, 1), slice => carryOut(tx, slice, now));
+    await checkInventoryValue(tx);
     advance(job, 1);
     return { counts: plan.counts, written: steps };
   });

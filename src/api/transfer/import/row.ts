@@ -1,5 +1,4 @@
-import { checkStockValue, type ItemFields } from '../../item/item';
-import { Refusal } from '../../refusal';
+import { isWorthTooMuch, type ItemFields } from '../../item/item';
 import { cut } from './text';
 
 export interface Problem {
@@ -41,13 +40,5 @@ export const sameKey = (text: string): string =>
     .replace(/\u00a0/g, ' ');
 
 export function stockValueProblem(item: ItemFields): string | null {
-  try {
-    checkStockValue(item);
-    return null;
-  } catch (error) {
-    if (error instanceof Refusal) {
-      return `${error.message.toLowerCase()}.`;
-    }
-    throw error;
-  }
+  return isWorthTooMuch(item) ? 'quantity times cost is too large.' : null;
 }
