@@ -5,11 +5,8 @@ import { advance, type Job } from '../transfer/job';
 import { getInvoice, type Invoice } from './invoice';
 import { invoiceDocument } from './template';
 
-/** The device could not make or share the PDF. The message is for the owner, who may try again. */
-export class PdfFailed extends Refusal {}
-
 const failWith = (message: string) => (): never => {
-  throw new PdfFailed(message);
+  throw new Refusal(message);
 };
 
 /** Freezes the parties as they were printed, and counts the PDF. Only a sale's first one does. */

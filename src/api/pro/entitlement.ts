@@ -1,9 +1,8 @@
 import moment from 'moment';
 import type { Purchase, PurchaseAndroid, PurchaseIOS } from 'react-native-iap';
 import { write, type Books } from '../books';
-import type { Db } from '../database/tables';
 import { PRODUCT_ID } from './config';
-import { getPlan, GRACE_MS, type Plan } from './limits';
+import { getPlan, GRACE_MS, readEntitlement, type Plan } from './limits';
 
 /** The stretch of Pro that a purchase pays for. */
 interface Term {
@@ -28,10 +27,6 @@ export function termOf(purchase: Purchase, now: number): Term | null {
   return revocationDateIOS || expiresAt <= now
     ? null
     : { expiresAt, autoRenew: (renewal?.willAutoRenew ?? purchase.isAutoRenewing) ? 1 : 0 };
-}
-
-function readEntitlement(db: Db) {
-  return db.selectFrom('entitlement').selectAll().executeTakeFirst();
 }
 
 export async function saveTerm(books: Books, term: Term): Promise<void> {

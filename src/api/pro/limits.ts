@@ -1,5 +1,5 @@
 import type { Books } from '../books';
-import type { Db } from '../database/tables';
+import type { Db, EntitlementTable } from '../database/tables';
 import { dayOf, inOrder, lastDays, type Day, type DayRange } from '../value/day';
 import { readCountedPdfs } from './pdfCount';
 
@@ -25,8 +25,12 @@ export interface Plan {
   firstReportDay: Day | null;
 }
 
+export function readEntitlement(db: Db): Promise<EntitlementTable | undefined> {
+  return db.selectFrom('entitlement').selectAll().executeTakeFirst();
+}
+
 export async function readPlan(db: Db, now: number): Promise<Plan> {
-  const entitlement = await db.selectFrom('entitlement').selectAll().executeTakeFirst();
+  const entitlement = await readEntitlement(db);
   if (entitlement?.isPro && now <= (entitlement.expiresAt ?? 0) + GRACE_MS) {
     return { isPro: true, itemsLeft: Infinity, pdfsLeft: Infinity, firstReportDay: null };
   }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Books } from '../books';
+import { findCustomer } from '../customer/findCustomers';
 import { listOf } from '../database/fragments';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db } from '../database/tables';
@@ -68,12 +69,7 @@ export async function resumeCart({ db }: Books): Promise<Cart> {
     .where('id', 'in', listOf(cart.lines.map(line => line.itemId)))
     .execute();
   const current = new Map(items.map(item => [item.itemId, item]));
-  const customer = await db
-    .selectFrom('customer')
-    .select('id')
-    .where('id', '=', cart.customerId)
-    .where('deleted', '=', 0)
-    .executeTakeFirst();
+  const customer = cart.customerId === null ? null : await findCustomer(db, cart.customerId);
   return {
     ...cart,
     customerId: customer?.id ?? null,
