@@ -1,4 +1,5 @@
 import { dumpTables, failAtEachStatement, openShop } from '../../../test/shop';
+import { sqlite } from '../../../test/sqlite';
 import { setSalePaid, voidSale } from '../sale/changeSale';
 import { getSale, listSales, sumSales } from '../sale/findSales';
 import { keepCart, readOpenCart } from '../sale/openCart';
@@ -121,6 +122,18 @@ describe('deleting a customer', () => {
     expect(await found(books, '')).toEqual([]);
     expect(await getCustomerDetail(books, customerId)).toBeNull();
     await expect(updateCustomer(books, customerId, ZOE)).rejects.toThrow('has been deleted');
+  });
+
+  test('leaves none of their details in the unused parts of the file', async () => {
+    const { books } = await openShop();
+    const id = await createCustomer(books, { ...ZOE, notes: 'lavender '.repeat(200) });
+    await createCustomer(books, { ...BLANK_CUSTOMER, name: 'Ann' });
+    const pagesThatTell = () =>
+      sqlite.file.run(`select pgno from sqlite_dbpage
+        where instr(data, cast('lavender' as blob)) or instr(data, cast('hart' as blob))`);
+    expect(pagesThatTell()).not.toEqual([]);
+    await deleteCustomer(books, id);
+    expect(pagesThatTell()).toEqual([]);
   });
 
   test("leaves an issued invoice's copy alone", async () => {

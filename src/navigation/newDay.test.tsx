@@ -1,0 +1,30 @@
+import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { launchApp } from '../../test/app';
+import { openShop } from '../../test/shop';
+
+const LAST_HOUR = Date.UTC(2026, 2, 31, 23);
+const HOUR = 3_600_000;
+
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  ['at midnight', () => jest.advanceTimersByTime(HOUR)],
+  [
+    'on returning to the foreground',
+    () => {
+      jest.setSystemTime(LAST_HOUR + 2 * HOUR);
+      const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+      listeners.forEach(([, listener]) => listener('active'));
+    },
+  ],
+])('Home moves on to the new day %s', async (_, passMidnight) => {
+  const { addItem, sell } = await openShop({ now: LAST_HOUR });
+  await sell([[await addItem(), 3]]);
+  AppState.addEventListener.mockClear();
+  jest.useFakeTimers({ now: LAST_HOUR, advanceTimers: true });
+  const { figure } = await launchApp();
+  expect(await figure('Revenue $15.00')).toBeOnTheScreen();
+  await act(async () => passMidnight());
+  expect(await figure('Revenue $0.00')).toBeOnTheScreen();
+});
