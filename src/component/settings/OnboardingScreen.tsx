@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { businessSchema, setUpBusiness } from '../../api/settings/settings';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFormat } from '../common/business';
@@ -11,13 +11,20 @@ import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import { useSave } from '../common/useSave';
 import { CurrencyField } from './CurrencyField';
+import { TaxIncludedToggle } from './TaxIncludedToggle';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
   const form = useForm({
     resolver: zodResolver(businessSchema),
-    defaultValues: { name: '', currency: useFormat().currency, taxRate: null },
+    defaultValues: {
+      name: '',
+      currency: useFormat().currency,
+      taxRate: null,
+      pricesIncludeTax: false,
+    },
   });
   const { control } = form;
+  const taxRate = useWatch({ control, name: 'taxRate' });
   const { save, saving } = useSave(form);
   const submit = form.handleSubmit(values => save(books => setUpBusiness(books, values)));
 
@@ -43,6 +50,9 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
         label="Tax rate"
         hint="Leave it blank if you charge no tax. You can change it later."
       />
+      {typeof taxRate === 'number' && taxRate > 0 && (
+        <TaxIncludedToggle control={control} name="pricesIncludeTax" />
+      )}
       <Key
         label="Restore a backup"
         icon="backup-restore"

@@ -5,13 +5,14 @@ import { invoiceNumber } from '../../api/sale/invoiceNumber';
 import { CURRENCY_LOCKED, isCurrencyLocked } from '../../api/settings/currency';
 import type { SettingsFields, SettingsInput } from '../../api/settings/saveSettings';
 import { useRead } from '../common/books';
-import { FormNumber, FormText, FormToggle } from '../common/form';
+import { FormNumber, FormText } from '../common/form';
 import type { IconName } from '../common/Icon';
 import { Key } from '../common/Key';
 import { Cells, Column, Divider, Panel, Section } from '../common/Layout';
 import { Text } from '../common/Text';
 import { ContactFields } from '../customer/ContactFields';
 import { CurrencyField } from './CurrencyField';
+import { TaxIncludedToggle } from './TaxIncludedToggle';
 
 export interface SectionProps {
   control: Control<SettingsInput, unknown, SettingsFields>;
@@ -39,7 +40,6 @@ export function BusinessSection({ control }: SectionProps): ReactElement {
 
 export function TaxSection({ control }: SectionProps): ReactElement {
   const locked = useRead(['currencyLocked'], isCurrencyLocked).data;
-  const included = useWatch({ control, name: 'pricesIncludeTax' });
   // A code typed before the lock came down must stay open to correction.
   const changed = useFormState({ control, name: 'currency' }).dirtyFields.currency;
   return (
@@ -65,16 +65,7 @@ export function TaxSection({ control }: SectionProps): ReactElement {
           hint="For new sales. Past sales keep their tax."
         />
         <Divider />
-        <FormToggle
-          control={control}
-          name="pricesIncludeTax"
-          label="Prices include tax"
-          hint={
-            included
-              ? 'Customers pay the shelf price, and tax comes out of it.'
-              : 'Tax is added on top of your prices.'
-          }
-        />
+        <TaxIncludedToggle control={control} name="pricesIncludeTax" />
       </Panel>
     </Section>
   );

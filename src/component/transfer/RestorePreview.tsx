@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Contents } from '../../api/transfer/backup/contents';
 import type { CheckedBackup } from '../../api/transfer/backup/restoreBackup';
 import type { Format } from '../../api/value/format';
 import { ONE } from '../../api/value/units';
 import { useFormat } from '../common/business';
+import { useLargeText } from '../common/largeText';
 import { Display, Divider, Panel, Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
@@ -31,9 +32,9 @@ interface FactProps {
 
 /** The two columns, which move under their label together when the text is large. */
 function Pair({ now, inBackup }: Omit<FactProps, 'label'>) {
-  const { fontScale } = useWindowDimensions();
+  const large = useLargeText();
   return (
-    <Row style={fontScale > 1.2 ? styles.under : styles.beside}>
+    <Row style={large ? styles.under : styles.beside}>
       {now !== null && (
         <Text variant="label" color="muted" align="right" style={styles.cell}>
           {now}
