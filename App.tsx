@@ -4,6 +4,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { openBooks, type Books } from './src/api/books';
 import { connect } from './src/api/database/connect';
 import { createDevice } from './src/api/device';
+import { tidyFiles } from './src/api/transfer/tidyFiles';
+import { AppBoundary } from './src/component/common/AppBoundary';
 import { AskProvider } from './src/component/common/ask';
 import { BooksProvider } from './src/component/common/BooksProvider';
 import { KeyboardProvider } from './src/component/common/keyboard';
@@ -16,7 +18,7 @@ import { Navigator } from './src/navigation/Navigator';
 async function open(onChange: () => void): Promise<Books> {
   const books = await openBooks(await connect(), createDevice(), { onChange });
   // Shared files can hold customers' details, so they do not stay in the cache.
-  books.device.files.clearOld();
+  tidyFiles(books);
   return books;
 }
 
@@ -26,15 +28,17 @@ export default function App(): ReactElement {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider>
-            <BooksProvider open={open}>
-              <BillingProvider>
-                <ToastProvider>
-                  <AskProvider>
-                    <Navigator />
-                  </AskProvider>
-                </ToastProvider>
-              </BillingProvider>
-            </BooksProvider>
+            <AppBoundary>
+              <BooksProvider open={open}>
+                <BillingProvider>
+                  <ToastProvider>
+                    <AskProvider>
+                      <Navigator />
+                    </AskProvider>
+                  </ToastProvider>
+                </BillingProvider>
+              </BooksProvider>
+            </AppBoundary>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
