@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { today, type Books } from '../../api/books';
@@ -13,6 +13,9 @@ interface Props {
   open: (onChange: () => void) => Promise<Books>;
   children: ReactNode;
 }
+
+// By default a result waits for a timer, which can cost it a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 function createClient(): QueryClient {
   return new QueryClient({

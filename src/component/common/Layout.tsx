@@ -10,7 +10,7 @@ interface BoxProps extends ViewProps {
 }
 
 export function Column({ gap, fill, style, ...rest }: BoxProps): ReactElement {
-  return <View {...rest} style={[gap && { gap: space[gap] }, fill && plain.fill, style]} />;
+  return <View {...rest} style={[gap && gaps[gap], fill && plain.fill, style]} />;
 }
 
 export function Row({
@@ -65,6 +65,10 @@ export function Section({ title, children }: { title: string; children: ReactNod
 export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const plain = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { typography, useColors, type Colors } from './theme';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { themed, typography, type Colors } from './theme';
 
 export type Variant = keyof typeof typography;
 
@@ -17,11 +17,19 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   return (
-    <NativeText
-      {...rest}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
-    />
+    <NativeText {...rest} style={[styles[variant], inks[color], align && styles[align], style]} />
   );
 }
+
+// Every row of every list draws text, so none of its styles is built while rendering.
+const styles = StyleSheet.create({
+  ...typography,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useInks = themed(colors =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
