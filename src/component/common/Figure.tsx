@@ -2,27 +2,27 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Money } from '../../api/value/units';
 import { useFormat } from './business';
-import { Column } from './Layout';
 import { Text, type Variant } from './Text';
 import { space, typography } from './theme';
 
 // The width of one of Rubik's tabular digits, as a share of the font size.
 const DIGIT_WIDTH = 0.62;
 
-interface Props {
+interface Look {
   label: string;
-  amount: Money;
   /** Shown after the label, and left out of the accessible name: a tax rate, say. */
   detail?: string;
   variant?: Variant;
   onDisplay?: boolean;
+  /** The most that the owner's text size may enlarge it. */
+  maxScale?: number;
 }
 
-function useFigure({ label, amount, detail, onDisplay = false }: Props) {
-  const value = useFormat().money(amount);
-  const loss = amount < 0;
+type Props = Look & { amount: Money };
+type ReadingProps = Look & { value: string; loss?: boolean };
+
+function partsOf({ label, value, loss, detail, onDisplay = false }: ReadingProps) {
   return {
-    value,
     caption: detail ? `${label} ${detail}` : label,
     group: { accessible: true, role: 'group', 'aria-label': `${label} ${value}` },
     labelColor: onDisplay ? 'glowMuted' : 'muted',
@@ -30,45 +30,56 @@ function useFigure({ label, amount, detail, onDisplay = false }: Props) {
   } as const;
 }
 
-/** An amount under its label. A long one shrinks to fit, and is never cut. */
-export function Figure({ variant = 'title', ...props }: Props): ReactElement {
-  const { value, caption, group, labelColor, valueColor } = useFigure(props);
-  const { fontScale } = useWindowDimensions();
+/** In font sizes. A sign from another script may come from another font, and fill a square. */
+function widthOf(text: string): number {
+  return [...text].reduce((sum, char) => sum + (char > '\u00ff' ? 1 : DIGIT_WIDTH), 0);
+}
+
+/** A value under its label. A long one shrinks to fit, and is never cut. */
+export function Reading(props: ReadingProps): ReactElement {
+  const { value, variant = 'title', maxScale } = props;
+  const { caption, group, labelColor, valueColor } = partsOf(props);
+  const scale = Math.min(useWindowDimensions().fontScale, maxScale ?? Infinity);
   const [width, setWidth] = useState(Infinity);
-  const fitting = width / (value.length * DIGIT_WIDTH * fontScale);
+  const fitting = width / (widthOf(value) * scale);
   return (
-    <Column
+    <View
       {...group}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}
+      // A covered screen measures 0 in the browser.
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
-      <Text variant="label" color={labelColor}>
+      <Text variant="label" color={labelColor} maxFontSizeMultiplier={maxScale}>
         {caption}
       </Text>
       <Text
         variant={variant}
         color={valueColor}
-        style={{ fontSize: Math.min(typography[variant].fontSize, fitting) }}
+        maxFontSizeMultiplier={maxScale}
+        style={fitting < typography[variant].fontSize && { fontSize: fitting }}
       >
         {value}
       </Text>
-    </Column>
+    </View>
   );
 }
 
+/** An amount under its label. */
+export function Figure({ amount, ...look }: Props): ReactElement {
+  return <Reading {...look} value={useFormat().money(amount)} loss={amount < 0} />;
+}
+
 /** A label on the left and its amount on the right, as on a receipt. */
-export function FigureRow({ variant = 'body', ...props }: Props): ReactElement {
-  const { value, caption, group, labelColor, valueColor } = useFigure(props);
+export function FigureRow({ amount, variant = 'body', ...look }: Props): ReactElement {
+  const value = useFormat().money(amount);
+  const { caption, group, labelColor, valueColor } = partsOf({ ...look, value, loss: amount < 0 });
   const quiet = variant === 'body' || variant === 'caption';
+  const text = { variant, maxFontSizeMultiplier: look.maxScale };
   return (
     <View {...group} style={styles.row}>
-      <Text
-        variant={variant}
-        color={quiet || props.onDisplay ? labelColor : 'ink'}
-        style={styles.label}
-      >
+      <Text {...text} color={quiet || look.onDisplay ? labelColor : 'ink'} style={styles.label}>
         {caption}
       </Text>
-      <Text variant={variant} color={valueColor} align="right" style={styles.value}>
+      <Text {...text} color={valueColor} align="right" style={styles.value}>
         {value}
       </Text>
     </View>

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Badge, type BadgeProps } from './Badge';
-import { Column, Row } from './Layout';
 import { selection } from './selection';
 import { Text } from './Text';
 import { radius, space, themed } from './theme';
+
+// With less room than this for the words, the figures go under them.
+const WORDS_WIDTH = 120;
 
 interface Props {
   title: string;
@@ -31,25 +33,30 @@ export function ListRow({
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const caption = detail ? (
+    <Text variant="caption" color="muted" style={styles.detail}>
+      {detail}
+    </Text>
+  ) : null;
+  // Lists draw rows by the dozen, so a row has no view that it can do without.
   const content = (
     <>
-      <Column fill style={styles.text}>
+      <View style={[styles.words, { flexBasis: WORDS_WIDTH * fontScale }]}>
         <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
-        {detail || badge ? (
-          <Row wrap style={styles.details}>
-            {detail ? (
-              <Text variant="caption" color="muted" numberOfLines={2} style={styles.detail}>
-                {detail}
-              </Text>
-            ) : null}
-            {badge && <Badge {...badge} />}
-          </Row>
-        ) : null}
-      </Column>
+        {badge ? (
+          <View style={styles.details}>
+            {caption}
+            <Badge {...badge} />
+          </View>
+        ) : (
+          caption
+        )}
+      </View>
       {value ? (
-        <Column style={[styles.text, styles.figures]}>
+        <View style={styles.figures}>
           <Text variant="strong" align="right" style={cancelled && styles.cancelled}>
             {value}
           </Text>
@@ -58,7 +65,7 @@ export function ListRow({
               {valueDetail}
             </Text>
           ) : null}
-        </Column>
+        </View>
       ) : null}
     </>
   );
@@ -86,7 +93,10 @@ const useStyles = themed(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    alignContent: 'center',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    rowGap: 2,
     minHeight: 64,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
@@ -95,9 +105,15 @@ const useStyles = themed(colors => ({
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.tint },
-  text: { gap: 2 },
-  details: { rowGap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  details: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
   detail: { flexShrink: 1 },
-  figures: { maxWidth: '55%' },
+  figures: { marginLeft: 'auto', maxWidth: '100%', gap: 2 },
   cancelled: { textDecorationLine: 'line-through', color: colors.muted },
 }));

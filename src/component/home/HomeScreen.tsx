@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { getDashboard } from '../../api/report/dashboard';
 import { rangeOf, type Period } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';
@@ -7,7 +6,7 @@ import { useRead } from '../common/books';
 import { useSettings, useToday } from '../common/business';
 import { RangePicker, usePeriodText } from '../common/dates';
 import { Key } from '../common/Key';
-import { Cells, Row } from '../common/Layout';
+import { Cells } from '../common/Layout';
 import { Loaded } from '../common/Loaded';
 import { useWide } from '../common/pane';
 import { Screen } from '../common/Screen';
@@ -39,11 +38,10 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       full={wide}
       actions={wide && <Text color="muted">{dates}</Text>}
       footer={
-        <Row>
+        <Cells>
           <Key
             label="Add expense"
             shape="large"
-            style={styles.expense}
             onPress={() => navigation.navigate('ExpenseEdit')}
           />
           <Key
@@ -51,10 +49,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             icon="cash-register"
             tone="main"
             shape="large"
-            style={styles.sale}
             onPress={() => navigation.navigate('NewSale')}
           />
-        </Row>
+        </Cells>
       }
     >
       <RangePicker
@@ -87,5 +84,3 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ expense: { flex: 4 }, sale: { flex: 5 } });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { BarChart } from 'react-native-gifted-charts';
+import { BARE_CHART } from '../common/bareChart';
 import { useColors } from '../common/theme';
 
 const GAP = 8;
@@ -15,6 +16,7 @@ export function WeekBars({ values, width, height }: Props): ReactElement {
   const top = Math.max(1, ...values);
   return (
     <BarChart
+      {...BARE_CHART}
       // A day with no sales keeps a dim sliver, so that the row still reads as seven days.
       data={values.map(value => ({
         value: Math.max(value / top, 0.04),
@@ -26,17 +28,7 @@ export function WeekBars({ values, width, height }: Props): ReactElement {
       barWidth={width / values.length - GAP}
       spacing={GAP}
       initialSpacing={0}
-      endSpacing={0}
       barBorderRadius={2}
-      hideAxesAndRules
-      hideYAxisText
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisThickness={0}
-      yAxisExtraHeight={0}
-      xAxisLabelsHeight={0}
-      disableScroll
-      disablePress
     />
   );
 }

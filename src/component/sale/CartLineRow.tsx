@@ -1,77 +1,109 @@
-import { memo, type Dispatch } from 'react';
-import { TextInput } from 'react-native';
+import { memo, useEffect, useRef, type Dispatch, type Ref } from 'react';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { lineSchema, type CartAction, type CartLine } from '../../api/sale/cart';
 import { orZero } from '../../api/value/entry';
 import { amountFor, ONE } from '../../api/value/units';
 import { useFormat } from '../common/business';
-import { FieldError } from '../common/Field';
+import { FieldError, type InputRef } from '../common/Field';
 import { Key } from '../common/Key';
 import { Column, Row } from '../common/Layout';
 import { useNumberInput, type NumberProps } from '../common/NumberField';
 import { Text } from '../common/Text';
 import { fonts, radius, space, TARGET, themed } from '../common/theme';
 
+// The room that the two halves need. With less, the price goes under the quantity.
+const STEPPERS_WIDTH = 2 * (TARGET + space.xs);
+const QUANTITY_WIDTH = 64;
+const priceWidth = (text: string) => 20 + 9 * Math.max(7, text.length);
+
 // A bare input, since a long cart shows dozens and they have no label to draw.
-function LineInput({ label, ...number }: NumberProps & { label: string }) {
+function LineInput({
+  label,
+  ref,
+  ...number
+}: NumberProps & { label: string; ref?: Ref<InputRef> }) {
   const { input } = useNumberInput(number);
-  return <TextInput {...input} aria-label={label} style={useStyles().input} />;
+  return <TextInput {...input} ref={ref} aria-label={label} style={useStyles().input} />;
 }
 
 interface Props {
   line: CartLine;
   dispatch: Dispatch<CartAction>;
   onRemove: (line: CartLine) => void;
+  /** Given when the quantity is to take the focus, and called once it has. */
+  onWeighing?: () => void;
 }
 
-export const CartLineRow = memo(function CartLineRow({ line, dispatch, onRemove }: Props) {
+export const CartLineRow = memo(function CartLineRow({
+  line,
+  dispatch,
+  onRemove,
+  onWeighing,
+}: Props) {
   const styles = useStyles();
   const format = useFormat();
   const { key, name, unit } = line;
   const quantity = orZero(line.quantity);
   const edit = (changes: Partial<CartLine>) => dispatch({ type: 'editLine', key, changes });
   const last = quantity <= ONE;
+  const { fontScale } = useWindowDimensions();
+  const quantityInput = useRef<InputRef>(null);
+  useEffect(() => {
+    if (onWeighing) {
+      quantityInput.current?.focus();
+      onWeighing();
+    }
+  }, [onWeighing]);
   return (
     <Column gap="xs" style={styles.line}>
       <Row style={styles.top}>
-        <Column fill>
-          <Text variant="strong" numberOfLines={2}>
-            {name}
-          </Text>
-        </Column>
+        <Text variant="strong" numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
         <Text variant="strong">{format.money(amountFor(quantity, orZero(line.unitPrice)))}</Text>
       </Row>
-      <Row gap="xs">
-        <Key
-          label={last ? `Remove ${name}` : `One less ${name}`}
-          icon={last ? 'trash-can-outline' : 'minus'}
-          shape="icon"
-          onPress={() => (last ? onRemove(line) : edit({ quantity: quantity - ONE }))}
-        />
-        <Column style={styles.quantity}>
+      <Row wrap gap="xs">
+        <Row
+          gap="xs"
+          style={[styles.group, { flexBasis: STEPPERS_WIDTH + QUANTITY_WIDTH * fontScale }]}
+        >
+          <Key
+            label={last ? `Remove ${name}` : `One less ${name}`}
+            icon={last ? 'trash-can-outline' : 'minus'}
+            shape="icon"
+            onPress={() => (last ? onRemove(line) : edit({ quantity: quantity - ONE }))}
+          />
           <LineInput
+            ref={quantityInput}
             label={`Quantity of ${name}`}
             kind="quantity"
             value={line.quantity}
             onChange={next => edit({ quantity: next })}
           />
-        </Column>
-        <Key
-          label={`One more ${name}`}
-          icon="plus"
-          shape="icon"
-          onPress={() => edit({ quantity: quantity + ONE })}
-        />
-        <Text variant="label" color="muted" numberOfLines={1} aria-hidden style={styles.times}>
-          {unit ? `${unit} ×` : '×'}
-        </Text>
-        <Column style={styles.price}>
+          <Key
+            label={`One more ${name}`}
+            icon="plus"
+            shape="icon"
+            onPress={() => edit({ quantity: quantity + ONE })}
+          />
+        </Row>
+        <Row
+          gap="xs"
+          style={[
+            styles.group,
+            { flexBasis: priceWidth(unit + format.money(orZero(line.unitPrice))) * fontScale },
+          ]}
+        >
+          <Text variant="label" color="muted" numberOfLines={1} aria-hidden style={styles.times}>
+            {unit ? `${unit} ×` : '×'}
+          </Text>
           <LineInput
             label={`Price of ${name}`}
             kind="money"
             value={line.unitPrice}
             onChange={next => edit({ unitPrice: next })}
           />
-        </Column>
+        </Row>
       </Row>
       <FieldError error={lineSchema.safeParse(line).error?.issues[0].message} />
     </Column>
@@ -86,10 +118,12 @@ const useStyles = themed(colors => ({
     backgroundColor: colors.surface,
   },
   top: { alignItems: 'flex-start' },
-  quantity: { flex: 3, minWidth: TARGET },
-  price: { flex: 4, minWidth: TARGET },
-  times: { maxWidth: 56, paddingHorizontal: space.xs },
+  name: { flex: 1 },
+  group: { flexGrow: 1, flexShrink: 1 },
+  times: { maxWidth: '60%', paddingHorizontal: space.xs },
   input: {
+    flex: 1,
+    minWidth: TARGET,
     minHeight: TARGET,
     paddingHorizontal: 2,
     borderWidth: 1,

@@ -1,5 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, type Dispatch, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  type Dispatch,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import type { Cart, CartAction, CartLine } from '../../api/sale/cart';
 import { Column, Panel } from '../common/Layout';
@@ -15,11 +24,26 @@ interface Props {
   dispatch: Dispatch<CartAction>;
   discountProblem: string | undefined;
   header?: ReactElement;
+  /** The line whose quantity is to take the focus. */
+  weighing: CartLine | undefined;
+  onWeighing: () => void;
+  ref: Ref<FlashListRef<CartLine>>;
 }
+
+/** Of the cart's pane on a tablet. */
+export const CART_WIDTH = 400;
 
 const keyOf = (line: CartLine) => String(line.key);
 
-export function CartList({ cart, dispatch, discountProblem, header }: Props): ReactElement {
+export const CartList = memo(function CartList({
+  cart,
+  dispatch,
+  discountProblem,
+  header,
+  weighing,
+  onWeighing,
+  ref,
+}: Props) {
   const { lines, ...options } = cart;
   const toast = useToast();
   const latest = useRef(lines);
@@ -39,9 +63,14 @@ export function CartList({ cart, dispatch, discountProblem, header }: Props): Re
   );
   const renderItem = useCallback(
     ({ item }: { item: CartLine }) => (
-      <CartLineRow line={item} dispatch={dispatch} onRemove={remove} />
+      <CartLineRow
+        line={item}
+        dispatch={dispatch}
+        onRemove={remove}
+        onWeighing={item === weighing ? onWeighing : undefined}
+      />
     ),
-    [dispatch, remove],
+    [dispatch, remove, weighing, onWeighing],
   );
   // Newest first, so that what was just rung up is in view however long the cart is.
   const newestFirst = useMemo(() => [...lines].reverse(), [lines]);
@@ -50,6 +79,7 @@ export function CartList({ cart, dispatch, discountProblem, header }: Props): Re
     <Column fill>
       <FlashList
         {...listDefaults}
+        ref={ref}
         data={newestFirst}
         keyExtractor={keyOf}
         renderItem={renderItem}
@@ -69,7 +99,7 @@ export function CartList({ cart, dispatch, discountProblem, header }: Props): Re
       />
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingBottom: space.sm },

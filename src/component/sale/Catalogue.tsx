@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { NameCursor } from '../../api/database/fragments';
 import { listItems } from '../../api/item/findItems';
 import type { Item } from '../../api/item/item';
@@ -12,15 +12,9 @@ import { space } from '../common/theme';
 import { ItemTile } from './ItemTile';
 
 interface Tiles {
-  /** The width of the pane that holds them. */
-  width: number;
+  columns: number;
   inCart: ReadonlyMap<number, Quantity>;
   onAdd: (item: Item) => void;
-}
-
-function useColumns(width: number, tileWidth: number): number {
-  const { fontScale } = useWindowDimensions();
-  return Math.max(1, Math.floor((width - 2 * space.lg) / (tileWidth * fontScale)));
 }
 
 function AddItemKey() {
@@ -30,17 +24,9 @@ function AddItemKey() {
 
 interface BestSellersProps extends Tiles {
   items: readonly Item[];
-  tileWidth: number;
 }
 
-export function BestSellers({
-  items,
-  tileWidth,
-  width,
-  inCart,
-  onAdd,
-}: BestSellersProps): ReactNode {
-  const columns = useColumns(width, tileWidth);
+export function BestSellers({ items, columns, inCart, onAdd }: BestSellersProps): ReactNode {
   // Tiles keep the places they first had: a hand reaches for them without looking.
   const [order] = useState(() => items.map(item => item.id));
   const place = (item: Item) => order.indexOf(item.id) + 1 || order.length + item.id;
@@ -72,7 +58,7 @@ export function BestSellers({
 export function AllItems({
   term,
   header,
-  width,
+  columns,
   inCart,
   onAdd,
 }: Tiles & { term: string; header?: ReactElement }): ReactElement {
@@ -80,7 +66,7 @@ export function AllItems({
     <PagedList<Item, NameCursor>
       queryKey={['catalogue', term]}
       read={(books, cursor) => listItems(books, { term }, cursor)}
-      columns={useColumns(width, 140)}
+      columns={columns}
       header={header}
       row={item => <ItemTile item={item} inCart={inCart.get(item.id) ?? 0} onAdd={onAdd} />}
       empty={

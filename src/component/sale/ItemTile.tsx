@@ -1,14 +1,12 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../api/item/item';
 import type { Quantity } from '../../api/value/units';
 import { Badge } from '../common/Badge';
 import { useFormat } from '../common/business';
 import { Key } from '../common/Key';
-import { Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { space } from '../common/theme';
-import { priceText } from '../item/ItemRow';
 
 interface Props {
   item: Item;
@@ -23,12 +21,24 @@ export const ItemTile = memo(function ItemTile({ item, inCart, onAdd }: Props) {
       <Text variant="label" numberOfLines={2}>
         {item.name}
       </Text>
-      <Row gap="xs" style={styles.foot}>
-        <Text variant="label" color="main" numberOfLines={1} style={styles.price}>
-          {priceText(item, format)}
-        </Text>
-        {inCart > 0 && <Badge label={format.quantity(inCart)} tone="good" />}
-      </Row>
+      <View style={styles.foot}>
+        {inCart > 0 ? (
+          <View style={styles.part}>
+            <Badge label={format.quantity(inCart, item.unit)} tone="good" />
+          </View>
+        ) : (
+          <>
+            <Text variant="label" color="main" style={styles.part}>
+              {format.money(item.salePrice)}
+            </Text>
+            {item.unit !== '' && (
+              <Text variant="caption" color="muted" numberOfLines={1} style={styles.part}>
+                /{item.unit}
+              </Text>
+            )}
+          </>
+        )}
+      </View>
     </Key>
   );
 });
@@ -45,6 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingTop: space.sm,
   },
-  foot: { minHeight: 22 },
-  price: { flex: 1 },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', minHeight: 22 },
+  part: { maxWidth: '100%' },
 });

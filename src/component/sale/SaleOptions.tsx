@@ -35,11 +35,6 @@ export const SaleOptions = memo(function SaleOptions({
     cartSchema.shape[field].safeParse(cart[field]).error?.issues[0].message;
   return (
     <Panel>
-      <CustomerPicker
-        value={cart.customerId}
-        onChange={customerId => edit({ customerId })}
-        canAdd
-      />
       <Labelled label="Payment">
         <Choices
           label="Payment"
@@ -48,6 +43,11 @@ export const SaleOptions = memo(function SaleOptions({
           onChange={paymentMethod => edit({ paymentMethod })}
         />
       </Labelled>
+      <CustomerPicker
+        value={cart.customerId}
+        onChange={customerId => edit({ customerId })}
+        canAdd
+      />
       <Cells min={120}>
         <NumberField
           label="Discount"

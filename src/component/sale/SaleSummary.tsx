@@ -53,6 +53,7 @@ export function SaleBreakdown({ sale }: { sale: Sale }): ReactElement {
         detail={sale.pricesIncludeTax && sale.taxRate > 0 ? `${rate}, included` : rate}
         amount={sale.tax}
       />
+      <FigureRow label="Charged" amount={sale.total} variant="strong" />
       <Divider />
       <FigureRow label="Cost of goods" amount={sale.costTotal} />
       <FigureRow label="Profit" amount={sale.profit} variant="strong" />
