@@ -7,6 +7,7 @@ import { isSearch, lookUp, type LookUp } from '../../api/item/lookUp';
 import { setItemArchived } from '../../api/item/saveItem';
 import { useBooks } from '../common/books';
 import { Key } from '../common/Key';
+import { useLargeText } from '../common/largeText';
 import type { Listener } from '../common/listening';
 import { SearchField } from '../common/SearchField';
 import { useSave } from '../common/useSave';
@@ -39,7 +40,8 @@ export function ItemFinder({
   const books = useBooks();
   const { navigate } = useNavigation();
   const { save } = useSave();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const largeText = useLargeText();
   const [scanning, setScanning] = useState(false);
   const [misses, setMisses] = useState<LookUp[]>([]);
   const creating = useRef<string>(undefined);
@@ -126,7 +128,7 @@ export function ItemFinder({
           <Key
             label="Scan"
             icon="barcode-scan"
-            shape={fontScale > 1.3 ? 'icon' : 'small'}
+            shape={largeText ? 'icon' : 'small'}
             onPress={() => setScanning(true)}
           />
         }
