@@ -1,7 +1,8 @@
 import { sql, type Selectable } from 'kysely';
 import type { Books } from '../books';
-import { afterName, matching, type NameCursor } from '../database/fragments';
-import { PAGE_SIZE, toPage, type Page } from '../database/page';
+import type { NameCursor } from '../database/fragments';
+import type { Page } from '../database/page';
+import { pageByName } from '../database/pageByName';
 import type { CustomerTable, Db } from '../database/tables';
 import type { Day } from '../value/day';
 import type { Money } from '../value/units';
@@ -47,20 +48,14 @@ export async function getCustomerDetail(books: Books, id: number): Promise<Custo
 }
 
 /** Customers in name order whose name, phone or email holds every word of `term`. */
-export async function listCustomers(
+export function listCustomers(
   books: Books,
   term = '',
   cursor: NameCursor | null = null,
 ): Promise<Page<CustomerRow, NameCursor>> {
-  const rows = await books.db
+  const query = books.db
     .selectFrom('customer')
     .select(['id', 'name', 'phone', 'email', 'search'])
-    .where('deleted', '=', 0)
-    .where(matching(term))
-    .where(afterName(cursor))
-    .orderBy('search')
-    .orderBy('id')
-    .limit(PAGE_SIZE)
-    .execute();
-  return toPage(rows, ({ search, id }) => ({ search, id }));
+    .where('deleted', '=', 0);
+  return pageByName(query, term, cursor);
 }

@@ -1,17 +1,10 @@
 import { sql, type AliasedRawBuilder, type RawBuilder, type SqlBool } from 'kysely';
 import { inOrder, type DayRange } from '../value/day';
-import { searchWords } from '../value/search';
 
 /** Where a list in name order goes on from. */
 export interface NameCursor {
   search: string;
   id: number;
-}
-
-/** Rows whose `search` column holds every word. Unlike LIKE, instr has no special characters. */
-export function matching(term: string): RawBuilder<SqlBool> {
-  const tests = searchWords(term).map(word => sql`instr(search, ${word})`);
-  return sql`${sql.join([sql`true`, ...tests], sql` and `)}`;
 }
 
 export function afterName(cursor: NameCursor | null): RawBuilder<SqlBool> {

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import type { Books } from '../books';
-import { afterName, matching, type NameCursor } from '../database/fragments';
-import { PAGE_SIZE, toPage, type Page } from '../database/page';
+import type { NameCursor } from '../database/fragments';
+import type { Page } from '../database/page';
+import { pageByName } from '../database/pageByName';
 import { flag, type Db } from '../database/tables';
 import { Refusal } from '../refusal';
 import type { Item } from './item';
@@ -38,21 +39,15 @@ export async function getItem(books: Books, id: number): Promise<ItemDetail | nu
 }
 
 /** Items in name order whose name, SKU or barcode holds every word of `term`. */
-export async function listItems(
+export function listItems(
   books: Books,
   { term = '', filter = 'all' }: { term?: string; filter?: ItemFilter } = {},
   cursor: NameCursor | null = null,
 ): Promise<Page<Item, NameCursor>> {
-  const rows = await books.db
+  const query = books.db
     .selectFrom('item')
     .selectAll()
     .where('archived', '=', flag(filter === 'archived'))
-    .$if(filter === 'low', query => query.where('lowAlertSent', '=', sql.lit(1)))
-    .where(matching(term))
-    .where(afterName(cursor))
-    .orderBy('search')
-    .orderBy('id')
-    .limit(PAGE_SIZE)
-    .execute();
-  return toPage(rows, ({ search, id }) => ({ search, id }));
+    .$if(filter === 'low', query => query.where('lowAlertSent', '=', sql.lit(1)));
+  return pageByName(query, term, cursor);
 }
