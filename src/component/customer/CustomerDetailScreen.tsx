@@ -8,6 +8,7 @@ import { useRead } from '../common/books';
 import { useFormat } from '../common/business';
 import { Figure } from '../common/Figure';
 import { Key } from '../common/Key';
+import { useLargeText } from '../common/largeText';
 import { Column, Display, Panel } from '../common/Layout';
 import { PagedList } from '../common/PagedList';
 import { RecordScreen } from '../common/RecordScreen';
@@ -22,10 +23,18 @@ function Summary({ customer }: { customer: CustomerDetail }) {
   const { id, name, sales, spend, lastDay, unpaidSales, unpaid } = customer;
   const { navigate } = useNavigation();
   const format = useFormat();
+  const large = useLargeText();
   return (
     <Column gap="sm">
       <Display gap="xs">
-        <Text variant="heading" color="glow" role="heading" aria-level={2} selectable>
+        <Text
+          variant="heading"
+          color="glow"
+          role="heading"
+          aria-level={2}
+          maxFontSizeMultiplier={1.3}
+          selectable
+        >
           {name}
         </Text>
         <Figure label="Lifetime spend" amount={spend} variant="hero" onDisplay />
@@ -38,7 +47,7 @@ function Summary({ customer }: { customer: CustomerDetail }) {
       {unpaidSales > 0 && (
         <Key
           label={`${format.count(unpaidSales, 'unpaid', 'unpaid')} · ${format.money(unpaid)}`}
-          icon="clock-outline"
+          icon={large ? undefined : 'clock-outline'}
           tone="warning"
           shape="small"
           onPress={() => navigate('Sales', { customerId: id, unpaid: true })}
