@@ -43,6 +43,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     };
   }, []);
   useAnnounce(toast?.text);
+  // Timed here, since each screen draws the message anew and would start the time again.
+  useEffect(() => {
+    if (toast) {
+      const timer = setTimeout(() => setToast(null), toast.action ? 7000 : 4000);
+      return () => clearTimeout(timer);
+    }
+  }, [toast]);
   const value = useMemo(
     () => ({ toast, top: outlets.at(-1), register, dismiss: () => setToast(null) }),
     [toast, outlets, register],
@@ -67,7 +74,7 @@ export function ToastOutlet({ spare }: { spare: number }): ReactElement | null {
       <Snackbar
         key={toast.id}
         visible
-        duration={toast.action ? 7000 : 4000}
+        duration={Infinity}
         action={toast.action && { ...toast.action, contentStyle: styles.action }}
         onDismiss={dismiss}
         wrapperStyle={styles.wrapper}
