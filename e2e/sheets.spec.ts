@@ -24,3 +24,16 @@ test('Back from a changed form in a sheet asks, and keeps the sale under it', as
   await expect(app.field('Name')).toBeHidden();
   await expect(app.field('Quantity of Candle')).toBeVisible();
 });
+
+test('Back closes a sheet over a changed form without a question', async ({ app }) => {
+  await app.setUp();
+  await app.tap('Add expense');
+  await app.fill({ Amount: '40' });
+  await app.tap('Date Today');
+  await expect(app.heading('Choose a date')).toBeVisible();
+  await app.page.goBack();
+  await expect(app.page.getByRole('dialog')).toHaveCount(0);
+  await expect(app.page).toHaveURL(/expense/);
+  await app.page.goBack();
+  await expect(app.heading('Discard your changes?')).toBeVisible();
+});

@@ -6,7 +6,7 @@ import { Platform, useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AskProvider } from './ask';
 import { Column } from './Layout';
-import { usePaneGuard } from './leaving';
+import { useBrowserBack, usePaneGuard } from './leaving';
 import { Overlay } from './Overlay';
 import { PaneContext, useWide } from './pane';
 import { GapBelow } from './Screen';
@@ -31,16 +31,7 @@ function Guarded({ onClose, children, closeRef }: Props & { closeRef: Ref<() => 
   const margin = Math.max(useWindowDimensions().height * CARD_MARGIN, insets.top, insets.bottom);
   const close = () => whenFree(onClose);
   useImperativeHandle(closeRef, () => close);
-  const navigation = useNavigation();
-  // The browser's Back closes the sheet and no more, as Android's does.
-  useEffect(() => {
-    if (Platform.OS === 'web') {
-      return navigation.addListener('beforeRemove', event => {
-        event.preventDefault();
-        close();
-      });
-    }
-  });
+  useBrowserBack(close);
   return (
     <PaneContext value={{ kind: 'sheet', close, changed }}>
       <SafeAreaInsetsContext value={card ? NO_INSETS : insets}>

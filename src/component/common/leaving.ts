@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useRef, type RefObject } from 'react';
+import { Platform } from 'react-native';
 import { useAsk, type Ask } from './ask';
 import { PaneContext, useClose } from './pane';
 
@@ -11,6 +12,23 @@ async function mayDiscard(ask: Ask): Promise<boolean> {
     cancel: 'Keep editing',
   });
   return answer !== null;
+}
+
+/** The attempts to leave that a sheet has dealt with, so that the form under it asks nothing. */
+const takenBySheet = new WeakSet<object>();
+
+/** Makes the browser's Back close a sheet and no more, as Android's does. */
+export function useBrowserBack(close: () => void): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (Platform.OS === 'web') {
+      return navigation.addListener('beforeRemove', event => {
+        event.preventDefault();
+        takenBySheet.add(event.data.action);
+        close();
+      });
+    }
+  }, [navigation, close]);
 }
 
 /** For the owner of a pane: `whenFree` runs an action once the pane's changes may be dropped. */
@@ -45,7 +63,12 @@ export function useLeaveGuard(isChanged: boolean): (go?: () => void) => void {
 
   // A sheet takes Back for itself, and asks from `paneChanged`.
   usePreventRemove(isChanged && pane?.kind !== 'sheet', async ({ data }) => {
-    if (finished.current || (await mayDiscard(ask))) {
+    const mayLeave = async () => {
+      // A sheet's listener may come after this one.
+      await Promise.resolve();
+      return !takenBySheet.has(data.action) && mayDiscard(ask);
+    };
+    if (finished.current || (await mayLeave())) {
       navigation.dispatch(data.action);
     }
   });
