@@ -133,5 +133,15 @@ footer.edge { position: absolute; left: ${SIZE.margin}px; right: ${SIZE.margin}p
   footer.edge { left: 16px; right: 16px; bottom: 14px }
   .stamp { font-size: 24vw }
 }
+/* Four columns do not fit here, so the figures go under the name, as on a receipt. */
+@media screen and (max-width: 420px) {
+  table, thead, tbody { display: block }
+  tr { display: flex; flex-wrap: wrap; column-gap: 12px; padding: 7px 0; border-bottom: 1px solid var(--rule) }
+  thead tr { border-bottom: 2px solid var(--teal) }
+  tr > th, tr > td, tr > td + td, tr > th + th { flex: 1; height: auto; padding: 0; border: 0 }
+  tr > :first-child { flex: 100% }
+  tr > :nth-child(2) { text-align: left }
+  td:first-child { font-weight: bold }
+}
 `;
 }
