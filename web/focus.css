@@ -1,3 +1,8 @@
+/* The build rewrites light-dark() to variables, which it defines only where it finds this. */
+:root {
+  color-scheme: light dark;
+}
+
 /* Two tones, so that the ring shows on any key. It is drawn inside, where no list can clip it. */
 [role='button']:focus-visible {
   outline: 3px solid light-dark(#22201c, #f3f0e9);
