@@ -44,7 +44,7 @@ test('a delivery shows its average before saving, and the history explains the s
   await expect(app.field('Unit cost')).toHaveValue('2.50');
 
   await app.tap('Stock history');
-  await app.see('Candle: 20 in stock');
+  await app.see('In stock 20');
   await expect(app.text('Received at $3.00')).toBeVisible();
   await expect(app.text('Opened at $2.00')).toBeVisible();
   await app.tap(/^Sold on INV-0001, .*, -3, 10 in stock/);

@@ -24,7 +24,9 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactElem
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <Column fill>
-        <Text variant="strong">{label}</Text>
+        <Text variant="strong" maxFontSizeMultiplier={1.7}>
+          {label}
+        </Text>
         {hint ? (
           <Text variant="caption" color="muted">
             {hint}

@@ -6,6 +6,7 @@ import { dayOf } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFormat } from '../common/business';
 import { EmptyState } from '../common/EmptyState';
+import { Reading } from '../common/Figure';
 import { Display } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
 import { PagedList } from '../common/PagedList';
@@ -44,12 +45,16 @@ function History({ item }: { item: Item }) {
         queryKey={['history', item.id]}
         read={(books, cursor) => listHistory(books, item.id, cursor)}
         header={
-          <Display accessible role="group" aria-label={`${item.name}: ${stock} in stock`}>
+          <Display gap="xs">
+            <Reading
+              label="In stock"
+              value={stock}
+              loss={item.quantity < 0}
+              variant="hero"
+              onDisplay
+            />
             <Text variant="label" color="glowMuted">
-              {item.name}, in stock
-            </Text>
-            <Text variant="hero" color={item.quantity < 0 ? 'glowLoss' : 'glow'}>
-              {stock}
+              {item.name}
             </Text>
           </Display>
         }
