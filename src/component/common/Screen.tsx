@@ -11,6 +11,7 @@ import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Key } from './Key';
 import { AboveKeyboard } from './keyboard';
+import { useLargeText } from './largeText';
 import { Column, Row } from './Layout';
 import { PaneContext, useClose } from './pane';
 import { FooterHeight, Scroll } from './Scroll';
@@ -90,7 +91,7 @@ export function Screen({
             variant="title"
             role="heading"
             aria-level={1}
-            numberOfLines={1}
+            numberOfLines={useLargeText() ? 2 : 1}
             maxFontSizeMultiplier={1.5}
           >
             {title}
