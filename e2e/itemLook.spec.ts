@@ -1,5 +1,5 @@
 import { expect, test } from './app';
-import { boxOf, isCut } from './layout';
+import { boxOf, isCut, linesOf } from './layout';
 
 test('a new item is ready to type into, and says what a unit of it earns', async ({
   app,
@@ -29,6 +29,14 @@ test('an open item has the only main key @tablet', async ({ app }) => {
   await expect(app.button('Add item')).not.toHaveCSS('background-color', main);
 });
 
+test('the key that the keyboard is on has a ring', async ({ app, page }) => {
+  await app.setUp();
+  await app.button('Add expense').focus();
+  await page.keyboard.press('Tab');
+  await expect(app.button('New Sale')).toHaveCSS('outline', /solid 3px/);
+  await expect(app.button('Add expense')).toHaveCSS('outline-style', 'none');
+});
+
 test.describe('at 320 wide', () => {
   test.use({ viewport: { width: 320, height: 568 } });
   test.beforeEach(({ app }) => app.setUp());
@@ -38,10 +46,25 @@ test.describe('at 320 wide', () => {
     expect(await top('Custom')).toBe(await top('This month'));
   });
 
+  test("an invoice's largest figures are all in sight", async ({ app, page }) => {
+    await app.addItem({ 'Sold by': 'half-wheels', 'Sale price': '99999999.99' });
+    await app.sell();
+    await app.tap('Create PDF invoice');
+    const amount = await boxOf(
+      page.frameLocator('iframe').getByRole('cell', { name: '$299,999,999.97' }),
+    );
+    const sheet = await boxOf(page.locator('iframe'));
+    expect(amount.x + amount.width).toBeLessThan(sheet.x + sheet.width);
+  });
+
   test('a long unit and a large quantity are both shown whole', async ({ app }) => {
     await app.tap('Items', 'Add item');
     await app.fill({ 'Sold by': 'half-wheels', Quantity: '999999.999' });
     expect(await isCut(app.text(/^half-wheels$/).first())).toBe(false);
     expect(await isCut(app.field('Quantity'))).toBe(false);
+    await app.fill({ Name: 'Cheddar' });
+    await app.tap('Save', /^Cheddar/, 'Stock history');
+    const stock = '999,999.999 half-wheels';
+    await expect.poll(() => linesOf(app.figure(`In stock ${stock}`).getByText(stock))).toBe(1);
   });
 });

@@ -1,3 +1,5 @@
+@import './focus.css';
+
 @font-face {
   font-family: Rubik-Regular;
   src: url(../assets/fonts/Rubik-Regular.ttf);
