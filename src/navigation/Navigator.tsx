@@ -18,7 +18,7 @@ import { CrashBoundary } from '../component/common/CrashBoundary';
 import { useColors } from '../component/common/theme';
 import { linksFrom } from './links';
 import type { Routes } from './routes';
-import { SCREENS } from './screens';
+import { preloadTill, SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -41,6 +41,7 @@ export function Navigator(): ReactElement {
   const navigation = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
 
+  useEffect(preloadTill, []);
   useEffect(() => {
     if (ready && isSetUp) {
       return notifications.onTap(id =>

@@ -1,49 +1,68 @@
 import type { ComponentType } from 'react';
 import { onDemand } from '../component/common/onDemand';
-import { CategoriesScreen } from '../component/expense/CategoriesScreen';
-import { CustomerDetailScreen } from '../component/customer/CustomerDetailScreen';
-import { CustomerEditScreen } from '../component/customer/CustomerEditScreen';
-import { CustomersScreen } from '../component/customer/CustomersScreen';
-import { ExpenseEditScreen } from '../component/expense/ExpenseEditScreen';
-import { ExpensesScreen } from '../component/expense/ExpensesScreen';
 import { HomeScreen } from '../component/home/HomeScreen';
-import { ItemEditScreen } from '../component/item/ItemEditScreen';
-import { ItemsScreen } from '../component/item/ItemsScreen';
-import { NewSaleScreen } from '../component/sale/NewSaleScreen';
-import { OnboardingScreen } from '../component/settings/OnboardingScreen';
-import { ReceiveStockScreen } from '../component/item/ReceiveStockScreen';
-import { SaleDetailScreen } from '../component/sale/SaleDetailScreen';
-import { SalesScreen } from '../component/sale/SalesScreen';
-import { SettingsScreen } from '../component/settings/SettingsScreen';
-import { StockHistoryScreen } from '../component/item/StockHistoryScreen';
 import type { Routes, ScreenProps } from './routes';
 
-/** Screens that bring a large library, or are seldom opened, load on demand. */
-export const SCREENS: { [Name in keyof Routes]: ComponentType<ScreenProps<Name>> } = {
-  Onboarding: OnboardingScreen,
+/** Launch loads Home alone. */
+export const SCREENS = {
+  Onboarding: onDemand(
+    async () => (await import('../component/settings/OnboardingScreen')).OnboardingScreen,
+  ),
   Home: HomeScreen,
-  Items: ItemsScreen,
-  ItemEdit: ItemEditScreen,
-  NewSale: NewSaleScreen,
-  Sales: SalesScreen,
-  SaleDetail: SaleDetailScreen,
-  ReceiveStock: ReceiveStockScreen,
-  StockHistory: StockHistoryScreen,
+  Items: onDemand(async () => (await import('../component/item/ItemsScreen')).ItemsScreen),
+  ItemEdit: onDemand(async () => (await import('../component/item/ItemEditScreen')).ItemEditScreen),
+  NewSale: onDemand(async () => (await import('../component/sale/NewSaleScreen')).NewSaleScreen),
+  Sales: onDemand(async () => (await import('../component/sale/SalesScreen')).SalesScreen),
+  SaleDetail: onDemand(
+    async () => (await import('../component/sale/SaleDetailScreen')).SaleDetailScreen,
+  ),
+  ReceiveStock: onDemand(
+    async () => (await import('../component/item/ReceiveStockScreen')).ReceiveStockScreen,
+  ),
+  StockHistory: onDemand(
+    async () => (await import('../component/item/StockHistoryScreen')).StockHistoryScreen,
+  ),
   Invoice: onDemand(async () => (await import('../component/invoice/InvoiceScreen')).InvoiceScreen),
-  Customers: CustomersScreen,
-  CustomerDetail: CustomerDetailScreen,
-  CustomerEdit: CustomerEditScreen,
-  Expenses: ExpensesScreen,
-  ExpenseEdit: ExpenseEditScreen,
-  Categories: CategoriesScreen,
+  Customers: onDemand(
+    async () => (await import('../component/customer/CustomersScreen')).CustomersScreen,
+  ),
+  CustomerDetail: onDemand(
+    async () => (await import('../component/customer/CustomerDetailScreen')).CustomerDetailScreen,
+  ),
+  CustomerEdit: onDemand(
+    async () => (await import('../component/customer/CustomerEditScreen')).CustomerEditScreen,
+  ),
+  Expenses: onDemand(
+    async () => (await import('../component/expense/ExpensesScreen')).ExpensesScreen,
+  ),
+  ExpenseEdit: onDemand(
+    async () => (await import('../component/expense/ExpenseEditScreen')).ExpenseEditScreen,
+  ),
+  Categories: onDemand(
+    async () => (await import('../component/expense/CategoriesScreen')).CategoriesScreen,
+  ),
   Reports: onDemand(async () => (await import('../component/report/ReportsScreen')).ReportsScreen),
   Export: onDemand(async () => (await import('../component/transfer/ExportScreen')).ExportScreen),
   Import: onDemand(async () => (await import('../component/transfer/ImportScreen')).ImportScreen),
   Restore: onDemand(
     async () => (await import('../component/transfer/RestoreScreen')).RestoreScreen,
   ),
-  Settings: SettingsScreen,
+  Settings: onDemand(
+    async () => (await import('../component/settings/SettingsScreen')).SettingsScreen,
+  ),
   Paywall: onDemand(async () => (await import('../component/pro/PaywallScreen')).PaywallScreen),
   Privacy: onDemand(async () => (await import('../component/pro/PrivacyScreen')).PrivacyScreen),
   Terms: onDemand(async () => (await import('../component/pro/TermsScreen')).TermsScreen),
-};
+} satisfies { [Name in keyof Routes]: ComponentType<ScreenProps<Name>> };
+
+// Long enough for Home to show its figures first.
+const PRELOAD_AFTER_MS = 1000;
+
+/** Loads the selling screens ahead of the first sale. Returns the way to call that off. */
+export function preloadTill(): () => void {
+  const timer = setTimeout(() => {
+    SCREENS.NewSale.preload();
+    SCREENS.SaleDetail.preload();
+  }, PRELOAD_AFTER_MS);
+  return () => clearTimeout(timer);
+}

@@ -78,6 +78,8 @@ export function PagedList<Row extends { id: number | string }, Cursor>({
         waiting={isPlaceholderData && !header}
         data={isError ? [] : rows}
         numColumns={columns}
+        // A grid's rows cost several times as much to draw.
+        drawDistance={listDefaults.drawDistance / Math.min(columns, 2)}
         keyExtractor={keyOf}
         renderItem={renderItem}
         onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
