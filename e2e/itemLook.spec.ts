@@ -20,6 +20,13 @@ test('a new item is ready to type into, and says what a unit of it earns', async
   await expect(app.text('Item added')).toBeVisible();
 });
 
+test('the largest price fits its field', async ({ app }) => {
+  await app.setUp();
+  await app.tap('Add your first item');
+  await app.fill({ 'Sale price': '99999999.99' });
+  await expect.poll(() => isCut(app.field('Sale price'))).toBe(false);
+});
+
 test('an open item has the only main key @tablet', async ({ app }) => {
   await app.setUp();
   await app.tap('Items');

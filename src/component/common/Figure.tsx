@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Money } from '../../api/value/units';
 import { useFormat } from './business';
+import { mostScaleOf } from './largeText';
 import { Text, type Variant } from './Text';
 import { space, typography } from './theme';
 
@@ -42,6 +43,12 @@ export function Reading(props: ReadingProps): ReactElement {
   const scale = Math.min(useWindowDimensions().fontScale, maxScale ?? Infinity);
   const [width, setWidth] = useState(Infinity);
   const fitting = width / (widthOf(value) * scale);
+  const { fontSize, lineHeight } = typography[variant];
+  // With large text, a line left at its full height would be mostly empty.
+  const shrunk = {
+    fontSize: fitting,
+    lineHeight: Math.max(fitting / fontSize, 1 / scale) * lineHeight,
+  };
   return (
     <View
       {...group}
@@ -55,7 +62,7 @@ export function Reading(props: ReadingProps): ReactElement {
         variant={variant}
         color={valueColor}
         maxFontSizeMultiplier={maxScale}
-        style={fitting < typography[variant].fontSize && { fontSize: fitting }}
+        style={fitting < fontSize && shrunk}
       >
         {value}
       </Text>
@@ -79,7 +86,13 @@ export function FigureRow({ amount, variant = 'body', ...look }: Props): ReactEl
       <Text {...text} color={quiet || look.onDisplay ? labelColor : 'ink'} style={styles.label}>
         {caption}
       </Text>
-      <Text {...text} color={valueColor} align="right" style={styles.value}>
+      <Text
+        {...text}
+        color={valueColor}
+        align="right"
+        maxFontSizeMultiplier={look.maxScale ?? mostScaleOf(value)}
+        style={styles.value}
+      >
         {value}
       </Text>
     </View>

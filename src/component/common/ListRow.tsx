@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Badge, type BadgeProps } from './Badge';
+import { mostScaleOf } from './largeText';
 import { selection } from './selection';
 import { Text } from './Text';
 import { radius, space, themed } from './theme';
@@ -57,7 +58,12 @@ export function ListRow({
       </View>
       {value ? (
         <View style={styles.figures}>
-          <Text variant="strong" align="right" style={cancelled && styles.cancelled}>
+          <Text
+            variant="strong"
+            align="right"
+            maxFontSizeMultiplier={mostScaleOf(value)}
+            style={cancelled && styles.cancelled}
+          >
             {value}
           </Text>
           {valueDetail ? (

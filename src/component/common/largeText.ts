@@ -4,3 +4,8 @@ import { useWindowDimensions } from 'react-native';
 export function useLargeText(): boolean {
   return useWindowDimensions().fontScale > 1.3;
 }
+
+/** How far a figure may grow. At 200%, a long one would be wider than a small phone. */
+export function mostScaleOf(figure: string): number | undefined {
+  return figure.length > 12 ? 1.5 : undefined;
+}

@@ -25,11 +25,13 @@ export function PriceFields({ control, unit }: Props): ReactElement {
     : [];
   const { profit } = cartTotals({ lines, discount: null, taxed: true }, settings);
 
+  // Ten digits and a currency do not fit half a phone.
+  const isLong = typed && Math.max(typed.salePrice, typed.unitCost) >= 1e9;
   const per = unit ? `Per ${unit}` : 'Each';
   const tax = settings.pricesIncludeTax ? 'with tax' : 'before tax';
   return (
     <>
-      <Cells>
+      <Cells min={isLong ? 200 : undefined}>
         <FormNumber
           control={control}
           name="salePrice"

@@ -6,11 +6,13 @@ import { amountFor, ONE } from '../../api/value/units';
 import { useFormat } from '../common/business';
 import { FieldError, type InputRef } from '../common/Field';
 import { Key } from '../common/Key';
+import { mostScaleOf } from '../common/largeText';
 import { Column, Row } from '../common/Layout';
 import { useNumberInput, type NumberProps } from '../common/NumberField';
 import { Text } from '../common/Text';
 import { fonts, radius, space, TARGET, themed } from '../common/theme';
 
+const NAME_WIDTH = 70;
 // The room that the two halves need. With less, the price goes under the quantity.
 const STEPPERS_WIDTH = 2 * (TARGET + space.xs);
 const QUANTITY_WIDTH = 64;
@@ -23,7 +25,15 @@ function LineInput({
   ...number
 }: NumberProps & { label: string; ref?: Ref<InputRef> }) {
   const { input } = useNumberInput(number);
-  return <TextInput {...input} ref={ref} aria-label={label} style={useStyles().input} />;
+  return (
+    <TextInput
+      {...input}
+      ref={ref}
+      aria-label={label}
+      maxFontSizeMultiplier={input.value.length > 7 ? 1.3 : undefined}
+      style={useStyles().input}
+    />
+  );
 }
 
 interface Props {
@@ -45,6 +55,7 @@ export const CartLineRow = memo(function CartLineRow({
   const { key, name, unit } = line;
   const quantity = orZero(line.quantity);
   const edit = (changes: Partial<CartLine>) => dispatch({ type: 'editLine', key, changes });
+  const amount = format.money(amountFor(quantity, orZero(line.unitPrice)));
   const last = quantity <= ONE;
   const { fontScale } = useWindowDimensions();
   const quantityInput = useRef<InputRef>(null);
@@ -56,11 +67,17 @@ export const CartLineRow = memo(function CartLineRow({
   }, [onWeighing]);
   return (
     <Column gap="xs" style={styles.line}>
-      <Row style={styles.top}>
-        <Text variant="strong" numberOfLines={2} style={styles.name}>
+      <Row wrap style={styles.top}>
+        <Text
+          variant="strong"
+          numberOfLines={2}
+          style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}
+        >
           {name}
         </Text>
-        <Text variant="strong">{format.money(amountFor(quantity, orZero(line.unitPrice)))}</Text>
+        <Text variant="strong" maxFontSizeMultiplier={mostScaleOf(amount)}>
+          {amount}
+        </Text>
       </Row>
       <Row wrap gap="xs">
         <Row
@@ -94,7 +111,14 @@ export const CartLineRow = memo(function CartLineRow({
             { flexBasis: priceWidth(unit + format.money(orZero(line.unitPrice))) * fontScale },
           ]}
         >
-          <Text variant="label" color="muted" numberOfLines={1} aria-hidden style={styles.times}>
+          <Text
+            variant="label"
+            color="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
+            aria-hidden
+            style={styles.times}
+          >
             {unit ? `${unit} ×` : '×'}
           </Text>
           <LineInput
@@ -117,8 +141,8 @@ const useStyles = themed(colors => ({
     borderRadius: radius.sm,
     backgroundColor: colors.surface,
   },
-  top: { alignItems: 'flex-start' },
-  name: { flex: 1 },
+  top: { alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1 },
   group: { flexGrow: 1, flexShrink: 1 },
   times: { maxWidth: '60%', paddingHorizontal: space.xs },
   input: {

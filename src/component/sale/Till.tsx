@@ -12,6 +12,7 @@ import {
 import { orZero } from '../../api/value/entry';
 import type { Quantity } from '../../api/value/units';
 import { useSettings } from '../common/business';
+import { HeaderKey } from '../common/HeaderKey';
 import { Key } from '../common/Key';
 import { Column, Section } from '../common/Layout';
 import type { Listener } from '../common/listening';
@@ -148,7 +149,7 @@ export function Till({ initial, best, onSaved }: Props): ReactElement {
       full={wide}
       actions={
         <>
-          {newest && <Key label="Clear" tone="quiet" shape="small" onPress={clear} />}
+          {newest && <HeaderKey label="Clear" icon="delete-sweep-outline" onPress={clear} />}
           {!wide && hasOthers && (
             <Key
               label="All items"
