@@ -18,7 +18,7 @@ export type LookUp = { code: string } & (
  * The item with exactly this barcode, archived or not, or else those with this SKU.
  * SKUs may repeat, so there can be several; an archived one counts only if no active one does.
  */
-async function findByCode(books: Books, code: string): Promise<Item[]> {
+export async function findByCode(books: Books, code: string): Promise<Item[]> {
   const key = barcodeKey(code);
   if (key === null) {
     return [];

@@ -7,7 +7,7 @@ import { amountRule, quantityRule, textRule } from '../value/rules';
 import { MAX_TOTAL, ONE, type Money } from '../value/units';
 import { saleTotals, type Totals } from './totals';
 
-const MAX_LINES = 5000;
+export const MAX_LINES = 5000;
 export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'other'] as const;
 
 export interface CartLine {
