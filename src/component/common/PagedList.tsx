@@ -14,6 +14,8 @@ import { space } from './theme';
 /** What every FlashList here shares. Rows that are added must push others down, not hide above. */
 export const listDefaults = {
   renderScrollComponent: Scroll,
+  // Without it the browser reports only the start and end of a scroll, and rows go blank between.
+  scrollEventThrottle: 16,
   // The phones' default. The browser's is twice this, which each search result would redraw.
   drawDistance: 250,
   // A list opens with one layout pass for each batch of rows, two by default.
