@@ -19,11 +19,7 @@ const QUANTITY_WIDTH = 64;
 const priceWidth = (text: string) => 20 + 9 * Math.max(7, text.length);
 
 // A bare input, since a long cart shows dozens and they have no label to draw.
-function LineInput({
-  label,
-  ref,
-  ...number
-}: NumberProps & { label: string; ref?: Ref<InputRef> }) {
+function LineInput({ label, ref, ...number }: NumberProps & { label: string; ref: Ref<InputRef> }) {
   const { input } = useNumberInput(number);
   return (
     <TextInput
@@ -59,6 +55,12 @@ export const CartLineRow = memo(function CartLineRow({
   const last = quantity <= ONE;
   const { fontScale } = useWindowDimensions();
   const quantityInput = useRef<InputRef>(null);
+  const priceInput = useRef<InputRef>(null);
+  // The list reuses this row for other lines, which must not get what is being typed for this one.
+  useEffect(() => {
+    const inputs = [quantityInput.current, priceInput.current];
+    return () => inputs.forEach(input => input?.blur());
+  }, [key]);
   useEffect(() => {
     if (onWeighing) {
       quantityInput.current?.focus();
@@ -122,6 +124,7 @@ export const CartLineRow = memo(function CartLineRow({
             {unit ? `${unit} ×` : '×'}
           </Text>
           <LineInput
+            ref={priceInput}
             label={`Price of ${name}`}
             kind="money"
             value={line.unitPrice}
