@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Books } from '../books';
-import type { NameCursor } from '../database/fragments';
+import { listOf, type NameCursor } from '../database/fragments';
 import type { Page } from '../database/page';
 import { pageByName } from '../database/pageByName';
 import { flag, type Db } from '../database/tables';
@@ -39,15 +39,18 @@ export async function getItem(books: Books, id: number): Promise<ItemDetail | nu
 }
 
 /** Items in name order whose name, SKU or barcode holds every word of `term`. */
-export function listItems(
+export async function listItems(
   books: Books,
   { term = '', filter = 'all' }: { term?: string; filter?: ItemFilter } = {},
   cursor: NameCursor | null = null,
 ): Promise<Page<Item, NameCursor>> {
-  const query = books.db
-    .selectFrom('item')
-    .selectAll()
-    .where('archived', '=', flag(filter === 'archived'))
+  const items = books.db.selectFrom('item');
+  // The scan stays inside the index, and only the page's own rows are read from the table.
+  const names = items
+    .select(['id', 'search'])
+    .where('archived', '=', sql.lit(flag(filter === 'archived')))
     .$if(filter === 'low', query => query.where('lowAlertSent', '=', sql.lit(1)));
-  return pageByName(query, term, cursor);
+  const { rows, next } = await pageByName(names, term, cursor);
+  const found = items.selectAll().where('id', 'in', listOf(rows.map(row => row.id)));
+  return { rows: await found.orderBy('search').orderBy('id').execute(), next };
 }

@@ -5,6 +5,7 @@ import { radius, space, useColors, type Colors } from './theme';
 
 /** Each tone's ground and ink. */
 export const TONES = {
+  main: ['main', 'onMain'],
   good: ['tint', 'onTint'],
   warning: ['warningTint', 'warning'],
   danger: ['dangerTint', 'danger'],

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import type { Dashboard } from '../../api/report/dashboard';
 import { useFormat } from '../common/business';
 import { Key } from '../common/Key';
-import { Cells } from '../common/Layout';
+import { Row } from '../common/Layout';
+
+// Each is as wide as its words need, so that an amount is not split from its count.
+const PROMPT = { tone: 'warning', shape: 'small', style: { flexGrow: 1, flexShrink: 1 } } as const;
 
 /** What needs the owner next: first steps in a new shop, then low stock and debts. */
 export function HomePrompts({ dashboard }: { dashboard: Dashboard }): ReactElement | null {
@@ -14,13 +17,12 @@ export function HomePrompts({ dashboard }: { dashboard: Dashboard }): ReactEleme
     return null;
   }
   return (
-    <Cells min={150}>
+    <Row wrap>
       {activeItems === 0 && (
         <Key
           label="Add your first item"
           icon="tag-plus-outline"
-          tone="warning"
-          shape="small"
+          {...PROMPT}
           onPress={() => navigate('ItemEdit')}
         />
       )}
@@ -28,8 +30,7 @@ export function HomePrompts({ dashboard }: { dashboard: Dashboard }): ReactEleme
         <Key
           label="Record a sale"
           icon="cash-register"
-          tone="warning"
-          shape="small"
+          {...PROMPT}
           onPress={() => navigate('NewSale')}
         />
       )}
@@ -37,8 +38,7 @@ export function HomePrompts({ dashboard }: { dashboard: Dashboard }): ReactEleme
         <Key
           label={`${format.count(lowItems, 'item')} low`}
           icon="alert-outline"
-          tone="warning"
-          shape="small"
+          {...PROMPT}
           onPress={() => navigate('Items', { filter: 'low' })}
         />
       )}
@@ -46,11 +46,10 @@ export function HomePrompts({ dashboard }: { dashboard: Dashboard }): ReactEleme
         <Key
           label={`${format.count(owed.unpaidSales, 'unpaid', 'unpaid')} · ${format.money(owed.unpaid)}`}
           icon="clock-outline"
-          tone="warning"
-          shape="small"
+          {...PROMPT}
           onPress={() => navigate('Sales', { unpaid: true })}
         />
       )}
-    </Cells>
+    </Row>
   );
 }

@@ -22,23 +22,20 @@ export const ItemTile = memo(function ItemTile({ item, inCart, onAdd }: Props) {
         {item.name}
       </Text>
       <View style={styles.foot}>
-        {inCart > 0 ? (
-          <View style={styles.part}>
-            <Badge label={format.quantity(inCart, item.unit)} tone="good" />
-          </View>
-        ) : (
-          <>
-            <Text variant="label" color="main" style={styles.part}>
-              {format.money(item.salePrice)}
-            </Text>
-            {item.unit !== '' && (
-              <Text variant="caption" color="muted" numberOfLines={1} style={styles.part}>
-                /{item.unit}
-              </Text>
-            )}
-          </>
+        <Text variant="label" color="main" style={styles.part}>
+          {format.money(item.salePrice)}
+        </Text>
+        {item.unit !== '' && (
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.part}>
+            /{item.unit}
+          </Text>
         )}
       </View>
+      {inCart > 0 && (
+        <View style={styles.count}>
+          <Badge label={format.quantity(inCart)} tone="main" />
+        </View>
+      )}
     </Key>
   );
 });
@@ -56,5 +53,7 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
   },
   foot: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', minHeight: 22 },
+  // Over the corner, so that the tile keeps its size and its price.
+  count: { position: 'absolute', top: -space.xs, right: -space.xs },
   part: { maxWidth: '100%' },
 });

@@ -65,9 +65,11 @@ export const firstSchema: readonly string[] = [
     createdAt integer not null,
     updatedAt integer not null
   ) strict`,
-  'create index itemByName on item (archived, search)',
+  // One for each list, since a search scans a one-column index faster.
+  'create index itemByName on item (search) where archived = 0',
+  'create index itemArchived on item (search) where archived = 1',
   'create index itemBySku on item (sku collate nocase)',
-  'create index itemLow on item (archived, search) where lowAlertSent = 1',
+  'create index itemLow on item (search) where archived = 0 and lowAlertSent = 1',
 
   `create table customer (
     id integer primary key autoincrement,

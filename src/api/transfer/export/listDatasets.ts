@@ -1,6 +1,6 @@
 import { sql, type Selectable } from 'kysely';
 import { afterName, during } from '../../database/fragments';
-import type { CustomerTable, ExpenseTable } from '../../database/tables';
+import type { CustomerTable, ExpenseTable, Flag } from '../../database/tables';
 import type { Item } from '../../item/item';
 import { dayOf } from '../../value/day';
 import { countRows } from '../countRows';
@@ -11,19 +11,22 @@ export const items = defineDataset<Item>({
   file: 'items',
   dated: false,
   count: ({ db }) => countRows(db, sql`item`),
-  chunk: ({ db }, last) =>
-    db
-      .selectFrom('item')
-      .selectAll()
-      .where(
-        sql<boolean>`(archived, search, id) >
-          (${last?.archived ?? 0}, ${last?.search ?? ''}, ${last?.id ?? 0})`,
-      )
-      .orderBy('archived')
-      .orderBy('search')
-      .orderBy('id')
-      .limit(CHUNK_ROWS)
-      .execute(),
+  // Active items first, then archived ones, each from its own index.
+  async chunk({ db }, last) {
+    const read = (archived: Flag, after: Item | undefined, limit: number) =>
+      db
+        .selectFrom('item')
+        .selectAll()
+        .where('archived', '=', sql.lit(archived))
+        .where(afterName(after ?? null))
+        .orderBy('search')
+        .orderBy('id')
+        .limit(limit)
+        .execute();
+    const active = last?.archived ? [] : await read(0, last, CHUNK_ROWS);
+    const room = CHUNK_ROWS - active.length;
+    return [...active, ...(await read(1, last?.archived ? last : undefined, room))];
+  },
   columns: {
     Name: item => item.name,
     SKU: item => item.sku,
