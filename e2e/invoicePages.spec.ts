@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { invoiceDocument } from '../src/api/invoice/template';
 import { crowdedInvoice, sampleInvoice, someLines, VOIDED } from '../test/sampleInvoices';
 import { expect, test } from './app';
+import { showInvoice } from './fonts';
 import { printToPdf } from './pdf';
 
 const htmlOf = (invoice, country = 'GB') =>
@@ -62,7 +63,7 @@ test('with every field at its longest, in any script, no page outgrows its sheet
   await page.emulateMedia({ media: 'print' });
   for (const filling of FILLINGS) {
     for (const country of ['GB', 'US']) {
-      await page.setContent(htmlOf(crowdedInvoice(filling), country));
+      await showInvoice(page, htmlOf(crowdedInvoice(filling), country));
       const overflowing = await page
         .locator('.page, td, dl div')
         .evaluateAll(boxes =>
@@ -82,7 +83,7 @@ test('with every field at its longest, in any script, no page outgrows its sheet
 
 test('on a narrow screen the page fits at full type size, and passes axe', async ({ page }) => {
   await page.setViewportSize({ width: 288, height: 500 });
-  await page.setContent(htmlOf(sampleInvoice({ sale: { note: 'Gift wrapped' } })));
+  await showInvoice(page, htmlOf(sampleInvoice({ sale: { note: 'Gift wrapped' } })));
   for (const cell of await page.getByRole('cell').all()) {
     const { x, width } = (await cell.boundingBox())!;
     expect(x + width).toBeLessThanOrEqual(288);

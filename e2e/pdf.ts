@@ -1,10 +1,11 @@
 import type { BrowserContext } from '@playwright/test';
 import { extractText, getDocumentProxy } from 'unpdf';
+import { showInvoice } from './fonts';
 
 /** Has Chromium print a page, and reads the PDF back. */
 export async function printToPdf(context: BrowserContext, html: string) {
   const page = await context.newPage();
-  await page.setContent(html);
+  await showInvoice(page, html);
   const pdf = await getDocumentProxy(new Uint8Array(await page.pdf({ preferCSSPageSize: true })));
   await page.close();
   const { text } = await extractText(pdf);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { BARE_CHART } from '../common/bareChart';
 import { useColors } from '../common/theme';
@@ -15,20 +16,25 @@ export function WeekBars({ values, width, height }: Props): ReactElement {
   const colors = useColors();
   const top = Math.max(1, ...values);
   return (
-    <BarChart
-      {...BARE_CHART}
-      // A day with no sales keeps a dim sliver, so that the row still reads as seven days.
-      data={values.map(value => ({
-        value: Math.max(value / top, 0.04),
-        frontColor: value > 0 ? colors.glow : `${colors.glow}40`,
-      }))}
-      maxValue={1}
-      width={width}
-      height={height}
-      barWidth={width / values.length - GAP}
-      spacing={GAP}
-      initialSpacing={0}
-      barBorderRadius={2}
-    />
+    <View style={styles.centred}>
+      <BarChart
+        {...BARE_CHART}
+        // A day with no sales keeps a dim sliver, so that the row still reads as seven days.
+        data={values.map(value => ({
+          value: Math.max(value / top, 0.04),
+          frontColor: value > 0 ? colors.glow : `${colors.glow}40`,
+        }))}
+        maxValue={1}
+        width={width}
+        height={height}
+        barWidth={width / values.length - GAP}
+        spacing={GAP}
+        initialSpacing={0}
+        barBorderRadius={2}
+      />
+    </View>
   );
 }
+
+// Half a gap puts each bar over its weekday.
+const styles = StyleSheet.create({ centred: { marginLeft: GAP / 2 } });
