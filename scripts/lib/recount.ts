@@ -28,6 +28,12 @@ const CHECKS: Record<string, string> = {
       sum(iif(status = 'unpaid', total, 0))
     from sale where status <> 'void' group by day`,
   ),
+  'customer totals': differing(
+    'select * from customerTotal where (sales, spend, unpaidSales, unpaid) <> (0, 0, 0, 0)',
+    `select customerId, count(*), sum(total), sum(status = 'unpaid'),
+      sum(iif(status = 'unpaid', total, 0))
+    from sale where status <> 'void' and customerId is not null group by customerId`,
+  ),
   'item totals': differing(
     `select * from (select itemId, day, lines - lag(lines, 1, 0) over run as lines,
         quantity - lag(quantity, 1, 0) over run as quantity,

@@ -38,11 +38,9 @@ export function getCustomer(books: Books, id: number): Promise<Customer | null> 
 
 export async function getCustomerDetail(books: Books, id: number): Promise<CustomerDetail | null> {
   const { rows } = await sql<CustomerDetail>`
-    select * from customer, (
-      select count(*) as sales, coalesce(sum(total), 0) as spend, max(day) as lastDay,
-        count(*) filter (where status = 'unpaid') as unpaidSales,
-        coalesce(sum(total) filter (where status = 'unpaid'), 0) as unpaid
-      from sale where customerId = ${id} and status <> 'void')
+    select customer.*, sales, spend, unpaidSales, unpaid,
+      (select max(day) from sale where customerId = ${id} and status <> 'void') as lastDay
+    from customer join customerTotal on customerId = id
     where id = ${id} and deleted = 0`.execute(books.db);
   return rows[0] ?? null;
 }

@@ -173,6 +173,14 @@ export interface Tables {
     unpaidSales: number;
     unpaid: Money;
   };
+  /** Each customer's sales that are not void, with tax, kept by triggers. */
+  customerTotal: {
+    customerId: number;
+    sales: number;
+    spend: Money;
+    unpaidSales: number;
+    unpaid: Money;
+  };
   /** An item's sales up to and including a day, so that any range is one subtraction. */
   itemTotal: {
     itemId: number;

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { recount } from '../../../scripts/lib/recount';
 import { openShop } from '../../../test/shop';
+import { BLANK_CUSTOMER, createCustomer } from '../customer/customers';
 import { listHistory } from '../item/history';
 import { receiveStock } from '../item/receiveStock';
 import { setItemArchived, updateItem } from '../item/saveItem';
@@ -24,6 +25,7 @@ const step = fc.oneof(
       daysAgo: fc.nat(4),
       paid: fc.boolean(),
       taxed: fc.boolean(),
+      customerId: fc.constantFrom(null, 1),
     }),
   },
   kind('void', { sale: fc.nat() }),
@@ -43,6 +45,7 @@ const step = fc.oneof(
 
 async function play(steps, pricesIncludeTax) {
   const { books, clock, addItem, item, sell } = await openShop({ pricesIncludeTax });
+  await createCustomer(books, { ...BLANK_CUSTOMER, name: 'Café' });
   // What the shelf should hold, and each level that it has stood at.
   const shelves = new Map();
   for (let count = 0; count < ITEMS; count++) {
@@ -58,10 +61,10 @@ async function play(steps, pricesIncludeTax) {
   let taxIncluded = pricesIncludeTax === 1;
 
   const actions = {
-    async sell({ lines, daysAgo, discount, paid, taxed }) {
+    async sell({ lines, daysAgo, discount, paid, taxed, customerId }) {
       const soldAt = clock.now - daysAgo * 86_400_000;
       const typed = lines.map(([id, quantity, price]) => [id, quantity / 1000, price]);
-      const sale = await sell(typed, { soldAt, discount, paid, taxed });
+      const sale = await sell(typed, { soldAt, discount, paid, taxed, customerId });
       const charged = sale.subtotal - discount;
       const tax = taxed ? Math.round(charged / (taxIncluded ? 11 : 10)) : 0;
       expect(sale).toMatchObject({ tax, total: taxIncluded ? charged : charged + tax });

@@ -23,7 +23,12 @@ const countSale = (row: 'new' | 'old', sign: '+' | '-') => `
   on conflict do update set
     sales = sales + excluded.sales, revenue = revenue + excluded.revenue,
     cost = cost + excluded.cost, tax = tax + excluded.tax,
-    unpaidSales = unpaidSales + excluded.unpaidSales, unpaid = unpaid + excluded.unpaid;`;
+    unpaidSales = unpaidSales + excluded.unpaidSales, unpaid = unpaid + excluded.unpaid;
+  update customerTotal set
+    sales = sales ${sign} 1, spend = spend ${sign} ${row}.total,
+    unpaidSales = unpaidSales ${sign} (${row}.status = 'unpaid'),
+    unpaid = unpaid ${sign} (${row}.status = 'unpaid') * ${row}.total
+  where customerId = ${row}.customerId and ${row}.status <> 'void';`;
 
 export const firstSchema: readonly string[] = [
   `create table settings (
@@ -197,6 +202,15 @@ export const firstSchema: readonly string[] = [
     unpaidSales integer not null,
     unpaid integer not null
   ) strict, without rowid`,
+  `create table customerTotal (
+    customerId integer primary key,
+    sales integer not null,
+    spend integer not null,
+    unpaidSales integer not null,
+    unpaid integer not null
+  ) strict`,
+  `create trigger customerAdded after insert on customer
+    begin insert into customerTotal values (new.id, 0, 0, 0, 0); end`,
   `create trigger saleAdded after insert on sale begin ${countSale('new', '+')} end`,
   `create trigger saleChanged after update of status on sale
     begin ${countSale('old', '-')} ${countSale('new', '+')} end`,
