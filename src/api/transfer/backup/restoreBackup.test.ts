@@ -40,7 +40,7 @@ test('checking shows what the file holds and what it replaces, and changes nothi
   expect(dumpTables()).toEqual(before);
 });
 
-test('issue 1 to 5, restore a backup from 3, and the next is 6', async () => {
+test('after five sales and a restore from the third, the next number is 6', async () => {
   const { books, bytes, sellOne } = await shopAheadOfBackup();
   await restore(books, bytes);
   expect(dumpTables().sale).toHaveLength(3);
