@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { insertRows } from '../../database/bulk';
 import { applyMigration, type MIGRATIONS } from '../../database/migrate';
-import type { Db } from '../../database/tables';
+import { flag, type Db } from '../../database/tables';
 import { Refusal } from '../../refusal';
 import { rebuildItemTotals } from '../../report/itemTotals';
 import { firstFreeInvoiceNo } from '../../sale/invoiceNumber';
@@ -47,6 +47,20 @@ async function checkBooks(tx: Db): Promise<void> {
   expectIntact((await countRows(tx, salesAtOddsWithLines)) === 0);
 }
 
+// They hold nothing of a customer, and overwriting them would keep all their pages in memory.
+const BULKY = ['saleLine', 'itemTotal'];
+
+async function dropTables(tx: Db): Promise<void> {
+  try {
+    for (const { name } of (await readTables(tx)).reverse()) {
+      await sql`pragma secure_delete = ${sql.lit(flag(!BULKY.includes(name)))}`.execute(tx);
+      await sql`drop table ${sql.id(name)}`.execute(tx);
+    }
+  } finally {
+    await sql`pragma secure_delete = on`.execute(tx);
+  }
+}
+
 /**
  * Builds the schema as it was at the backup's format, fills it, and migrates it to the present,
  * all inside the caller's transaction. Triggers work out the day and stock totals on the way.
@@ -61,9 +75,7 @@ export async function replaceBooks(
   );
   const before = await tx.selectFrom('settings').select('nextInvoiceNo').executeTakeFirst();
 
-  for (const { name } of (await readTables(tx)).reverse()) {
-    await sql`drop table ${sql.id(name)}`.execute(tx);
-  }
+  await dropTables(tx);
   try {
     for (let version = 1; version <= migrations.length; version++) {
       await applyMigration(tx, version, migrations);
