@@ -12,10 +12,10 @@ import {
   type ComponentType,
   type ReactElement,
 } from 'react';
-import { useBooks } from '../component/common/books';
-import { SettingsContext } from '../component/common/business';
-import { CrashBoundary } from '../component/common/CrashBoundary';
-import { useColors } from '../component/common/theme';
+import { useBooks } from '../component/books/books';
+import { SettingsContext } from '../component/books/business';
+import { CrashBoundary } from '../component/screen/CrashBoundary';
+import { useColors } from '../component/ui/theme';
 import { linksFrom } from './links';
 import type { Routes } from './routes';
 import { preloadTill, SCREENS } from './screens';

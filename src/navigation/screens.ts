@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { onDemand } from '../component/common/onDemand';
+import { onDemand } from '../component/ui/onDemand';
 import { HomeScreen } from '../component/home/HomeScreen';
 import type { Routes, ScreenProps } from './routes';
 
@@ -11,23 +11,23 @@ export const SCREENS = {
   Home: HomeScreen,
   Items: onDemand(async () => (await import('../component/item/ItemsScreen')).ItemsScreen),
   ItemEdit: onDemand(async () => (await import('../component/item/ItemEditScreen')).ItemEditScreen),
-  NewSale: onDemand(async () => (await import('../component/sale/NewSaleScreen')).NewSaleScreen),
+  NewSale: onDemand(async () => (await import('../component/till/NewSaleScreen')).NewSaleScreen),
   Sales: onDemand(async () => (await import('../component/sale/SalesScreen')).SalesScreen),
   SaleDetail: onDemand(
     async () => (await import('../component/sale/SaleDetailScreen')).SaleDetailScreen,
   ),
   ReceiveStock: onDemand(
-    async () => (await import('../component/item/ReceiveStockScreen')).ReceiveStockScreen,
+    async () => (await import('../component/stock/ReceiveStockScreen')).ReceiveStockScreen,
   ),
   StockHistory: onDemand(
-    async () => (await import('../component/item/StockHistoryScreen')).StockHistoryScreen,
+    async () => (await import('../component/stock/StockHistoryScreen')).StockHistoryScreen,
   ),
   Invoice: onDemand(async () => (await import('../component/invoice/InvoiceScreen')).InvoiceScreen),
   Customers: onDemand(
-    async () => (await import('../component/customer/CustomersScreen')).CustomersScreen,
+    async () => (await import('../component/account/CustomersScreen')).CustomersScreen,
   ),
   CustomerDetail: onDemand(
-    async () => (await import('../component/customer/CustomerDetailScreen')).CustomerDetailScreen,
+    async () => (await import('../component/account/CustomerDetailScreen')).CustomerDetailScreen,
   ),
   CustomerEdit: onDemand(
     async () => (await import('../component/customer/CustomerEditScreen')).CustomerEditScreen,
@@ -42,11 +42,9 @@ export const SCREENS = {
     async () => (await import('../component/expense/CategoriesScreen')).CategoriesScreen,
   ),
   Reports: onDemand(async () => (await import('../component/report/ReportsScreen')).ReportsScreen),
-  Export: onDemand(async () => (await import('../component/transfer/ExportScreen')).ExportScreen),
-  Import: onDemand(async () => (await import('../component/transfer/ImportScreen')).ImportScreen),
-  Restore: onDemand(
-    async () => (await import('../component/transfer/RestoreScreen')).RestoreScreen,
-  ),
+  Export: onDemand(async () => (await import('../component/export/ExportScreen')).ExportScreen),
+  Import: onDemand(async () => (await import('../component/import/ImportScreen')).ImportScreen),
+  Restore: onDemand(async () => (await import('../component/backup/RestoreScreen')).RestoreScreen),
   Settings: onDemand(
     async () => (await import('../component/settings/SettingsScreen')).SettingsScreen,
   ),

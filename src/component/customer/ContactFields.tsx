@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
-import { FormText } from '../common/form';
+import { FormText } from '../form/form';
 
 type Contact = Record<'phone' | 'email' | 'address', string>;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { getCustomer } from '../../api/customer/findCustomers';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRead } from '../common/books';
-import { RecordScreen } from '../common/RecordScreen';
+import { useRead } from '../books/books';
+import { RecordScreen } from '../screen/RecordScreen';
 import { CustomerForm } from './CustomerForm';
 
 function StoredCustomer({ id, onSaved }: { id: number; onSaved: () => void }) {

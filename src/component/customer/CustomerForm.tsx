@@ -9,12 +9,12 @@ import {
   type CustomerInput,
 } from '../../api/customer/customers';
 import type { Customer } from '../../api/customer/findCustomers';
-import { changedValues, FormText } from '../common/form';
-import { Key } from '../common/Key';
-import { Panel } from '../common/Layout';
-import { useLeaveGuard } from '../common/leaving';
-import { Screen } from '../common/Screen';
-import { useSave } from '../common/useSave';
+import { changedValues, FormText } from '../form/form';
+import { Key } from '../ui/Key';
+import { Panel } from '../ui/Layout';
+import { useLeaveGuard } from '../screen/leaving';
+import { Screen } from '../screen/Screen';
+import { useSave } from '../form/useSave';
 import { ContactFields } from './ContactFields';
 
 interface Props {

@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react';
 import type { CustomerInput } from '../../api/customer/customers';
 import { listCustomers, type CustomerRow } from '../../api/customer/findCustomers';
 import type { NameCursor } from '../../api/database/fragments';
-import { EmptyState } from '../common/EmptyState';
-import { Key } from '../common/Key';
-import { ListRow } from '../common/ListRow';
-import { PagedList } from '../common/PagedList';
-import { Screen } from '../common/Screen';
-import { SearchField } from '../common/SearchField';
-import { Toolbar } from '../common/Toolbar';
+import { EmptyState } from '../ui/EmptyState';
+import { Key } from '../ui/Key';
+import { ListRow } from '../ui/ListRow';
+import { PagedList } from '../screen/PagedList';
+import { Screen } from '../screen/Screen';
+import { SearchField } from '../form/SearchField';
+import { Toolbar } from '../ui/Toolbar';
 
 interface Props {
   title: string;

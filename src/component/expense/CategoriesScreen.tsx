@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { listCategoryUse, type CategoryUse } from '../../api/expense/categories';
-import { useRead } from '../common/books';
-import { useFormat } from '../common/business';
-import { EmptyState } from '../common/EmptyState';
-import { Key } from '../common/Key';
-import { Column } from '../common/Layout';
-import { ListRow } from '../common/ListRow';
-import { Loaded } from '../common/Loaded';
-import { Screen } from '../common/Screen';
+import { useRead } from '../books/books';
+import { useFormat } from '../books/business';
+import { EmptyState } from '../ui/EmptyState';
+import { Key } from '../ui/Key';
+import { Column } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Loaded } from '../ui/Loaded';
+import { Screen } from '../screen/Screen';
 import { CategoryRemoval } from './CategoryRemoval';
 import { CategorySheet } from './CategorySheet';
 

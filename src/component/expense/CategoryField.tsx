@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { listCategories } from '../../api/expense/categories';
-import { useRead } from '../common/books';
-import { Labelled } from '../common/Field';
-import { Key } from '../common/Key';
-import { Row } from '../common/Layout';
-import { Loaded } from '../common/Loaded';
+import { useRead } from '../books/books';
+import { Labelled } from '../form/Field';
+import { Key } from '../ui/Key';
+import { Row } from '../ui/Layout';
+import { Loaded } from '../ui/Loaded';
 import { CategorySheet } from './CategorySheet';
 
 interface Props {

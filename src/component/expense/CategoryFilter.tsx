@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import type { Category } from '../../api/expense/categories';
-import { Key } from '../common/Key';
-import { Column } from '../common/Layout';
-import { ListRow } from '../common/ListRow';
-import { Screen } from '../common/Screen';
-import { Sheet } from '../common/Sheet';
+import { Key } from '../ui/Key';
+import { Column } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
 
 const ALL = 'All categories';
 

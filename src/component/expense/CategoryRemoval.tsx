@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { deleteCategory, type CategoryUse } from '../../api/expense/categories';
-import { useAsk } from '../common/ask';
-import { useFormat } from '../common/business';
-import { Key } from '../common/Key';
-import { useToast } from '../common/toast';
-import { useSave } from '../common/useSave';
+import { useAsk } from '../screen/ask';
+import { useFormat } from '../books/business';
+import { Key } from '../ui/Key';
+import { useToast } from '../screen/toast';
+import { useSave } from '../form/useSave';
 
 interface Props {
   category: CategoryUse;

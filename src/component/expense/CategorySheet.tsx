@@ -7,12 +7,12 @@ import {
   renameCategory,
   type Category,
 } from '../../api/expense/categories';
-import { FormText } from '../common/form';
-import { Key } from '../common/Key';
-import { useLeaveGuard } from '../common/leaving';
-import { Screen } from '../common/Screen';
-import { Sheet } from '../common/Sheet';
-import { useSave } from '../common/useSave';
+import { FormText } from '../form/form';
+import { Key } from '../ui/Key';
+import { useLeaveGuard } from '../screen/leaving';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
+import { useSave } from '../form/useSave';
 
 interface Props {
   /** The one to rename. Without it, a new one is added. */

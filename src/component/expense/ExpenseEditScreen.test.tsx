@@ -3,7 +3,7 @@ import { launchApp } from '../../../test/app';
 import { openShop } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
 // Loaded up front, so that compiling the date library does not count against the test's time.
-import '../common/Calendar';
+import '../date/Calendar';
 
 test('a failed save keeps the amount, category and typed date for the next try', async () => {
   await openShop();

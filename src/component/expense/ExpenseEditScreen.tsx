@@ -10,18 +10,18 @@ import {
   type ExpenseInput,
 } from '../../api/expense/saveExpense';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAsk } from '../common/ask';
-import { useRead } from '../common/books';
-import { useFormat, useToday } from '../common/business';
-import { DayField } from '../common/dates';
-import { FormNumber, FormText } from '../common/form';
-import { Key } from '../common/Key';
-import { useLeaveGuard } from '../common/leaving';
-import { Notice } from '../common/Notice';
-import { RecordScreen } from '../common/RecordScreen';
-import { Screen } from '../common/Screen';
-import { useToast } from '../common/toast';
-import { useSave } from '../common/useSave';
+import { useAsk } from '../screen/ask';
+import { useRead } from '../books/books';
+import { useFormat, useToday } from '../books/business';
+import { DayField } from '../date/dates';
+import { FormNumber, FormText } from '../form/form';
+import { Key } from '../ui/Key';
+import { useLeaveGuard } from '../screen/leaving';
+import { Notice } from '../ui/Notice';
+import { RecordScreen } from '../screen/RecordScreen';
+import { Screen } from '../screen/Screen';
+import { useToast } from '../screen/toast';
+import { useSave } from '../form/useSave';
 import { CategoryField } from './CategoryField';
 
 function ExpenseForm({ expense }: { expense?: Expense }) {

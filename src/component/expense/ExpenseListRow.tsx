@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import type { ExpenseRow } from '../../api/expense/findExpenses';
-import { useFormat } from '../common/business';
-import { ListRow } from '../common/ListRow';
+import { useFormat } from '../books/business';
+import { ListRow } from '../ui/ListRow';
 
 interface Props {
   expense: ExpenseRow;

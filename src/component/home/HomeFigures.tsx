@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Dashboard } from '../../api/report/dashboard';
 import type { Money } from '../../api/value/units';
-import { Figure, FigureRow } from '../common/Figure';
-import { Cells, Column, Display, Panel } from '../common/Layout';
-import { useWide } from '../common/pane';
-import { space } from '../common/theme';
+import { Figure, FigureRow } from '../ui/Figure';
+import { Cells, Column, Display, Panel } from '../ui/Layout';
+import { useWide } from '../screen/pane';
+import { space } from '../ui/theme';
 import { WeekChart } from './WeekChart';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Dashboard } from '../../api/report/dashboard';
-import { useFormat } from '../common/business';
-import { Key } from '../common/Key';
-import { Row } from '../common/Layout';
+import { useFormat } from '../books/business';
+import { Key } from '../ui/Key';
+import { Row } from '../ui/Layout';
 
 // Each is as wide as its words need, so that an amount is not split from its count.
 const PROMPT = { tone: 'warning', shape: 'small', style: { flexGrow: 1, flexShrink: 1 } } as const;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { BARE_CHART } from '../common/bareChart';
-import { useColors } from '../common/theme';
+import { BARE_CHART } from '../ui/bareChart';
+import { useColors } from '../ui/theme';
 
 const GAP = 8;
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Dashboard } from '../../api/report/dashboard';
-import { useFormat } from '../common/business';
-import { Column } from '../common/Layout';
-import { Measured } from '../common/Measured';
-import { onDemand } from '../common/onDemand';
-import { Text } from '../common/Text';
+import { useFormat } from '../books/business';
+import { Column } from '../ui/Layout';
+import { Measured } from '../ui/Measured';
+import { onDemand } from '../ui/onDemand';
+import { Text } from '../ui/Text';
 
 const WeekBars = onDemand(async () => (await import('./WeekBars')).WeekBars);
 

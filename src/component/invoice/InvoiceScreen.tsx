@@ -6,17 +6,17 @@ import { shareInvoice } from '../../api/invoice/shareInvoice';
 import { invoiceDocument } from '../../api/invoice/template';
 import { FREE_PDFS, getPlan, type Plan } from '../../api/pro/limits';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRead } from '../common/books';
-import { useFormat } from '../common/business';
-import { Key } from '../common/Key';
-import { Column } from '../common/Layout';
-import { Notice } from '../common/Notice';
-import { RecordScreen } from '../common/RecordScreen';
-import { Screen } from '../common/Screen';
-import { Text } from '../common/Text';
-import { PINNED_SCALE, space } from '../common/theme';
-import { SAVE_FAILED } from '../common/useSave';
-import { useJob } from '../transfer/useJob';
+import { useRead } from '../books/books';
+import { useFormat } from '../books/business';
+import { Key } from '../ui/Key';
+import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { RecordScreen } from '../screen/RecordScreen';
+import { Screen } from '../screen/Screen';
+import { Text } from '../ui/Text';
+import { PINNED_SCALE, space } from '../ui/theme';
+import { SAVE_FAILED } from '../form/useSave';
+import { useJob } from '../job/useJob';
 import { InvoicePreview } from './InvoicePreview';
 
 /** What sharing will cost, or keep. */

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import type { ItemFields, ItemInput } from '../../api/item/item';
-import { useFormat } from '../common/business';
-import { FormNumber, FormText, FormToggle } from '../common/form';
-import { Cells, Panel } from '../common/Layout';
+import { useFormat } from '../books/business';
+import { FormNumber, FormText, FormToggle } from '../form/form';
+import { Cells, Panel } from '../ui/Layout';
 import { ScanBarcodeKey } from '../scanner/ScanBarcodeKey';
 import { PriceFields } from './PriceFields';
 import { quantityWidth } from './quantityWidth';

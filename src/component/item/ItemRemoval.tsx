@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { ItemDetail } from '../../api/item/findItems';
 import { deleteItem, setItemArchived } from '../../api/item/saveItem';
-import { useAsk } from '../common/ask';
-import { Key } from '../common/Key';
-import { Cells } from '../common/Layout';
-import { useToast } from '../common/toast';
-import { useSave } from '../common/useSave';
+import { useAsk } from '../screen/ask';
+import { Key } from '../ui/Key';
+import { Cells } from '../ui/Layout';
+import { useToast } from '../screen/toast';
+import { useSave } from '../form/useSave';
 
 interface Props {
   item: ItemDetail;

@@ -4,16 +4,16 @@ import type { NameCursor } from '../../api/database/fragments';
 import { listItems, type ItemFilter } from '../../api/item/findItems';
 import type { Item } from '../../api/item/item';
 import type { ScreenProps } from '../../navigation/routes';
-import { Choices } from '../common/Choices';
-import { EmptyState } from '../common/EmptyState';
-import { Key } from '../common/Key';
-import { ListAndDetail } from '../common/ListAndDetail';
-import { PagedList } from '../common/PagedList';
-import { Screen } from '../common/Screen';
-import { Toolbar } from '../common/Toolbar';
+import { Choices } from '../ui/Choices';
+import { EmptyState } from '../ui/EmptyState';
+import { Key } from '../ui/Key';
+import { ListAndDetail } from '../screen/ListAndDetail';
+import { PagedList } from '../screen/PagedList';
+import { Screen } from '../screen/Screen';
+import { Toolbar } from '../ui/Toolbar';
 import { ItemFinder } from '../scanner/ItemFinder';
 import { ItemEditor } from './ItemEditScreen';
-import { ItemRow } from './ItemRow';
+import { ItemRow } from '../scanner/ItemListRow';
 
 const FILTERS = [
   { value: 'all', label: 'All' },

@@ -3,10 +3,10 @@ import { useWatch, type Control } from 'react-hook-form';
 import { itemSchema, type ItemFields, type ItemInput } from '../../api/item/item';
 import { cartTotals } from '../../api/sale/cart';
 import { ONE } from '../../api/value/units';
-import { useSettings } from '../common/business';
-import { FigureRow } from '../common/Figure';
-import { FormNumber } from '../common/form';
-import { Cells } from '../common/Layout';
+import { useSettings } from '../books/business';
+import { FigureRow } from '../ui/Figure';
+import { FormNumber } from '../form/form';
+import { Cells } from '../ui/Layout';
 
 interface Props {
   control: Control<ItemInput, unknown, ItemFields>;

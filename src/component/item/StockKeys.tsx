@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Key } from '../common/Key';
-import { Cells } from '../common/Layout';
-import { Text } from '../common/Text';
+import { Key } from '../ui/Key';
+import { Cells } from '../ui/Layout';
+import { Text } from '../ui/Text';
 
 interface Props {
   id: number;

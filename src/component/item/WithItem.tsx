@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { getItem, type ItemDetail } from '../../api/item/findItems';
-import { useRead } from '../common/books';
-import { RecordScreen } from '../common/RecordScreen';
+import { useRead } from '../books/books';
+import { RecordScreen } from '../screen/RecordScreen';
 
 interface Props {
   id: number;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FREE_ITEMS, FREE_PDFS, FREE_REPORT_DAYS, type Limit } from '../../api/pro/limits';
-import { Icon, type IconName } from '../common/Icon';
-import { Column, Panel, Row } from '../common/Layout';
-import { Text } from '../common/Text';
-import { radius, space, themed, useColors } from '../common/theme';
+import { Icon, type IconName } from '../ui/Icon';
+import { Column, Panel, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { radius, space, themed, useColors } from '../ui/theme';
 
 interface Benefit {
   icon: IconName;

@@ -1,8 +1,8 @@
 import { createContext, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { createBilling, type Billing } from '../../api/pro/billing';
-import { useBooks } from '../common/books';
-import { useRequired } from '../common/required';
+import { useBooks } from '../books/books';
+import { useRequired } from '../books/required';
 
 const BillingContext = createContext<Billing | null>(null);
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Key } from '../common/Key';
-import { Cells } from '../common/Layout';
+import { Key } from '../ui/Key';
+import { Cells } from '../ui/Layout';
 
 export function LegalLinks(): ReactElement {
   const navigation = useNavigation();

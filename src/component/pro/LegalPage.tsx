@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { Key } from '../common/Key';
-import { Panel, Section } from '../common/Layout';
-import { Screen } from '../common/Screen';
-import { Text } from '../common/Text';
-import { useToast } from '../common/toast';
+import { Key } from '../ui/Key';
+import { Panel, Section } from '../ui/Layout';
+import { Screen } from '../screen/Screen';
+import { Text } from '../ui/Text';
+import { useToast } from '../screen/toast';
 import type { LegalText } from './legalText';
 
 interface Props {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { Offer } from '../../api/pro/offer';
-import { Display, Row } from '../common/Layout';
-import { Text } from '../common/Text';
-import { space, typography, useColors } from '../common/theme';
+import { Display, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { space, typography, useColors } from '../ui/theme';
 
 interface Props {
   /** Undefined while it loads, and null if the store is unavailable. */

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { Outcome } from '../../api/pro/outcome';
-import { Notice } from '../common/Notice';
+import { Notice } from '../ui/Notice';
 
 type Action = 'buy' | 'restore';
 

@@ -4,10 +4,10 @@ import { salesByDay, salesByItem, type Report } from '../../api/report/report';
 import type { Books } from '../../api/books';
 import type { Page } from '../../api/database/page';
 import type { Day } from '../../api/value/day';
-import { useFormat } from '../common/business';
-import { EmptyState } from '../common/EmptyState';
-import { ListRow } from '../common/ListRow';
-import { PagedList } from '../common/PagedList';
+import { useFormat } from '../books/business';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { PagedList } from '../screen/PagedList';
 
 export type By = 'item' | 'day';
 

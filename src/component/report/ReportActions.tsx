@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { exportReport } from '../../api/report/exportReport';
 import type { DayRange, Period } from '../../api/value/day';
-import { Key } from '../common/Key';
-import { Cells } from '../common/Layout';
-import { JobProgress } from '../transfer/JobProgress';
-import { useJob } from '../transfer/useJob';
+import { Key } from '../ui/Key';
+import { Cells } from '../ui/Layout';
+import { JobProgress } from '../job/JobProgress';
+import { useJob } from '../job/useJob';
 
 const WORDS = { label: 'Exporting the report', failure: "Couldn't export the report; try again" };
 

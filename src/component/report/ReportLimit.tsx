@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FREE_REPORT_DAYS } from '../../api/pro/limits';
-import { EmptyState } from '../common/EmptyState';
-import { Key } from '../common/Key';
+import { EmptyState } from '../ui/EmptyState';
+import { Key } from '../ui/Key';
 
 interface Props {
   /** The dates that were asked for, in words. */

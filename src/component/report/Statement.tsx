@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { ProfitAndLoss } from '../../api/report/profit';
-import { useFormat } from '../common/business';
-import { FigureRow } from '../common/Figure';
-import { Column, Divider, Panel } from '../common/Layout';
-import { Text } from '../common/Text';
-import { space, themed } from '../common/theme';
+import { useFormat } from '../books/business';
+import { FigureRow } from '../ui/Figure';
+import { Column, Divider, Panel } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { space, themed } from '../ui/theme';
 
 /** Profit and loss, and beneath it the two sums that are not profit. */
 export function Statement({ statement }: { statement: ProfitAndLoss }): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { BarChart } from 'react-native-gifted-charts';
 import type { Bucket } from '../../api/report/trend';
 import type { Money } from '../../api/value/units';
-import { BARE_CHART } from '../common/bareChart';
-import { useColors, type Colors } from '../common/theme';
+import { BARE_CHART } from '../ui/bareChart';
+import { useColors, type Colors } from '../ui/theme';
 
 const WIDEST_BAR = 40;
 /** The least height of a part that is not zero, so that a small loss still shows. */

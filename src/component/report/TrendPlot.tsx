@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Bucket, Trend } from '../../api/report/trend';
-import { useFormat } from '../common/business';
-import { Column, Row } from '../common/Layout';
-import { Text } from '../common/Text';
-import { themed } from '../common/theme';
+import { useFormat } from '../books/business';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { themed } from '../ui/theme';
 import { TrendBars } from './TrendBars';
 import { axisLabel, describeTrend } from './trendText';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { setSalePaid, voidSale } from '../../api/sale/changeSale';
 import type { Sale } from '../../api/sale/findSales';
 import { hasOpenCart } from '../../api/sale/openCart';
-import { useAsk } from '../common/ask';
-import { Key } from '../common/Key';
-import { Cells } from '../common/Layout';
-import { useSave } from '../common/useSave';
+import { useAsk } from '../screen/ask';
+import { Key } from '../ui/Key';
+import { Cells } from '../ui/Layout';
+import { useSave } from '../form/useSave';
 
 interface Props {
   sale: Sale;

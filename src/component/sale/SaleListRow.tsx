@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import type { SaleRow } from '../../api/sale/findSales';
-import { useFormat } from '../common/business';
-import { ListRow } from '../common/ListRow';
+import { useFormat } from '../books/business';
+import { ListRow } from '../ui/ListRow';
 import { STATUS_BADGES } from './labels';
 
 interface Props {

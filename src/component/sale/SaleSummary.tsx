@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Sale } from '../../api/sale/findSales';
 import { dayOf } from '../../api/value/day';
-import { Badge } from '../common/Badge';
-import { useFormat } from '../common/business';
-import { Figure, FigureRow } from '../common/Figure';
-import { Column, Display, Divider, Panel, Row } from '../common/Layout';
-import { Text } from '../common/Text';
+import { Badge } from '../ui/Badge';
+import { useFormat } from '../books/business';
+import { Figure, FigureRow } from '../ui/Figure';
+import { Column, Display, Divider, Panel, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
 import { METHOD_LABELS, STATUS_BADGES } from './labels';
 
 interface HeadlineProps {

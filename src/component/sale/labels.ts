@@ -1,5 +1,5 @@
 import type { PaymentMethod, SaleStatus } from '../../api/database/tables';
-import type { BadgeProps } from '../common/Badge';
+import type { BadgeProps } from '../ui/Badge';
 
 export const STATUS_BADGES: Record<SaleStatus, BadgeProps> = {
   paid: { label: 'Paid', tone: 'good' },

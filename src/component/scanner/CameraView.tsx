@@ -12,7 +12,7 @@ import {
   useBarcodeScannerOutput,
   type TargetBarcodeFormat,
 } from 'react-native-vision-camera-barcode-scanner';
-import { Key } from '../common/Key';
+import { Key } from '../ui/Key';
 import { CameraTrouble, Viewfinder, type CameraViewProps } from './Viewfinder';
 
 // A new array would rebuild the native scanner on each render.

@@ -1,7 +1,7 @@
 import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import decoderUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
-import { Key } from '../common/Key';
+import { Key } from '../ui/Key';
 import { CameraTrouble, Viewfinder, type CameraViewProps, type Trouble } from './Viewfinder';
 
 // By default the decoder is fetched from a CDN.

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Item } from '../../api/item/item';
 import type { LookUp } from '../../api/item/lookUp';
-import { useFormat } from '../common/business';
-import { Key } from '../common/Key';
-import { ListRow } from '../common/ListRow';
-import { Notice } from '../common/Notice';
-import { priceText, stockBadge } from '../item/ItemRow';
+import { useFormat } from '../books/business';
+import { Key } from '../ui/Key';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { priceText, stockBadge } from './ItemListRow';
 
 function describe(miss: LookUp): string {
   switch (miss.kind) {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { barcodeProblem } from '../../api/value/barcode';
-import { Key } from '../common/Key';
-import { Notice } from '../common/Notice';
+import { Key } from '../ui/Key';
+import { Notice } from '../ui/Notice';
 import { buzz } from './buzz';
 import { Scanner } from './Scanner';
 

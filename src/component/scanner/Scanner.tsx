@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { watchSightings } from '../../api/item/sightings';
-import { Key } from '../common/Key';
-import { onDemand } from '../common/onDemand';
-import { Screen } from '../common/Screen';
-import { SearchField } from '../common/SearchField';
-import { Sheet } from '../common/Sheet';
+import { Key } from '../ui/Key';
+import { onDemand } from '../ui/onDemand';
+import { Screen } from '../screen/Screen';
+import { SearchField } from '../form/SearchField';
+import { Sheet } from '../screen/Sheet';
 
 // Importing the camera starts it looking for devices, and the browser's decoder is large.
 const CameraView = onDemand(async () => (await import('./CameraView')).CameraView);

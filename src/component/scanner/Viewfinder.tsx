@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { EmptyState } from '../common/EmptyState';
-import { Key } from '../common/Key';
-import { radius, space, themed } from '../common/theme';
+import { EmptyState } from '../ui/EmptyState';
+import { Key } from '../ui/Key';
+import { radius, space, themed } from '../ui/theme';
 
 /** What the phone's camera and the browser's have in common. */
 export interface CameraViewProps {

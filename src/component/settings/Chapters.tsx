@@ -1,12 +1,12 @@
 import { useRef, useState, type ComponentRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type NativeScrollEvent } from 'react-native';
 import { sum } from '../../api/value/exact';
-import { Choices } from '../common/Choices';
-import { Column } from '../common/Layout';
-import { useWide } from '../common/pane';
-import { Scroll } from '../common/Scroll';
-import { space } from '../common/theme';
-import { Toolbar } from '../common/Toolbar';
+import { Choices } from '../ui/Choices';
+import { Column } from '../ui/Layout';
+import { useWide } from '../screen/pane';
+import { Scroll } from '../screen/Scroll';
+import { space } from '../ui/theme';
+import { Toolbar } from '../ui/Toolbar';
 
 interface Chapter {
   label: string;

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { CURRENCIES, findCurrency } from '../../api/value/currency';
 import { fold } from '../../api/value/search';
-import { Choices } from '../common/Choices';
-import { FormText, type Bound } from '../common/form';
-import { Column } from '../common/Layout';
+import { Choices } from '../ui/Choices';
+import { FormText, type Bound } from '../form/form';
+import { Column } from '../ui/Layout';
 
 const SUGGESTIONS = 4;
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Linking, Platform } from 'react-native';
-import { useBooks, useRead } from '../common/books';
-import { Key } from '../common/Key';
-import { Panel, Section } from '../common/Layout';
-import { Notice } from '../common/Notice';
-import { useToast } from '../common/toast';
-import { Toggle } from '../common/Toggle';
+import { useBooks, useRead } from '../books/books';
+import { Key } from '../ui/Key';
+import { Panel, Section } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { useToast } from '../screen/toast';
+import { Toggle } from '../ui/Toggle';
 import type { SectionProps } from './SettingsSections';
 
 function Blocked() {

@@ -8,16 +8,16 @@ import {
   type SettingsFields,
   type SettingsInput,
 } from '../../api/settings/saveSettings';
-import { useSettings } from '../common/business';
-import { changedValues } from '../common/form';
-import { Key } from '../common/Key';
-import { useLeaveGuard } from '../common/leaving';
-import { useWide } from '../common/pane';
-import { Screen } from '../common/Screen';
-import { useToast } from '../common/toast';
-import { useSave } from '../common/useSave';
+import { useSettings } from '../books/business';
+import { changedValues } from '../form/form';
+import { Key } from '../ui/Key';
+import { useLeaveGuard } from '../screen/leaving';
+import { useWide } from '../screen/pane';
+import { Screen } from '../screen/Screen';
+import { useToast } from '../screen/toast';
+import { useSave } from '../form/useSave';
 import { ProSection } from '../pro/ProSection';
-import { BackupSection } from '../transfer/BackupSection';
+import { BackupSection } from '../backup/BackupSection';
 import { Chapters } from './Chapters';
 import { NotificationSection } from './NotificationSection';
 import { BusinessSection, DataSection, InvoiceSection, TaxSection } from './SettingsSections';

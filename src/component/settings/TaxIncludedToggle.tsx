@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
-import { FormToggle, type Bound } from '../common/form';
+import { FormToggle, type Bound } from '../form/form';
 
 export function TaxIncludedToggle<Values extends FieldValues, Output>(
   bound: Bound<Values, Output>,

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { deleteCustomer, isOnOpenCart, REMOVED_CUSTOMER } from '../../api/customer/customers';
+import type { CustomerDetail } from '../../api/customer/findCustomers';
+import { useAsk } from '../screen/ask';
+import { useFormat } from '../books/business';
+import { Key } from '../ui/Key';
+import { Cells } from '../ui/Layout';
+import { useClose } from '../screen/pane';
+import { useToast } from '../screen/toast';
+import { useSave } from '../form/useSave';
+
+export function CustomerActions({ customer }: { customer: CustomerDetail }): ReactElement {
+  const { id, name, unpaid } = customer;
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const ask = useAsk();
+  const toast = useToast();
+  const close = useClose();
+  const { save } = useSave();
+
+  const remove = () =>
+    save(async books => {
+      const paragraphs = [
+        `The name, contact details and notes of ${name} are wiped. This can't be undone.`,
+        `Their sales stay, under "${REMOVED_CUSTOMER}". Invoices already issued keep their copy of the details.`,
+        unpaid > 0 && `They still owe you ${format.money(unpaid)}.`,
+        (await isOnOpenCart(books, id)) && 'They are also taken off the sale you have open.',
+      ];
+      const answer = await ask({
+        title: 'Delete this customer?',
+        text: paragraphs.filter(Boolean).join('\n\n'),
+        answers: [{ label: 'Delete', tone: 'danger' }],
+      });
+      if (answer) {
+        await deleteCustomer(books, id);
+        toast('Customer deleted');
+        close();
+      }
+    });
+
+  return (
+    <Cells min={100}>
+      <Key
+        label="Edit"
+        icon="pencil-outline"
+        shape="small"
+        onPress={() => navigate('CustomerEdit', { id })}
+      />
+      <Key label="Delete" icon="trash-can-outline" tone="danger" shape="small" onPress={remove} />
+    </Cells>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { callUrl, emailUrl } from '../../api/customer/contact';
+import type { Customer } from '../../api/customer/findCustomers';
+import { Key } from '../ui/Key';
+import { Column, Panel, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { useToast } from '../screen/toast';
+
+// Worded for iOS, which also reports a failure when the owner cancels its "Call?" question.
+const NO_CALL = "The call didn't start. This device may not be able to make calls";
+const NO_EMAIL = 'No email app is set up on this device';
+
+function Detail({ label, text, children }: { label: string; text: string; children?: ReactNode }) {
+  return text === '' ? null : (
+    <Row>
+      <Column fill>
+        <Text variant="label" color="muted">
+          {label}
+        </Text>
+        <Text selectable>{text}</Text>
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+export function CustomerContact({ customer }: { customer: Customer }): ReactElement | null {
+  const { phone, email, address, notes } = customer;
+  const toast = useToast();
+  const open = (url: string, failure: string) => Linking.openURL(url).catch(() => toast(failure));
+  const call = callUrl(phone);
+  if (!phone && !email && !address && !notes) {
+    return null;
+  }
+  return (
+    <Panel>
+      <Detail label="Phone" text={phone}>
+        {call && (
+          <Key label="Call" icon="phone-outline" shape="icon" onPress={() => open(call, NO_CALL)} />
+        )}
+      </Detail>
+      <Detail label="Email" text={email}>
+        <Key
+          label="Send email"
+          icon="email-outline"
+          shape="icon"
+          onPress={() => open(emailUrl(email), NO_EMAIL)}
+        />
+      </Detail>
+      <Detail label="Address" text={address} />
+      <Detail label="Notes" text={notes} />
+    </Panel>
+  );
+}

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Contents } from '../../api/transfer/backup/contents';
+import type { CheckedBackup } from '../../api/transfer/backup/restoreBackup';
+import type { Format } from '../../api/value/format';
+import { ONE } from '../../api/value/units';
+import { useFormat } from '../books/business';
+import { useLargeText } from '../ui/largeText';
+import { Display, Divider, Panel, Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { useMoment } from '../date/useMoment';
+
+const count =
+  (field: 'sales' | 'items' | 'customers' | 'expenses') => (contents: Contents, format: Format) =>
+    format.quantity(contents[field] * ONE);
+
+const FACTS: Record<string, (contents: Contents, format: Format) => string> = {
+  Sales: count('sales'),
+  Items: count('items'),
+  Customers: count('customers'),
+  Expenses: count('expenses'),
+  'Last sale': ({ lastSaleDay }, format) => (lastSaleDay ? format.day(lastSaleDay) : 'None'),
+};
+
+interface FactProps {
+  label: string;
+  inBackup: string;
+  /** Null if there are no books on the device to compare with. */
+  now: string | null;
+}
+
+/** The two columns, which move under their label together when the text is large. */
+function Pair({ now, inBackup }: Omit<FactProps, 'label'>) {
+  const large = useLargeText();
+  return (
+    <Row style={large ? styles.under : styles.beside}>
+      {now !== null && (
+        <Text variant="label" color="muted" align="right" style={styles.cell}>
+          {now}
+        </Text>
+      )}
+      <Text variant="label" align="right" style={styles.cell}>
+        {inBackup}
+      </Text>
+    </Row>
+  );
+}
+
+function Fact({ label, inBackup, now }: FactProps) {
+  const name = `${label}: ${inBackup} in the backup${now === null ? '' : `, ${now} now`}`;
+  return (
+    <Row wrap accessible role="group" aria-label={name} style={styles.row}>
+      <Text variant="label" color="muted" style={styles.label}>
+        {label}
+      </Text>
+      <Pair now={now} inBackup={inBackup} />
+    </Row>
+  );
+}
+
+/** What a backup holds, beside what it would replace. */
+export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElement {
+  const { contents, replaces, madeAt, copy } = backup;
+  const format = useFormat();
+  const moment = useMoment();
+  return (
+    <>
+      <Display gap="xs" accessible>
+        <Text variant="label" color="glowMuted">
+          {`${copy ? 'Safety copy' : 'Backup'} of ${moment(madeAt)}`}
+        </Text>
+        <Text variant="title" color="glow" maxFontSizeMultiplier={1.3}>
+          {contents.business}
+        </Text>
+      </Display>
+      <Panel>
+        {replaces && (
+          <>
+            <Row aria-hidden style={styles.row}>
+              <Pair now="Now" inBackup="Backup" />
+            </Row>
+            <Divider />
+          </>
+        )}
+        {Object.entries(FACTS).map(([label, text]) => (
+          <Fact
+            key={label}
+            label={label}
+            inBackup={text(contents, format)}
+            now={replaces && text(replaces, format)}
+          />
+        ))}
+      </Panel>
+      {replaces && (
+        <Notice
+          tone="warning"
+          text={`This replaces all the books and settings on this device. A safety copy is kept, so you can go back.`}
+        />
+      )}
+      <Text variant="caption" color="muted">
+        {replaces
+          ? 'Your plan stays as it is, and invoice numbers never go backwards.'
+          : 'Pro is not part of a backup. If you have it, tap Restore purchases in Settings afterwards.'}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', rowGap: 0 },
+  label: { flexGrow: 1 },
+  beside: { width: '67%' },
+  under: { width: '100%' },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,119 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { inOrder, type Day, type DayRange } from '../../api/value/day';
+import {
+  CALENDAR,
+  dayPattern,
+  OUTSIDE_CALENDAR,
+  readDay,
+  writeDay,
+} from '../../api/value/typedDay';
+import { useFormat, useToday } from '../books/business';
+import { Field } from '../form/Field';
+import { Key } from '../ui/Key';
+import { Cells } from '../ui/Layout';
+import { Months } from './Months';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
+import { Toolbar } from '../ui/Toolbar';
+
+export interface CalendarProps {
+  mode: 'single' | 'range';
+  value: DayRange;
+  latest?: Day;
+  /** A single day comes as a range of one. */
+  onPick: (range: DayRange) => void;
+  onClose: () => void;
+}
+
+type End = keyof DayRange;
+type Reading = { day?: Day; problem?: string };
+
+/**
+ * Picks a day or a range, by tapping or by typing. The fields are ours because the date library's
+ * own roll 31 February into March, and keep the old date when the new one cannot be read.
+ */
+export function Calendar({ mode, value, latest, onPick, onClose }: CalendarProps): ReactElement {
+  const format = useFormat();
+  const today = useToday();
+  const { tag } = format.locale;
+  const pattern = useMemo(() => dayPattern(tag), [tag]);
+  const written = ({ from, to }: DayRange) => ({
+    from: writeDay(from, pattern),
+    to: writeDay(to, pattern),
+  });
+  const [texts, setTexts] = useState(() => written(value));
+  const [checked, setChecked] = useState(false);
+  const [month, setMonth] = useState(value.from.slice(0, 7));
+  const single = mode === 'single';
+
+  const read = (text: string): Reading => {
+    const day = readDay(text, pattern, today);
+    if (!day) {
+      return { problem: `Enter a date like ${writeDay(today, pattern)}` };
+    }
+    if (day < CALENDAR.from || day > CALENDAR.to) {
+      return { problem: OUTSIDE_CALENDAR };
+    }
+    return latest && day > latest ? { problem: `Can't be after ${format.day(latest)}` } : { day };
+  };
+  // Between a range's first tap and its second, it is that one day.
+  const halfway = !single && texts.to === '';
+  const first = read(texts.from);
+  const ends = { from: first, to: single || halfway ? first : read(texts.to) };
+  const range =
+    ends.from.day && ends.to.day ? inOrder({ from: ends.from.day, to: ends.to.day }) : null;
+
+  const finish = (picked: DayRange) => {
+    onClose();
+    onPick(picked);
+  };
+  const apply = () => (range ? finish(range) : setChecked(true));
+  const tap = (day: Day) => {
+    if (single) {
+      finish({ from: day, to: day });
+    } else if (halfway && first.day) {
+      setTexts(written(inOrder({ from: first.day, to: day })));
+    } else {
+      setTexts({ from: writeDay(day, pattern), to: '' });
+    }
+  };
+  const field = (end: End, label: string) => {
+    const awaited = end === 'to' && halfway;
+    const { day, problem }: Reading = awaited ? {} : ends[end];
+    return (
+      <Field
+        label={label}
+        value={texts[end]}
+        placeholder={pattern.order.join(pattern.mark)}
+        inputMode="decimal"
+        autoComplete="off"
+        selectTextOnFocus
+        // A blank hint keeps the months from moving while a date is half typed.
+        hint={awaited ? 'Tap the last day' : day ? format.day(day) : ' '}
+        error={checked ? problem : undefined}
+        onChangeText={text => setTexts({ ...texts, [end]: text })}
+        onBlur={() => end === 'from' && day && setMonth(day.slice(0, 7))}
+        onSubmitEditing={apply}
+      />
+    );
+  };
+
+  const title = single ? 'Choose a date' : 'Choose dates';
+  return (
+    <Sheet label={title} onClose={onClose}>
+      <Screen
+        title={title}
+        scroll={false}
+        footer={<Key label="Apply" tone="main" shape="large" onPress={apply} />}
+      >
+        <Toolbar>
+          <Cells min={120}>
+            {field('from', single ? 'Date' : 'From')}
+            {!single && field('to', 'To')}
+          </Cells>
+        </Toolbar>
+        <Months key={month} marked={range ?? value} latest={latest} onTap={tap} />
+      </Screen>
+    </Sheet>
+  );
+}

@@ -1,0 +1,151 @@
+import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { TextInput as NativeInput, TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { useAnnounce } from '../ui/announce';
+import { useLargeText } from '../ui/largeText';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { radius, space, TARGET, themed, typography, useColors } from '../ui/theme';
+
+export type InputRef = ComponentRef<typeof NativeInput>;
+
+export interface LabelProps {
+  label: string;
+  /** Shown under the field, until an error takes its place. */
+  hint?: string;
+  error?: string;
+}
+
+export function FieldError({ error }: { error?: string }): ReactNode {
+  useAnnounce(error);
+  return error ? (
+    <Text variant="label" color="danger" role="alert" aria-live="polite">
+      {error}
+    </Text>
+  ) : null;
+}
+
+/** A label above any control, and its hint or error below. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  children,
+}: LabelProps & { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="xs">
+      <Text variant="label" color="muted" aria-hidden>
+        {label}
+      </Text>
+      {children}
+      <FieldError error={error} />
+      {hint && !error ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+type InputProps = Pick<
+  TextInputProps,
+  | 'value'
+  | 'onChangeText'
+  | 'onBlur'
+  | 'onSubmitEditing'
+  | 'placeholder'
+  | 'inputMode'
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'autoFocus'
+  | 'multiline'
+  | 'readOnly'
+  | 'selectTextOnFocus'
+>;
+
+export interface FieldProps extends LabelProps, InputProps {
+  /** A currency or unit, shown inside the field. */
+  suffix?: string;
+  /** A key beside the field. */
+  action?: ReactNode;
+  ref?: Ref<InputRef>;
+}
+
+export function Field({
+  label,
+  hint,
+  error,
+  suffix,
+  action,
+  readOnly = false,
+  ...input
+}: FieldProps): ReactElement {
+  const styles = useStyles();
+  const hintColor = useColors().hint;
+  // Large text leaves room in the field for the digits alone.
+  const inLabel = useLargeText();
+  const inside = inLabel ? '' : suffix;
+  const [suffixWidth, setSuffixWidth] = useState(0);
+  return (
+    <Labelled label={suffix && inLabel ? `${label} in ${suffix}` : label} hint={hint} error={error}>
+      <Row>
+        <Column fill style={styles.box}>
+          <TextInput
+            {...input}
+            mode="outlined"
+            dense
+            // Paper stops at 150% unless it is told.
+            maxFontSizeMultiplier={2}
+            placeholderTextColor={hintColor}
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            error={Boolean(error)}
+            editable={!readOnly}
+            style={[styles.input, input.multiline && styles.multiline, readOnly && styles.readOnly]}
+            contentStyle={[
+              styles.text,
+              input.multiline && styles.multilineText,
+              inside ? { paddingRight: suffixWidth + space.lg } : null,
+            ]}
+            outlineStyle={styles.outline}
+          />
+          {inside ? (
+            <Text
+              variant="label"
+              color="muted"
+              numberOfLines={1}
+              aria-hidden
+              onLayout={({ nativeEvent }) => setSuffixWidth(nativeEvent.layout.width)}
+              style={styles.suffix}
+            >
+              {inside}
+            </Text>
+          ) : null}
+        </Column>
+        {action}
+      </Row>
+    </Labelled>
+  );
+}
+
+const useStyles = themed(colors => ({
+  box: { justifyContent: 'center' },
+  input: {
+    backgroundColor: colors.surface,
+    paddingHorizontal: 0,
+    fontSize: typography.body.fontSize,
+  },
+  readOnly: { backgroundColor: colors.body },
+  multiline: { minHeight: 88 },
+  text: {
+    minHeight: TARGET,
+    paddingLeft: space.md,
+    paddingRight: space.md,
+    fontVariant: ['tabular-nums'],
+  },
+  multilineText: { minHeight: 88, paddingTop: space.md, paddingBottom: space.md },
+  outline: { borderRadius: radius.sm },
+  suffix: { position: 'absolute', right: space.md, maxWidth: '45%', pointerEvents: 'none' },
+}));

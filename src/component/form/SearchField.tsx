@@ -1,0 +1,116 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useImperativeHandle, useRef, useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { TextInput } from 'react-native';
+import type { InputRef } from './Field';
+import { Icon, type IconName } from '../ui/Icon';
+import { Key } from '../ui/Key';
+import { Row } from '../ui/Layout';
+import { useListening, type Listener } from './scannerFocus';
+import { useCovered } from '../screen/Overlay';
+import { radius, space, TARGET, themed, typography, useColors } from '../ui/theme';
+
+interface Props {
+  label: string;
+  placeholder?: string;
+  icon?: IconName;
+  value: string;
+  onChange: (value: string) => void;
+  /** Enter, which a Bluetooth scanner sends after each code. The field keeps the focus. */
+  onEnter?: (value: string) => void;
+  /** Stays ready for a Bluetooth scanner, without raising the on-screen keyboard. */
+  listening?: boolean;
+  /** A key beside the field. */
+  action?: ReactNode;
+  ref?: Ref<Listener>;
+}
+
+export function SearchField({
+  label,
+  placeholder = label,
+  icon = 'magnify',
+  value,
+  onChange,
+  onEnter,
+  listening = false,
+  action,
+  ref,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const input = useRef<InputRef>(null);
+  const [tapped, setTapped] = useState(false);
+  const [hasFocus, setHasFocus] = useState(false);
+  const covered = useCovered();
+  const listen = useListening(input, useIsFocused() && listening && !covered, hasFocus);
+  useImperativeHandle(ref, () => ({ listen }), [listen]);
+  return (
+    <Row>
+      <Row fill gap="xs" style={[styles.box, hasFocus && styles.focused]}>
+        <Icon name={icon} color={colors.muted} />
+        <TextInput
+          ref={input}
+          aria-label={label}
+          placeholder={placeholder}
+          placeholderTextColor={colors.muted}
+          value={value}
+          onChangeText={onChange}
+          onSubmitEditing={({ nativeEvent }) => onEnter?.(nativeEvent.text)}
+          submitBehavior="submit"
+          showSoftInputOnFocus={tapped || !listening}
+          onFocus={() => setHasFocus(true)}
+          onBlur={() => {
+            setHasFocus(false);
+            setTapped(false);
+          }}
+          onTouchStart={() => setTapped(true)}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="search"
+          style={styles.input}
+        />
+        {value !== '' && (
+          <Key
+            label="Clear search"
+            icon="close"
+            shape="icon"
+            tone="quiet"
+            onPress={() => {
+              onChange('');
+              input.current?.focus();
+            }}
+          />
+        )}
+      </Row>
+      {action}
+    </Row>
+  );
+}
+
+const useStyles = themed(colors => ({
+  box: {
+    paddingLeft: space.md,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: colors.main,
+    outlineColor: colors.main,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET,
+    paddingHorizontal: space.xs,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.ink,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

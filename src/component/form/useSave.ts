@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import type { Books } from '../../api/books';
+import { LimitReached } from '../../api/pro/limits';
+import { Refusal } from '../../api/refusal';
+import { useBooks } from '../books/books';
+import { useToast } from '../screen/toast';
+
+export const SAVE_FAILED = "Couldn't save; try again";
+
+interface Saver {
+  /** Runs a write and what follows it. Resolves with whether it went through; it never rejects. */
+  save: (work: (books: Books) => Promise<unknown>) => Promise<boolean>;
+  saving: boolean;
+}
+
+/**
+ * The one way that screens write. A second tap is ignored while the first is saving; a refusal
+ * goes to its field in `form`; a free limit opens the Paywall; the form is always kept.
+ */
+export function useSave<Values extends FieldValues>(
+  form?: Pick<UseFormReturn<Values>, 'setError'>,
+): Saver {
+  const books = useBooks();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const busy = useRef(false);
+  const [saving, setSaving] = useState(false);
+
+  const report = (error: unknown) => {
+    if (error instanceof Refusal && error.field && form) {
+      const { field, message } = error;
+      form.setError(field as FieldPath<Values>, { message }, { shouldFocus: true });
+      return;
+    }
+    Keyboard.dismiss();
+    if (error instanceof LimitReached) {
+      navigation.navigate('Paywall', { limit: error.limit });
+    } else {
+      toast(error instanceof Refusal ? error.message : SAVE_FAILED);
+    }
+  };
+
+  const save: Saver['save'] = async work => {
+    if (busy.current) {
+      return false;
+    }
+    busy.current = true;
+    setSaving(true);
+    try {
+      await work(books);
+      return true;
+    } catch (error) {
+      report(error);
+      return false;
+    } finally {
+      busy.current = false;
+      setSaving(false);
+    }
+  };
+  return { save, saving };
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FREE_ITEMS } from '../../api/pro/limits';
+import type { Readable } from '../../api/transfer/import/preview';
+import { useFormat } from '../books/business';
+import { Key } from '../ui/Key';
+import { Cells } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+const HELD = {
+  encoding: 'Choose the encoding first',
+  columns: 'Choose the columns first',
+  answer: 'Answer the question first',
+  items: 'Nothing to import',
+};
+
+interface Props {
+  preview: Readable;
+  onImport: () => void;
+}
+
+export function ImportKeys({ preview: { reading, plan }, onImport }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const { add, update, overLimit } = plan.counts;
+  const count = add + update;
+
+  if (reading.hold || overLimit === 0) {
+    const ready = count > 0 ? `Import ${format.count(count, 'item')}` : 'Nothing to import';
+    return (
+      <Key
+        label={reading.hold ? HELD[reading.hold.needs] : ready}
+        tone="main"
+        shape="large"
+        disabled={reading.hold !== null || count === 0}
+        onPress={onImport}
+      />
+    );
+  }
+  return (
+    <>
+      <Text variant="label" align="center" maxFontSizeMultiplier={1.3}>
+        {`The free plan holds ${FREE_ITEMS} items.`}
+      </Text>
+      <Cells>
+        {count > 0 && (
+          <Key
+            label={`Import the ${format.count(count, 'that fits', 'that fit')}`}
+            shape="large"
+            onPress={onImport}
+          />
+        )}
+        <Key
+          label="Upgrade"
+          tone="main"
+          shape="large"
+          onPress={() => navigate('Paywall', { limit: 'items' })}
+        />
+      </Cells>
+    </>
+  );
+}

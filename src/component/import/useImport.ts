@@ -1,0 +1,83 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { importItems } from '../../api/transfer/import/importItems';
+import {
+  openPreview,
+  revisePreview,
+  type Decisions,
+  type Preview,
+} from '../../api/transfer/import/preview';
+import type { Routes } from '../../navigation/routes';
+import { useFormat } from '../books/business';
+import { useLeaveGuard } from '../screen/leaving';
+import { useToast } from '../screen/toast';
+import { useJob, type JobState } from '../job/useJob';
+import { doneText } from './words';
+
+export type Revise = (changes: Partial<Decisions>) => void;
+
+interface Importer {
+  preview: Preview | null;
+  /** How many files have been opened, so that each starts at its top. */
+  picks: number;
+  job: JobState;
+  pick: () => void;
+  revise: Revise;
+  start: () => void;
+}
+
+const READING = { label: 'Reading the file', failure: "Couldn't read the file; try again" };
+const IMPORTING = {
+  label: 'Importing',
+  failure: "Couldn't save; try again. Nothing was imported.",
+};
+
+/** A change shows only once its preview is ready, so what is imported is always what is shown. */
+export function useImport(): Importer {
+  const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
+  const format = useFormat();
+  const toast = useToast();
+  const job = useJob();
+  const [preview, setPreview] = useState<Preview | null>(null);
+  const [picks, setPicks] = useState(0);
+  const leave = useLeaveGuard(preview?.corrections.columns !== undefined);
+
+  const pick = () =>
+    job.run(READING, async (books, progress) => {
+      const file = await books.device.files.pick();
+      if (file) {
+        setPreview(await openPreview(books, file, progress));
+        setPicks(count => count + 1);
+      }
+    });
+
+  const revise: Revise = changes =>
+    preview &&
+    job.run(READING, async (books, progress) =>
+      setPreview(await revisePreview(books, preview, changes, progress)),
+    );
+
+  const start = () =>
+    preview?.sheet &&
+    job.run(IMPORTING, async (books, progress) => {
+      const { reading, choices, plan } = preview;
+      const onlyWhatFits = plan.counts.overLimit > 0;
+      const counts = await importItems(books, reading, { ...choices, onlyWhatFits }, progress);
+      toast(doneText(counts, format));
+      leave(() => navigation.popTo('Items'));
+    });
+
+  // Back from the Paywall, more rows may fit.
+  const latest = useRef(revise);
+  useEffect(() => {
+    latest.current = revise;
+  });
+  useFocusEffect(
+    useCallback(() => {
+      latest.current({});
+    }, []),
+  );
+
+  return { preview, picks, job, pick, revise, start };
+}

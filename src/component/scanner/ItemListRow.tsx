@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { isLow, type Item } from '../../api/item/item';
+import type { Format } from '../../api/value/format';
+import type { BadgeProps } from '../ui/Badge';
+import { useFormat } from '../books/business';
+import { ListRow } from '../ui/ListRow';
+
+export function stockBadge(item: Item): BadgeProps | undefined {
+  if (item.archived) {
+    return { label: 'Archived', tone: 'neutral' };
+  }
+  if (item.quantity < 0) {
+    return { label: 'Oversold', tone: 'danger' };
+  }
+  return isLow(item) ? { label: 'Low', tone: 'warning' } : undefined;
+}
+
+export function priceText({ salePrice, unit }: Item, format: Format): string {
+  return format.money(salePrice) + (unit && `/${unit}`);
+}
+
+interface Props {
+  item: Item;
+  selected: boolean;
+  onOpen: (id: number) => void;
+}
+
+export const ItemRow = memo(function ItemRow({ item, selected, onOpen }: Props) {
+  const format = useFormat();
+  const stock = item.tracked
+    ? `${format.quantity(item.quantity, item.unit)} in stock`
+    : 'Not tracked';
+  return (
+    <ListRow
+      title={item.name}
+      detail={item.sku ? `${stock} · ${item.sku}` : stock}
+      badge={stockBadge(item)}
+      value={format.money(item.salePrice)}
+      valueDetail={item.unit && `per ${item.unit}`}
+      selected={selected}
+      onPress={() => onOpen(item.id)}
+    />
+  );
+});

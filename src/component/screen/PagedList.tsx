@@ -1,0 +1,97 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Books } from '../../api/books';
+import type { Page } from '../../api/database/page';
+import { useBooks } from '../books/books';
+import { Column } from '../ui/Layout';
+import { ReadFailed } from '../ui/Loaded';
+import { Scroll } from './Scroll';
+import { space } from '../ui/theme';
+
+/** What every FlashList here shares. Rows that are added must push others down, not hide above. */
+export const listDefaults = {
+  renderScrollComponent: Scroll,
+  // Without it the browser reports only the start and end of a scroll, and rows go blank between.
+  scrollEventThrottle: 16,
+  // The phones' default. The browser's is twice this, which each search result would redraw.
+  drawDistance: 250,
+  // A list opens with one layout pass for each batch of rows, two by default.
+  overrideProps: { initialDrawBatchSize: 12 },
+  keyboardShouldPersistTaps: 'handled',
+  maintainVisibleContentPosition: { disabled: true },
+  contentContainerStyle: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+} as const;
+
+interface Props<Row, Cursor> {
+  /** Must hold all that `read` depends on. */
+  queryKey: readonly unknown[];
+  read: (books: Books, cursor: Cursor | null) => Promise<Page<Row, Cursor>>;
+  row: (row: Row) => ReactElement;
+  empty: ReactElement;
+  header?: ReactElement;
+  columns?: number;
+}
+
+const keyOf = ({ id }: { id: number | string }) => String(id);
+
+type RowsProps<Row> = FlashListProps<Row> & { ref: Ref<FlashListRef<Row>>; waiting: boolean };
+
+function DrawRows<Row>({ waiting: _, ...list }: RowsProps<Row>) {
+  return <FlashList {...list} />;
+}
+
+/** Rows that are `waiting` to be replaced are not drawn again, which would delay the new ones. */
+const Rows = memo(DrawRows, (_, next) => next.waiting) as typeof DrawRows;
+
+/** A list of any length, read a page at a time and kept up to date. */
+export function PagedList<Row extends { id: number | string }, Cursor>({
+  queryKey,
+  read,
+  row,
+  empty,
+  header,
+  columns = 1,
+}: Props<Row, Cursor>): ReactElement {
+  const books = useBooks();
+  const { data, isError, isPlaceholderData, refetch, hasNextPage, fetchNextPage } =
+    useInfiniteQuery({
+      queryKey,
+      queryFn: ({ pageParam }) => read(books, pageParam as Cursor | null),
+      initialPageParam: null as Cursor | null,
+      getNextPageParam: page => page.next,
+      enabled: useIsFocused(),
+      placeholderData: keepPreviousData,
+    });
+  const rows = useMemo(() => data?.pages.flatMap(page => page.rows), [data]);
+  const renderItem = useCallback(({ item }: { item: Row }) => row(item), [row]);
+  const list = useRef<FlashListRef<Row>>(null);
+  const filter = JSON.stringify(queryKey);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+
+  return (
+    <Column fill>
+      <Rows
+        {...listDefaults}
+        ref={list}
+        // A header holds controls, which must answer at once.
+        waiting={isPlaceholderData && !header}
+        data={isError ? [] : rows}
+        numColumns={columns}
+        // A grid's rows cost several times as much to draw.
+        drawDistance={listDefaults.drawDistance / Math.min(columns, 2)}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={header && styles.header}
+        ListEmptyComponent={isError ? <ReadFailed retry={refetch} /> : rows && empty}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: space.md } });

@@ -1,0 +1,92 @@
+import { createContext, useCallback, useEffect, useId, useMemo, useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useAnnounce } from '../ui/announce';
+import { AboveKeyboard } from './keyboard';
+import { useRequired } from '../books/required';
+import { COLUMN, space, TARGET } from '../ui/theme';
+
+type Action = { label: string; onPress: () => void };
+type Show = (text: string, action?: Action) => void;
+
+interface Outlets {
+  toast: { id: number; text: string; action?: Action } | null;
+  /** The outlet that appeared last, so that two panes show a message once. */
+  top: string | undefined;
+  register: (outlet: string) => () => void;
+  dismiss: () => void;
+}
+
+const ShowContext = createContext<Show | null>(null);
+const OutletsContext = createContext<Outlets | null>(null);
+
+/** Shows a passing message, with at most one action such as Undo. */
+export function useToast(): Show {
+  return useRequired(ShowContext);
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Outlets['toast']>(null);
+  const [outlets, setOutlets] = useState<string[]>([]);
+  const count = useRef(0);
+  const show = useCallback<Show>(
+    (text, action) => setToast({ id: ++count.current, text, action }),
+    [],
+  );
+  const register = useCallback((outlet: string) => {
+    setOutlets(all => [...all, outlet]);
+    return () => {
+      setOutlets(all => all.filter(other => other !== outlet));
+      // A message may follow the owner to the next screen, but its action belongs to this one.
+      setToast(current => (current?.action ? null : current));
+    };
+  }, []);
+  useAnnounce(toast?.text);
+  // Timed here, since each screen draws the message anew and would start the time again.
+  useEffect(() => {
+    if (toast) {
+      const timer = setTimeout(() => setToast(null), toast.action ? 7000 : 4000);
+      return () => clearTimeout(timer);
+    }
+  }, [toast]);
+  const value = useMemo(
+    () => ({ toast, top: outlets.at(-1), register, dismiss: () => setToast(null) }),
+    [toast, outlets, register],
+  );
+  return (
+    <ShowContext value={show}>
+      <OutletsContext value={value}>{children}</OutletsContext>
+    </ShowContext>
+  );
+}
+
+/** Sits inside a screen, so that a message is above both the footer's keys and the keyboard. */
+export function ToastOutlet({ spare }: { spare: number }): ReactElement | null {
+  const { toast, top, register, dismiss } = useRequired(OutletsContext);
+  const id = useId();
+  useEffect(() => register(id), [register, id]);
+  if (!toast || top !== id) {
+    return null;
+  }
+  return (
+    <AboveKeyboard spare={spare} style={styles.layer}>
+      <Snackbar
+        key={toast.id}
+        visible
+        duration={Infinity}
+        action={toast.action && { ...toast.action, contentStyle: styles.action }}
+        onDismiss={dismiss}
+        wrapperStyle={styles.wrapper}
+      >
+        {toast.text}
+      </Snackbar>
+    </AboveKeyboard>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  action: { minHeight: TARGET },
+  wrapper: { maxWidth: COLUMN, alignSelf: 'center', paddingBottom: 0, paddingHorizontal: space.sm },
+});

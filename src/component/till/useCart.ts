@@ -1,0 +1,31 @@
+import { useEffect, useReducer, useRef, type Dispatch } from 'react';
+import { changeCart, type Cart, type CartAction } from '../../api/sale/cart';
+import { keepCart } from '../../api/sale/openCart';
+import { useBooks } from '../books/books';
+
+/** The cart being rung up. Each change is stored, so that it survives a restart. */
+export function useCart(initial: Cart): [Cart, Dispatch<CartAction>] {
+  const books = useBooks();
+  const [cart, dispatch] = useReducer(changeCart, initial);
+  const queue = useRef({ stored: initial, latest: initial, storing: false });
+
+  useEffect(() => {
+    const state = queue.current;
+    state.latest = cart;
+    // One write at a time, of the newest cart, so that fast scanning builds no backlog.
+    const store = async () => {
+      state.storing = true;
+      while (state.stored !== state.latest) {
+        state.stored = state.latest;
+        // The cart is still on the screen, and Save reports a full disk.
+        await keepCart(books, state.stored).catch(() => {});
+      }
+      state.storing = false;
+    };
+    if (!state.storing) {
+      store();
+    }
+  }, [books, cart]);
+
+  return [cart, dispatch];
+}
