@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { openBooks, type Books } from './src/api/books';
 import { connect } from './src/api/database/connect';
 import { createDevice } from './src/api/device';
-import { tidyFiles } from './src/api/transfer/tidyFiles';
+import { tidyFiles } from './src/api/backup/tidyFiles';
 import { AppBoundary } from './src/component/app/AppBoundary';
 import { AskProvider } from './src/component/screen/ask';
 import { BooksProvider } from './src/component/app/BooksProvider';

@@ -2,9 +2,9 @@ import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { Refusal } from '../src/api/refusal';
-import { NUMBER_FIELDS, type Mark } from '../src/api/transfer/import/numbers';
-import { readItems } from '../src/api/transfer/import/readItems';
-import { checkSize, readSheet } from '../src/api/transfer/import/sheet';
+import { NUMBER_FIELDS, type Mark } from '../src/api/import/numbers';
+import { readItems } from '../src/api/import/readItems';
+import { checkSize, readSheet } from '../src/api/import/sheet';
 import { ONE } from '../src/api/value/units';
 import { runCommand, typedPath } from './lib/command';
 

@@ -5,9 +5,9 @@ import { getItem } from '../src/api/item/findItems';
 import { BLANK_ITEM } from '../src/api/item/item';
 import { createItem } from '../src/api/item/saveItem';
 import { getSale } from '../src/api/sale/findSales';
-import { startCart } from '../src/api/sale/openCart';
+import { startCart } from '../src/api/till/openCart';
 import { recordSale } from '../src/api/sale/recordSale';
-import { setUpBusiness } from '../src/api/settings/settings';
+import { setUpBusiness } from '../src/api/business/settings';
 import { grantPro } from '../scripts/lib/grantPro';
 import { sqlite } from './sqlite';
 

@@ -2,7 +2,7 @@ import { dumpTables, failAtEachStatement, openShop } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
 import { setSalePaid, voidSale } from '../sale/changeSale';
 import { getSale, listSales, sumSales } from '../sale/findSales';
-import { keepCart, readOpenCart } from '../sale/openCart';
+import { keepCart, readOpenCart } from '../till/openCart';
 import {
   BLANK_CUSTOMER,
   createCustomer,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { write, type Books } from '../books';
 import { check, Refusal } from '../refusal';
-import { readOpenCart, storeCart } from '../sale/openCart';
+import { readOpenCart, storeCart } from '../till/openCart';
 import { emailRule, MAX_NOTES, nameRule, textRule } from '../value/rules';
 import { searchText } from '../value/search';
 import { dialledNumber } from './contact';

@@ -7,7 +7,7 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from 'react-native-notify-kit';
-import { markup } from '../invoice/markup';
+import { markup } from '../value/markup';
 import type { Notifications } from './types';
 
 const allowed = ({ authorizationStatus }: NotificationSettings) =>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Books } from '../books';
 import type { Db } from '../database/tables';
 import { readSale, type SaleDetail } from '../sale/findSales';
-import { readSettings, type Settings } from '../settings/settings';
+import { readSettings, type Settings } from '../business/settings';
 
 const contactSchema = z.object({
   name: z.string(),

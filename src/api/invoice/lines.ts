@@ -1,8 +1,8 @@
 import type { SaleLine } from '../sale/findSales';
 import type { Format } from '../value/format';
-import { markup, type Markup } from './markup';
-import { countLines, textWidth } from './measure';
-import type { Block } from './paginate';
+import { markup, type Markup } from '../value/markup';
+import { countLines, textWidth } from '../print/measure';
+import type { Block } from '../print/paginate';
 import { SIZE } from './style';
 
 const NARROWEST_FIGURES = 84;

@@ -4,9 +4,9 @@ import { dayOf } from '../value/day';
 import { sum } from '../value/exact';
 import type { Format } from '../value/format';
 import type { Contact, Invoice } from './invoice';
-import { markup, type Markup } from './markup';
-import { countLines } from './measure';
-import type { Block } from './paginate';
+import { markup, type Markup } from '../value/markup';
+import { countLines } from '../print/measure';
+import type { Block } from '../print/paginate';
 import { SIZE } from './style';
 
 export const STATUS_WORDS: Record<SaleStatus, string> = {

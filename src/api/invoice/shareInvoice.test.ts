@@ -7,7 +7,7 @@ import { BLANK_CUSTOMER, createCustomer, deleteCustomer } from '../customer/cust
 import { getPlan, LimitReached } from '../pro/limits';
 import { Refusal } from '../refusal';
 import { setSalePaid, voidSale } from '../sale/changeSale';
-import { Cancelled } from '../transfer/job';
+import { Cancelled } from '../job';
 import { getInvoice } from './invoice';
 import { shareInvoice } from './shareInvoice';
 

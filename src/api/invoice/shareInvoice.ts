@@ -1,7 +1,7 @@
 import { write, type Books } from '../books';
 import { requirePlan } from '../pro/limits';
 import { Refusal } from '../refusal';
-import { advance, type Job } from '../transfer/job';
+import { advance, type Job } from '../job';
 import { getInvoice, type Invoice } from './invoice';
 import { invoiceDocument } from './template';
 

@@ -1,6 +1,6 @@
 import type { Paper } from '../device/pdfTypes';
-import { markup, type Markup } from './markup';
-import type { Room } from './paginate';
+import { markup, type Markup } from '../value/markup';
+import type { Room } from '../print/paginate';
 
 /** The sizes, in pixels, that the style sheet and the filling of pages must agree on. */
 export const SIZE = {

@@ -2,9 +2,9 @@ import type { Printable } from '../device/pdfTypes';
 import { createFormat, type Locale } from '../value/format';
 import type { Invoice } from './invoice';
 import { lineTable, type LineTable } from './lines';
-import { markup, type Markup } from './markup';
-import { paginate, type Block } from './paginate';
-import { paperFor } from './paper';
+import { markup, type Markup } from '../value/markup';
+import { paginate, type Block } from '../print/paginate';
+import { paperFor } from '../print/paper';
 import { customerAndFacts, letterhead, passage, STATUS_WORDS, totals } from './sections';
 import { roomOn, styleSheet, textColumn } from './style';
 

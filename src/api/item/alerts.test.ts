@@ -2,7 +2,7 @@ import notifee from 'react-native-notify-kit';
 import { openShop, qty, settle } from '../../../test/shop';
 import { voidSale } from '../sale/changeSale';
 import { listItems } from './findItems';
-import { receiveStock } from './receiveStock';
+import { receiveStock } from '../stock/receiveStock';
 import { setItemArchived, updateItem } from './saveItem';
 
 const LOW_AT_8 = { lowStockThreshold: qty(8) };

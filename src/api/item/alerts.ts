@@ -1,8 +1,8 @@
 import type { Books } from '../books';
 import type { ItemAlert } from '../device/types';
-import { readSettings } from '../settings/settings';
+import { readSettings } from '../business/settings';
 import { createFormat, type Format } from '../value/format';
-import type { Stock } from './stock';
+import type { Stock } from '../ledger/stock';
 
 /** More than this at once become one alert: phones drop a flood, and nobody would read it. */
 const MOST_ALERTS = 3;

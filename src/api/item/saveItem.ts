@@ -14,7 +14,7 @@ import {
   type ItemColumns,
   type ItemInput,
 } from './item';
-import { newestSaleId, recordMoves, turnedLow } from './stock';
+import { newestSaleId, recordMoves, turnedLow } from '../ledger/stock';
 
 const EDITED_COLUMNS = [
   ...itemSchema.keyof().options,

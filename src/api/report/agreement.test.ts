@@ -6,12 +6,12 @@ import { openShop, percent } from '../../../test/shop';
 import { createExpense } from '../expense/saveExpense';
 import { setSalePaid, voidSale } from '../sale/changeSale';
 import { updateSettings } from '../settings/saveSettings';
-import { exportData } from '../transfer/export/exportData';
+import { exportData } from '../export/exportData';
 import { addDays, inOrder, noonOf } from '../value/day';
 import { sum } from '../value/exact';
 import { amountFor } from '../value/units';
 import { getDashboard } from './dashboard';
-import { exportReport } from './exportReport';
+import { exportReport } from '../export/exportReport';
 import { getReport, salesByDay, salesByItem } from './report';
 
 const TODAY = '2026-03-10';

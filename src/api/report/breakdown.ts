@@ -4,7 +4,7 @@ import { PAGE_SIZE, toPage, type Page } from '../database/page';
 import type { Db } from '../database/tables';
 import { inOrder, type Day, type DayRange } from '../value/day';
 import type { Money, Quantity } from '../value/units';
-import { revenueDuring, soldDuring } from './itemTotals';
+import { revenueDuring, soldDuring } from '../ledger/itemTotals';
 
 const DAYS_IN_PAGE = 366;
 

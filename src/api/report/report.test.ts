@@ -9,7 +9,7 @@ import { recordSale } from '../sale/recordSale';
 import { ALL_DAYS, addDays, lastDays, noonOf, rangeOf } from '../value/day';
 import { CALENDAR } from '../value/typedDay';
 import { getDashboard } from './dashboard';
-import { exportReport } from './exportReport';
+import { exportReport } from '../export/exportReport';
 import { getReport, salesByDay, salesByItem } from './report';
 
 const TODAY = '2026-03-10';

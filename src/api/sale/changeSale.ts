@@ -1,12 +1,12 @@
 import { write, type Books } from '../books';
 import { listOf } from '../database/fragments';
 import type { Db } from '../database/tables';
-import { addLot, recordMoves, saveStock, STOCK_COLUMNS, type Move } from '../item/stock';
+import { addLot, recordMoves, saveStock, STOCK_COLUMNS, type Move } from '../ledger/stock';
 import { Refusal } from '../refusal';
-import { addToItemTotals } from '../report/itemTotals';
+import { addToItemTotals } from '../ledger/itemTotals';
 import { dayOf, sameTimeOn } from '../value/day';
 import { readSale, type SaleDetail } from './findSales';
-import { startCart, storeCart } from './openCart';
+import { startCart, storeCart } from '../till/openCart';
 
 async function returnStock(tx: Db, sale: SaleDetail, now: number): Promise<void> {
   const lines = sale.lines.filter(line => line.tookStock);

@@ -5,13 +5,13 @@ import { insertRows } from '../database/bulk';
 import { precompiled } from '../database/precompiled';
 import type { Db } from '../database/tables';
 import { alertLowStock } from '../item/alerts';
-import { saveStock, STOCK_COLUMNS, type Stock } from '../item/stock';
+import { saveStock, STOCK_COLUMNS, type Stock } from '../ledger/stock';
 import { check, Refusal } from '../refusal';
-import { addToItemTotals } from '../report/itemTotals';
+import { addToItemTotals } from '../ledger/itemTotals';
 import { dayOf } from '../value/day';
 import { allocate } from '../value/exact';
 import type { Quantity } from '../value/units';
-import { cartSchema, cartTotals, totalsProblem, type SaleInput } from './cart';
+import { cartSchema, cartTotals, totalsProblem, type SaleInput } from '../till/cart';
 import { invoiceNumber } from './invoiceNumber';
 
 export interface Shortage {

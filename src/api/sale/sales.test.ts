@@ -2,11 +2,11 @@ import { dumpTables, failAtEachStatement, openShop, qty } from '../../../test/sh
 import { deleteItem, setItemArchived, updateItem } from '../item/saveItem';
 import { getDashboard } from '../report/dashboard';
 import { ALL_DAYS } from '../value/day';
-import { bestSellers } from './bestSellers';
-import { changeCart } from './cart';
+import { bestSellers } from '../till/bestSellers';
+import { changeCart } from '../till/cart';
 import { setSalePaid, voidSale } from './changeSale';
 import { getSale, listSales, sumSales } from './findSales';
-import { keepCart, resumeCart } from './openCart';
+import { keepCart, resumeCart } from '../till/openCart';
 import { Oversold, recordSale } from './recordSale';
 
 const DAY = 86_400_000;

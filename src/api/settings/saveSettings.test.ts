@@ -9,10 +9,10 @@ import {
 import { updateItem } from '../item/saveItem';
 import { getSale } from '../sale/findSales';
 import { voidSale } from '../sale/changeSale';
-import { keepCart, resumeCart } from '../sale/openCart';
+import { keepCart, resumeCart } from '../till/openCart';
 import { isCurrencyLocked } from './currency';
 import { settingsFields, updateSettings } from './saveSettings';
-import { getSettings, setUpBusiness } from './settings';
+import { getSettings, setUpBusiness } from '../business/settings';
 
 async function expectRefusal(books, changes, field, message) {
   const before = dumpTables();

@@ -5,7 +5,7 @@ import { check, Refusal } from '../refusal';
 import { firstFreeInvoiceNo, invoiceNumber, MAX_INVOICE_NO } from '../sale/invoiceNumber';
 import { emailRule, numberRule, textRule } from '../value/rules';
 import { keepFaceValues } from './currency';
-import { businessSchema, readSettings, type Settings } from './settings';
+import { businessSchema, readSettings, type Settings } from '../business/settings';
 
 export const settingsSchema = businessSchema.extend({
   address: textRule(300),

@@ -2,7 +2,7 @@ import { notifyManager, QueryClient, QueryClientProvider, useQuery } from '@tans
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { today, type Books } from '../../api/books';
-import { getSettings } from '../../api/settings/settings';
+import { getSettings } from '../../api/business/settings';
 import { untilMidnight, type Day } from '../../api/value/day';
 import { createFormat } from '../../api/value/format';
 import { BooksContext } from '../books/books';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { isBackupDue, snoozeBackupReminder } from '../../api/transfer/backup/lastBackup';
+import { isBackupDue, snoozeBackupReminder } from '../../api/backup/lastBackup';
 import { useRead } from '../books/books';
 import { Key } from '../ui/Key';
 import { Cells, Column, Panel } from '../ui/Layout';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { getLastBackup } from '../../api/transfer/backup/lastBackup';
+import { getLastBackup } from '../../api/backup/lastBackup';
 import { useRead } from '../books/books';
 import { Key } from '../ui/Key';
 import { Cells, Panel, Section } from '../ui/Layout';

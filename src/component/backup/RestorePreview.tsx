@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Contents } from '../../api/transfer/backup/contents';
-import type { CheckedBackup } from '../../api/transfer/backup/restoreBackup';
+import type { Contents } from '../../api/backup/contents';
+import type { CheckedBackup } from '../../api/backup/restoreBackup';
 import type { Format } from '../../api/value/format';
 import { ONE } from '../../api/value/units';
 import { useFormat } from '../books/business';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { checkBackup, checkSafetyCopy } from '../../api/transfer/backup/restoreBackup';
-import { restoreBackup, type CheckedBackup } from '../../api/transfer/backup/restoreBackup';
-import type { SafetyCopy } from '../../api/transfer/backup/safetyCopies';
-import type { Job } from '../../api/transfer/job';
+import { checkBackup, checkSafetyCopy } from '../../api/backup/restoreBackup';
+import { restoreBackup, type CheckedBackup } from '../../api/backup/restoreBackup';
+import type { SafetyCopy } from '../../api/backup/safetyCopies';
+import type { Job } from '../../api/job';
 import type { ScreenProps } from '../../navigation/routes';
 import { useBooks } from '../books/books';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { deleteSafetyCopy, listSafetyCopies } from '../../api/transfer/backup/safetyCopies';
-import { MAX_SAFETY_COPIES, type SafetyCopy } from '../../api/transfer/backup/safetyCopies';
+import { deleteSafetyCopy, listSafetyCopies } from '../../api/backup/safetyCopies';
+import { MAX_SAFETY_COPIES, type SafetyCopy } from '../../api/backup/safetyCopies';
 import { useAsk } from '../screen/ask';
 import { useRead } from '../books/books';
 import { useFormat } from '../books/business';

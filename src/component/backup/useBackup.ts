@@ -1,4 +1,4 @@
-import { makeBackup } from '../../api/transfer/backup/makeBackup';
+import { makeBackup } from '../../api/backup/makeBackup';
 import { useToast } from '../screen/toast';
 import { useJob, type JobState } from '../job/useJob';
 

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { Settings } from '../../api/settings/settings';
+import type { Settings } from '../../api/business/settings';
 import type { Day } from '../../api/value/day';
 import type { Format } from '../../api/value/format';
 import { useRequired } from './required';

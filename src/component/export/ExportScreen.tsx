@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { getPlan } from '../../api/pro/limits';
-import { chooseDialect, getDialect, type Dialect } from '../../api/transfer/csv/dialect';
-import { DATASETS, exportData, type DatasetName } from '../../api/transfer/export/exportData';
+import { chooseDialect, getDialect, type Dialect } from '../../api/csv/dialect';
+import { DATASETS, exportData, type DatasetName } from '../../api/export/exportData';
 import { rangeOf } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';

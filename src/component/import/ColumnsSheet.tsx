@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
-import { columnName } from '../../api/transfer/import/columns';
-import { FIELD_LABELS, SHOWN_FIELDS, type ShownField } from '../../api/transfer/import/headings';
-import type { Readable } from '../../api/transfer/import/preview';
-import { assignColumn } from '../../api/transfer/import/readItems';
+import { columnName } from '../../api/import/columns';
+import { FIELD_LABELS, SHOWN_FIELDS, type ShownField } from '../../api/import/headings';
+import type { Readable } from '../../api/import/preview';
+import { assignColumn } from '../../api/import/readItems';
 import { Key } from '../ui/Key';
 import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';

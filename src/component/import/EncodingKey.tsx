@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { DEFAULT_ENCODING, ENCODINGS } from '../../api/transfer/import/encodings';
+import { DEFAULT_ENCODING, ENCODINGS } from '../../api/import/encodings';
 import { Key } from '../ui/Key';
 import { Column } from '../ui/Layout';
 import { Screen } from '../screen/Screen';

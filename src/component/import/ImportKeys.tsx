@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FREE_ITEMS } from '../../api/pro/limits';
-import type { Readable } from '../../api/transfer/import/preview';
+import type { Readable } from '../../api/import/preview';
 import { useFormat } from '../books/business';
 import { Key } from '../ui/Key';
 import { Cells } from '../ui/Layout';

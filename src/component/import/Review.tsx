@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { FIELD_LABELS, SHOWN_FIELDS, type ShownField } from '../../api/transfer/import/headings';
-import type { NumberQuestion } from '../../api/transfer/import/marks';
-import type { Readable } from '../../api/transfer/import/preview';
+import { FIELD_LABELS, SHOWN_FIELDS, type ShownField } from '../../api/import/headings';
+import type { NumberQuestion } from '../../api/import/marks';
+import type { Readable } from '../../api/import/preview';
 import { useFormat } from '../books/business';
 import { Choices } from '../ui/Choices';
 import { Key } from '../ui/Key';

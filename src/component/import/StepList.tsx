@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ImportPlan, Step } from '../../api/transfer/import/plan';
+import type { ImportPlan, Step } from '../../api/import/plan';
 import { useFormat } from '../books/business';
 import { Choices } from '../ui/Choices';
 import { Column } from '../ui/Layout';

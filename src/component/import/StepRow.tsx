@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import type { Action, Step } from '../../api/transfer/import/plan';
+import type { Action, Step } from '../../api/import/plan';
 import type { Format } from '../../api/value/format';
 import type { BadgeProps } from '../ui/Badge';
 import { useFormat } from '../books/business';

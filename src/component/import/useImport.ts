@@ -1,13 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { importItems } from '../../api/transfer/import/importItems';
-import {
-  openPreview,
-  revisePreview,
-  type Decisions,
-  type Preview,
-} from '../../api/transfer/import/preview';
+import { importItems } from '../../api/import/importItems';
+import { openPreview, revisePreview, type Decisions, type Preview } from '../../api/import/preview';
 import type { Routes } from '../../navigation/routes';
 import { useFormat } from '../books/business';
 import { useLeaveGuard } from '../screen/leaving';

@@ -1,7 +1,7 @@
-import { columnName } from '../../api/transfer/import/columns';
-import type { ShownField } from '../../api/transfer/import/headings';
-import type { Counts, ImportPlan } from '../../api/transfer/import/plan';
-import type { Reading } from '../../api/transfer/import/readItems';
+import { columnName } from '../../api/import/columns';
+import type { ShownField } from '../../api/import/headings';
+import type { Counts, ImportPlan } from '../../api/import/plan';
+import type { Reading } from '../../api/import/readItems';
 import type { Format } from '../../api/value/format';
 
 /** A count, its words, and their plural if it differs. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { itemSchema, type ItemFields, type ItemInput } from '../../api/item/item';
-import { cartTotals } from '../../api/sale/cart';
+import { cartTotals } from '../../api/till/cart';
 import { ONE } from '../../api/value/units';
 import { useSettings } from '../books/business';
 import { FigureRow } from '../ui/Figure';

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import type { Books } from '../../api/books';
 import { LimitReached } from '../../api/pro/limits';
 import { Refusal } from '../../api/refusal';
-import { Cancelled, type Job } from '../../api/transfer/job';
+import { Cancelled, type Job } from '../../api/job';
 import { useSave } from '../form/useSave';
 
 export interface JobState {

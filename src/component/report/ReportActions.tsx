@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { exportReport } from '../../api/report/exportReport';
+import { exportReport } from '../../api/export/exportReport';
 import type { DayRange, Period } from '../../api/value/day';
 import { Key } from '../ui/Key';
 import { Cells } from '../ui/Layout';

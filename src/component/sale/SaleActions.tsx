@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { setSalePaid, voidSale } from '../../api/sale/changeSale';
 import type { Sale } from '../../api/sale/findSales';
-import { hasOpenCart } from '../../api/sale/openCart';
+import { hasOpenCart } from '../../api/till/openCart';
 import { useAsk } from '../screen/ask';
 import { Key } from '../ui/Key';
 import { Cells } from '../ui/Layout';

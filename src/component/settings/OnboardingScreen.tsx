@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { businessSchema, setUpBusiness } from '../../api/settings/settings';
+import { businessSchema, setUpBusiness } from '../../api/business/settings';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFormat } from '../books/business';
 import { FormNumber, FormText } from '../form/form';

@@ -4,7 +4,7 @@ import notifee from 'react-native-notify-kit';
 import { launchApp } from '../../../test/app';
 import { openShop } from '../../../test/shop';
 import { updateSettings } from '../../api/settings/saveSettings';
-import { getSettings } from '../../api/settings/settings';
+import { getSettings } from '../../api/business/settings';
 
 /** Brings the app to the foreground, which makes it read everything again. */
 const comeBack = () =>

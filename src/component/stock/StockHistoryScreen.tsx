@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { listHistory, type HistoryCursor, type HistoryRow } from '../../api/item/history';
+import { listHistory, type HistoryCursor, type HistoryRow } from '../../api/stock/history';
 import type { Item } from '../../api/item/item';
 import { dayOf } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';

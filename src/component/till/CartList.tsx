@@ -10,7 +10,7 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Cart, CartAction, CartLine } from '../../api/sale/cart';
+import type { Cart, CartAction, CartLine } from '../../api/till/cart';
 import { Column, Panel } from '../ui/Layout';
 import { listDefaults } from '../screen/PagedList';
 import { Text } from '../ui/Text';

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
-import { bestSellers } from '../../api/sale/bestSellers';
-import type { Cart } from '../../api/sale/cart';
-import { resumeCart } from '../../api/sale/openCart';
+import { bestSellers } from '../../api/till/bestSellers';
+import type { Cart } from '../../api/till/cart';
+import { resumeCart } from '../../api/till/openCart';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';
 import { RecordScreen } from '../screen/RecordScreen';

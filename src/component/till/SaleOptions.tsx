@@ -1,5 +1,5 @@
 import { memo, type Dispatch } from 'react';
-import { cartSchema, PAYMENT_METHODS, type Cart, type CartAction } from '../../api/sale/cart';
+import { cartSchema, PAYMENT_METHODS, type Cart, type CartAction } from '../../api/till/cart';
 import { dayOf, sameTimeOn } from '../../api/value/day';
 import { useBooks } from '../books/books';
 import { useFormat, useSettings, useToday } from '../books/business';

@@ -8,7 +8,7 @@ import {
   totalsProblem,
   type Cart,
   type CartLine,
-} from '../../api/sale/cart';
+} from '../../api/till/cart';
 import { orZero } from '../../api/value/entry';
 import type { Quantity } from '../../api/value/units';
 import { useSettings } from '../books/business';

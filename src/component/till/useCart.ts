@@ -1,6 +1,6 @@
 import { useEffect, useReducer, useRef, type Dispatch } from 'react';
-import { changeCart, type Cart, type CartAction } from '../../api/sale/cart';
-import { keepCart } from '../../api/sale/openCart';
+import { changeCart, type Cart, type CartAction } from '../../api/till/cart';
+import { keepCart } from '../../api/till/openCart';
 import { useBooks } from '../books/books';
 
 /** The cart being rung up. Each change is stored, so that it survives a restart. */

@@ -1,6 +1,6 @@
 import type { Books } from '../../api/books';
 import { Refusal } from '../../api/refusal';
-import type { Cart } from '../../api/sale/cart';
+import type { Cart } from '../../api/till/cart';
 import { Oversold, recordSale, type Shortage } from '../../api/sale/recordSale';
 import type { Format } from '../../api/value/format';
 import { useAsk } from '../screen/ask';

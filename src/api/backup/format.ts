@@ -1,0 +1,105 @@
+import { crc32 } from '@exodus/bytes/crc.js';
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import type { ReadableFile } from '../device/types';
+import { Refusal } from '../refusal';
+import { advance, type Job } from '../job';
+
+// The file is lines of text: a title, then `<checksum> <line number> <JSON>`. See docs/backup.md.
+
+const TITLE = 'Small Business Inventory backup, format ';
+const NEWLINE = 0x0a;
+const CHECKSUM_LENGTH = 8;
+const READ_BYTES = 2 ** 18;
+const MAX_LINE_BYTES = 2 ** 25;
+export const MAX_BACKUP_BYTES = 4_000_000_000;
+
+export const NOT_A_BACKUP = "That isn't a backup from this app. Choose a file ending in .backup.";
+export const NEWER = 'That backup was made by a newer version. Update the app to restore it.';
+export const CUT_OFF = 'That backup is cut off. Copy or download the whole file again.';
+export const DAMAGED = "That backup is damaged and can't be restored. Try another copy.";
+export const TOO_LARGE = 'A backup can be at most 4 GB.';
+
+const checksumOf = (bytes: Uint8Array) => crc32(bytes).toString(16).padStart(CHECKSUM_LENGTH, '0');
+
+/** Writes the title, and returns how to add each further line of JSON. */
+export async function startLines(
+  append: (bytes: Uint8Array) => Promise<void>,
+  format: number,
+): Promise<(json: string) => Promise<void>> {
+  const title = utf8fromStringLoose(`${TITLE}${format}\n`);
+  await append(title);
+  let size = title.length;
+  let number = 1;
+  return async json => {
+    const line = utf8fromStringLoose(`${' '.repeat(CHECKSUM_LENGTH)} ${++number} ${json}\n`);
+    line.set(utf8fromStringLoose(checksumOf(line.subarray(CHECKSUM_LENGTH, -1))));
+    size += line.length;
+    // Better no backup than one that would be refused on the day it is needed.
+    if (size > MAX_BACKUP_BYTES || line.length > MAX_LINE_BYTES) {
+      throw new Refusal(TOO_LARGE);
+    }
+    await append(line);
+  };
+}
+
+export interface Lines {
+  format: number;
+  /** The next line's JSON, once its checksum and number are right. */
+  next: () => Promise<string>;
+  atEnd: () => boolean;
+}
+
+/** Reads the title, refusing a file that is foreign or of a format past `newest`. */
+export async function openLines(file: ReadableFile, newest: number, job: Job): Promise<Lines> {
+  if (file.size > MAX_BACKUP_BYTES) {
+    throw new Refusal(TOO_LARGE);
+  }
+  let unread = await file.read(0, READ_BYTES);
+  let offset = unread.length;
+  const start = utf8toStringLoose(unread.subarray(0, TITLE.length + 10));
+  const title = new RegExp(`^${TITLE}([1-9]\\d*)\n`).exec(start);
+  if (!title) {
+    const partial = start !== '' && TITLE.startsWith(start.replace(/ \d+$/, ' '));
+    throw new Refusal(partial ? CUT_OFF : start.startsWith(TITLE) ? DAMAGED : NOT_A_BACKUP);
+  }
+  const format = Number(title[1]);
+  if (format > newest) {
+    throw new Refusal(NEWER);
+  }
+  unread = unread.subarray(title[0].length);
+  let number = 1;
+
+  async function readMore(): Promise<void> {
+    if (unread.length > MAX_LINE_BYTES) {
+      throw new Refusal(DAMAGED);
+    }
+    // The read doubles with the line, so a long one is not copied over and over.
+    const more = await file.read(offset, offset + Math.max(READ_BYTES, unread.length));
+    if (more.length === 0) {
+      throw new Refusal(CUT_OFF);
+    }
+    const joined = new Uint8Array(unread.length + more.length);
+    joined.set(unread);
+    joined.set(more, unread.length);
+    unread = joined;
+    offset += more.length;
+  }
+
+  async function next(): Promise<string> {
+    advance(job, (offset - unread.length) / file.size);
+    let end;
+    while ((end = unread.indexOf(NEWLINE)) < 0) {
+      await readMore();
+    }
+    const line = unread.subarray(0, end);
+    unread = unread.subarray(end + 1);
+    const text = utf8toStringLoose(line);
+    const expected = `${checksumOf(line.subarray(CHECKSUM_LENGTH))} ${++number} `;
+    if (!text.startsWith(expected)) {
+      throw new Refusal(DAMAGED);
+    }
+    return text.slice(expected.length);
+  }
+
+  return { format, next, atEnd: () => unread.length === 0 && offset >= file.size };
+}

@@ -1,0 +1,210 @@
+import { disk } from 'react-native-blob-util';
+import { backUp, pickAndCheck, restore } from '../../../test/backups/helpers';
+import { dumpTables, failAtEachStatement, openEmptyBooks, openShop } from '../../../test/shop';
+import { shareInvoice } from '../invoice/shareInvoice';
+import { getPlan, LimitReached } from '../pro/limits';
+import { hasOpenCart, keepCart } from '../till/openCart';
+import { updateSettings } from '../settings/saveSettings';
+import { chooseDialect, getDialect } from '../csv/dialect';
+import { Cancelled } from '../job';
+import { tidyFiles } from './tidyFiles';
+import { getLastBackup } from './lastBackup';
+import { checkSafetyCopy, restoreBackup } from './restoreBackup';
+import { deleteSafetyCopy, listSafetyCopies, MAX_SAFETY_COPIES } from './safetyCopies';
+
+const keptFiles = () => disk.files().filter(path => path.includes('/kept/'));
+
+/** A shop that has issued five invoices, and its backup from when it had issued three. */
+async function shopAheadOfBackup(options = {}) {
+  const shop = await openShop(options);
+  const candle = await shop.addItem();
+  const sellOne = () => shop.sell([[candle, 1]]);
+  let bytes;
+  for (let issued = 1; issued <= 5; issued++) {
+    await sellOne();
+    bytes = issued === 3 ? await backUp(shop.books) : bytes;
+  }
+  return { ...shop, candle, sellOne, bytes };
+}
+
+beforeEach(() => disk.reset());
+
+test('checking shows what the file holds and what it replaces, and changes nothing', async () => {
+  const { books, clock, bytes } = await shopAheadOfBackup();
+  const before = dumpTables();
+  expect(await pickAndCheck(books, bytes)).toMatchObject({
+    madeAt: clock.now,
+    contents: { business: 'Corner Crafts', items: 1, sales: 3, lastSaleDay: '2026-03-10' },
+    replaces: { sales: 5 },
+  });
+  expect(dumpTables()).toEqual(before);
+});
+
+test('after five sales and a restore from the third, the next number is 6', async () => {
+  const { books, bytes, sellOne } = await shopAheadOfBackup();
+  await restore(books, bytes);
+  expect(dumpTables().sale).toHaveLength(3);
+  expect((await sellOne()).number).toBe('INV-0006');
+});
+
+test('numbers are not repeated when the backup brings back an old prefix', async () => {
+  const { books, bytes, sellOne } = await shopAheadOfBackup();
+  await updateSettings(books, { invoicePrefix: '2027-', nextInvoiceNo: 1 });
+  await restore(books, bytes);
+  expect((await sellOne()).number).toBe('INV-0006');
+});
+
+test('numbers that the replaced books issued cannot be set again, under any prefix', async () => {
+  const { books, bytes, sellOne } = await shopAheadOfBackup();
+  for (const invoicePrefix of ['2026', '2027']) {
+    await updateSettings(books, { invoicePrefix, nextInvoiceNo: 50 });
+    await sellOne();
+  }
+  await restore(books, bytes);
+  await restore(books, bytes);
+  await expect(updateSettings(books, { nextInvoiceNo: 4 })).rejects.toThrow('INV-0005 is already');
+  await expect(updateSettings(books, { invoicePrefix: '2026', nextInvoiceNo: 1 })).rejects.toThrow(
+    '20260050 is already',
+  );
+  await updateSettings(books, { nextInvoiceNo: 6 });
+  expect((await sellOne()).number).toBe('INV-0006');
+});
+
+test("a restore gives back none of this month's free PDFs, and counts none twice", async () => {
+  const { books, clock, bytes } = await shopAheadOfBackup({ pro: false });
+  const pdfsLeft = async () => (await getPlan(books)).pdfsLeft;
+  await shareInvoice(books, 1);
+  await shareInvoice(books, 5);
+  await restore(books, bytes);
+  expect(await pdfsLeft()).toBe(1);
+  await restoreBackup(books, await checkSafetyCopy(books, (await listSafetyCopies(books))[0]));
+  expect(await pdfsLeft()).toBe(1);
+  await shareInvoice(books, 2);
+  await restore(books, bytes);
+  await expect(shareInvoice(books, 3)).rejects.toThrow(LimitReached);
+  clock.now = Date.UTC(2026, 3, 1);
+  expect(await pdfsLeft()).toBe(3);
+});
+
+test('a counter that was set ahead stays ahead', async () => {
+  const { books, bytes, sellOne } = await shopAheadOfBackup();
+  await updateSettings(books, { nextInvoiceNo: 100 });
+  await restore(books, bytes);
+  expect((await sellOne()).number).toBe('INV-0100');
+});
+
+test.each([true, false])('a backup made with Pro %s leaves the plan as it is', async pro => {
+  const { bytes } = await shopAheadOfBackup({ pro });
+  const { books } = await openShop({ pro: !pro });
+  await restore(books, bytes);
+  expect((await getPlan(books)).isPro).toBe(!pro);
+});
+
+test("the open cart is dropped, and the device's preferences stay", async () => {
+  const { books, bytes, candle, cartOf } = await shopAheadOfBackup();
+  await keepCart(books, await cartOf([[candle, 1]]));
+  await chooseDialect(books, 'semicolon');
+  await restore(books, bytes);
+  expect([await hasOpenCart(books), await getDialect(books)]).toEqual([false, 'semicolon']);
+});
+
+test('the owner can go back to the books of before, even after a second restore', async () => {
+  const { books, clock, bytes } = await shopAheadOfBackup();
+  clock.now += 1000;
+  await backUp(books);
+  const [{ sale, item }, lastBackup] = [dumpTables(), await getLastBackup(books)];
+  await restore(books, bytes);
+  await restore(books, bytes);
+
+  const copies = await listSafetyCopies(books);
+  expect(copies.map(copy => copy.contents.sales)).toEqual([3, 5]);
+  clock.now += 1000;
+  await restoreBackup(books, await checkSafetyCopy(books, copies[1]));
+  expect(dumpTables()).toMatchObject({ sale, item });
+  expect(await getLastBackup(books)).toEqual(lastBackup);
+});
+
+test('old, deleted and lost safety copies leave the list and the disk', async () => {
+  const { books, bytes } = await shopAheadOfBackup();
+  for (let count = 0; count <= MAX_SAFETY_COPIES; count++) {
+    await restore(books, bytes);
+  }
+  expect(keptFiles()).toHaveLength(MAX_SAFETY_COPIES);
+  const [newest, next] = await listSafetyCopies(books);
+  await deleteSafetyCopy(books, newest.name);
+  expect(keptFiles()).toHaveLength(MAX_SAFETY_COPIES - 1);
+  expect((await listSafetyCopies(books))[0]).toEqual(next);
+
+  disk.reset();
+  expect(await listSafetyCopies(books)).toEqual([]);
+  await expect(checkSafetyCopy(books, next)).rejects.toThrow('no longer on this device');
+});
+
+test('tidying removes the copy of a restore that the app died in, and no other', async () => {
+  const { books, bytes } = await shopAheadOfBackup();
+  await restore(books, bytes);
+  const listed = keptFiles();
+  await books.device.files.keep('unfinished', append => append(new Uint8Array(9)));
+  await tidyFiles(books);
+  expect(keptFiles()).toEqual(listed);
+});
+
+test('a new phone needs no safety copy', async () => {
+  const { bytes } = await shopAheadOfBackup();
+  const { books } = await openEmptyBooks();
+  expect((await pickAndCheck(books, bytes)).replaces).toBeNull();
+  await restore(books, bytes);
+  expect(keptFiles()).toEqual([]);
+});
+
+test('a failure at any statement leaves the old books and their safety copy whole', async () => {
+  const { books, bytes, sellOne } = await shopAheadOfBackup();
+  await restore(books, bytes);
+  await sellOne();
+  const checked = await pickAndCheck(books, bytes);
+
+  expect(await failAtEachStatement(() => restoreBackup(books, checked))).toBeGreaterThan(100);
+  expect((await listSafetyCopies(books)).map(copy => copy.contents.sales)).toEqual([4, 5]);
+  expect(keptFiles()).toHaveLength(2);
+});
+
+test('a failure at any write to the disk leaves the old books whole', async () => {
+  const { books, bytes } = await shopAheadOfBackup();
+  const checked = await pickAndCheck(books, bytes);
+  const before = dumpTables();
+  let failures = 0;
+  for (; ; failures++) {
+    let left = failures;
+    disk.beforeWrite = () => {
+      if (left-- === 0) {
+        throw new Error('disk full');
+      }
+    };
+    const error = await restoreBackup(books, checked).catch(thrown => thrown);
+    if (!error) {
+      break;
+    }
+    expect([error.message, dumpTables(), keptFiles()]).toEqual(['disk full', before, []]);
+  }
+  expect(failures).toBeGreaterThan(15);
+});
+
+test('a cancel at any step leaves the old books whole', async () => {
+  const { books, bytes } = await shopAheadOfBackup();
+  const checked = await pickAndCheck(books, bytes);
+  const before = dumpTables();
+  for (let steps = 1; ; steps++) {
+    const stop = new AbortController();
+    const progress = [];
+    const onProgress = done => progress.push(done) === steps && stop.abort();
+    const job = { signal: stop.signal, onProgress };
+    const error = await restoreBackup(books, checked, job).catch(thrown => thrown);
+    if (!error) {
+      expect(steps).toBeGreaterThan(15);
+      expect(progress).toEqual([...progress].sort((a, b) => a - b));
+      expect(progress.at(-1)).toBe(1);
+      return;
+    }
+    expect([error, dumpTables(), keptFiles()]).toEqual([expect.any(Cancelled), before, []]);
+  }
+});

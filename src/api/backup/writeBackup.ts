@@ -1,0 +1,53 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { SqlValue } from '../database/dialect';
+import { schemaVersion } from '../database/migrate';
+import type { Db, Instant } from '../database/tables';
+import type { Fill } from '../device/types';
+import { sum } from '../value/exact';
+import { countRows } from '../database/countRows';
+import { advance, type Job } from '../job';
+import { readContents } from './contents';
+import { startLines } from './format';
+import { readBackedUpTables, type Table } from './schema';
+
+export const ROWS_PER_LINE = 1000;
+
+export const idList = (names: string[]): RawBuilder<unknown> =>
+  sql.join(names.map(name => sql.id(name)));
+
+/** SQLite writes the JSON, so one string crosses to JavaScript and not thousands of values. */
+async function readChunk(tx: Db, { name, columns, primaryKey }: Table, last?: SqlValue[]) {
+  const key = idList(primaryKey);
+  const after = last && sql.join(primaryKey.map(column => last[columns.indexOf(column)]));
+  const { rows } = await sql<{ json: string; count: number; last: string | null }>`
+    with chunk as materialized (
+      select json_group_array(json_array(${idList(columns)}) order by ${key}) as json,
+        count(*) as count
+      from (select * from ${sql.id(name)} where ${after ? sql`(${key}) > (${after})` : sql`true`}
+        order by ${key} limit ${ROWS_PER_LINE}))
+    select json, count, json -> '$[#-1]' as last from chunk`.execute(tx);
+  return rows[0];
+}
+
+/** The content of a backup file. `tx` must be a transaction, so that the tables agree. */
+export function backupOf(tx: Db, madeAt: Instant, job: Job): Fill {
+  return async append => {
+    const format = await schemaVersion(tx);
+    const tables = await readBackedUpTables(tx);
+    const total = sum(await Promise.all(tables.map(({ name }) => countRows(tx, sql.id(name)))));
+    const addLine = await startLines(append, format);
+    await addLine(JSON.stringify({ format, madeAt, contents: await readContents(tx) }));
+    let done = 0;
+    for (const table of tables) {
+      await addLine(JSON.stringify({ table: table.name, columns: table.columns }));
+      let chunk = await readChunk(tx, table);
+      while (chunk.last !== null) {
+        await addLine(chunk.json);
+        done += chunk.count;
+        advance(job, done / total);
+        chunk = await readChunk(tx, table, JSON.parse(chunk.last));
+      }
+    }
+    await addLine(JSON.stringify({ end: true }));
+  };
+}

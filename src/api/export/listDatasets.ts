@@ -1,0 +1,97 @@
+import { sql, type Selectable } from 'kysely';
+import { afterName, during } from '../database/fragments';
+import type { CustomerTable, ExpenseTable, Flag } from '../database/tables';
+import type { Item } from '../item/item';
+import { dayOf } from '../value/day';
+import { countRows } from '../database/countRows';
+import { CHUNK_ROWS, defineDataset, yesOrNo } from './dataset';
+
+/** Active items first. Import reads these columns back by their names. */
+export const items = defineDataset<Item>({
+  file: 'items',
+  dated: false,
+  count: ({ db }) => countRows(db, sql`item`),
+  // Active items first, then archived ones, each from its own index.
+  async chunk({ db }, last) {
+    const read = (archived: Flag, after: Item | undefined, limit: number) =>
+      db
+        .selectFrom('item')
+        .selectAll()
+        .where('archived', '=', sql.lit(archived))
+        .where(afterName(after ?? null))
+        .orderBy('search')
+        .orderBy('id')
+        .limit(limit)
+        .execute();
+    const active = last?.archived ? [] : await read(0, last, CHUNK_ROWS);
+    const room = CHUNK_ROWS - active.length;
+    return [...active, ...(await read(1, last?.archived ? last : undefined, room))];
+  },
+  columns: {
+    Name: item => item.name,
+    SKU: item => item.sku,
+    Barcode: item => item.barcode,
+    'Track stock': item => yesOrNo(item.tracked),
+    Unit: item => item.unit,
+    Quantity: item => (item.tracked ? { quantity: item.quantity } : null),
+    'Unit cost': item => ({ money: item.unitCost }),
+    'Sale price': item => ({ money: item.salePrice }),
+    'Low-stock threshold': item => ({ quantity: item.lowStockThreshold }),
+    Notes: item => item.notes,
+    Archived: item => yesOrNo(item.archived),
+    Currency: (_, { currency }) => currency,
+    ID: item => item.uuid,
+  },
+});
+
+export const customers = defineDataset<Selectable<CustomerTable>>({
+  file: 'customers',
+  dated: false,
+  count: ({ db }) => countRows(db, sql`customer where deleted = 0`),
+  chunk: ({ db }, last) =>
+    db
+      .selectFrom('customer')
+      .selectAll()
+      .where('deleted', '=', 0)
+      .where(afterName(last ?? null))
+      .orderBy('search')
+      .orderBy('id')
+      .limit(CHUNK_ROWS)
+      .execute(),
+  columns: {
+    Name: customer => customer.name,
+    Phone: customer => customer.phone,
+    Email: customer => customer.email,
+    Address: customer => customer.address,
+    Notes: customer => customer.notes,
+    Added: customer => dayOf(customer.createdAt),
+    ID: customer => customer.uuid,
+  },
+});
+
+export const expenses = defineDataset<Selectable<ExpenseTable> & { category: string }>({
+  file: 'expenses',
+  dated: true,
+  count: ({ db, range }) => countRows(db, sql`expense where ${during(range)}`),
+  chunk: ({ db, range }, last) =>
+    db
+      .selectFrom('expense')
+      .crossJoin('expenseCategory')
+      .whereRef('expenseCategory.id', '=', 'categoryId')
+      .selectAll('expense')
+      .select('name as category')
+      .where(sql<boolean>`(day, expense.id) > (${last?.day ?? range.from}, ${last?.id ?? 0})`)
+      .where('day', '<=', range.to)
+      .orderBy('day')
+      .orderBy('expense.id')
+      .limit(CHUNK_ROWS)
+      .execute(),
+  columns: {
+    Date: expense => expense.day,
+    Category: expense => expense.category,
+    Description: expense => expense.description,
+    Amount: expense => ({ money: expense.amount }),
+    Currency: (_, { currency }) => currency,
+    ID: expense => expense.uuid,
+  },
+});

@@ -1,0 +1,293 @@
+import { Buffer } from 'node:buffer';
+import fc from 'fast-check';
+import notifee from 'react-native-notify-kit';
+import { shareSheet } from 'react-native-share';
+import { dumpTables, failAtEachStatement, openShop, qty, settle } from '../../../test/shop';
+import { write } from '../books';
+import { flag } from '../database/tables';
+import { columnsOf, itemSchema } from '../item/item';
+import { insertItems, setItemArchived } from '../item/saveItem';
+import { LimitReached } from '../pro/limits';
+import { barcodeKey } from '../value/barcode';
+import { ALL_DAYS } from '../value/day';
+import { amountFor, MAX_AMOUNT, MAX_QUANTITY, MAX_TOTAL } from '../value/units';
+import { chooseDialect } from '../csv/dialect';
+import { exportData } from '../export/exportData';
+import { Cancelled } from '../job';
+import { importItems } from './importItems';
+import { openPreview, revisePreview } from './preview';
+
+const HEAD = 'Name,SKU,Barcode,Quantity,Cost,Price,Low stock,Notes\n';
+const SKIP = { existing: 'skip', updateStock: false };
+const UPDATE = { existing: 'update', updateStock: false };
+const WITH_STOCK = { existing: 'update', updateStock: true };
+
+function preview(books, content) {
+  const bytes = Uint8Array.from(Buffer.from(content));
+  return openPreview(books, { name: 'items.csv', size: bytes.length, read: async () => bytes });
+}
+
+async function load(books, content, choices = SKIP, job = {}) {
+  return importItems(books, (await preview(books, content)).reading, choices, job);
+}
+
+const many = count =>
+  HEAD + Array.from({ length: count }, (_, n) => `Peg ${n},,,1,1,2,,\n`).join('');
+
+test('items come in with their stock, history and low flag, and raise no alert', async () => {
+  const { books } = await openShop();
+  notifee.displayNotification.mockClear();
+  expect(await load(books, `${HEAD}Hook,H-7,,4,0.80,2.20,5,Brass\nRope,,,2.5,1,3,,`)).toMatchObject(
+    { add: 2 },
+  );
+  await settle();
+
+  const { item, stockMove, stockTotal } = dumpTables();
+  expect(item).toMatchObject([
+    { name: 'Hook', sku: 'H-7', quantity: qty(4), lowAlertSent: 1, notes: 'Brass' },
+    { name: 'Rope', quantity: qty(2.5), unitCost: 100, salePrice: 300, lowAlertSent: 0 },
+  ]);
+  expect(stockMove.map(move => [move.kind, move.change])).toEqual([
+    ['opened', qty(4)],
+    ['opened', qty(2.5)],
+  ]);
+  expect(stockTotal).toEqual([{ items: 2, low: 1, value: 570 }]);
+  expect(notifee.displayNotification).not.toHaveBeenCalled();
+});
+
+describe('a row that matches an item', () => {
+  test.each([
+    ['its barcode in another form', 'Other,,01234565', true],
+    ['its SKU in any case', 'Other,c-1,', true],
+    ['its name, when the row has no code', 'CANDLE,,', true],
+    ['only its name, when the row has a code', 'Candle,C-2,', false],
+    ['a name with other accents', 'Cándle,,', false],
+  ])('by %s', async (_, row, matches) => {
+    const { books, addItem } = await openShop();
+    await addItem({ sku: 'C-1', barcode: '012345000065' });
+    expect(await load(books, HEAD + row)).toMatchObject(matches ? { skip: 1 } : { add: 1 });
+  });
+
+  test('is updated only from cells that hold a good value', async () => {
+    const { books, addItem, item } = await openShop();
+    const id = await addItem({ sku: '0042', barcode: '012345000065', unit: 'kg', notes: 'Mine' });
+    const before = await item(id);
+    await load(books, `${HEAD}Tall candle,42,12345000065,99,ask,6.50,,`, UPDATE);
+    expect(await item(id)).toEqual({
+      ...before,
+      name: 'Tall candle',
+      salePrice: 650,
+      search: expect.stringContaining('tall candle'),
+    });
+  });
+
+  test('changes stock only when asked, and the history explains it', async () => {
+    const { books, addItem, item, sell } = await openShop();
+    const [candle, soap] = [await addItem(), await addItem({ name: 'Soap' })];
+    await sell([[candle, 3]]);
+    const file = 'Name,Qty,Track stock\nCandle,12,\nSoap,,N';
+    expect(await load(books, file, UPDATE)).toMatchObject({ unchanged: 2 });
+    expect(await item(soap)).toMatchObject({ tracked: 1, quantity: qty(10) });
+
+    await load(books, file, WITH_STOCK);
+    expect(await item(candle)).toMatchObject({ quantity: qty(12) });
+    expect(await item(soap)).toMatchObject({ tracked: 0, quantity: 0 });
+    expect(dumpTables().stockMove.slice(2)).toMatchObject([
+      { itemId: candle, kind: 'corrected', change: qty(5) },
+      { itemId: soap, kind: 'corrected', change: qty(-10) },
+    ]);
+  });
+
+  test("keeps its stock where Square's count is blank, and its notes when its name is cut", async () => {
+    const { books, addItem, item } = await openShop();
+    const id = await addItem({ sku: 'C-1', notes: 'Mine' });
+    const name = 'n'.repeat(81);
+    await load(books, `Token,Item Name,SKU,Current Quantity Pier\nT,${name},C-1,`, WITH_STOCK);
+    expect(await item(id)).toMatchObject({
+      tracked: 1,
+      quantity: qty(10),
+      notes: `${name}\n\nMine`,
+    });
+  });
+
+  test('goes to the right one of two that share a name', async () => {
+    const { books, addItem, item } = await openShop();
+    const [small, large] = [await addItem(), await addItem({ salePrice: 900 })];
+    await load(books, 'Name,Cost,Price\nCandle,4,9', UPDATE);
+    expect([(await item(small)).unitCost, (await item(large)).unitCost]).toEqual([200, 400]);
+  });
+
+  test("never takes another item's barcode", async () => {
+    const { books, addItem, item } = await openShop();
+    const [candle] = [
+      await addItem({ barcode: 'A' }),
+      await addItem({ name: 'Soap', barcode: 'B' }),
+    ];
+    const file = `Name,Barcode,Unit cost,Sale price,Low-stock threshold,Currency,ID
+Candle,B,,7,,,${(await item(candle)).uuid}`;
+    const { plan } = await revisePreview(books, await preview(books, file), { choices: UPDATE });
+    expect(plan.steps[0].problems).toEqual([
+      'Barcode B is already used by Soap, so it is not used.',
+    ]);
+    await load(books, file, UPDATE);
+    expect(await item(candle)).toMatchObject({ barcode: 'A', salePrice: 700 });
+  });
+
+  test('is decided again at the import, if the books changed after the preview', async () => {
+    const { books, addItem } = await openShop();
+    const { reading, plan } = await preview(books, 'Name\nCandle');
+    await addItem();
+    expect(plan.counts.add).toBe(1);
+    expect(await importItems(books, reading, SKIP)).toMatchObject({ add: 0, skip: 1 });
+  });
+});
+
+test('importing twice doubles nothing, however names and codes are shared', async () => {
+  const row = fc
+    .tuple(
+      fc.constantFrom('Peg', 'peg', 'Pin', `${'x'.repeat(80)}1`, `${'x'.repeat(80)}2`),
+      fc.constantFrom('', '', 'S', 's', 'T'),
+      fc.constantFrom('', '', 'B', '012345000065', '01234565', '4.1E+12'),
+      fc.constantFrom('1', '2', ''),
+    )
+    .map(cells => cells.join(','));
+  const file = fc
+    .array(row, { minLength: 1 })
+    .map(rows => `Name,SKU,Barcode,Price\n${rows.join('\n')}`);
+  await fc.assert(
+    fc.asyncProperty(file, file, fc.constantFrom(SKIP, UPDATE), async (held, content, choices) => {
+      const { books } = await openShop();
+      await load(books, held);
+      await load(books, content, choices);
+      expect(await load(books, content, choices)).toMatchObject({ add: 0 });
+    }),
+    { numRuns: 80 },
+  );
+});
+
+describe('the free limit', () => {
+  test('refuses the whole file, or takes the rows that fit', async () => {
+    const { books, addItem } = await openShop({ pro: false });
+    await addItem();
+    await setItemArchived(books, await addItem({ name: 'Old' }), true);
+    expect((await preview(books, many(60))).plan.counts).toMatchObject({ add: 49, overLimit: 11 });
+    await expect(load(books, many(60))).rejects.toBeInstanceOf(LimitReached);
+    expect(dumpTables().item).toHaveLength(2);
+
+    await load(books, many(60), { ...SKIP, onlyWhatFits: true });
+    expect(dumpTables().item.at(-1).name).toBe('Peg 48');
+  });
+
+  test('counts neither updates nor archived items', async () => {
+    const { books } = await openShop({ pro: false });
+    await load(books, many(50));
+    const counts = await load(books, 'Name,Price,Archived\nPeg 1,9,no\nOld,1,yes', UPDATE);
+    expect(counts).toMatchObject({ add: 1, update: 1, overLimit: 0 });
+  });
+});
+
+test('a held file is refused, and one over 50 MB is not even read', async () => {
+  const { books } = await openShop();
+  await expect(load(books, 'Name;Price\nPeg;1,250')).rejects.toThrow('could be 1250 or 1.25');
+  const read = jest.fn();
+  const size = 50 * 1024 * 1024 + 1;
+  await expect(openPreview(books, { name: 'big.csv', size, read })).rejects.toThrow('over 50 MB');
+  expect(read).not.toHaveBeenCalled();
+});
+
+test('a failure at any statement leaves the books whole', async () => {
+  const { books, addItem } = await openShop();
+  await addItem({ name: 'Peg 3' });
+  const { reading } = await preview(books, many(520));
+  expect(await failAtEachStatement(() => importItems(books, reading, WITH_STOCK))).toBeGreaterThan(
+    15,
+  );
+  expect(dumpTables().item).toHaveLength(520);
+});
+
+test.each([0, 0.5, 1])('Cancel with a share of %d done leaves the books whole', async share => {
+  const { books } = await openShop();
+  const before = dumpTables();
+  const controller = new AbortController();
+  const shares = [];
+  const onProgress = done => shares.push(done) && done >= share * 0.8 && controller.abort();
+  await expect(
+    load(books, many(2100), SKIP, { signal: controller.signal, onProgress }),
+  ).rejects.toBeInstanceOf(Cancelled);
+  expect(shares).toEqual([...shares].sort());
+  expect(dumpTables()).toEqual(before);
+});
+
+test('any items come back from our own export unchanged, in both dialects', async () => {
+  const awkward = fc.constantFrom(
+    ...['=A1', "'", "''x", "'=1", "'Tis", '-5', '+', '@', '＝1', '"', '="7"', '1,250', 'a;b\tc'],
+    ...['a\r\nb\rc', '4.00638E+12', "'1E+10", '12345000065', '007', 'Total', 'Name', '---'],
+    ...['sep=;', '\ufffd', 'Regular', '🐇'.repeat(12), ''],
+  );
+  const text = maxLength => fc.oneof(awkward, awkward, fc.string({ unit: 'grapheme', maxLength }));
+  const number = max =>
+    fc.oneof(
+      fc.constantFrom(0, 1250, 12435, 1_000_000),
+      fc.nat(99_999),
+      fc.bigInt(0n, BigInt(max)).map(Number),
+    );
+  const item = fc
+    .record({
+      name: fc.oneof(text(20), fc.constantFrom('Same', '🐇'.repeat(80))),
+      sku: text(10),
+      barcode: text(10),
+      tracked: fc.boolean(),
+      unit: text(3),
+      quantity: fc.oneof(number(MAX_QUANTITY), fc.integer({ min: -99_999, max: -1 })),
+      unitCost: number(MAX_AMOUNT),
+      salePrice: number(MAX_AMOUNT),
+      lowStockThreshold: number(MAX_QUANTITY),
+      notes: fc.oneof(text(30), fc.constant('n'.repeat(2000))),
+      archived: fc.boolean(),
+    })
+    .filter(i => itemSchema.safeParse(i).success && amountFor(i.quantity, i.unitCost) <= MAX_TOTAL)
+    .map(i => ({ ...columnsOf(itemSchema.parse(i)), archived: flag(i.archived) }));
+  const items = fc
+    .uniqueArray(item, { minLength: 1, selector: i => barcodeKey(i.barcode) ?? i })
+    .map(all => [...all, ...all.filter(i => !i.barcode).slice(0, 1)]);
+  const stored = () =>
+    dumpTables()
+      .item.map(row => ({ ...row, id: 0 }))
+      .sort((a, b) => a.uuid.localeCompare(b.uuid));
+  const setting = fc.tuple(
+    fc.constantFrom('USD', 'BHD', 'JPY'),
+    fc.constantFrom('comma', 'semicolon'),
+  );
+
+  await fc.assert(
+    fc.asyncProperty(items, setting, async (all, [currency, dialect]) => {
+      const from = await openShop({ currency });
+      await write(from.books, tx => insertItems(tx, all, from.clock.now));
+      await chooseDialect(from.books, dialect);
+      await exportData(from.books, { datasets: ['items'], range: ALL_DAYS });
+      const { bytes } = shareSheet.sent.pop();
+      const exported = stored();
+      expect(await load(from.books, bytes, WITH_STOCK)).toMatchObject({ unchanged: all.length });
+
+      await load((await openShop({ currency })).books, bytes);
+      expect(stored()).toEqual(exported);
+    }),
+    { numRuns: 80 },
+  );
+});
+
+test('stock that is worth too much in all is refused whole', async () => {
+  const { books } = await openShop();
+  const rows = Array.from({ length: 10_001 }, (_, n) => `Gem ${n},1,999999999.99\n`);
+  await expect(load(books, `Name,Qty,Cost\n${rows.join('')}`)).rejects.toThrow('worth too much');
+  expect(dumpTables().item).toEqual([]);
+});
+
+test("a reseller's Paid and List price are the cost and the price, and a NUL is dropped", async () => {
+  const { books } = await openShop();
+  await load(books, 'Item,Paid,List price\nBoots,8,45\nCo\0at,5,30\n');
+  expect(dumpTables().item).toMatchObject([
+    { name: 'Boots', unitCost: 800, salePrice: 4500 },
+    { name: 'Coat' },
+  ]);
+});

@@ -1,0 +1,53 @@
+import { isProductCode } from '../value/barcode';
+import { MAX_NAME, MAX_NOTES } from '../value/rules';
+import { unguard } from '../csv/guard';
+
+/** Counts characters as the item's rules do, so that an emoji is one and is never halved. */
+export function cut(text: string, max: number): string {
+  return text.length <= max
+    ? text
+    : Array.from(text.slice(0, 2 * max))
+        .slice(0, max)
+        .join('')
+        .trimEnd();
+}
+
+/** A name that fits. The variant is kept where it can be, since it tells the items apart. */
+export function fitName(base: string, suffix: string): string {
+  return suffix.length <= MAX_NAME / 2
+    ? cut(base, MAX_NAME - Array.from(suffix).length) + suffix
+    : cut(base + suffix, MAX_NAME);
+}
+
+export function withWholeName(notes: string, wholeName: string | undefined): string {
+  return wholeName && !notes.includes(wholeName) ? `${wholeName}\n\n${notes}`.trim() : notes;
+}
+
+export const fitNotes = (notes: string): string => cut(notes, MAX_NOTES);
+
+/** Takes off the apostrophe that keeps a spreadsheet from running text as a formula. */
+export function plainText(cell: string): string {
+  return unguard(cell).trim();
+}
+
+/** Takes off what keeps a spreadsheet from reading a code as a number: `'0012` or `="0012"`. */
+export function plainCode(cell: string): string {
+  return (/^="(.*)"$/.exec(cell)?.[1] ?? cell.replace(/^'/, '')).trim();
+}
+
+/** As in 4.00638E+12: the digits after the sixth are gone for good. */
+export const isShortened = (cell: string): boolean => /^\d([.,]\d+)?E\+\d\d$/i.test(cell);
+
+/** Undoes a spreadsheet's grouping, decimals or lost first 0, where the check digit bears it out. */
+export function mendBarcode(code: string): string {
+  const digits = code.replace(/[.,]00?$/, '').replace(/[\s.,]/g, '');
+  const whole = digits.length === 11 ? `0${digits}` : digits;
+  return whole !== code && isProductCode(whole) ? whole : code;
+}
+
+const YES = /^(y|yes|true|1|x|s[ií]m?|oui|ja|да|archived|inactive)$/i;
+const NO = /^(n|no|false|0|n[aã]o|non|nein|нет|active|draft|unlisted)$/i;
+
+export function readFlag(cell: string): boolean | undefined {
+  return YES.test(cell) ? true : NO.test(cell) ? false : undefined;
+}
