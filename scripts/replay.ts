@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { runCommand, typedPath } from './lib/command';
-import { openMemoryBooks } from './lib/nodeBooks';
+import { openMemoryBooks } from '../test/kit/nodeBooks';
 import { replaySales } from './lib/replaySales';
 
 process.env.TZ = 'Europe/London';

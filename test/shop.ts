@@ -8,7 +8,7 @@ import { getSale } from '../src/api/sale/findSales';
 import { startCart } from '../src/api/till/openCart';
 import { recordSale } from '../src/api/sale/recordSale';
 import { setUpBusiness } from '../src/api/business/settings';
-import { grantPro } from '../scripts/lib/grantPro';
+import { grantPro } from './kit/grantPro';
 import { sqlite } from './sqlite';
 
 /** Thousandths, from a quantity as a person would write it. */

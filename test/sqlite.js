@@ -1,4 +1,4 @@
-import { openMemoryDatabase } from '../scripts/lib/memoryDatabase';
+import { openMemoryDatabase } from './kit/memoryDatabase';
 
 /** Stands where op-sqlite's native module does, over real SQLite. Its own JavaScript still runs. */
 export const sqlite = {

@@ -15,7 +15,7 @@ import { readDecimal, toUnits } from '../../src/api/value/decimal';
 import { mulDiv } from '../../src/api/value/exact';
 import { MAX_NAME } from '../../src/api/value/rules';
 import { HUNDRED_PERCENT, ONE, QUANTITY_DECIMALS } from '../../src/api/value/units';
-import { grantPro } from './grantPro';
+import { grantPro } from '../../test/kit/grantPro';
 
 const COLUMNS = [
   'InvoiceNo',

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { recount } from '../../../scripts/lib/recount';
+import { recount } from '../../../test/kit/recount';
 import { backUp, pickAndCheck, restore } from '../../../test/backups/helpers';
 import { dumpTables, openEmptyBooks, openShop, qty } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';

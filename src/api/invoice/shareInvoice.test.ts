@@ -1,7 +1,7 @@
 import { disk } from 'react-native-blob-util';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share, { shareSheet } from 'react-native-share';
-import { grantPro } from '../../../scripts/lib/grantPro';
+import { grantPro } from '../../../test/kit/grantPro';
 import { failAtEachStatement, openShop } from '../../../test/shop';
 import { BLANK_CUSTOMER, createCustomer, deleteCustomer } from '../customer/customers';
 import { getPlan, LimitReached } from '../pro/limits';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { recount } from '../../../scripts/lib/recount';
+import { recount } from '../../../test/kit/recount';
 import { openShop } from '../../../test/shop';
 import { BLANK_CUSTOMER, createCustomer } from '../customer/customers';
 import { listHistory } from '../stock/history';
