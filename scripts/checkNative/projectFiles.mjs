@@ -8,6 +8,6 @@ export const { version, dependencies } = readJson('package.json');
 export const fontFiles = readdirSync('assets/fonts').filter(name => name.endsWith('.ttf'));
 
 // Read as text, because the module itself imports React Native.
-export const theme = read('src/component/common/theme.ts');
+export const theme = read('src/component/ui/theme.ts');
 /** Light, then dark. */
 export const bodyColors = [...theme.matchAll(/body: '(#\w{6})'/g)].map(match => match[1]);

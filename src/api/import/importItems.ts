@@ -9,7 +9,7 @@ import { MAX_FIGURE } from '../value/units';
 import { advance, stage, type Job } from '../job';
 import { inSlices } from './pace';
 import { planImport, type Counts, type ImportChoices, type Step } from './plan';
-import type { Reading } from './readItems';
+import type { ItemFile } from './readItems';
 
 async function carryOut(tx: Db, steps: readonly Step[], now: number): Promise<void> {
   const changes = steps.flatMap(({ fields, existing }) =>
@@ -46,7 +46,7 @@ async function checkInventoryValue(tx: Db): Promise<void> {
  */
 export async function importItems(
   books: Books,
-  { rows, hold }: Reading,
+  { rows, hold }: ItemFile,
   { onlyWhatFits = false, ...choices }: ImportChoices & { onlyWhatFits?: boolean },
   job: Job = {},
 ): Promise<Counts> {

@@ -6,7 +6,7 @@ import { stage, type Job } from '../job';
 import { DEFAULT_ENCODING } from './encodings';
 import { breathe } from './pace';
 import { DEFAULT_CHOICES, planImport, type ImportChoices, type ImportPlan } from './plan';
-import { readItems, type Corrections, type Reading } from './readItems';
+import { readItems, type Corrections, type ItemFile } from './readItems';
 import { checkSize, readSheet, type Sheet } from './sheet';
 
 /** Everything that the owner can change before importing. */
@@ -23,7 +23,7 @@ interface Opened extends Decisions {
 
 export interface Readable extends Opened {
   sheet: Sheet;
-  reading: Reading;
+  reading: ItemFile;
   plan: ImportPlan;
 }
 

@@ -42,7 +42,7 @@ export interface RowNote {
   message: string;
 }
 
-export interface Reading {
+export interface ItemFile {
   source: Source;
   headings: string[];
   /** An early value from each column, to know it by. */
@@ -138,9 +138,9 @@ function lineReader(layout: Layout, headings: string[], lines: readonly Line[]) 
 }
 
 function holdOf(
-  { mapping, questions, rows }: Omit<Reading, 'hold'>,
+  { mapping, questions, rows }: Omit<ItemFile, 'hold'>,
   garbled: RowNote | undefined,
-): Reading['hold'] {
+): ItemFile['hold'] {
   const open = questions.find(question => !question.answer);
   if (garbled) {
     const message = `Row ${garbled.row} has ${garbled.message} The file is in another encoding.`;
@@ -163,7 +163,7 @@ export async function readItems(
   currency: string,
   { columns = {}, marks: answers = {}, noHeadings = false }: Corrections = {},
   job: Job = {},
-): Promise<Reading> {
+): Promise<ItemFile> {
   const top = sheet.lines[sheet.headingAt];
   const lines = sheet.lines.slice(noHeadings ? 0 : sheet.headingAt + 1);
   const headings = top.cells.map(heading => (noHeadings ? '' : heading.trim()));

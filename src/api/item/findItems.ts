@@ -13,7 +13,7 @@ function selectItem(db: Db, id: number): Promise<Item | undefined> {
   return db.selectFrom('item').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
-export async function readItem(db: Db, id: number): Promise<Item> {
+export async function requireItem(db: Db, id: number): Promise<Item> {
   const item = await selectItem(db, id);
   if (!item) {
     throw new Refusal('This item has been deleted');

@@ -4,7 +4,7 @@ import { flag, type Db } from '../database/tables';
 import { requirePlan } from '../pro/limits';
 import { check, Refusal } from '../refusal';
 import { alertLowStock, offerAlerts } from './alerts';
-import { hasSales, readItem } from './findItems';
+import { hasSales, requireItem } from './findItems';
 import {
   columnsOf,
   fieldsOf,
@@ -120,7 +120,7 @@ export async function updateItem(
 ): Promise<void> {
   const changes = check(itemSchema.partial(), input);
   const after = await write(books, async tx => {
-    const item = await readItem(tx, id);
+    const item = await requireItem(tx, id);
     const columns = columnsOf({ ...fieldsOf(item), ...changes });
     await checkBarcodeIsFree(tx, columns, id);
     await changeItems(tx, [{ item, columns }], books.now());
@@ -133,7 +133,7 @@ export async function updateItem(
 export async function setItemArchived(books: Books, id: number, archived: boolean): Promise<void> {
   await write(books, async tx => {
     const now = books.now();
-    if (!archived && (await readItem(tx, id)).archived) {
+    if (!archived && (await requireItem(tx, id)).archived) {
       await requirePlan(tx, now, { limit: 'items', count: 1 });
     }
     await tx

@@ -51,10 +51,10 @@ export async function rebuildItemTotals(tx: Db): Promise<void> {
   }
 }
 
-export type ItemSales = Omit<Tables['itemTotal'], 'day'> & { archived: Flag };
+export type ItemTotals = Omit<Tables['itemTotal'], 'day'> & { archived: Flag };
 
 /** A subquery with one row for each item sold in the range: its last total less the one before. */
-export function soldDuring(range: DayRange): RawBuilder<ItemSales> {
+export function soldDuring(range: DayRange): RawBuilder<ItemTotals> {
   const { from, to } = inOrder(range);
   return sql`(select item.id as itemId, item.archived,
       last.lines - coalesce(prior.lines, 0) as lines,
@@ -70,7 +70,7 @@ export function soldDuring(range: DayRange): RawBuilder<ItemSales> {
 }
 
 /** As `soldDuring`, with only what ranking needs, in half the look-ups. */
-export function revenueDuring(range: DayRange): RawBuilder<Pick<ItemSales, 'itemId' | 'revenue'>> {
+export function revenueDuring(range: DayRange): RawBuilder<Pick<ItemTotals, 'itemId' | 'revenue'>> {
   const { from, to } = inOrder(range);
   const latest = (figure: RawBuilder<unknown>, days: RawBuilder<unknown>) =>
     sql`(select ${figure} from itemTotal where itemId = item.id and ${days} order by day desc limit 1)`;

@@ -15,8 +15,8 @@ export interface Earnings {
   profit: Money;
 }
 
-export type ItemRow = Earnings & { id: number; name: string; unit: string; quantity: Quantity };
-export type ItemCursor = Pick<ItemRow, 'revenue' | 'id'>;
+export type ItemSales = Earnings & { id: number; name: string; unit: string; quantity: Quantity };
+export type ItemCursor = Pick<ItemSales, 'revenue' | 'id'>;
 export type DayRow = Earnings & { id: Day; sales: number };
 
 const profit = sql<Money>`revenue - cost`.as('profit');
@@ -31,7 +31,7 @@ function itemRows(db: Db, range: DayRange) {
 }
 
 /** Every item sold in the range, most revenue first. */
-export function readItemRows(db: Db, range: DayRange): Promise<ItemRow[]> {
+export function readItemRows(db: Db, range: DayRange): Promise<ItemSales[]> {
   return itemRows(db, range).execute();
 }
 
@@ -40,7 +40,7 @@ export async function readItemPage(
   db: Db,
   range: DayRange,
   after: ItemCursor | null,
-): Promise<Page<ItemRow, ItemCursor>> {
+): Promise<Page<ItemSales, ItemCursor>> {
   let ranked = db
     .selectFrom(revenueDuring(range).as('ranked'))
     .select('itemId')

@@ -5,7 +5,13 @@ import { requirePlan } from '../pro/limits';
 import { Refusal } from '../refusal';
 import { inOrder, type Day, type DayRange } from '../value/day';
 import { CALENDAR, OUTSIDE_CALENDAR } from '../value/typedDay';
-import { readDayPage, readItemPage, type DayRow, type ItemCursor, type ItemRow } from './breakdown';
+import {
+  readDayPage,
+  readItemPage,
+  type DayRow,
+  type ItemCursor,
+  type ItemSales,
+} from './breakdown';
 import { profitAndLoss, type ProfitAndLoss } from './profit';
 import { readTrend, type Trend } from './trend';
 
@@ -40,7 +46,7 @@ export async function salesByItem(
   books: Books,
   range: DayRange,
   cursor: ItemCursor | null = null,
-): Promise<Page<ItemRow, ItemCursor>> {
+): Promise<Page<ItemSales, ItemCursor>> {
   return readItemPage(await reportable(books, range), range, cursor);
 }
 

@@ -3,7 +3,7 @@ import { write, type Books } from '../books';
 import { check, Refusal } from '../refusal';
 import { amountRule, quantityRule } from '../value/rules';
 import { MAX_QUANTITY } from '../value/units';
-import { readItem } from '../item/findItems';
+import { requireItem } from '../item/findItems';
 import { checkStockValue } from '../item/item';
 import { addLot, recordMoves, saveStock } from '../ledger/stock';
 
@@ -20,7 +20,7 @@ export async function receiveStock(
 ): Promise<void> {
   const { quantity, unitCost } = check(deliverySchema, input);
   await write(books, async tx => {
-    const item = await readItem(tx, itemId);
+    const item = await requireItem(tx, itemId);
     if (!item.tracked) {
       throw new Refusal("This item's stock isn't tracked");
     }

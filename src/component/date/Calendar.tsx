@@ -26,7 +26,7 @@ export interface CalendarProps {
 }
 
 type End = keyof DayRange;
-type Reading = { day?: Day; problem?: string };
+type TypedDay = { day?: Day; problem?: string };
 
 /**
  * Picks a day or a range, by tapping or by typing. The fields are ours because the date library's
@@ -46,7 +46,7 @@ export function Calendar({ mode, value, latest, onPick, onClose }: CalendarProps
   const [month, setMonth] = useState(value.from.slice(0, 7));
   const single = mode === 'single';
 
-  const read = (text: string): Reading => {
+  const read = (text: string): TypedDay => {
     const day = readDay(text, pattern, today);
     if (!day) {
       return { problem: `Enter a date like ${writeDay(today, pattern)}` };
@@ -79,7 +79,7 @@ export function Calendar({ mode, value, latest, onPick, onClose }: CalendarProps
   };
   const field = (end: End, label: string) => {
     const awaited = end === 'to' && halfway;
-    const { day, problem }: Reading = awaited ? {} : ends[end];
+    const { day, problem }: TypedDay = awaited ? {} : ends[end];
     return (
       <Field
         label={label}

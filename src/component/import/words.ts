@@ -1,7 +1,7 @@
 import { columnName } from '../../api/import/columns';
 import type { ShownField } from '../../api/import/headings';
 import type { Counts, ImportPlan } from '../../api/import/plan';
-import type { Reading } from '../../api/import/readItems';
+import type { ItemFile } from '../../api/import/readItems';
 import type { Format } from '../../api/value/format';
 
 /** A count, its words, and their plural if it differs. */
@@ -36,6 +36,6 @@ export function doneText(counts: Counts, format: Format): string {
 }
 
 /** The columns that a field is read from. Empty if there is none. */
-export function columnsText({ headings, mapping }: Reading, field: ShownField): string {
+export function columnsText({ headings, mapping }: ItemFile, field: ShownField): string {
   return mapping[field].map(column => columnName(headings, column)).join(', ');
 }

@@ -13,7 +13,7 @@ import { Screen } from '../screen/Screen';
 import { Toolbar } from '../ui/Toolbar';
 import { ItemFinder } from '../scanner/ItemFinder';
 import { ItemEditor } from './ItemEditScreen';
-import { ItemRow } from '../scanner/ItemListRow';
+import { ItemListRow } from '../scanner/ItemListRow';
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -107,7 +107,7 @@ export function ItemsScreen({ navigation, route }: ScreenProps<'Items'>): ReactE
           <PagedList<Item, NameCursor>
             queryKey={['items', term, filter]}
             read={(books, cursor) => listItems(books, { term, filter }, cursor)}
-            row={item => <ItemRow item={item} selected={item.id === opened} onOpen={open} />}
+            row={item => <ItemListRow item={item} selected={item.id === opened} onOpen={open} />}
             empty={<NoItems term={term} filter={filter} />}
           />
         </Screen>

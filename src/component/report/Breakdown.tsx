@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import type { DayRow, ItemCursor, ItemRow } from '../../api/report/breakdown';
+import type { DayRow, ItemCursor, ItemSales } from '../../api/report/breakdown';
 import { salesByDay, salesByItem, type Report } from '../../api/report/report';
 import type { Books } from '../../api/books';
 import type { Page } from '../../api/database/page';
@@ -11,7 +11,7 @@ import { PagedList } from '../screen/PagedList';
 
 export type By = 'item' | 'day';
 
-type Row = ItemRow | DayRow;
+type Row = ItemSales | DayRow;
 type Cursor = ItemCursor | Day;
 
 const BreakdownRow = memo(function BreakdownRow({ row }: { row: Row }) {

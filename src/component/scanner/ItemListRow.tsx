@@ -25,7 +25,7 @@ interface Props {
   onOpen: (id: number) => void;
 }
 
-export const ItemRow = memo(function ItemRow({ item, selected, onOpen }: Props) {
+export const ItemListRow = memo(function ItemListRow({ item, selected, onOpen }: Props) {
   const format = useFormat();
   const stock = item.tracked
     ? `${format.quantity(item.quantity, item.unit)} in stock`
