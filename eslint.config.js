@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const reactNative = require('@react-native/eslint-config/flat');
 const { createTypeScriptImportResolver } = require('eslint-import-resolver-typescript');
 const { importX } = require('eslint-plugin-import-x');
@@ -36,6 +37,28 @@ const NOT_ON_PHONES = {
   ],
 };
 const INTL_OPTIONS = { selector: 'Property[key.name=/^(notation|signDisplay)$/]', message };
+
+// Lowest first. A folder imports only from those before it, so no two can form a cycle.
+const LAYERS = {
+  'src/api': `value database device log print business pro ledger item customer stock sale payment
+    expense till report invoice csv export import backup settings`,
+  'src/component': `books ui screen form date job scanner pro customer item invoice payment sale till
+    account stock expense report import export backup settings home app`,
+};
+
+function layerZones([root, names]) {
+  const layers = names.split(/\s+/);
+  for (const entry of readdirSync(`${__dirname}/${root}`, { withFileTypes: true })) {
+    if (entry.isDirectory() && !layers.includes(entry.name)) {
+      throw new Error(`Give ${root}/${entry.name} its place in LAYERS`);
+    }
+  }
+  return layers.slice(0, -1).map((layer, at) => ({
+    target: `${root}/${layer}`,
+    from: layers.slice(at + 1).map(higher => `${root}/${higher}`),
+    message: 'A folder imports only from those before it in LAYERS.',
+  }));
+}
 
 module.exports = [
   {
@@ -107,6 +130,7 @@ module.exports = [
             { target: 'src/api', from: ['src/component', 'src/navigation'] },
             { target: 'src/component', from: 'src/navigation', except: ['./routes.ts'] },
             { target: 'src', from: ['scripts', 'bench', 'test', 'web', 'e2e'] },
+            ...Object.entries(LAYERS).flatMap(layerZones),
           ],
         },
       ],

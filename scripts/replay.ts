@@ -11,5 +11,5 @@ runCommand(async () => {
     throw new Error('Usage: npm run --silent replay -- FILE.csv');
   }
   const csv = readFileSync(typedPath(file), 'utf8');
-  console.log(JSON.stringify(await replaySales(await openMemoryBooks(), csv)));
+  console.log(JSON.stringify(await replaySales(openMemoryBooks, csv)));
 });

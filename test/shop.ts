@@ -1,4 +1,5 @@
-import { openBooks } from '../src/api/books';
+import { openBooks } from '../src/api/backup/openBooks';
+import { newRequestId } from '../src/api/books';
 import { connect } from '../src/api/database/connect';
 import { createDevice } from '../src/api/device';
 import { getItem } from '../src/api/item/findItems';
@@ -7,21 +8,28 @@ import { createItem } from '../src/api/item/saveItem';
 import { getSale } from '../src/api/sale/findSales';
 import { startCart } from '../src/api/till/openCart';
 import { recordSale } from '../src/api/sale/recordSale';
+import { receiveStock } from '../src/api/stock/delivery';
 import { setUpBusiness } from '../src/api/business/settings';
 import { grantPro } from './kit/grantPro';
 import { sqlite } from './sqlite';
 
 /** Thousandths, from a quantity as a person would write it. */
 export const qty = number => Math.round(number * 1000);
+/** A unit cost, from minor units. */
+export const cost = minor => Math.round(minor * 10_000);
 /** Ten-thousandths, from a percentage as a person would write it. */
 export const percent = number => Math.round(number * 10_000);
 
 /** New, empty books on the phone's driver and adapters. Set `clock.now` to move the time. */
 export async function openEmptyBooks(now = Date.UTC(2026, 2, 10, 12)) {
-  sqlite.reset();
   const clock = { now };
-  const books = await openBooks(await connect(), createDevice(), { now: () => clock.now });
-  return { books, clock };
+  return { books: await openNewBooks(() => clock.now), clock };
+}
+
+/** New, empty books on a clock of the caller's. */
+export async function openNewBooks(now) {
+  sqlite.reset();
+  return openBooks(await connect(), createDevice(), { now });
 }
 
 /** A business that is set up, at 10% tax, with short ways to stock and sell. */
@@ -41,13 +49,16 @@ export async function openShop({ pro = true, now = undefined, ...settings } = {}
     ...(await startCart(books.db)),
     lines: await Promise.all(
       lines.map(async ([itemId, quantity, unitPrice], key) => {
-        const { name, unit, unitCost, salePrice } = await getItem(books, itemId);
+        const { name, unit, unitCost, taxRate, salePrice } = await getItem(books, itemId);
         return {
           key,
           itemId,
           name,
           unit,
+          description: '',
           unitCost,
+          taxRate,
+          keeps: null,
           quantity: qty(quantity),
           unitPrice: unitPrice ?? salePrice,
         };
@@ -66,11 +77,18 @@ export async function openShop({ pro = true, now = undefined, ...settings } = {}
         ...BLANK_ITEM,
         name: 'Candle',
         quantity: qty(10),
-        unitCost: 200,
+        unitCost: cost(200),
         salePrice: 500,
         ...fields,
       }),
     item: id => getItem(books, id),
+    /** A delivery of one line, at a unit cost in minor units. Returns the delivery's id. */
+    receive: async (itemId, quantity, minor, options = {}) =>
+      receiveStock(books, {
+        id: await newRequestId(books),
+        lines: [{ itemId, quantity: qty(quantity), unitCost: cost(minor) }],
+        ...options,
+      }),
     /** Returns the saved sale. */
     sell: async (lines, options = {}) =>
       getSale(books, await recordSale(books, await cartOf(lines, options), { sellAnyway: true })),

@@ -1,10 +1,9 @@
-import { openEmptyBooks } from '../../test/shop';
+import { openNewBooks } from '../../test/shop';
 import { replaySales } from './replaySales';
 
 const HEADER = 'InvoiceNo,StockCode,Description,Quantity,InvoiceDate,UnitPrice,CustomerID\n';
 
 test('plays whole invoices, and leaves out returns and fractions of a penny', async () => {
-  const { books } = await openEmptyBooks();
   const rows = [
     '1,A,Mug,2,2026-01-05 09:00:00,2.55,7',
     '1,a,,1,2026-01-05 09:00:00,1.00,7',
@@ -12,7 +11,7 @@ test('plays whole invoices, and leaves out returns and fractions of a penny', as
     '3,B,Pad,1,2026-01-05 11:00:00,0.001,',
     '4,A,Mug,1001,2026-01-06 09:00:00,2.00,',
   ];
-  expect(await replaySales(books, HEADER + rows.join('\n'))).toEqual({
+  expect(await replaySales(openNewBooks, HEADER + rows.join('\n'))).toEqual({
     sales: 2,
     lines: 3,
     items: 2,
@@ -24,8 +23,7 @@ test('plays whole invoices, and leaves out returns and fractions of a penny', as
 });
 
 test('names a column that is missing', async () => {
-  const { books } = await openEmptyBooks();
-  await expect(replaySales(books, 'InvoiceNo,Quantity\n1,2')).rejects.toThrow(
+  await expect(replaySales(openNewBooks, 'InvoiceNo,Quantity\n1,2')).rejects.toThrow(
     'no column StockCode',
   );
 });

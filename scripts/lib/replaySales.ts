@@ -1,21 +1,13 @@
 import moment from 'moment';
 import Papa from 'papaparse';
-import type { Books } from '../../src/api/books';
-import { BLANK_CUSTOMER, createCustomer } from '../../src/api/customer/customers';
-import { BLANK_ITEM } from '../../src/api/item/item';
-import { createItem } from '../../src/api/item/saveItem';
 import { getDashboard } from '../../src/api/report/dashboard';
-import { profitAndLoss } from '../../src/api/report/profit';
-import { getSale } from '../../src/api/sale/findSales';
-import { startCart } from '../../src/api/till/openCart';
-import { recordSale } from '../../src/api/sale/recordSale';
-import { setUpBusiness } from '../../src/api/business/settings';
-import { ALL_DAYS } from '../../src/api/value/day';
-import { readDecimal, toUnits } from '../../src/api/value/decimal';
-import { mulDiv } from '../../src/api/value/exact';
-import { MAX_NAME } from '../../src/api/value/rules';
-import { HUNDRED_PERCENT, ONE, QUANTITY_DECIMALS } from '../../src/api/value/units';
-import { grantPro } from '../../test/kit/grantPro';
+import { ALL_DAYS, dayOf } from '../../src/api/value/day';
+import { readDecimal, toUnits, writeUnits } from '../../src/api/value/decimal';
+import { mulDiv, sum } from '../../src/api/value/exact';
+import { QUANTITY_DECIMALS } from '../../src/api/value/units';
+import { createPlayer } from './playStory';
+import type { Step } from './story';
+import type { OpenBooks } from './storyShop';
 
 const COLUMNS = [
   'InvoiceNo',
@@ -60,56 +52,47 @@ function readInvoices(csv: string): Line[][] {
   );
 }
 
-/** Plays invoice lines into empty books through the functions that the screens call. */
-export async function replaySales(books: Books, csv: string): Promise<Record<string, number>> {
-  await setUpBusiness(books, { name: 'Replay', currency: 'GBP', taxRate: HUNDRED_PERCENT / 5 });
-  await grantPro(books);
-  const items = new Map<string, number>();
-  const customers = new Map<string, number>();
-  let savedLines = 0;
-
-  for (const invoice of readInvoices(csv)) {
+function* storyOf(invoices: Line[][]): Generator<Step> {
+  const pounds = (pence: number) => writeUnits(pence, 2);
+  const items = new Set<string>();
+  yield { do: 'shop', currency: 'GBP', tax: '20' };
+  for (const invoice of invoices) {
     const { InvoiceNo, InvoiceDate, CustomerID } = invoice[0];
     const date = moment(InvoiceDate, moment.ISO_8601);
     if (!date.isValid()) {
       throw new Error(`Invoice ${InvoiceNo}: write "${InvoiceDate}" as YYYY-MM-DD HH:MM:SS`);
     }
-    if (CustomerID && !customers.has(CustomerID)) {
-      customers.set(
-        CustomerID,
-        await createCustomer(books, { ...BLANK_CUSTOMER, name: CustomerID }),
-      );
+    yield { do: 'day', day: dayOf(+date) };
+    for (const { StockCode: item, unitPrice } of invoice) {
+      if (!items.has(item)) {
+        items.add(item);
+        yield {
+          do: 'item',
+          item,
+          quantity: '1000',
+          cost: pounds(mulDiv(unitPrice, 60, 100)),
+          price: pounds(unitPrice),
+        };
+      }
     }
-    const lines = [];
-    for (const { StockCode, Description, quantity, unitPrice } of invoice) {
-      const itemId =
-        items.get(StockCode) ??
-        (await createItem(books, {
-          ...BLANK_ITEM,
-          name: (Description.trim() || StockCode).slice(0, MAX_NAME),
-          sku: StockCode,
-          quantity: 1000 * ONE,
-          unitCost: mulDiv(unitPrice, 60, 100),
-          salePrice: unitPrice,
-        }));
-      items.set(StockCode, itemId);
-      lines.push({ itemId, quantity, unitPrice });
-    }
-    const customerId = customers.get(CustomerID) ?? null;
-    const cart = { ...(await startCart(books.db)), lines, customerId, soldAt: date.valueOf() };
-    const id = await recordSale(books, cart, { sellAnyway: true });
-    savedLines += (await getSale(books, id))?.lines.length ?? 0;
+    const lines = invoice.map(line => ({
+      item: line.StockCode,
+      quantity: writeUnits(line.quantity, QUANTITY_DECIMALS),
+      price: pounds(line.unitPrice),
+    }));
+    yield { do: 'sell', customer: CustomerID || undefined, lines, pay: [{ method: 'cash' }] };
   }
+}
 
-  const { sales, revenue, tax, grossProfit } = await profitAndLoss(books, ALL_DAYS);
-  const { activeItems, inventoryValue } = await getDashboard(books, ALL_DAYS);
-  return {
-    sales,
-    lines: savedLines,
-    items: activeItems,
-    revenue,
-    tax,
-    grossProfit,
-    inventoryValue,
-  };
+/** Turns invoice lines into a story, and plays it. */
+export async function replaySales(open: OpenBooks, csv: string): Promise<Record<string, number>> {
+  const invoices = readInvoices(csv);
+  const player = createPlayer(open);
+  for (const step of storyOf(invoices)) {
+    await player.play(step);
+  }
+  const { profit, activeItems, inventoryValue } = await getDashboard(player.books(), ALL_DAYS);
+  const { sales, revenue, tax, grossProfit } = profit;
+  const lines = sum(invoices.map(invoice => invoice.length));
+  return { sales, lines, items: activeItems, revenue, tax, grossProfit, inventoryValue };
 }

@@ -1,7 +1,6 @@
 import type { Transaction } from 'kysely';
-import { createDatabase, type Connection } from './database/dialect';
-import { migrate } from './database/migrate';
 import type { Db, Tables } from './database/tables';
+import { newUuid } from './database/uuid';
 import type { Device } from './device/types';
 import { dayOf, type Day } from './value/day';
 
@@ -13,21 +12,6 @@ export interface Books {
   now: () => number;
   /** Called after each committed write, so that screens read again. */
   onChange: () => void;
-}
-
-export async function openBooks(
-  connection: Connection,
-  device: Device,
-  { now = Date.now, onChange = () => {} }: Partial<Pick<Books, 'now' | 'onChange'>> = {},
-): Promise<Books> {
-  const db = createDatabase(connection);
-  try {
-    await migrate(db);
-  } catch (error) {
-    await connection.close();
-    throw error;
-  }
-  return { db, device, now, onChange };
 }
 
 /** Runs `work` as one transaction. Use `tx` inside: `books.db` would wait for it forever. */
@@ -48,4 +32,9 @@ export function read<T>(books: Books, work: (db: Db) => Promise<T>): Promise<T> 
 
 export function today(books: Books): Day {
   return dayOf(books.now());
+}
+
+/** An id for a form to save under, so that saving it twice records it once. */
+export function newRequestId(books: Books): Promise<string> {
+  return newUuid(books.db);
 }

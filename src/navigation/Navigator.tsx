@@ -61,6 +61,7 @@ export function Navigator(): ReactElement {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator
+        initialRouteName={first}
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => (
           <CrashBoundary goHome={() => navigation.reset({ routes: [{ name: first }] })}>
@@ -74,7 +75,7 @@ export function Navigator(): ReactElement {
             <Stack.Screen
               key={name}
               name={name}
-              component={SCREENS[name] as ComponentType}
+              component={SCREENS[name].screen as ComponentType}
               // A tapped alert must open its own item, not take over a form that is open.
               getId={({ params }) => (params && 'id' in params ? String(params.id) : undefined)}
             />

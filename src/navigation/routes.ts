@@ -1,34 +1,23 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ItemFilter } from '../api/item/findItems';
-import type { Limit } from '../api/pro/limits';
-import type { Period } from '../api/value/day';
+import type { AboutRoutes } from './areas/about';
+import type { BusinessRoutes } from './areas/business';
+import type { CatalogueRoutes } from './areas/catalogue';
+import type { ImportingRoutes } from './areas/importing';
+import type { MoneyRoutes } from './areas/money';
+import type { ReportsRoutes } from './areas/reports';
+import type { SafetyRoutes } from './areas/safety';
+import type { StockRoutes } from './areas/stock';
+import type { TillRoutes } from './areas/till';
 
-export type Routes = {
-  Onboarding: undefined;
-  Home: undefined;
-  Items: { filter?: ItemFilter } | undefined;
-  ItemEdit: { id?: number; barcode?: string } | undefined;
-  ReceiveStock: { id: number };
-  StockHistory: { id: number };
-  NewSale: undefined;
-  Sales: { unpaid?: boolean; customerId?: number; period?: Period } | undefined;
-  SaleDetail: { id: number };
-  Invoice: { id: number };
-  Customers: undefined;
-  CustomerDetail: { id: number };
-  CustomerEdit: { id?: number } | undefined;
-  Expenses: { period?: Period } | undefined;
-  ExpenseEdit: { id?: number } | undefined;
-  Categories: undefined;
-  Reports: { period?: Period } | undefined;
-  Export: { period?: Period; everything?: boolean } | undefined;
-  Import: undefined;
-  Restore: undefined;
-  Settings: undefined;
-  Paywall: { limit?: Limit } | undefined;
-  Privacy: undefined;
-  Terms: undefined;
-};
+export type Routes = AboutRoutes &
+  BusinessRoutes &
+  CatalogueRoutes &
+  ImportingRoutes &
+  MoneyRoutes &
+  ReportsRoutes &
+  SafetyRoutes &
+  StockRoutes &
+  TillRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

@@ -3,7 +3,7 @@ import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, dirname, join } from 'node:path';
 import { filesOn } from '../../src/api/device/filesOn';
-import type { Files, ReadableFile } from '../../src/api/device/types';
+import type { Files, ReadableFile } from '../../src/api/device/fileTypes';
 
 let root: string | undefined;
 

@@ -1,47 +1,139 @@
 import { sql } from 'kysely';
 import type { Db } from '../../src/api/database/tables';
 
+/** quantity × unit cost, rounded half away from zero. */
+const worth = (quantity: string, cost: string) =>
+  `(${quantity} * coalesce(${cost}, 0) + sign(${quantity}) * 5000000) / 10000000`;
+
+const LINES =
+  '(select saleLine.*, day from sale join saleLine on saleId = id where voidedAt is null)';
+const SALES = '(select *, coalesce(customerId, 0) as payer from sale where voidedAt is null)';
+const PAYMENTS =
+  '(select *, coalesce(customerId, 0) as payer from payment where cancelledAt is null)';
+const BALANCES = `(select payer, sum(amount) as balance from (select id as payer, openingBalance as amount from customer
+  union all select payer, total from ${SALES} union all select payer, -amount from ${PAYMENTS}) group by payer)`;
+const RUNNING = `(select itemId, unit, day, own.lines + base.lines as lines, own.quantity + base.quantity as quantity,
+    own.revenue + base.revenue as revenue, own.cost + base.cost as cost
+  from itemDay as own join itemSold using (itemId, unit) join itemMonth as base using (itemId, unit)
+  where month = substr(day, 1, 7))`;
+
+/** Compares a total's columns, where they are not all zero, with a query that gives its key first. */
+function total(table: string, key: string, columns: string, counted: string): string {
+  const notZero = `(${columns}) <> (${columns.replace(/\w+/g, '0')})`;
+  return differing(
+    `select ${key}, ${columns} from ${table} where ${notZero}`,
+    `with fresh (${key}, ${columns}) as (${counted}) select * from fresh where ${notZero}`,
+  );
+}
+
 // Each query lists the rows that break one promise. They use none of the app's own sums.
 const CHECKS: Record<string, string> = {
-  'stock is what came in less what was sold': `
-    select id from item where quantity <>
-      (select coalesce(sum(change), 0) from stockMove where itemId = item.id) -
-      (select coalesce(sum(quantity), 0) from saleLine where itemId = item.id and tookStock)`,
+  'stock and worth are what the moves add up to': `
+    select id from item where worth <> ${worth('quantity', 'unitCost')} or (quantity, worth, moves) is not
+      (select coalesce(sum(quantity), 0), coalesce(sum(entered - sold - lost - correction), 0), count(*)
+        from stockMove where itemId = item.id)`,
+  'each day, the stock ledger has sold what the stocked lines cost': total(
+    '(select day, sum(sold) as sold from stockMove group by day)',
+    'day',
+    'sold',
+    `select day, sum(lineCost) from ${LINES} where move is not null group by day`,
+  ),
   'the low flag follows the quantity': `
-    select id from item
-    where lowAlertSent <> (tracked and lowStockThreshold > 0 and quantity <= lowStockThreshold)`,
+    select id from item where low <> (tracked and lowStockThreshold > 0 and quantity <= lowStockThreshold)`,
   'a sale is the sum of its lines': `
-    select id from sale where (subtotal, costTotal, total - tax) is not
-      (select sum(lineTotal), sum(lineCost), sum(revenue) from saleLine where saleId = sale.id)`,
-  'the next invoice number is unused': `
-    select sale.id from sale, settings where number >= printf('%s%04d', invoicePrefix, nextInvoiceNo)
-      and length(number) >= length(printf('%s%04d', invoicePrefix, nextInvoiceNo))`,
+    select id from sale where (subtotal, costTotal, total - tax, tax) is not
+      (select sum(lineTotal), sum(lineCost), sum(revenue), sum(tax) from saleLine where saleId = sale.id)`,
+  'no more comes back than was sold': `
+    select sold.saleId from ${SALES} as back join saleLine as piece on piece.saleId = back.id
+    join saleLine as sold on sold.saleId = returnOf and sold.position = piece.returnsLine
+    group by sold.saleId, sold.position
+    having -sum(piece.quantity) > sold.quantity or -sum(piece.revenue + piece.tax) > sold.revenue + sold.tax`,
+  'a void sale has no payments or returns': `
+    select id from sale where voidedAt is not null and
+      (id in (select saleId from ${PAYMENTS}) or id in (select returnOf from ${SALES}))`,
   'stock totals': differing(
     'select items, low, value from stockTotal',
-    `select count(*), coalesce(sum(lowAlertSent), 0),
-      coalesce(sum((quantity * unitCost + 500) / 1000) filter (where quantity > 0), 0)
+    `select count(*), coalesce(sum(low), 0),
+      coalesce(sum(${worth('quantity', 'unitCost')}) filter (where quantity > 0), 0)
     from item where not archived`,
   ),
-  'day totals': differing(
-    'select * from dayTotal where (sales, revenue, cost, tax, unpaid) <> (0, 0, 0, 0, 0)',
-    `select day, count(*), sum(total - tax), sum(costTotal), sum(tax), sum(status = 'unpaid'),
-      sum(iif(status = 'unpaid', total, 0))
-    from sale where status <> 'void' group by day`,
+  'day totals of sales': total(
+    'dayTotal',
+    'day',
+    'sales, returns, revenue, returned, cost, tax',
+    `select day, sum(kind = 'sale'), sum(kind = 'return'), sum(total - tax),
+      sum((kind = 'return') * (tax - total)), sum(costTotal), sum(tax) from ${SALES} group by day`,
   ),
-  'customer totals': differing(
-    'select * from customerTotal where (sales, spend, unpaidSales, unpaid) <> (0, 0, 0, 0)',
-    `select customerId, count(*), sum(total), sum(status = 'unpaid'),
-      sum(iif(status = 'unpaid', total, 0))
-    from sale where status <> 'void' and customerId is not null group by customerId`,
+  'day totals of missing costs': total(
+    'dayTotal',
+    'day',
+    'uncosted',
+    `select day, count(*) from ${LINES} where unitCost is null and move is not null and quantity > 0 group by day`,
   ),
-  'item totals': differing(
-    `select * from (select itemId, day, lines - lag(lines, 1, 0) over run as lines,
+  'day totals of stock': total(
+    'dayTotal',
+    'day',
+    'entered, sold, lost, correction',
+    'select day, sum(entered), sum(sold), sum(lost), sum(correction) from stockMove group by day',
+  ),
+  'day totals of debts': total(
+    'dayTotal',
+    'day',
+    'unpaidSales, unpaid',
+    'select day, sum(owed > 0), sum(owed) from debt group by day',
+  ),
+  'day totals of the drawer': total(
+    'dayTotal',
+    'day',
+    'cashShortage',
+    'select day, sum(expected - counted) from cashUp group by day',
+  ),
+  'customer totals of sales': total(
+    'customerTotal',
+    'customerId',
+    'sales, spend',
+    `select payer, sum(kind = 'sale'), sum(total) from ${SALES} group by payer`,
+  ),
+  'customer totals of debts': total(
+    'customerTotal',
+    'customerId',
+    'unpaidSales, unpaid',
+    'select customerId, sum(owed > 0), sum(owed) from debt group by customerId',
+  ),
+  balances: total('customerTotal', 'customerId', 'balance', `select * from ${BALANCES}`),
+  'a balance is owed on the newest sales': total(
+    'debt',
+    'saleId',
+    'owed',
+    `with charged as (select coalesce(returnOf, id) as id, sum(total - coalesce(paid, 0)) as due from ${SALES}
+        left join (select saleId as id, sum(amount) as paid from ${PAYMENTS} group by saleId) using (id) group by 1)
+      select id, iif(payer = 0, due, max(0, min(due, balance - coalesce(sum(due) over (partition by payer
+        order by day desc, soldAt desc, id desc rows between unbounded preceding and 1 preceding), 0))))
+      from charged join ${SALES} using (id) join ${BALANCES} using (payer) where due > 0`,
+  ),
+  'with no customer, all that is owed is on sales':
+    'select * from customerTotal where customerId = 0 and balance <> unpaid',
+  takings: total(
+    'takingsDay',
+    'day, method',
+    'taken, refunded',
+    `select day, method, sum(amount * (amount > 0)), -sum(amount * (amount < 0)) from ${PAYMENTS} group by day, method`,
+  ),
+  'tax by rate': total(
+    'taxDay',
+    'day, rate',
+    'net, tax, returnedNet, returnedTax',
+    `select day, taxRate, sum(revenue), sum(tax), -sum(revenue * (quantity < 0)), -sum(tax * (quantity < 0))
+    from ${LINES} group by day, taxRate`,
+  ),
+  'item totals': total(
+    `(select itemId, unit, day, lines - lag(lines, 1, 0) over run as lines,
         quantity - lag(quantity, 1, 0) over run as quantity,
         revenue - lag(revenue, 1, 0) over run as revenue, cost - lag(cost, 1, 0) over run as cost
-      from itemTotal window run as (partition by itemId order by day))
-    where (lines, quantity, revenue, cost) <> (0, 0, 0, 0)`,
-    `select itemId, day, count(*), sum(quantity), sum(revenue), sum(lineCost)
-    from sale join saleLine on saleId = sale.id where status <> 'void' group by itemId, day`,
+      from ${RUNNING} window run as (partition by itemId, unit order by day))`,
+    'itemId, unit, day',
+    'lines, quantity, revenue, cost',
+    `select coalesce(itemId, 0), unit, day, count(*), sum(quantity), sum(revenue), sum(lineCost) from ${LINES} group by 1, 2, 3`,
   ),
   'foreign keys': 'select * from pragma_foreign_key_check',
   'the file is sound': `select * from pragma_integrity_check where integrity_check <> 'ok'`,

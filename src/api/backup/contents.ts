@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { schemaVersion } from '../database/migrate';
 import type { Db } from '../database/tables';
 import { dayRule } from '../value/rules';
 
@@ -21,8 +22,10 @@ export type Contents = z.output<typeof contentsSchema>;
 
 /** Null until the business has been set up. */
 export async function readContents(db: Db): Promise<Contents | null> {
+  // Books are copied before they are upgraded, so this reads every format.
+  const kept = (await schemaVersion(db)) > 1 ? sql`deleted = 0` : sql`true`;
   const { rows } = await sql<Contents>`select name as business,
-      (select count(*) from item) as items,
+      (select count(*) from item where ${kept}) as items,
       (select count(*) from sale) as sales,
       (select count(*) from customer where deleted = 0) as customers,
       (select count(*) from expense) as expenses,

@@ -1,6 +1,6 @@
 import { crc32 } from '@exodus/bytes/crc.js';
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
-import type { ReadableFile } from '../device/types';
+import type { ReadableFile } from '../device/fileTypes';
 import { Refusal } from '../refusal';
 import { advance, type Job } from '../job';
 

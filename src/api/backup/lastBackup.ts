@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { write, type Books } from '../books';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db, Instant } from '../database/tables';
-import { newestSaleId } from '../ledger/stock';
 
 const KEY = 'lastBackup';
 const SNOOZE_KEY = 'backupReminderSnoozedAt';
@@ -25,7 +24,13 @@ export function setLastBackup(tx: Db, backup: LastBackup): Promise<void> {
 
 /** The record of a backup that holds the books as they are now. */
 export async function backupUpToNow(tx: Db, madeAt: Instant): Promise<LastBackup> {
-  return { madeAt, newestSale: await newestSaleId(tx) };
+  const newest = await tx
+    .selectFrom('sale')
+    .select('id')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return { madeAt, newestSale: newest?.id ?? 0 };
 }
 
 /** Whether the oldest sale that is in no backup was saved a month ago or more. */

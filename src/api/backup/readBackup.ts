@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ReadableFile } from '../device/types';
+import type { ReadableFile } from '../device/fileTypes';
 import { Refusal } from '../refusal';
 import type { Job } from '../job';
 import { contentsSchema, instantRule } from './contents';

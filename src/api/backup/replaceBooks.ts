@@ -1,20 +1,17 @@
 import { sql } from 'kysely';
 import { insertRows } from '../database/bulk';
-import { applyMigration, type MIGRATIONS } from '../database/migrate';
-import { flag, type Db } from '../database/tables';
-import { Refusal } from '../refusal';
-import { rebuildItemTotals } from '../ledger/itemTotals';
-import { firstFreeInvoiceNo } from '../sale/invoiceNumber';
+import { dropDerived } from '../database/derived';
+import { dropTables } from '../database/dropTables';
+import { migrate, migrateTables, type MIGRATIONS } from '../database/migrate';
+import type { Upgrade } from '../database/migrations/migration';
+import type { Db } from '../database/tables';
+import { firstFreeInvoiceNo } from '../business/invoiceNumber';
 import { startCart, storeCart } from '../till/openCart';
 import { readSettings } from '../business/settings';
 import { countRows } from '../database/countRows';
-import { DAMAGED } from './format';
 import { expectIntact, type Backup } from './readBackup';
 import { DEVICE_TABLES, readBackedUpTables, readTables } from './schema';
 import { idList } from './writeBackup';
-
-// How SQLite words a fault in the rows, as against one of the disk.
-const BAD_ROWS = /constraint failed|cannot store|datatype mismatch|integer overflow|malformed JSON/;
 
 /** Every name in the SQL is the database's own. The file's names are only compared with them. */
 async function loadRows(tx: Db, backup: Backup): Promise<void> {
@@ -43,62 +40,56 @@ async function loadRows(tx: Db, backup: Backup): Promise<void> {
 async function checkBooks(tx: Db): Promise<void> {
   const salesAtOddsWithLines = sql`sale where (subtotal, costTotal, total - tax) is not
     (select sum(lineTotal), sum(lineCost), sum(revenue) from saleLine where saleId = sale.id)`;
+  const stockAtOddsWithMoves = sql`item where (quantity, worth) is not
+    (select coalesce(sum(quantity), 0), coalesce(sum(entered - sold - lost - correction), 0)
+      from stockMove where itemId = item.id)`;
+  expectIntact((await countRows(tx, stockAtOddsWithMoves)) === 0);
   expectIntact((await countRows(tx, sql`settings`)) === 1);
   expectIntact((await countRows(tx, salesAtOddsWithLines)) === 0);
 }
 
-// They hold nothing of a customer, and overwriting them would keep all their pages in memory.
-const BULKY = ['saleLine', 'itemTotal'];
-
-async function dropTables(tx: Db): Promise<void> {
-  try {
-    for (const { name } of (await readTables(tx)).reverse()) {
-      await sql`pragma secure_delete = ${sql.lit(flag(!BULKY.includes(name)))}`.execute(tx);
-      await sql`drop table ${sql.id(name)}`.execute(tx);
-    }
-  } finally {
-    await sql`pragma secure_delete = on`.execute(tx);
-  }
-}
-
 /**
  * Builds the schema as it was at the backup's format, fills it, and migrates it to the present,
- * all inside the caller's transaction. Triggers work out the day and stock totals on the way.
+ * as opening older books does. Call it inside `restructure`.
  */
 export async function replaceBooks(
   tx: Db,
   backup: Backup,
+  upgrade: Upgrade,
   migrations: typeof MIGRATIONS,
 ): Promise<void> {
   const deviceRows = await Promise.all(
     DEVICE_TABLES.map(table => tx.selectFrom(table).selectAll().execute()),
   );
-  const before = await tx.selectFrom('settings').select('nextInvoiceNo').executeTakeFirst();
+  const before = await tx
+    .selectFrom('settings')
+    .select(['nextInvoiceNo', 'nextCreditNo'])
+    .executeTakeFirst();
 
-  await dropTables(tx);
-  try {
-    for (let version = 1; version <= migrations.length; version++) {
-      await applyMigration(tx, version, migrations);
-      if (version === backup.format) {
-        await loadRows(tx, backup);
-      }
-    }
-    await checkBooks(tx);
-    await rebuildItemTotals(tx);
-  } catch (error) {
-    throw BAD_ROWS.test(String(error)) ? new Refusal(DAMAGED) : error;
-  }
+  await dropDerived(tx);
+  await dropTables(
+    tx,
+    (await readTables(tx)).map(table => table.name),
+  );
+  await sql`pragma user_version = 0`.execute(tx);
+  await migrateTables(tx, { ...upgrade, job: {} }, migrations.slice(0, backup.format));
+  await loadRows(tx, backup);
+  await migrate(tx, upgrade, migrations);
+  await checkBooks(tx);
 
   for (const [index, table] of DEVICE_TABLES.entries()) {
     await tx.deleteFrom(table).execute();
     await insertRows(tx, table, deviceRows[index]);
   }
   // The backup may bring back a prefix that this device used for longer, and has since changed.
-  const { invoicePrefix, nextInvoiceNo } = await readSettings(tx);
+  const { invoicePrefix, nextInvoiceNo, nextCreditNo } = await readSettings(tx);
   const free = await firstFreeInvoiceNo(tx, invoicePrefix);
   await tx
     .updateTable('settings')
-    .set({ nextInvoiceNo: Math.max(nextInvoiceNo, before?.nextInvoiceNo ?? 1, free) })
+    .set({
+      nextInvoiceNo: Math.max(nextInvoiceNo, before?.nextInvoiceNo ?? 1, free),
+      nextCreditNo: Math.max(nextCreditNo, before?.nextCreditNo ?? 1),
+    })
     .execute();
   // The open cart's items and customer were rows of the old books.
   await storeCart(tx, await startCart(tx));

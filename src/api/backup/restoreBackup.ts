@@ -1,17 +1,21 @@
-import { write, type Books } from '../books';
-import { MIGRATIONS, schemaVersion } from '../database/migrate';
+import type { Books } from '../books';
+import { MIGRATIONS, restructure, schemaVersion } from '../database/migrate';
 import type { Instant } from '../database/tables';
-import type { ReadableFile } from '../device/types';
+import type { ReadableFile } from '../device/fileTypes';
 import { rememberCountedPdfs } from '../pro/pdfCount';
 import { Refusal } from '../refusal';
-import { rememberIssuedNumbers } from '../sale/invoiceNumber';
+import { rememberIssuedNumbers } from '../business/invoiceNumber';
 import { advance, stage, type Job } from '../job';
 import { tidyFiles } from './tidyFiles';
 import { readContents, type Contents } from './contents';
+import { DAMAGED } from './format';
 import { backupUpToNow, setLastBackup } from './lastBackup';
 import { openBackup } from './readBackup';
 import { replaceBooks } from './replaceBooks';
 import { keepSafetyCopy, type SafetyCopy } from './safetyCopies';
+
+// How SQLite words a fault in the rows, as against one of the disk.
+const BAD_ROWS = /constraint failed|cannot store|datatype mismatch|integer overflow|malformed JSON/;
 
 /** A file that has been read to its end and found whole. */
 export interface CheckedBackup {
@@ -60,16 +64,19 @@ export async function restoreBackup(
 ): Promise<void> {
   const copied = replaces ? 0.2 : 0;
   try {
-    await write(books, async tx => {
+    await restructure(books.db, async tx => {
       await keepSafetyCopy(books, tx, stage(job, 0, copied));
-      const backup = await openBackup(file, migrations.length, stage(job, copied, 0.9));
+      const backup = await openBackup(file, migrations.length, stage(job, copied, 0.6));
       await rememberIssuedNumbers(tx);
       await rememberCountedPdfs(tx, books.now());
-      await replaceBooks(tx, backup, migrations);
+      await replaceBooks(tx, backup, { now: books.now(), job: stage(job, 0.6, 0.95) }, migrations);
       // A safety copy never left the device, so it does not count as a backup.
       await setLastBackup(tx, copy ? copy.lastBackup : await backupUpToNow(tx, backup.madeAt));
       advance(job, 1);
     });
+    books.onChange();
+  } catch (error) {
+    throw BAD_ROWS.test(String(error)) ? new Refusal(DAMAGED) : error;
   } finally {
     await tidyFiles(books);
   }

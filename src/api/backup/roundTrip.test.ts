@@ -12,7 +12,7 @@ import { receiveStock } from '../stock/receiveStock';
 import { setItemArchived } from '../item/saveItem';
 import { getDashboard } from '../report/dashboard';
 import { profitAndLoss } from '../report/profit';
-import { voidSale } from '../sale/changeSale';
+import { voidSale } from '../sale/voidSale';
 import { ALL_DAYS } from '../value/day';
 import { ROWS_PER_LINE } from './writeBackup';
 

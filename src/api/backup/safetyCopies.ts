@@ -1,9 +1,8 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { write, type Books } from '../books';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db } from '../database/tables';
-import { NEW_UUID } from '../database/uuid';
+import { newUuid } from '../database/uuid';
 import type { Job } from '../job';
 import { contentsSchema, readContents } from './contents';
 import { getLastBackup, lastBackupSchema } from './lastBackup';
@@ -20,7 +19,7 @@ const copySchema = z.object({
   lastBackup: lastBackupSchema,
 });
 
-/** The books as they were just before a restore, in a private backup file. */
+/** The books as they were just before a restore or an upgrade, in a private backup file. */
 export type SafetyCopy = z.output<typeof copySchema>;
 
 async function readCopies(db: Db): Promise<SafetyCopy[]> {
@@ -38,9 +37,7 @@ export async function listSafetyCopies({ db, device }: Books): Promise<SafetyCop
 export async function keepSafetyCopy(books: Books, tx: Db, job: Job): Promise<void> {
   const contents = await readContents(tx);
   if (contents) {
-    const { name } = await tx
-      .selectNoFrom(sql.raw<string>(NEW_UUID).as('name'))
-      .executeTakeFirstOrThrow();
+    const name = await newUuid(tx);
     const copy = {
       name,
       madeAt: books.now(),

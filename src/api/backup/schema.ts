@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { DERIVED_TABLES } from '../database/derived';
 import type { Db } from '../database/tables';
 
 export interface Table {
@@ -9,8 +10,6 @@ export interface Table {
 
 /** These belong to the device. A backup leaves them out, and a restore leaves them as they are. */
 export const DEVICE_TABLES = ['entitlement', 'localState'] as const;
-/** These are worked out again from the rest. */
-const DERIVED_TABLES = ['stockTotal', 'dayTotal', 'customerTotal', 'itemTotal'];
 
 /** Every table, after the tables that it refers to. */
 export async function readTables(db: Db): Promise<Table[]> {

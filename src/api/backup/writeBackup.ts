@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { SqlValue } from '../database/dialect';
 import { schemaVersion } from '../database/migrate';
 import type { Db, Instant } from '../database/tables';
-import type { Fill } from '../device/types';
+import type { Fill } from '../device/fileTypes';
 import { sum } from '../value/exact';
 import { countRows } from '../database/countRows';
 import { advance, type Job } from '../job';

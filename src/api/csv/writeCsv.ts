@@ -1,12 +1,12 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
 import type { Books } from '../books';
-import type { OutboxFile } from '../device/types';
+import type { OutboxFile } from '../device/fileTypes';
 import { readSettings } from '../business/settings';
 import { currencyDecimals } from '../value/currency';
-import { writeUnits } from '../value/decimal';
+import { writeCost, writeUnits } from '../value/decimal';
 import { QUANTITY_DECIMALS, RATE_DECIMALS } from '../value/units';
-import type { Money, Quantity, Rate } from '../value/units';
+import type { Money, Quantity, Rate, UnitCost } from '../value/units';
 import { DIALECTS, getDialect } from './dialect';
 import { guard } from './guard';
 
@@ -14,7 +14,13 @@ export const CSV_TYPE = 'text/csv';
 
 /** Text or a day, a count, a blank, or a figure in the books' own units. */
 export type Cell =
-  string | number | null | { money: Money } | { quantity: Quantity } | { rate: Rate };
+  | string
+  | number
+  | null
+  | { money: Money }
+  | { cost: UnitCost }
+  | { quantity: Quantity }
+  | { rate: Rate };
 
 export type AddRows = (rows: readonly (readonly Cell[])[]) => Promise<void>;
 
@@ -45,6 +51,9 @@ export async function writeCsv(
     }
     if ('money' in cell) {
       return writeUnits(cell.money, decimals, full);
+    }
+    if ('cost' in cell) {
+      return writeCost(cell.cost, decimals, mark);
     }
     return 'quantity' in cell
       ? writeUnits(cell.quantity, QUANTITY_DECIMALS, short)

@@ -1,6 +1,6 @@
 import { dumpTables, failAtEachStatement, openShop } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
-import { setSalePaid, voidSale } from '../sale/changeSale';
+import { setSalePaid, voidSale } from '../sale/voidSale';
 import { getSale, listSales, sumSales } from '../sale/findSales';
 import { keepCart, readOpenCart } from '../till/openCart';
 import {

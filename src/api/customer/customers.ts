@@ -1,13 +1,10 @@
 import { z } from 'zod';
 import { write, type Books } from '../books';
 import { check, Refusal } from '../refusal';
-import { readOpenCart, storeCart } from '../till/openCart';
 import { emailRule, MAX_NOTES, nameRule, textRule } from '../value/rules';
 import { searchText } from '../value/search';
 import { dialledNumber } from './contact';
 import { findCustomer } from './findCustomers';
-
-export const REMOVED_CUSTOMER = 'Removed customer';
 
 export const customerSchema = z.object({
   name: nameRule,
@@ -65,21 +62,13 @@ export async function updateCustomer(
   });
 }
 
-export async function isOnOpenCart(books: Books, id: number): Promise<boolean> {
-  return (await readOpenCart(books.db))?.customerId === id;
-}
-
 /** Wipes all that is known of a customer. Their sales stay, and issued invoices keep their copy. */
 export async function deleteCustomer(books: Books, id: number): Promise<void> {
   await write(books, async tx => {
     await tx
       .updateTable('customer')
-      .set({ ...BLANK_CUSTOMER, name: REMOVED_CUSTOMER, search: '', deleted: 1 })
+      .set({ ...BLANK_CUSTOMER, taxNumber: '', search: '', deleted: 1 })
       .where('id', '=', id)
       .execute();
-    const cart = await readOpenCart(tx);
-    if (cart?.customerId === id) {
-      await storeCart(tx, { ...cart, customerId: null });
-    }
   });
 }

@@ -10,13 +10,15 @@ import type { Money } from '../value/units';
 export type Customer = Selectable<CustomerTable>;
 export type CustomerRow = Pick<Customer, 'id' | 'name' | 'phone' | 'email' | 'search'>;
 
-/** What a customer has bought, tax included and voided sales left out. */
+/** What a customer has bought, tax included, less returns, and voided sales left out. */
 export interface Purchases {
   sales: number;
   spend: Money;
   lastDay: Day | null;
   unpaidSales: number;
   unpaid: Money;
+  /** What they owe in all. Negative is credit. */
+  balance: Money;
 }
 
 export type CustomerDetail = Customer & Purchases;
@@ -38,8 +40,8 @@ export function getCustomer(books: Books, id: number): Promise<Customer | null> 
 
 export async function getCustomerDetail(books: Books, id: number): Promise<CustomerDetail | null> {
   const { rows } = await sql<CustomerDetail>`
-    select customer.*, sales, spend, unpaidSales, unpaid,
-      (select max(day) from sale where customerId = ${id} and status <> 'void') as lastDay
+    select customer.*, sales, spend, unpaidSales, unpaid, balance,
+      (select max(day) from sale where customerId = ${id} and voidedAt is null and kind = 'sale') as lastDay
     from customer join customerTotal on customerId = id
     where id = ${id} and deleted = 0`.execute(books.db);
   return rows[0] ?? null;

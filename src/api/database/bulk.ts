@@ -1,7 +1,8 @@
-import { CompiledQuery, type Insertable, type Updateable } from 'kysely';
+import { CompiledQuery, type Insertable } from 'kysely';
+import type { SqlValue } from './dialect';
 import type { Db, Tables } from './tables';
 
-// SQLite takes 32,766 values in a statement, and the widest table has under 30 columns.
+// SQLite takes 32,766 values in a statement, and the widest table has under 40 columns.
 const BATCH = 500;
 
 /** Runs `statement` over each batch of rows, given to it as the text of a VALUES list. */
@@ -37,17 +38,29 @@ export function insertRows<Name extends keyof Tables>(
   );
 }
 
-/** Writes the named columns of any number of items, each to its own values. */
-export function updateColumns<Column extends keyof Updateable<Tables['item']>>(
+/** Writes the named columns of any number of rows, which `keys` tell apart, each to its own values. */
+export function updateRows<Name extends keyof Tables, Column extends keyof Tables[Name] & string>(
   db: Db,
-  items: readonly Required<Pick<Updateable<Tables['item']>, Column | 'id'>>[],
+  table: Name,
+  rows: readonly Record<NoInfer<Column>, SqlValue>[],
+  keys: readonly Column[],
   columns: readonly Column[],
 ): Promise<void> {
-  const sets = columns.map((column, index) => `${column} = next.column${index + 2}`).join();
+  const all = [...keys, ...columns];
+  const pairs = all.map((column, index) => `${column} = next.column${index + 1}`);
+  const [where, sets] = [pairs.slice(0, keys.length), pairs.slice(keys.length)];
   return inBatches(
     db,
-    items,
-    ['id', ...columns],
-    values => `update item set ${sets} from (${values}) as next where item.id = next.column1`,
+    rows,
+    all,
+    values =>
+      `update ${table} set ${sets.join()} from (${values}) as next where ${where.join(' and ')}`,
   );
+}
+
+/** Runs statements that take no values, in order. */
+export async function runAll(db: Db, statements: readonly string[]): Promise<void> {
+  for (const statement of statements) {
+    await db.executeQuery(CompiledQuery.raw(statement));
+  }
 }

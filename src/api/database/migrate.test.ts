@@ -1,6 +1,6 @@
 import { dumpTables, openShop } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
-import { openBooks } from '../books';
+import { openBooks } from '../backup/openBooks';
 import { createDevice } from '../device';
 import { connect } from './connect';
 import { migrate, MIGRATIONS, schemaVersion } from './migrate';

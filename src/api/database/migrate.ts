@@ -1,33 +1,81 @@
 import { sql } from 'kysely';
+import { stage } from '../job';
 import { Refusal } from '../refusal';
+import { runAll } from './bulk';
+import { buildDerived, dropDerived } from './derived';
 import { firstSchema } from './migrations/001-first-schema';
+import { ledgers } from './migrations/002-ledgers';
+import type { Migration, Upgrade } from './migrations/migration';
 import type { Db } from './tables';
 
-/** Each migration is a list of statements, numbered by its place. Never edit a released one. */
-export const MIGRATIONS: readonly (readonly string[])[] = [firstSchema];
+const first: Migration = tx => runAll(tx, firstSchema);
+
+/** Each leads to the format that its place numbers. Never edit a released one. */
+export const MIGRATIONS: readonly Migration[] = [first, ledgers];
 
 export async function schemaVersion(db: Db): Promise<number> {
   const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
   return rows[0].user_version;
 }
 
-/** Runs, inside the caller's transaction, the migration that leads to `version`. */
-export async function applyMigration(
+/** The format of the books, or a Refusal if this version of the app cannot read it. */
+export async function readFormat(db: Db, migrations = MIGRATIONS): Promise<number> {
+  const format = await schemaVersion(db);
+  if (format > migrations.length) {
+    throw new Refusal('These books were saved by a newer version. Update the app to open them.');
+  }
+  return format;
+}
+
+/**
+ * One transaction in which tables can be rebuilt. With foreign keys on, dropping a table would
+ * cascade, and they can only be turned off outside a transaction. They are checked before the commit.
+ */
+export function restructure<T>(db: Db, work: (tx: Db) => Promise<T>): Promise<T> {
+  return db.connection().execute(async held => {
+    try {
+      await runAll(held, ['pragma foreign_keys = off']);
+      return await held.transaction().execute(async tx => {
+        const result = await work(tx);
+        const { rows } = await sql`select 1 from pragma_foreign_key_check limit 1`.execute(tx);
+        if (rows.length > 0) {
+          throw new Error('FOREIGN KEY constraint failed');
+        }
+        return result;
+      });
+    } finally {
+      await runAll(held, ['pragma foreign_keys = on']);
+      // The log has grown as large as the books. Failing to shrink it loses nothing.
+      await runAll(held, ['pragma wal_checkpoint(truncate)']).catch(() => {});
+    }
+  });
+}
+
+/** Inside `restructure`: takes the tables to the last of `migrations`, and leaves nothing derived. */
+export async function migrateTables(
   tx: Db,
-  version: number,
-  migrations: typeof MIGRATIONS = MIGRATIONS,
+  { now, job }: Upgrade,
+  migrations: readonly Migration[],
 ): Promise<void> {
-  for (const statement of [...migrations[version - 1], `pragma user_version = ${version}`]) {
-    await sql.raw(statement).execute(tx);
+  const from = await schemaVersion(tx);
+  const waiting = migrations.slice(from);
+  await dropDerived(tx);
+  for (const [done, migration] of waiting.entries()) {
+    await migration(tx, {
+      now,
+      job: stage(job, done / waiting.length, (done + 1) / waiting.length),
+    });
+    await runAll(tx, [`pragma user_version = ${from + done + 1}`]);
+    await dropDerived(tx);
   }
 }
 
-export async function migrate(db: Db, migrations: typeof MIGRATIONS = MIGRATIONS): Promise<void> {
-  const found = await schemaVersion(db);
-  if (found > migrations.length) {
-    throw new Refusal('These books were saved by a newer version. Update the app to open them.');
-  }
-  for (let version = found + 1; version <= migrations.length; version++) {
-    await db.transaction().execute(tx => applyMigration(tx, version, migrations));
-  }
+/** Inside `restructure`: brings books of any format to the present, for opening and restoring alike. */
+export async function migrate(
+  tx: Db,
+  { now, job }: Upgrade,
+  migrations = MIGRATIONS,
+): Promise<void> {
+  await migrateTables(tx, { now, job: stage(job, 0, 0.6) }, migrations);
+  await buildDerived(tx, stage(job, 0.6, 1));
 }

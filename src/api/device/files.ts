@@ -3,7 +3,7 @@ import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { filesOn, newOutboxFile, pathOf, type Disk } from './filesOn';
-import type { Files, OutboxFile, ReadableFile } from './types';
+import type { Files, OutboxFile, ReadableFile } from './fileTypes';
 
 const { fs } = BlobUtil;
 

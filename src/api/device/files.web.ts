@@ -1,5 +1,5 @@
 import { filesOn, pathOf, type Disk } from './filesOn';
-import type { Files, ReadableFile } from './types';
+import type { Files, ReadableFile } from './fileTypes';
 
 // A download goes on reading its address for a while after the click.
 const LINK_LIFE_MS = 60_000;

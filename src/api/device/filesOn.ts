@@ -1,4 +1,4 @@
-import type { Files, Fill, OutboxFile, ReadableFile } from './types';
+import type { Files, Fill, OutboxFile, ReadableFile } from './fileTypes';
 
 /** What a platform supplies. A path is relative, and starts with `outbox` or `kept`. */
 export interface Disk {

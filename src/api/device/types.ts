@@ -1,4 +1,5 @@
 import type { Locale } from '../value/format';
+import type { Files } from './fileTypes';
 import type { Pdf } from './pdfTypes';
 import type { Store } from './storeTypes';
 
@@ -25,40 +26,4 @@ export interface Notifications {
   show: (alert: ItemAlert) => Promise<void>;
   /** Reports taps, the one that launched the app included. Returns how to stop. */
   onTap: (listener: (itemId: ItemAlert['itemId']) => void) => () => void;
-}
-
-/** A finished file that is waiting to be shared. */
-export interface OutboxFile {
-  name: string;
-  /** The outbox's folder that holds this file alone, so that equal names never clash. */
-  folder: string;
-}
-
-export interface ReadableFile {
-  name: string;
-  /** In bytes. */
-  size: number;
-  /** The bytes from `start` up to `end`, or to the end of the file if that comes first. */
-  read: (start?: number, end?: number) => Promise<Uint8Array>;
-}
-
-/** Produces a file's content, a chunk at a time. If it throws, no file is left behind. */
-export type Fill = (append: (bytes: Uint8Array) => Promise<void>) => Promise<void>;
-
-/** Every `name` is a plain file name with its extension, and no folder. */
-export interface Files {
-  /** Makes a file in the outbox, which the system may empty whenever it needs room. */
-  write: (name: string, fill: Fill) => Promise<OutboxFile>;
-  discard: (file: OutboxFile) => Promise<void>;
-  /** Opens the share sheet, or downloads in a browser. Resolves false if the owner backs out. */
-  share: (files: OutboxFile[], mimeType: string) => Promise<boolean>;
-  /** Removes what has been in the outbox for over a day. Never fails. */
-  clearOld: () => Promise<void>;
-  /** Makes a private file that lasts. */
-  keep: (name: string, fill: Fill) => Promise<void>;
-  openKept: (name: string) => Promise<ReadableFile | null>;
-  /** Removes every private file but those named. */
-  clearKept: (except: readonly string[]) => Promise<void>;
-  /** Lets the owner choose any file. Resolves null if they back out. */
-  pick: () => Promise<ReadableFile | null>;
 }

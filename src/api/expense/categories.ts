@@ -3,6 +3,7 @@ import { write, type Books } from '../books';
 import type { Db } from '../database/tables';
 import { check, Refusal } from '../refusal';
 import { nameRule } from '../value/rules';
+import { nameKey } from '../value/text';
 
 export const MAX_CATEGORIES = 200;
 
@@ -51,15 +52,15 @@ export async function requireCategory(tx: Db, id: number, field?: string): Promi
 async function freeName(tx: Db, input: CategoryInput, ownId = 0) {
   const { name } = check(categorySchema, input);
   // By way of upper case, so that ß meets SS and ς meets σ.
-  const nameKey = name.toUpperCase().toLowerCase().normalize('NFC');
+  const key = nameKey(name);
   const owner = await active(tx)
-    .where('nameKey', '=', nameKey)
+    .where('nameKey', '=', key)
     .where('id', '!=', ownId)
     .executeTakeFirst();
   if (owner) {
     throw new Refusal(`There is already a category called ${owner.name}`, 'name');
   }
-  return { name, nameKey };
+  return { name, nameKey: key };
 }
 
 export function createCategory(books: Books, input: CategoryInput): Promise<number> {

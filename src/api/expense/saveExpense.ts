@@ -4,12 +4,19 @@ import { check, Refusal } from '../refusal';
 import { amountRule, dayRule, textRule } from '../value/rules';
 import { requireCategory } from './categories';
 
-export const expenseSchema = z.object({
-  amount: amountRule({ required: 'Enter an amount', sign: 'positive' }),
-  categoryId: z.int().nullable().pipe(z.int('Choose a category')),
-  day: dayRule,
-  description: textRule(200),
-});
+export const expenseSchema = z
+  .object({
+    amount: amountRule({ required: 'Enter an amount', sign: 'positive' }),
+    categoryId: z.int().nullable().pipe(z.int('Choose a category')),
+    day: dayRule,
+    description: textRule(200),
+    /** The part of the amount that is reclaimed. */
+    tax: amountRule().default(0),
+  })
+  .refine(({ tax, amount }) => tax <= amount, {
+    path: ['tax'],
+    error: "Can't be more than the amount",
+  });
 
 export type ExpenseInput = z.input<typeof expenseSchema>;
 

@@ -5,7 +5,7 @@ import { failAtEachStatement, openShop, qty } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
 import { insertRows } from '../database/bulk';
 import { LimitReached } from '../pro/limits';
-import { voidSale } from '../sale/changeSale';
+import { voidSale } from '../sale/voidSale';
 import { ALL_DAYS } from '../value/day';
 import { Cancelled } from '../job';
 import { CHUNK_ROWS } from './dataset';

@@ -1,5 +1,5 @@
 import { today, type Books } from '../books';
-import type { OutboxFile } from '../device/types';
+import type { OutboxFile } from '../device/fileTypes';
 import { requirePlan } from '../pro/limits';
 import { check } from '../refusal';
 import { readSettings } from '../business/settings';

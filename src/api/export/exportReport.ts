@@ -39,6 +39,8 @@ function statementLines(statement: ProfitAndLoss): Line[] {
     main('Cost of goods', statement.cost),
     main('Gross profit', statement.grossProfit),
     main('Expenses', statement.expenses),
+    ...(statement.lost ? [main('Stock losses', statement.lost)] : []),
+    ...(statement.correction ? [main('Cost corrections', statement.correction)] : []),
     main('Net profit', statement.netProfit),
     ...statement.expensesByCategory.map(row => line('Expenses by category', row.name, row.amount)),
     line('Tax and unpaid', 'Tax collected', statement.tax),

@@ -10,7 +10,7 @@ import { CHUNK_ROWS, defineDataset, yesOrNo } from './dataset';
 export const items = defineDataset<Item>({
   file: 'items',
   dated: false,
-  count: ({ db }) => countRows(db, sql`item`),
+  count: ({ db }) => countRows(db, sql`item where deleted = 0`),
   // Active items first, then archived ones, each from its own index.
   async chunk({ db }, last) {
     const read = (archived: Flag, after: Item | undefined, limit: number) =>
@@ -18,6 +18,7 @@ export const items = defineDataset<Item>({
         .selectFrom('item')
         .selectAll()
         .where('archived', '=', sql.lit(archived))
+        .where('deleted', '=', sql.lit(0))
         .where(afterName(after ?? null))
         .orderBy('search')
         .orderBy('id')
@@ -34,7 +35,7 @@ export const items = defineDataset<Item>({
     'Track stock': item => yesOrNo(item.tracked),
     Unit: item => item.unit,
     Quantity: item => (item.tracked ? { quantity: item.quantity } : null),
-    'Unit cost': item => ({ money: item.unitCost }),
+    'Unit cost': ({ unitCost }) => (unitCost === null ? null : { cost: unitCost }),
     'Sale price': item => ({ money: item.salePrice }),
     'Low-stock threshold': item => ({ quantity: item.lowStockThreshold }),
     Notes: item => item.notes,

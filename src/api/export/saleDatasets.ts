@@ -1,13 +1,14 @@
 import { sql, type Selectable } from 'kysely';
 import { during } from '../database/fragments';
-import type { SaleLineTable, SaleTable } from '../database/tables';
-import { paidDay } from '../sale/findSales';
+import type { SaleLineTable } from '../database/tables';
+import { customerLabel } from '../customer/label';
+import type { Sale } from '../sale/findSales';
+import { PAID_ON, STANDING } from '../sale/status';
 import { dayOf } from '../value/day';
-import type { Money } from '../value/units';
+import type { Money, Rate } from '../value/units';
 import { countRows } from '../database/countRows';
 import { CHUNK_ROWS, defineDataset, yesOrNo, type Scope } from './dataset';
 
-type Sale = Selectable<SaleTable>;
 type Place = Pick<Sale, 'day' | 'soldAt' | 'id'>;
 
 /** The only lower bound, so that the index is entered at the last row and not the range's start. */
@@ -20,8 +21,12 @@ const counted = ({ status }: Pick<Sale, 'status'>, amount: Money) => ({
 });
 
 export const sales = defineDataset<
-  Omit<Sale, 'invoiceParties' | 'invoiceGeneratedAt' | 'createdAt' | 'customerId'> & {
+  Omit<
+    Sale,
+    'invoiceParties' | 'invoiceGeneratedAt' | 'createdAt' | 'customerId' | 'customerName'
+  > & {
     customer: string | null;
+    taxRate: Rate | null;
   }
 >({
   file: 'sales',
@@ -32,7 +37,11 @@ export const sales = defineDataset<
       .selectFrom('sale')
       .leftJoin('customer', 'customer.id', 'customerId')
       .selectAll('sale')
-      .select('name as customer')
+      .select(['name as customer', PAID_ON, ...STANDING])
+      .select(
+        sql<Rate | null>`(select iif(min(taxRate) = max(taxRate), min(taxRate), null)
+        from saleLine where saleId = sale.id)`.as('taxRate'),
+      )
       .where(sql<boolean>`(day, soldAt, sale.id) > ${placeOf(scope, last)}`)
       .where('day', '<=', scope.range.to)
       .orderBy('day')
@@ -43,7 +52,7 @@ export const sales = defineDataset<
   columns: {
     Invoice: sale => sale.number,
     Date: sale => sale.day,
-    Customer: sale => sale.customer,
+    Customer: sale => customerLabel(sale.customer),
     Status: sale => sale.status,
     'Payment method': sale => sale.paymentMethod,
     Subtotal: sale => counted(sale, sale.subtotal),
@@ -54,9 +63,9 @@ export const sales = defineDataset<
     Cost: sale => counted(sale, sale.costTotal),
     Profit: sale => counted(sale, sale.profit),
     Currency: (_, { currency }) => currency,
-    'Tax rate (%)': sale => ({ rate: sale.taxRate }),
+    'Tax rate (%)': ({ taxRate }) => (taxRate === null ? null : { rate: taxRate }),
     'Prices include tax': sale => yesOrNo(sale.pricesIncludeTax),
-    'Paid on': paidDay,
+    'Paid on': sale => sale.paidOn,
     'Voided on': sale => (sale.voidedAt === null ? null : dayOf(sale.voidedAt)),
     'Voided total': sale => (sale.status === 'void' ? { money: sale.total } : null),
     Note: sale => sale.note,
@@ -65,7 +74,18 @@ export const sales = defineDataset<
 });
 
 export const saleLines = defineDataset<
-  Omit<Selectable<SaleLineTable>, 'saleId' | 'itemId' | 'uuid' | 'tookStock'> &
+  Omit<
+    Selectable<SaleLineTable>,
+    | 'saleId'
+    | 'itemId'
+    | 'uuid'
+    | 'description'
+    | 'taxRate'
+    | 'tax'
+    | 'move'
+    | 'returnsLine'
+    | 'damaged'
+  > &
     Place &
     Pick<Sale, 'number' | 'status'> & { sku: string }
 >({
@@ -79,7 +99,7 @@ export const saleLines = defineDataset<
       .crossJoin('saleLine')
       .leftJoin('item', 'item.id', 'itemId')
       .whereRef('saleId', '=', 'sale.id')
-      .select(['sale.id', 'day', 'soldAt', 'number', 'status', 'position', 'itemName'])
+      .select(['sale.id', 'day', 'soldAt', 'number', STANDING[0], 'position', 'itemName'])
       .select(['saleLine.unit', 'saleLine.quantity', 'unitPrice', 'saleLine.unitCost'])
       .select(['lineTotal', 'lineCost', 'revenue', sql<string>`sku`.as('sku')])
       .where(sql<boolean>`(day, soldAt, sale.id) >= ${placeOf(scope, last)}`)
@@ -100,7 +120,7 @@ export const saleLines = defineDataset<
     Quantity: line => ({ quantity: line.status === 'void' ? 0 : line.quantity }),
     Unit: line => line.unit,
     'Unit price': line => ({ money: line.unitPrice }),
-    'Unit cost': line => ({ money: line.unitCost }),
+    'Unit cost': ({ unitCost }) => (unitCost === null ? null : { cost: unitCost }),
     'Line total': line => counted(line, line.lineTotal),
     Revenue: line => counted(line, line.revenue),
     Cost: line => counted(line, line.lineCost),

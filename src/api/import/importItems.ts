@@ -2,7 +2,7 @@ import { write, type Books } from '../books';
 import { flag, type Db } from '../database/tables';
 import { offerAlerts } from '../item/alerts';
 import { columnsOf } from '../item/item';
-import { changeItems, insertItems } from '../item/saveItem';
+import { changeItems, insertItems } from '../item/storeItems';
 import { LimitReached } from '../pro/limits';
 import { Refusal } from '../refusal';
 import { MAX_FIGURE } from '../value/units';

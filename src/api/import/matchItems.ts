@@ -40,6 +40,7 @@ export async function readAllItems(db: Db, job: Job): Promise<Item[]> {
     const page = await db
       .selectFrom('item')
       .selectAll()
+      .where('deleted', '=', 0)
       .where('id', '>', items.at(-1)?.id ?? 0)
       .orderBy('id')
       .limit(PAGE)

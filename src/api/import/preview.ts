@@ -1,5 +1,5 @@
 import type { Books } from '../books';
-import type { ReadableFile } from '../device/types';
+import type { ReadableFile } from '../device/fileTypes';
 import { Refusal } from '../refusal';
 import { readSettings } from '../business/settings';
 import { stage, type Job } from '../job';

@@ -1,7 +1,7 @@
-import { itemSchema, type ItemFields } from '../item/item';
+import { DEFAULT_FIELDS as DEFAULTS, itemSchema } from '../item/item';
 import { writeUnits } from '../value/decimal';
 import { MAX_NAME } from '../value/rules';
-import { QUANTITY_DECIMALS } from '../value/units';
+import { COST_DECIMALS, QUANTITY_DECIMALS } from '../value/units';
 import type { Mapping } from './columns';
 import { FIELD_LABELS, type Field } from './headings';
 import type { ColumnMarks } from './marks';
@@ -30,19 +30,7 @@ interface Draft {
 }
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
-const DEFAULTS: Omit<ItemFields, 'name'> = {
-  sku: '',
-  barcode: '',
-  tracked: true,
-  unit: '',
-  quantity: 0,
-  unitCost: 0,
-  salePrice: 0,
-  lowStockThreshold: 0,
-  notes: '',
-};
-
-function reject({ row, cell }: Draft, field: keyof typeof DEFAULTS, why: string): void {
+function reject({ row, cell }: Draft, field: keyof typeof DEFAULTS & Field, why: string): void {
   const start = `${FIELD_LABELS[field]} ${quote(cell(field))} ${why}`;
   const result = typeof DEFAULTS[field] === 'number' ? 'it is set to 0' : 'it is not used';
   row.problems.push({
@@ -52,7 +40,7 @@ function reject({ row, cell }: Draft, field: keyof typeof DEFAULTS, why: string)
 }
 
 /** Keeps a value if the item's own rule for that field allows it. */
-function give(draft: Draft, field: keyof typeof DEFAULTS, value: string | number): boolean {
+function give(draft: Draft, field: keyof typeof DEFAULTS & Field, value: string | number): boolean {
   const { error } = itemSchema.shape[field].safeParse(value);
   if (error) {
     reject(draft, field, `is not allowed (${error.issues[0].message.toLowerCase()})`);
@@ -92,7 +80,8 @@ function readFigure(draft: Draft, field: NumberField): void {
     row.problems.push({ message: `${label} ${quote(cell)} can be read two ways.` });
     return;
   }
-  const decimals = isAmount(field) ? layout.decimals : QUANTITY_DECIMALS;
+  const finer = field === 'unitCost' ? COST_DECIMALS : 0;
+  const decimals = isAmount(field) ? layout.decimals + finer : QUANTITY_DECIMALS;
   const units = roundToUnits(number.decimal, decimals);
   if (!give(draft, field, units)) {
     return;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Books } from '../books';
+import { customerLabel } from '../customer/label';
 import type { Db } from '../database/tables';
 import { readSale, type SaleDetail } from '../sale/findSales';
 import { readSettings, type Settings } from '../business/settings';
@@ -34,7 +35,10 @@ async function currentParties(db: Db, settings: Settings, { customerId }: SaleDe
     .selectAll()
     .where('id', '=', customerId)
     .executeTakeFirst();
-  return { business: { ...settings, footer: settings.invoiceFooter }, customer: customer ?? null };
+  return {
+    business: { ...settings, footer: settings.invoiceFooter },
+    customer: customer ? { ...customer, name: customerLabel(customer.name) } : null,
+  };
 }
 
 /** A sale as its invoice shows it. The status is always the current one. */

@@ -1,5 +1,7 @@
-import type { PaymentMethod, SaleStatus } from '../database/tables';
-import { paidDay, type Sale } from '../sale/findSales';
+import type { PaymentMethod } from '../database/tables';
+import type { SaleDetail } from '../sale/findSales';
+import type { SaleStatus } from '../sale/status';
+import { byRate } from '../sale/totals';
 import { dayOf } from '../value/day';
 import { sum } from '../value/exact';
 import type { Format } from '../value/format';
@@ -11,15 +13,15 @@ import { SIZE } from './style';
 
 export const STATUS_WORDS: Record<SaleStatus, string> = {
   paid: 'Paid',
+  partPaid: 'Part paid',
   unpaid: 'Unpaid',
   void: 'Void',
 };
 
-const PAID_WITH: Record<PaymentMethod, string> = {
+const PAID_WITH: Partial<Record<PaymentMethod, string>> = {
   cash: 'Paid in cash',
   card: 'Paid by card',
   transfer: 'Paid by transfer',
-  other: 'Paid on',
 };
 
 const ADDRESS_LINES = 8;
@@ -59,14 +61,16 @@ export function letterhead({ sale, parties: { business } }: Invoice, width: numb
   };
 }
 
-function statusEntry(sale: Sale, format: Format): Markup {
+function statusEntry(sale: SaleDetail, format: Format): Markup {
   if (sale.voidedAt !== null) {
     return entry('Voided on', format.day(dayOf(sale.voidedAt)));
   }
-  const day = paidDay(sale);
-  return day === null
-    ? entry('Amount due', markup`<b>${format.money(sale.total)}</b>`)
-    : entry(PAID_WITH[sale.paymentMethod], format.day(day));
+  if (sale.paidOn === null) {
+    return entry('Amount due', markup`<b>${format.money(sale.owed)}</b>`);
+  }
+  const { method = sale.paymentMethod } =
+    sale.payments.filter(payment => !payment.cancelledAt).at(-1) ?? {};
+  return entry(PAID_WITH[method] ?? 'Paid on', format.day(sale.paidOn));
 }
 
 export function customerAndFacts(
@@ -91,21 +95,20 @@ export function customerAndFacts(
   };
 }
 
-export function totals(sale: Sale, format: Format): Block {
+export function totals(sale: SaleDetail, format: Format): Block {
   const amount = (label: string, value: number) => entry(label, format.money(value));
-  const rate = format.rate(sale.taxRate);
+  const rates = byRate(sale.lines);
+  const taxes = (label: string) =>
+    rates.map(({ rate, tax }) => amount(`${label} (${format.rate(rate)})`, tax));
   const above = [amount('Subtotal', sale.subtotal)];
   const below = [];
   if (sale.discount > 0) {
     above.push(amount('Discount', -sale.discount));
   }
-  if (sale.pricesIncludeTax && sale.taxRate > 0) {
-    below.push(
-      amount(`Includes tax (${rate})`, sale.tax),
-      amount('Total without tax', sale.total - sale.tax),
-    );
+  if (sale.pricesIncludeTax && rates.some(({ rate }) => rate > 0)) {
+    below.push(...taxes('Includes tax'), amount('Total without tax', sale.total - sale.tax));
   } else {
-    above.push(amount(`Tax (${rate})`, sale.tax));
+    above.push(...taxes('Tax'));
   }
   return {
     content: markup`<dl class="totals">${above}

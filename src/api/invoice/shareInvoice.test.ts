@@ -6,7 +6,7 @@ import { failAtEachStatement, openShop } from '../../../test/shop';
 import { BLANK_CUSTOMER, createCustomer, deleteCustomer } from '../customer/customers';
 import { getPlan, LimitReached } from '../pro/limits';
 import { Refusal } from '../refusal';
-import { setSalePaid, voidSale } from '../sale/changeSale';
+import { setSalePaid, voidSale } from '../sale/voidSale';
 import { Cancelled } from '../job';
 import { getInvoice } from './invoice';
 import { shareInvoice } from './shareInvoice';

@@ -1,6 +1,6 @@
 import notifee from 'react-native-notify-kit';
 import { openShop, qty, settle } from '../../../test/shop';
-import { voidSale } from '../sale/changeSale';
+import { voidSale } from '../sale/voidSale';
 import { listItems } from './findItems';
 import { receiveStock } from '../stock/receiveStock';
 import { setItemArchived, updateItem } from './saveItem';

@@ -10,7 +10,12 @@ import type { Item } from './item';
 export type ItemFilter = 'all' | 'low' | 'archived';
 
 function selectItem(db: Db, id: number): Promise<Item | undefined> {
-  return db.selectFrom('item').selectAll().where('id', '=', id).executeTakeFirst();
+  return db
+    .selectFrom('item')
+    .selectAll()
+    .where('id', '=', id)
+    .where('deleted', '=', 0)
+    .executeTakeFirst();
 }
 
 export async function requireItem(db: Db, id: number): Promise<Item> {
@@ -49,7 +54,8 @@ export async function listItems(
   const names = items
     .select(['id', 'search'])
     .where('archived', '=', sql.lit(flag(filter === 'archived')))
-    .$if(filter === 'low', query => query.where('lowAlertSent', '=', sql.lit(1)));
+    .$if(filter === 'archived', query => query.where('deleted', '=', sql.lit(0)))
+    .$if(filter === 'low', query => query.where('low', '=', sql.lit(1)));
   const { rows, next } = await pageByName(names, term, cursor);
   const found = items.selectAll().where('id', 'in', listOf(rows.map(row => row.id)));
   return { rows: await found.orderBy('search').orderBy('id').execute(), next };

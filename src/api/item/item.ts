@@ -3,9 +3,19 @@ import { z } from 'zod';
 import { flag, type ItemTable } from '../database/tables';
 import { Refusal } from '../refusal';
 import { barcodeKey, MAX_BARCODE } from '../value/barcode';
-import { amountRule, MAX_NOTES, nameRule, quantityRule, textRule } from '../value/rules';
+import {
+  amountRule,
+  costRule,
+  MAX_NAME,
+  MAX_NOTES,
+  nameRule,
+  orBlank,
+  quantityRule,
+  rateRule,
+  textRule,
+} from '../value/rules';
 import { searchText } from '../value/search';
-import { amountFor, MAX_TOTAL } from '../value/units';
+import { costFor, MAX_TOTAL } from '../value/units';
 
 export type Item = Selectable<ItemTable>;
 
@@ -17,9 +27,17 @@ export const itemSchema = z.object({
   tracked: z.boolean(),
   unit: textRule(12),
   quantity: quantityRule({ sign: 'any' }),
-  unitCost: amountRule(),
+  unitCost: costRule,
   salePrice: amountRule(),
+  openPrice: z.boolean(),
+  taxRate: orBlank(rateRule),
   lowStockThreshold: quantityRule(),
+  categoryId: z.int().nullable(),
+  productId: z.int().nullable(),
+  variant: textRule(MAX_NAME),
+  variantOrder: z.int(),
+  supplierId: z.int().nullable(),
+  caseSize: quantityRule(),
   notes: textRule(MAX_NOTES),
 });
 
@@ -27,6 +45,8 @@ export const newItemSchema = itemSchema.extend({ quantity: quantityRule() });
 
 export type ItemInput = z.input<typeof itemSchema>;
 export type ItemFields = z.output<typeof itemSchema>;
+
+export const ITEM_FIELDS = itemSchema.keyof().options;
 
 export const BLANK_ITEM: ItemInput = {
   name: '',
@@ -37,45 +57,37 @@ export const BLANK_ITEM: ItemInput = {
   quantity: null,
   unitCost: null,
   salePrice: null,
+  openPrice: false,
+  taxRate: null,
   lowStockThreshold: null,
+  categoryId: null,
+  productId: null,
+  variant: '',
+  variantOrder: 0,
+  supplierId: null,
+  caseSize: null,
   notes: '',
 };
 
+/** What a blank form saves as, but for its name. */
+export const DEFAULT_FIELDS = itemSchema.omit({ name: true }).parse(BLANK_ITEM);
+
 export function fieldsOf(item: Item): ItemFields {
-  const { name, sku, barcode, unit, quantity, unitCost, salePrice, lowStockThreshold, notes } =
-    item;
-  const tracked = item.tracked === 1;
-  return {
-    name,
-    sku,
-    barcode,
-    tracked,
-    unit,
-    quantity,
-    unitCost,
-    salePrice,
-    lowStockThreshold,
-    notes,
-  };
+  const stored = Object.fromEntries(ITEM_FIELDS.map(name => [name, item[name]])) as Pick<
+    Item,
+    keyof ItemFields
+  >;
+  return { ...stored, tracked: item.tracked === 1, openPrice: item.openPrice === 1 };
 }
 
-export function isLow(item: Pick<Item, 'tracked' | 'quantity' | 'lowStockThreshold'>): boolean {
-  return (
-    item.tracked === 1 && item.lowStockThreshold > 0 && item.quantity <= item.lowStockThreshold
-  );
+export function isWorthTooMuch({
+  quantity,
+  unitCost,
+}: Pick<Item, 'quantity' | 'unitCost'>): boolean {
+  return costFor(quantity, unitCost) > MAX_TOTAL;
 }
 
-export function isWorthTooMuch(stock: Pick<Item, 'quantity' | 'unitCost'>): boolean {
-  return amountFor(stock.quantity, stock.unitCost) > MAX_TOTAL;
-}
-
-export function checkStockValue(stock: Pick<Item, 'quantity' | 'unitCost'>): void {
-  if (isWorthTooMuch(stock)) {
-    throw new Refusal('Quantity times cost is too large', 'quantity');
-  }
-}
-
-export type ItemColumns = Pick<Item, keyof ItemFields | 'barcodeKey' | 'search' | 'lowAlertSent'>;
+export type ItemColumns = Pick<Item, keyof ItemFields | 'barcodeKey' | 'search'>;
 
 /** The fields as they are stored, with the columns that follow from them. */
 export function columnsOf(fields: ItemFields): ItemColumns {
@@ -83,15 +95,13 @@ export function columnsOf(fields: ItemFields): ItemColumns {
   const stored = {
     ...fields,
     tracked: flag(fields.tracked),
+    openPrice: flag(fields.openPrice),
     quantity: fields.tracked ? fields.quantity : 0,
   };
-  checkStockValue(stored);
+  if (isWorthTooMuch(stored)) {
+    throw new Refusal('Quantity times cost is too large', 'quantity');
+  }
   // The key holds a UPC-A code whole, so only a UPC-E code needs both forms.
   const codes = key?.includes(fields.barcode) ? [key] : [fields.barcode, key ?? ''];
-  return {
-    ...stored,
-    barcodeKey: key,
-    search: searchText(fields.name, fields.sku, ...codes),
-    lowAlertSent: flag(isLow(stored)),
-  };
+  return { ...stored, barcodeKey: key, search: searchText(fields.name, fields.sku, ...codes) };
 }

@@ -1,5 +1,5 @@
 import { failAtEachStatement, openShop, percent, qty } from '../../../test/shop';
-import { voidSale } from '../sale/changeSale';
+import { voidSale } from '../sale/voidSale';
 import { recordSale } from '../sale/recordSale';
 import { updateSettings } from '../settings/saveSettings';
 import { MAX_AMOUNT, MAX_QUANTITY } from '../value/units';

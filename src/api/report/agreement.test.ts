@@ -4,7 +4,7 @@ import { disk } from 'react-native-blob-util';
 import { shareSheet } from 'react-native-share';
 import { openShop, percent } from '../../../test/shop';
 import { createExpense } from '../expense/saveExpense';
-import { setSalePaid, voidSale } from '../sale/changeSale';
+import { setSalePaid, voidSale } from '../sale/voidSale';
 import { updateSettings } from '../settings/saveSettings';
 import { exportData } from '../export/exportData';
 import { addDays, inOrder, noonOf } from '../value/day';

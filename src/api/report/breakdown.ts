@@ -4,7 +4,7 @@ import { PAGE_SIZE, toPage, type Page } from '../database/page';
 import type { Db } from '../database/tables';
 import { inOrder, type Day, type DayRange } from '../value/day';
 import type { Money, Quantity } from '../value/units';
-import { revenueDuring, soldDuring } from '../ledger/itemTotals';
+import { soldDuring } from './soldDuring';
 
 const DAYS_IN_PAGE = 366;
 
@@ -15,52 +15,53 @@ export interface Earnings {
   profit: Money;
 }
 
-export type ItemSales = Earnings & { id: number; name: string; unit: string; quantity: Quantity };
-export type ItemCursor = Pick<ItemSales, 'revenue' | 'id'>;
-export type DayRow = Earnings & { id: Day; sales: number };
+/** One item in one unit. Custom amounts share a row, whose `itemId` is 0 and name blank. */
+export type ItemSales = Earnings & {
+  id: string;
+  itemId: number;
+  name: string;
+  unit: string;
+  quantity: Quantity;
+};
+export type ItemCursor = Pick<ItemSales, 'revenue' | 'itemId' | 'unit'>;
+export type DayRow = Earnings & { id: Day; sales: number; returns: number };
 
 const profit = sql<Money>`revenue - cost`.as('profit');
 
-function itemRows(db: Db, range: DayRange) {
-  return db
-    .selectFrom(soldDuring(range).as('sold'))
-    .innerJoin('item', 'item.id', 'itemId')
-    .select(['id', 'name', 'unit', 'sold.quantity', 'revenue', 'cost', profit])
-    .orderBy('revenue', 'desc')
-    .orderBy('itemId');
+/** Items sold in the range, most revenue first. Names are read only for the rows that are kept. */
+export async function readItemRows(
+  db: Db,
+  range: DayRange,
+  after: ItemCursor | null = null,
+  limit = -1,
+): Promise<ItemSales[]> {
+  const rest = after
+    ? sql`(-revenue, itemId, unit) > (${-after.revenue}, ${after.itemId}, ${after.unit})`
+    : sql`true`;
+  const { rows } = await sql<ItemSales>`
+    select itemId || ' ' || unit as id, itemId, unit, quantity, revenue, cost, ${profit},
+      coalesce((select name from item where id = itemId), '') as name
+    from (select * from ${soldDuring(range)} where ${rest} order by revenue desc, itemId, unit limit ${limit})
+    order by revenue desc, itemId, unit`.execute(db);
+  return rows;
 }
 
-/** Every item sold in the range, most revenue first. */
-export function readItemRows(db: Db, range: DayRange): Promise<ItemSales[]> {
-  return itemRows(db, range).execute();
-}
-
-/** Ranks by revenue alone, and reads the rest for one page. */
 export async function readItemPage(
   db: Db,
   range: DayRange,
   after: ItemCursor | null,
 ): Promise<Page<ItemSales, ItemCursor>> {
-  let ranked = db
-    .selectFrom(revenueDuring(range).as('ranked'))
-    .select('itemId')
-    .orderBy('revenue', 'desc')
-    .orderBy('itemId')
-    .limit(PAGE_SIZE);
-  if (after) {
-    ranked = ranked.where(sql<boolean>`(-revenue, itemId) > (${-after.revenue}, ${after.id})`);
-  }
-  const rows = await itemRows(db, range).where('itemId', 'in', ranked).execute();
-  return toPage(rows, ({ revenue, id }) => ({ revenue, id }));
+  const rows = await readItemRows(db, range, after, PAGE_SIZE);
+  return toPage(rows, ({ revenue, itemId, unit }) => ({ revenue, itemId, unit }));
 }
 
-/** The days that had sales, newest first. */
+/** The days that had sales or returns, newest first. */
 export function readDayRows(db: Db, range: DayRange, limit = -1): Promise<DayRow[]> {
   return db
     .selectFrom('dayTotal')
-    .select(['day as id', 'sales', 'revenue', 'cost', profit])
+    .select(['day as id', 'sales', 'returns', 'revenue', 'cost', profit])
     .where(during(range))
-    .where('sales', '>', 0)
+    .where(sql<boolean>`sales + returns > 0`)
     .orderBy('day', 'desc')
     .limit(limit)
     .execute();

@@ -13,7 +13,7 @@ export interface Dashboard {
   activeItems: number;
   lowItems: number;
   hasSales: boolean;
-  /** What is unpaid from any day, since a debt does not end with the period. */
+  /** What is owed from any day, since a debt does not end with the period. Credit is not set against it. */
   owed: { unpaidSales: number; unpaid: Money };
   /** The seven days up to today or the period's end, whichever is earlier. */
   trend: { day: Day; revenue: Money }[];
@@ -32,8 +32,9 @@ async function readDashboard(db: Db, range: DayRange, week: DayRange): Promise<D
     .select(eb => eb.exists(eb.selectFrom('sale').select('id')).as('hasSales'))
     .executeTakeFirstOrThrow();
   const owed = await db
-    .selectFrom('dayTotal')
-    .select([total('unpaidSales'), total('unpaid')])
+    .selectFrom('customerTotal')
+    .select([total('unpaidSales'), total('balance')])
+    .where('balance', '>', 0)
     .executeTakeFirstOrThrow();
   const days = await db
     .selectFrom('dayTotal')
@@ -46,7 +47,7 @@ async function readDashboard(db: Db, range: DayRange, week: DayRange): Promise<D
     activeItems: stock.items,
     lowItems: stock.low,
     hasSales: Boolean(stock.hasSales),
-    owed,
+    owed: { unpaidSales: owed.unpaidSales, unpaid: owed.balance },
     trend: Array.from({ length: POINTS }, (_, index) => {
       const day = addDays(week.from, index);
       return days.find(row => row.day === day) ?? { day, revenue: 0 };

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Books } from '../books';
 import { during, total } from '../database/fragments';
 import type { Db, Tables } from '../database/tables';
@@ -5,7 +6,7 @@ import type { DayRange } from '../value/day';
 import { sum } from '../value/exact';
 import type { Money } from '../value/units';
 
-export type SalesTotals = Omit<Tables['dayTotal'], 'day'>;
+export type DayTotals = Omit<Tables['dayTotal'], 'day'>;
 
 export interface CategoryTotal {
   categoryId: number;
@@ -13,25 +14,36 @@ export interface CategoryTotal {
   amount: Money;
 }
 
-export interface ProfitAndLoss extends SalesTotals {
+export interface ProfitAndLoss extends DayTotals {
   grossProfit: Money;
-  /** Largest first. Categories with nothing in the range are left out. */
+  /** Largest first, without reclaimed tax. Categories with nothing in the range are left out. */
   expensesByCategory: CategoryTotal[];
+  /** Those that the owner entered. Losses, corrections and a cash shortage come on top. */
   expenses: Money;
   netProfit: Money;
 }
 
-export function salesTotals(db: Db, range: DayRange): Promise<SalesTotals> {
+const FIGURES = [
+  'sales',
+  'returns',
+  'revenue',
+  'returned',
+  'cost',
+  'tax',
+  'uncosted',
+  'entered',
+  'sold',
+  'lost',
+  'correction',
+  'cashShortage',
+  'unpaidSales',
+  'unpaid',
+] as const;
+
+export function dayTotals(db: Db, range: DayRange): Promise<DayTotals> {
   return db
     .selectFrom('dayTotal')
-    .select([
-      total('sales'),
-      total('revenue'),
-      total('cost'),
-      total('tax'),
-      total('unpaidSales'),
-      total('unpaid'),
-    ])
+    .select(FIGURES.map(total))
     .where(during(range))
     .executeTakeFirstOrThrow();
 }
@@ -41,25 +53,14 @@ export async function profitAndLoss(
   { db }: Pick<Books, 'db'>,
   range: DayRange,
 ): Promise<ProfitAndLoss> {
-  const sales = await salesTotals(db, range);
-  const categories = await db
-    .selectFrom('expenseCategory')
-    .select(eb => [
-      'id as categoryId',
-      'name',
-      eb
-        .selectFrom('expense')
-        .select(total('amount'))
-        .whereRef('categoryId', '=', 'expenseCategory.id')
-        .where(during(range))
-        .$asScalar()
-        .as('amount'),
-    ])
-    .orderBy('amount', 'desc')
-    .orderBy('nameKey')
-    .execute();
-  const expensesByCategory = categories.filter(category => category.amount > 0);
+  const days = await dayTotals(db, range);
+  const { rows } = await sql<CategoryTotal>`select id as categoryId, name,
+      (select coalesce(sum(amount - tax), 0) from expense
+        where categoryId = expenseCategory.id and ${during(range)}) as amount
+    from expenseCategory order by amount desc, nameKey`.execute(db);
+  const expensesByCategory = rows.filter(category => category.amount > 0);
   const expenses = sum(expensesByCategory.map(category => category.amount));
-  const grossProfit = sales.revenue - sales.cost;
-  return { ...sales, grossProfit, expensesByCategory, expenses, netProfit: grossProfit - expenses };
+  const grossProfit = days.revenue - days.cost;
+  const netProfit = grossProfit - expenses - days.lost - days.correction - days.cashShortage;
+  return { ...days, grossProfit, expensesByCategory, expenses, netProfit };
 }

@@ -4,7 +4,7 @@ import { openShop } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
 import { createExpense } from '../expense/saveExpense';
 import { LimitReached } from '../pro/limits';
-import { voidSale } from '../sale/changeSale';
+import { voidSale } from '../sale/voidSale';
 import { recordSale } from '../sale/recordSale';
 import { ALL_DAYS, addDays, lastDays, noonOf, rangeOf } from '../value/day';
 import { CALENDAR } from '../value/typedDay';

@@ -1,48 +1,66 @@
 import { sql, type Selectable } from 'kysely';
-import type { Books } from '../books';
-import { during } from '../database/fragments';
-import { PAGE_SIZE, toPage, type Page } from '../database/page';
-import type { Db, SaleLineTable, SaleTable } from '../database/tables';
-import { ALL_DAYS, dayOf, inOrder, type Day, type DayRange } from '../value/day';
-import type { Money } from '../value/units';
-import { salesTotals } from '../report/profit';
+import { read, type Books } from '../books';
+import type { Db, PaymentTable, SaleLineTable, SaleTable } from '../database/tables';
+import { Refusal } from '../refusal';
+import type { Day } from '../value/day';
+import type { Money, Quantity, UnitCost } from '../value/units';
+import { PAID_ON, STANDING, type SaleStatus } from './status';
 
-export type Sale = Selectable<SaleTable> & { customerName: string | null };
-export type SaleLine = Selectable<SaleLineTable>;
-export type SaleDetail = Sale & { lines: SaleLine[] };
+export type Sale = Selectable<SaleTable> & {
+  /** Blank if the customer has been deleted, and null if there is none. */
+  customerName: string | null;
+  status: SaleStatus;
+  owed: Money;
+  paidOn: Day | null;
+};
 
-const ROW = ['number', 'day', 'soldAt', 'total', 'profit', 'status'] as const;
-
-export type SaleRow = Pick<Sale, 'id' | 'customerName' | (typeof ROW)[number]>;
-export type SaleCursor = Pick<Sale, 'day' | 'soldAt' | 'id'>;
-
-export interface SaleFilter {
-  range?: DayRange;
-  customerId?: number | null;
-  unpaid?: boolean;
+/** What has come back of a line, as positive amounts. */
+interface Returned {
+  quantity: Quantity;
+  paid: Money;
+  tax: Money;
+  lineCost: Money;
+  lineTotal: Money;
 }
 
-const customerName = sql<string | null>`(select name from customer where id = customerId)`.as(
-  'customerName',
-);
+export type SaleLine = Selectable<SaleLineTable> & {
+  /** The cost that its goods left stock at. */
+  leftAt: UnitCost | null;
+  returned: Returned;
+};
 
-/** Paid at the counter is paid on the sale's own day, wherever the device is now. */
-export function paidDay({
-  paidAt,
-  soldAt,
-  day,
-}: Pick<Sale, 'paidAt' | 'soldAt' | 'day'>): Day | null {
-  if (paidAt === null) {
-    return null;
-  }
-  return paidAt === soldAt ? day : dayOf(paidAt);
+export type Payment = Selectable<PaymentTable>;
+
+export type SaleDetail = Sale & {
+  lines: SaleLine[];
+  /** Its own, oldest first, cancelled ones included. */
+  payments: Payment[];
+  /** Those that are not void. */
+  returns: Pick<Sale, 'id' | 'number' | 'day' | 'total'>[];
+};
+
+const NOTHING: Returned = { quantity: 0, paid: 0, tax: 0, lineCost: 0, lineTotal: 0 };
+
+export const CUSTOMER_NAME = sql<
+  string | null
+>`(select name from customer where id = sale.customerId)`.as('customerName');
+
+async function readReturned(db: Db, id: number): Promise<Map<number, Returned>> {
+  // A damaged custom amount books no cost, yet has had its share.
+  const { rows } = await sql<Returned & { position: number }>`
+    select returnsLine as position, -sum(quantity) as quantity, -sum(revenue + saleLine.tax) as paid,
+      -sum(saleLine.tax) as tax, -sum(lineTotal) as lineTotal,
+      -sum(iif(damaged and itemId is null, cast(round(quantity * 1e-7 * coalesce(unitCost, 0)) as integer), lineCost)) as lineCost
+    from sale cross join saleLine on saleId = id
+    where returnOf = ${id} and voidedAt is null group by returnsLine`.execute(db);
+  return new Map(rows.map(({ position, ...returned }) => [position, returned]));
 }
 
 export async function readSale(db: Db, id: number): Promise<SaleDetail | null> {
   const sale = await db
     .selectFrom('sale')
     .selectAll()
-    .select(customerName)
+    .select([CUSTOMER_NAME, PAID_ON, ...STANDING])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!sale) {
@@ -51,61 +69,44 @@ export async function readSale(db: Db, id: number): Promise<SaleDetail | null> {
   const lines = await db
     .selectFrom('saleLine')
     .selectAll()
+    .select(
+      sql<UnitCost | null>`(select unitCost from stockMove where itemId = saleLine.itemId and number = move)`.as(
+        'leftAt',
+      ),
+    )
     .where('saleId', '=', id)
     .orderBy('position')
     .execute();
-  return { ...sale, lines };
+  const payments = await db
+    .selectFrom('payment')
+    .selectAll()
+    .where('saleId', '=', id)
+    .orderBy('id')
+    .execute();
+  const returns = await db
+    .selectFrom('sale')
+    .select(['id', 'number', 'day', 'total'])
+    .where('returnOf', '=', id)
+    .where('voidedAt', 'is', null)
+    .orderBy('id')
+    .execute();
+  const returned = returns.length > 0 ? await readReturned(db, id) : undefined;
+  return {
+    ...sale,
+    payments,
+    returns,
+    lines: lines.map(line => ({ ...line, returned: returned?.get(line.position) ?? NOTHING })),
+  };
+}
+
+export async function requireSale(db: Db, id: number): Promise<SaleDetail> {
+  const sale = await readSale(db, id);
+  if (!sale) {
+    throw new Refusal('There is no such sale');
+  }
+  return sale;
 }
 
 export function getSale(books: Books, id: number): Promise<SaleDetail | null> {
-  return readSale(books.db, id);
-}
-
-function filtered(db: Db, { range = ALL_DAYS, customerId, unpaid = false }: SaleFilter) {
-  return db
-    .selectFrom('sale')
-    .where(during(range))
-    .$if(Boolean(customerId), query => query.where('customerId', '=', customerId ?? 0))
-    .$if(unpaid, query => query.where('status', '=', sql.lit('unpaid')));
-}
-
-/** Newest first, voided sales included. */
-export async function listSales(
-  books: Books,
-  filter: SaleFilter = {},
-  cursor: SaleCursor | null = null,
-): Promise<Page<SaleRow, SaleCursor>> {
-  const range = inOrder(filter.range ?? ALL_DAYS);
-  // The range ends at the cursor, so the index is entered there whichever bound SQLite picks.
-  let query = filtered(books.db, { ...filter, range: { ...range, to: cursor?.day ?? range.to } });
-  if (cursor) {
-    query = query.where(
-      sql<boolean>`(day, soldAt, id) < (${cursor.day}, ${cursor.soldAt}, ${cursor.id})`,
-    );
-  }
-  const rows = await query
-    .select(['id', ...ROW, customerName])
-    .orderBy('day', 'desc')
-    .orderBy('soldAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_SIZE)
-    .execute();
-  return toPage(rows, ({ day, soldAt, id }) => ({ day, soldAt, id }));
-}
-
-/** How many sales the filter holds and what customers were charged for them, voids left out. */
-export async function sumSales(
-  books: Books,
-  filter: SaleFilter = {},
-): Promise<{ sales: number; total: Money }> {
-  if (filter.customerId) {
-    return filtered(books.db, filter)
-      .where('status', '!=', 'void')
-      .select([sql<number>`count(*)`.as('sales'), sql<Money>`coalesce(sum(total), 0)`.as('total')])
-      .executeTakeFirstOrThrow();
-  }
-  const totals = await salesTotals(books.db, filter.range ?? ALL_DAYS);
-  return filter.unpaid
-    ? { sales: totals.unpaidSales, total: totals.unpaid }
-    : { sales: totals.sales, total: totals.revenue + totals.tax };
+  return read(books, db => readSale(db, id));
 }

@@ -1,18 +1,23 @@
-import { sql } from 'kysely';
 import { write, type Books } from '../books';
-import { findCustomer } from '../customer/findCustomers';
-import { insertRows } from '../database/bulk';
-import { precompiled } from '../database/precompiled';
-import type { Db } from '../database/tables';
+import { flag, type Db } from '../database/tables';
 import { alertLowStock } from '../item/alerts';
-import { saveStock, STOCK_COLUMNS, type Stock } from '../ledger/stock';
-import { check, Refusal } from '../refusal';
-import { addToItemTotals } from '../ledger/itemTotals';
-import { dayOf } from '../value/day';
-import { allocate } from '../value/exact';
-import type { Quantity } from '../value/units';
-import { cartSchema, cartTotals, totalsProblem, type SaleInput } from '../till/cart';
-import { invoiceNumber } from './invoiceNumber';
+import { payTowards, type Tender } from '../ledger/money';
+import { openStock, type Stock, type StockLedger } from '../ledger/stock';
+import { check } from '../refusal';
+import { addDays, dayOf } from '../value/day';
+import { sum } from '../value/exact';
+import type { Money, Quantity } from '../value/units';
+import { storeReturn } from './recordReturn';
+import { replaceSale } from './replaceSale';
+import { saleSchema, type SaleFields, type SaleInput } from './saleInput';
+import {
+  checkCustomer,
+  checkedTotals,
+  lineOfToday,
+  openTill,
+  storeSale,
+  type NewLine,
+} from './storeSale';
 
 export interface Shortage {
   item: Stock;
@@ -26,53 +31,129 @@ export class Oversold extends Error {
   }
 }
 
-const readTill = precompiled((db, cartId: string) =>
-  db
-    .selectFrom('settings')
-    .select(['taxRate', 'pricesIncludeTax', 'invoicePrefix', 'nextInvoiceNo'])
-    .select(eb => [
-      eb.selectFrom('sale').select('sale.id').where('uuid', '=', cartId).as('soldAs'),
-      sql<number>`(select coalesce(max(id), 0) + 1 from sale)`.as('nextSaleId'),
-    ])
-    .compile(),
-);
-
-const readStock = precompiled((db, idsAsJson: string) =>
-  db
-    .selectFrom(sql<{ value: number }>`json_each(${idsAsJson})`.as('wanted'))
-    .innerJoin('item', 'item.id', 'wanted.value')
-    .select(STOCK_COLUMNS.map(column => `item.${column}` as const))
-    .compile(),
-);
-
-const countInvoice = precompiled(db =>
-  db
-    .updateTable('settings')
-    .set(eb => ({ nextInvoiceNo: eb('nextInvoiceNo', '+', 1) }))
-    .compile(),
-);
-
-async function withItems<Line extends { itemId: number }>(
-  tx: Db,
-  lines: Line[],
-): Promise<(Line & { item: Stock; unitCost: number })[]> {
-  const items = await readStock(tx, JSON.stringify(lines.map(line => line.itemId)));
-  const byId = new Map(items.map(item => [item.id, item]));
-  return lines.map(line => {
-    const item = byId.get(line.itemId);
-    if (!item) {
-      throw new Refusal('An item in this sale has been deleted. Remove its line', 'lines');
+/** An item's lines are added up. What the replaced sale had already taken raises no question. */
+function findShortages(
+  lines: readonly NewLine[],
+  stock: StockLedger,
+  kept: readonly Quantity[],
+): Shortage[] {
+  const wanted = new Map<Stock, { all: Quantity; fresh: Quantity }>();
+  lines.forEach(({ itemId, quantity }, at) => {
+    const item = itemId ? stock.get(itemId) : undefined;
+    if (item?.tracked) {
+      const { all = 0, fresh = 0 } = wanted.get(item) ?? {};
+      wanted.set(item, { all: all + quantity, fresh: fresh + quantity - (kept[at] ?? 0) });
     }
-    return { ...line, item, unitCost: item.unitCost };
   });
+  return [...wanted].flatMap(([item, { all, fresh }]) =>
+    fresh > 0 && all > item.quantity ? { item: { ...item }, wanted: all } : [],
+  );
 }
 
-function stockWanted(lines: { item: Stock; quantity: Quantity }[]): Shortage[] {
-  const wanted = new Map<Stock, Quantity>();
-  for (const { item, quantity } of lines.filter(line => line.item.tracked)) {
-    wanted.set(item, (wanted.get(item) ?? 0) + quantity);
+/** An exchange's refund is paid straight back in, by the same method, so takings show the difference. */
+function tendersOf(
+  { parts, paid, paymentMethod: method, paidOn }: SaleFields,
+  credit: Money,
+): Tender[] {
+  return [
+    { method, amount: credit, day: null },
+    ...parts,
+    ...(paid ? [{ method, amount: null, day: paidOn }] : []),
+  ];
+}
+
+async function storeCartAsSale(
+  tx: Db,
+  cart: SaleFields,
+  sellAnyway: boolean,
+  now: number,
+): Promise<{ id: number; low: Stock[] }> {
+  let till = await openTill(tx, cart.id);
+  if (till.savedAs !== null) {
+    return { id: till.savedAs, low: [] };
   }
-  return Array.from(wanted, ([item, quantity]) => ({ item, wanted: quantity }));
+  let refund = 0;
+  if (cart.exchange) {
+    refund = (await storeReturn(tx, cart.exchange, now, cart.paymentMethod)).refunded;
+    till = await openTill(tx, cart.id);
+  }
+  const old = cart.replaces && (await replaceSale(tx, cart.replaces.id, cart, now));
+  if (cart.customerId !== old?.sale.customerId) {
+    await checkCustomer(tx, cart.customerId);
+  }
+  const stock = await openStock(
+    tx,
+    [...cart.lines, ...(old?.sale.lines ?? [])].map(line => line.itemId),
+    now,
+  );
+  old?.returnStock(stock);
+
+  const { pricesIncludeTax } = old?.sale ?? till;
+  const unpriced = cart.lines.map((line, at) => ({
+    ...lineOfToday(line, stock, till.taxRate, cart.taxed),
+    ...old?.keptTerms(at),
+  }));
+  const totals = checkedTotals({
+    ...cart,
+    lines: unpriced,
+    pricesIncludeTax: pricesIncludeTax === 1,
+  });
+  const lines = unpriced.map((line, at) => ({
+    ...line,
+    ...totals.lines[at],
+    ...old?.keptShares(at),
+  }));
+  const shortages = findShortages(lines, stock, old?.kept ?? []);
+  if (shortages.length > 0 && !sellAnyway) {
+    throw new Oversold(shortages);
+  }
+
+  const soldAt = cart.soldAt ?? now;
+  const source = { saleId: till.nextId, day: dayOf(soldAt) };
+  lines.forEach((line, at) => {
+    const item = line.itemId === null ? undefined : stock.get(line.itemId);
+    const { quantity, unitCost, lineCost, unit } = line;
+    const carried = old?.carriedStock(at);
+    if (item && (carried === undefined ? item.tracked : carried)) {
+      const movement = {
+        kind: 'sold',
+        quantity: -quantity,
+        unitCost,
+        unit,
+        sold: lineCost,
+      } as const;
+      line.move = stock.post(item, { ...movement, ...carried }, source).number;
+    }
+  });
+
+  const tenders = tendersOf(cart, Math.min(refund, totals.total));
+  const payments = payTowards(totals.total, tenders, source.day, 'That is more than the total');
+  const owing = sum(payments.map(payment => payment.amount)) < totals.total;
+  const onTerms =
+    owing && !old && till.termsDays !== null ? addDays(source.day, till.termsDays) : null;
+  const { customerId, discountRate, paymentMethod, note } = cart;
+  await storeSale(
+    tx,
+    {
+      id: source.saleId,
+      uuid: cart.id,
+      kind: 'sale',
+      soldAt,
+      day: source.day,
+      customerId,
+      returnOf: null,
+      discountRate,
+      taxed: flag(cart.taxed),
+      pricesIncludeTax,
+      paymentMethod,
+      dueDay: cart.dueDay ?? onTerms,
+      note,
+    },
+    lines,
+    payments,
+    now,
+  );
+  return { id: source.saleId, low: await stock.save() };
 }
 
 /** Saves a cart as a sale, in one transaction, and returns its id. A repeat saves nothing more. */
@@ -81,76 +162,8 @@ export async function recordSale(
   input: SaleInput,
   { sellAnyway = false }: { sellAnyway?: boolean } = {},
 ): Promise<number> {
-  const cart = check(cartSchema, input);
-  const { id, low } = await write(books, async tx => {
-    const [{ soldAs, nextSaleId: saleId, ...settings }] = await readTill(tx, cart.id);
-    if (soldAs !== null) {
-      return { id: soldAs, low: [] };
-    }
-    if (cart.customerId !== null && !(await findCustomer(tx, cart.customerId))) {
-      throw new Refusal('This customer has been deleted. Choose another, or none');
-    }
-    const lines = await withItems(tx, cart.lines);
-    const totals = cartTotals({ ...cart, lines }, settings);
-    const problem = totalsProblem(totals);
-    if (problem) {
-      throw new Refusal(problem.message, problem.field);
-    }
-    const taken = stockWanted(lines);
-    const shortages = taken.filter(({ item, wanted }) => wanted > item.quantity);
-    if (shortages.length > 0 && !sellAnyway) {
-      throw new Oversold(shortages);
-    }
-
-    const now = books.now();
-    const soldAt = cart.soldAt ?? now;
-    const day = dayOf(soldAt);
-    await insertRows(tx, 'sale', [
-      {
-        id: saleId,
-        uuid: cart.id,
-        number: invoiceNumber(settings.invoicePrefix, settings.nextInvoiceNo),
-        soldAt,
-        day,
-        customerId: cart.customerId,
-        subtotal: totals.subtotal,
-        discount: totals.discount,
-        taxRate: cart.taxed ? settings.taxRate : 0,
-        pricesIncludeTax: settings.pricesIncludeTax,
-        tax: totals.tax,
-        total: totals.total,
-        costTotal: totals.costTotal,
-        profit: totals.profit,
-        paymentMethod: cart.paymentMethod,
-        status: cart.paid ? 'paid' : 'unpaid',
-        note: cart.note,
-        paidAt: cart.paid ? soldAt : null,
-        createdAt: now,
-      },
-    ]);
-    const shares = allocate(
-      totals.revenue,
-      totals.lines.map(line => line.lineTotal),
-    );
-    await insertRows(
-      tx,
-      'saleLine',
-      lines.map(({ item, ...line }, position) => ({
-        ...line,
-        ...totals.lines[position],
-        saleId,
-        position,
-        itemName: item.name,
-        unit: item.unit,
-        revenue: shares[position],
-        tookStock: item.tracked,
-      })),
-    );
-    await addToItemTotals(tx, { id: saleId, day }, 1);
-    await countInvoice(tx);
-    const left = taken.map(({ item, wanted }) => ({ ...item, quantity: item.quantity - wanted }));
-    return { id: saleId, low: await saveStock(tx, left, now) };
-  });
+  const cart = check(saleSchema, input);
+  const { id, low } = await write(books, tx => storeCartAsSale(tx, cart, sellAnyway, books.now()));
   // Not awaited: a slow notification service must not hold up the queue at the counter.
   alertLowStock(books, low);
   return id;

@@ -8,7 +8,7 @@ import { setItemArchived, updateItem } from '../item/saveItem';
 import { Refusal } from '../refusal';
 import { updateSettings } from '../settings/saveSettings';
 import { sum } from '../value/exact';
-import { setSalePaid, voidSale } from './changeSale';
+import { setSalePaid, voidSale } from './voidSale';
 
 const ITEMS = 3;
 const itemId = fc.integer({ min: 1, max: ITEMS });

@@ -4,7 +4,7 @@ import { getDashboard } from '../report/dashboard';
 import { ALL_DAYS } from '../value/day';
 import { bestSellers } from '../till/bestSellers';
 import { changeCart } from '../till/cart';
-import { setSalePaid, voidSale } from './changeSale';
+import { setSalePaid, voidSale } from './voidSale';
 import { getSale, listSales, sumSales } from './findSales';
 import { keepCart, resumeCart } from '../till/openCart';
 import { Oversold, recordSale } from './recordSale';

@@ -1,15 +1,35 @@
-import { mulDiv, sum } from '../value/exact';
-import { amountFor, HUNDRED_PERCENT, type Money, type Quantity, type Rate } from '../value/units';
+import { allocate, mulDiv, sum } from '../value/exact';
+import { amountFor, costFor, HUNDRED_PERCENT, MAX_TOTAL } from '../value/units';
+import type { Money, Quantity, Rate, UnitCost } from '../value/units';
 
 export interface SaleTerms {
-  lines: readonly { quantity: Quantity; unitPrice: Money; unitCost: Money }[];
+  lines: readonly {
+    quantity: Quantity;
+    unitPrice: Money;
+    unitCost: UnitCost | null;
+    taxRate: Rate;
+  }[];
   discount: Money;
-  taxRate: Rate;
+  /** A percentage of the subtotal, in place of `discount`. */
+  discountRate?: Rate | null;
   pricesIncludeTax: boolean;
 }
 
+export interface LineAmounts {
+  lineTotal: Money;
+  lineCost: Money;
+  revenue: Money;
+  tax: Money;
+}
+
+export interface RateTotal {
+  rate: Rate;
+  net: Money;
+  tax: Money;
+}
+
 export interface Totals {
-  lines: { lineTotal: Money; lineCost: Money }[];
+  lines: LineAmounts[];
   subtotal: Money;
   discount: Money;
   tax: Money;
@@ -19,26 +39,78 @@ export interface Totals {
   profit: Money;
 }
 
-/** The one place where a sale is added up, for the live preview and for the saved sale alike. */
-export function saleTotals({ lines, discount, taxRate, pricesIncludeTax }: SaleTerms): Totals {
-  const amounts = lines.map(({ quantity, unitPrice, unitCost }) => ({
-    lineTotal: amountFor(quantity, unitPrice),
-    lineCost: amountFor(quantity, unitCost),
-  }));
-  const subtotal = sum(amounts.map(line => line.lineTotal));
-  const costTotal = sum(amounts.map(line => line.lineCost));
-  const charged = subtotal - discount;
-  const tax = mulDiv(charged, taxRate, HUNDRED_PERCENT + (pricesIncludeTax ? taxRate : 0));
-  const total = pricesIncludeTax ? charged : charged + tax;
-  const revenue = total - tax;
+/** Adds up lines whose shares are known. The discount is what the shares leave of the subtotal. */
+export function addUp(lines: LineAmounts[], pricesIncludeTax: boolean): Totals {
+  const all = (name: keyof LineAmounts) => sum(lines.map(line => line[name]));
+  const [subtotal, revenue, tax, costTotal] = [
+    all('lineTotal'),
+    all('revenue'),
+    all('tax'),
+    all('lineCost'),
+  ];
+  const discount = subtotal - revenue - (pricesIncludeTax ? tax : 0);
   return {
-    lines: amounts,
+    lines,
     subtotal,
     discount,
     tax,
-    total,
+    total: revenue + tax,
     revenue,
     costTotal,
     profit: revenue - costTotal,
   };
+}
+
+/** The one place where a sale is added up, for the live preview and for the saved sale alike. */
+export function saleTotals({
+  lines,
+  pricesIncludeTax,
+  discountRate = null,
+  ...terms
+}: SaleTerms): Totals {
+  const lineTotals = lines.map(line => amountFor(line.quantity, line.unitPrice));
+  const subtotal = sum(lineTotals);
+  const discount =
+    discountRate === null ? terms.discount : mulDiv(subtotal, discountRate, HUNDRED_PERCENT);
+  const shares = allocate(Math.max(0, subtotal - discount), lineTotals);
+
+  const atRate = new Map<Rate, number[]>();
+  lines.forEach(({ taxRate }, at) => atRate.get(taxRate)?.push(at) ?? atRate.set(taxRate, [at]));
+  const taxes: Money[] = [];
+  atRate.forEach((places, rate) => {
+    const weights = places.map(at => shares[at]);
+    const tax = mulDiv(sum(weights), rate, HUNDRED_PERCENT + (pricesIncludeTax ? rate : 0));
+    allocate(tax, weights).forEach((share, index) => (taxes[places[index]] = share));
+  });
+
+  const amounts = lines.map(({ quantity, unitCost }, at) => ({
+    lineTotal: lineTotals[at],
+    lineCost: costFor(quantity, unitCost),
+    revenue: shares[at] - (pricesIncludeTax ? taxes[at] : 0),
+    tax: taxes[at],
+  }));
+  return { ...addUp(amounts, pricesIncludeTax), discount };
+}
+
+/** Each rate's net and tax, lowest rate first. */
+export function byRate(
+  lines: readonly { taxRate: Rate; revenue: Money; tax: Money }[],
+): RateTotal[] {
+  const rates = new Map<Rate, RateTotal>();
+  for (const { taxRate: rate, revenue, tax } of lines) {
+    const before = rates.get(rate) ?? { net: 0, tax: 0 };
+    rates.set(rate, { rate, net: before.net + revenue, tax: before.tax + tax });
+  }
+  return [...rates.values()].sort((a, b) => a.rate - b.rate);
+}
+
+/** What is wrong with a sale as a whole, which no single field's rule can see. */
+export function totalsProblem(totals: Totals): { field: string; message: string } | null {
+  if (Math.max(totals.subtotal, totals.total, totals.costTotal) > MAX_TOTAL) {
+    return { field: 'lines', message: 'This sale is too large. Check the quantities and prices' };
+  }
+  if (totals.discount > totals.subtotal) {
+    return { field: 'discount', message: "Can't be more than the subtotal" };
+  }
+  return null;
 }

@@ -7,14 +7,18 @@ import { resumeCart, storeCart } from '../till/openCart';
 import { currencyDecimals } from '../value/currency';
 import { orZero, type Entry } from '../value/entry';
 import { mulDiv, sum } from '../value/exact';
-import { amountFor, MAX_AMOUNT, MAX_TOTAL, ONE } from '../value/units';
+import { amountFor, MAX_AMOUNT, MAX_COST, MAX_TOTAL, MINOR_UNIT, ONE } from '../value/units';
 
 export const CURRENCY_LOCKED = 'Locked, because sales or expenses are recorded in it';
 
 export async function isCurrencyLocked({ db }: Pick<Books, 'db'>): Promise<boolean> {
   const { locked } = await db
     .selectNoFrom(
-      sql<number>`exists (select 1 from sale) or exists (select 1 from expense)`.as('locked'),
+      sql<number>`exists (select 1 from sale) or exists (select 1 from expense)
+        or exists (select 1 from payment) or exists (select 1 from cashUp)
+        or exists (select 1 from heldCart) or exists (select 1 from customer where openingBalance)`.as(
+        'locked',
+      ),
     )
     .executeTakeFirstOrThrow();
   return locked === 1;
@@ -40,20 +44,19 @@ function scaled(column: string, { up, down }: Scale): RawBuilder<number> {
   return sql`${sql.ref(column)} * ${sql.lit(up)} / ${sql.lit(down)}`;
 }
 
-function unfit(column: string, scale: Scale): RawBuilder<boolean> {
+function unfit(column: string, scale: Scale, most = MAX_AMOUNT): RawBuilder<boolean> {
   return sql`(${sql.ref(column)} % ${sql.lit(scale.down)} <> 0
-    or ${scaled(column, scale)} > ${MAX_AMOUNT})`;
+    or ${scaled(column, scale)} > ${most})`;
 }
 
 async function rescaleItems(tx: Db, scale: Scale): Promise<void> {
-  const unitCost = scaled('unitCost', scale);
-  const worth = sql`(quantity * (${unitCost}) + ${sql.lit(ONE / 2)}) / ${sql.lit(ONE)}`;
   const item = await tx
     .selectFrom('item')
     .select(['name', 'archived'])
+    .where('deleted', '=', 0)
     .where(
-      sql<boolean>`${unfit('salePrice', scale)} or ${unfit('unitCost', scale)}
-        or ${worth} > ${MAX_TOTAL}`,
+      sql<boolean>`(${unfit('salePrice', scale)} or ${unfit('unitCost', scale, MAX_COST)}
+        or abs(${scaled('worth', scale)}) > ${MAX_TOTAL})`,
     )
     .limit(1)
     .executeTakeFirst();
@@ -61,28 +64,26 @@ async function rescaleItems(tx: Db, scale: Scale): Promise<void> {
     const name = item.archived ? `${item.name} (archived)` : item.name;
     throw misfit(scale, `The price or cost of ${name}`, 'Change it first');
   }
-  await tx
-    .updateTable('item')
-    .set({ unitCost, salePrice: scaled('salePrice', scale) })
-    .execute();
+  const [unitCost, whole] = [scaled('unitCost', scale), ONE * MINOR_UNIT];
+  await sql`update item set unitCost = ${unitCost}, typedCost = ${scaled('typedCost', scale)},
+    salePrice = ${scaled('salePrice', scale)},
+    worth = (quantity * coalesce(${unitCost}, 0) + sign(quantity) * ${sql.lit(whole / 2)}) / ${sql.lit(whole)}`.execute(
+    tx,
+  );
 }
 
+/** Past amounts may lose decimals. Each item's last move enters the difference, so worth adds up. */
 async function rescaleMoves(tx: Db, scale: Scale): Promise<void> {
-  const item = await tx
-    .selectFrom('stockMove')
-    .innerJoin('item', 'item.id', 'itemId')
-    .select('name')
-    .where(unfit('stockMove.unitCost', scale))
-    .limit(1)
-    .executeTakeFirst();
-  if (item) {
-    const what = `A cost in the stock history of ${item.name}`;
-    throw misfit(scale, what, 'Delete the item, and add it again afterwards');
-  }
-  await tx
-    .updateTable('stockMove')
-    .set({ unitCost: scaled('unitCost', scale) })
-    .execute();
+  const all = (...columns: string[]) =>
+    sql.join(columns.map(column => sql`${sql.ref(column)} = ${scaled(column, scale)}`));
+  await sql`update stockDocument set ${all('total', 'tax')}`.execute(tx);
+  await sql`update stockMove set ${all('unitCost', 'costAfter', 'entered', 'lost', 'correction')}`.execute(
+    tx,
+  );
+  await sql`update stockMove set entered = entered + gap
+    from (select id, moves, worth -
+      (select sum(entered - lost - correction) from stockMove where itemId = item.id) as gap from item)
+    where itemId = id and number = moves and gap <> 0`.execute(tx);
 }
 
 function rescaleCart(cart: Cart, scale: Scale): Cart {
@@ -97,12 +98,20 @@ function rescaleCart(cart: Cart, scale: Scale): Cart {
     }
     return amount;
   };
-  const lines = cart.lines.map(line => ({ ...line, unitPrice: rescale(line.unitPrice) }));
+  const lines = cart.lines.map(line => ({
+    ...line,
+    unitPrice: rescale(line.unitPrice),
+    unitCost:
+      line.itemId === null && line.unitCost
+        ? mulDiv(line.unitCost, scale.up, scale.down)
+        : line.unitCost,
+  }));
   const amounts = lines.map(line => amountFor(orZero(line.quantity), orZero(line.unitPrice)));
   if (sum(amounts) > MAX_TOTAL) {
     throw refusal;
   }
-  return { ...cart, lines, discount: rescale(cart.discount) };
+  const parts = cart.parts.map(part => ({ ...part, amount: rescale(part.amount) }));
+  return { ...cart, lines, parts, discount: rescale(cart.discount) };
 }
 
 /** Inside a write: makes every stored amount read the same in the new currency, 5.00 as 5. */

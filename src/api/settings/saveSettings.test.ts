@@ -8,7 +8,7 @@ import {
 } from '../../../test/shop';
 import { updateItem } from '../item/saveItem';
 import { getSale } from '../sale/findSales';
-import { voidSale } from '../sale/changeSale';
+import { voidSale } from '../sale/voidSale';
 import { keepCart, resumeCart } from '../till/openCart';
 import { isCurrencyLocked } from './currency';
 import { settingsFields, updateSettings } from './saveSettings';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { write, type Books } from '../books';
 import { flag, type Db } from '../database/tables';
 import { check, Refusal } from '../refusal';
-import { firstFreeInvoiceNo, invoiceNumber, MAX_INVOICE_NO } from '../sale/invoiceNumber';
+import { firstFreeInvoiceNo, invoiceNumber, MAX_INVOICE_NO } from '../business/invoiceNumber';
 import { emailRule, numberRule, textRule } from '../value/rules';
 import { keepFaceValues } from './currency';
 import { businessSchema, readSettings, type Settings } from '../business/settings';

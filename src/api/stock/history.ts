@@ -1,77 +1,48 @@
 import { sql } from 'kysely';
 import type { Books } from '../books';
 import { PAGE_SIZE, toPage, type Page } from '../database/page';
-import type { Instant, StockMoveTable } from '../database/tables';
+import type { StockMoveTable } from '../database/tables';
 import type { Money, Quantity } from '../value/units';
 
-/** A sale comes before the moves made after it, so its `moveId` is 0. */
-interface Place {
-  afterSale: number;
-  moveId: number;
-}
-
-interface Change extends Place {
-  kind: StockMoveTable['kind'] | 'sold';
-  change: Quantity;
-  unitCost: Money;
-  saleId: number | null;
-  saleNumber: string | null;
-  /** When it was recorded, which for a backdated sale is not the sale's date. */
-  at: Instant;
-}
-
-export interface HistoryRow extends Change {
-  id: string;
-  /** The stock that this change left. */
+interface Held {
   balance: Quantity;
+  /** Null before the ledger began, since format 1 kept no worth. */
+  worth: Money | null;
 }
 
-export type HistoryCursor = Place & { balance: Quantity };
+/** A move, with the stock and worth that it left. */
+export type HistoryRow = StockMoveTable & Held & { id: number; saleNumber: string | null };
 
-const NEWEST: Place = { afterSale: Number.MAX_SAFE_INTEGER, moveId: 0 };
+export type HistoryCursor = Held & { before: number };
 
-/** Every change of an item's stock, newest first. A sale's lines of the item are one change. */
+function heldBefore({ balance, worth, ...move }: HistoryRow): Held {
+  const change = move.entered - move.sold - move.lost - move.correction;
+  return {
+    balance: balance - move.quantity,
+    worth: worth === null || move.kind === 'carried' ? null : worth - change,
+  };
+}
+
+/** Every move of an item's stock, newest first. */
 export async function listHistory(
   books: Books,
   itemId: number,
   cursor: HistoryCursor | null = null,
 ): Promise<Page<HistoryRow, HistoryCursor>> {
-  const { afterSale, moveId } = cursor ?? NEWEST;
-  // One statement, so that no sale can come between the stock and the changes that led to it.
-  const { rows } = await sql<Change & { stock: Quantity }>`
-    with moved as (
-      select afterSale, id as moveId, kind, change, unitCost, saleId, createdAt
-      from stockMove
-      where itemId = ${itemId} and (afterSale, id) < (${afterSale}, ${moveId})
-      order by afterSale desc, id desc limit ${PAGE_SIZE}
-    ), sold as (
-      select saleId, 0, 'sold', -sum(quantity), unitCost, saleId, null
-      from saleLine
-      where itemId = ${itemId} and saleId <= ${moveId > 0 ? afterSale : afterSale - 1} and tookStock
-      group by saleId
-      order by saleId desc limit ${PAGE_SIZE}
-    )
-    select afterSale, moveId, kind, change, unitCost, saleId, sale.number as saleNumber,
-      coalesce(changes.createdAt, sale.createdAt) as at,
-      (select quantity from item where id = ${itemId}) as stock
-    from (select * from moved union all select * from sold) as changes
-    left join sale on sale.id = saleId
-    order by afterSale desc, moveId desc limit ${PAGE_SIZE}`.execute(books.db);
+  // One statement, so that no sale can come between the stock and the moves that led to it.
+  const { rows } = await sql<HistoryRow>`
+    select move.*, move.number as id, item.quantity as balance, item.worth,
+      (select number from sale where id = saleId) as saleNumber
+    from item cross join stockMove as move on itemId = item.id
+    where item.id = ${itemId} and move.number < ${cursor?.before ?? 2 ** 31 - 1}
+    order by move.number desc limit ${PAGE_SIZE}`.execute(books.db);
 
-  // Balances are counted back from today's stock, so a page never reads what came before it.
-  let balance = cursor?.balance;
-  const history = rows.map(({ stock, ...change }) => {
-    const row = {
-      ...change,
-      id: `${change.afterSale}.${change.moveId}`,
-      balance: balance ?? stock,
-    };
-    balance = row.balance - row.change;
+  // Counted back from today's stock, so a page never reads what came before it.
+  let held = cursor && { balance: cursor.balance, worth: cursor.worth };
+  const history = rows.map(move => {
+    const row = { ...move, ...held };
+    held = heldBefore(row);
     return row;
   });
-  return toPage(history, last => ({
-    afterSale: last.afterSale,
-    moveId: last.moveId,
-    balance: last.balance - last.change,
-  }));
+  return toPage(history, last => ({ ...heldBefore(last), before: last.number }));
 }

@@ -11,7 +11,7 @@ export async function bestSellers(books: Books, count: number): Promise<Item[]> 
   const { rows: best } = await sql<Item>`
     with recent as (
       select itemId from saleLine cross join sale on sale.id = saleId
-      where status <> 'void' order by saleId desc limit ${RECENT_LINES}
+      where voidedAt is null and kind = 'sale' order by saleId desc limit ${RECENT_LINES}
     ), ranked as (
       select itemId, count(*) as times from recent group by itemId
       having (select not archived from item where id = itemId)

@@ -6,26 +6,48 @@ import { listOf } from '../database/fragments';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db } from '../database/tables';
 import { NEW_UUID } from '../database/uuid';
-import { cartSchema, EMPTY_CART, type Cart } from './cart';
+import { returnSchema } from '../sale/saleInput';
+import { EMPTY_CART, type Cart } from './cart';
 
 const KEY = 'cart';
 
 const entry = z.union([z.number(), z.null(), z.object({ text: z.string(), problem: z.string() })]);
-// The shape alone: an open cart may hold what a sale may not.
-const storedCart: z.ZodType<Cart> = cartSchema.extend({
+const orNull = <Shape extends z.ZodType>(shape: Shape) => shape.nullable().default(null);
+
+// The shape alone: an open cart may hold what a sale may not. Defaults fill a cart of format 1.
+const storedCart: z.ZodType<Cart> = z.object({
+  id: z.string(),
   lines: z.array(
     z.object({
       key: z.number(),
-      itemId: z.number(),
+      itemId: z.number().nullable(),
       name: z.string(),
+      description: z.string().default(''),
       unit: z.string(),
-      unitCost: z.number(),
+      unitCost: z.number().nullable(),
+      taxRate: orNull(z.number()),
       quantity: entry,
       unitPrice: entry,
+      keeps: orNull(z.number()),
     }),
   ),
+  customerId: z.number().nullable(),
   discount: entry,
+  discountRate: entry.default(null),
+  taxed: z.boolean(),
+  parts: z
+    .array(z.object({ method: z.string(), amount: entry, day: z.string().nullable() }))
+    .default([]),
+  paymentMethod: z.string(),
+  paid: z.boolean(),
+  paidOn: orNull(z.string()),
+  dueDay: orNull(z.string()),
+  soldAt: z.number().nullable(),
   note: z.string(),
+  replaces: orNull(
+    z.object({ id: z.number(), number: z.string(), pricesIncludeTax: z.literal([0, 1]) }),
+  ),
+  exchange: orNull(returnSchema),
 });
 
 export async function startCart(db: Db): Promise<Cart> {
@@ -35,6 +57,7 @@ export async function startCart(db: Db): Promise<Cart> {
       eb
         .selectFrom('sale')
         .select('paymentMethod')
+        .where('kind', '=', 'sale')
         .orderBy('sale.id', 'desc')
         .limit(1)
         .as('method'),
@@ -65,17 +88,21 @@ export async function resumeCart({ db }: Books): Promise<Cart> {
   }
   const items = await db
     .selectFrom('item')
-    .select(['id as itemId', 'name', 'unit', 'unitCost'])
-    .where('id', 'in', listOf(cart.lines.map(line => line.itemId)))
+    .select(['id as itemId', 'name', 'unit', 'unitCost', 'taxRate'])
+    .where('id', 'in', listOf(cart.lines.map(line => line.itemId ?? 0)))
+    .where('deleted', '=', 0)
     .execute();
   const current = new Map(items.map(item => [item.itemId, item]));
   const customer = cart.customerId === null ? null : await findCustomer(db, cart.customerId);
   return {
     ...cart,
-    customerId: customer?.id ?? null,
-    lines: cart.lines
-      .filter(line => current.has(line.itemId))
-      .map(line => ({ ...line, ...current.get(line.itemId) })),
+    customerId: cart.replaces ? cart.customerId : (customer?.id ?? null),
+    lines: cart.lines.flatMap(line => {
+      if (line.itemId === null || line.keeps !== null) {
+        return line;
+      }
+      return current.has(line.itemId) ? { ...line, ...current.get(line.itemId) } : [];
+    }),
   };
 }
 
@@ -86,4 +113,8 @@ export function keepCart(books: Books, cart: Cart): Promise<void> {
 
 export async function hasOpenCart(books: Books): Promise<boolean> {
   return (await readOpenCart(books.db)) !== null;
+}
+
+export async function isOnOpenCart(books: Books, customerId: number): Promise<boolean> {
+  return (await readOpenCart(books.db))?.customerId === customerId;
 }

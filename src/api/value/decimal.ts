@@ -1,4 +1,5 @@
 import { plainCharacters } from './text';
+import { COST_DECIMALS, type UnitCost } from './units';
 
 /** The marks that a locale writes numbers with. */
 export interface Marks {
@@ -72,4 +73,13 @@ export function writeUnits(
   const at = digits.length - decimals;
   const fraction = trim ? digits.slice(at).replace(/0+$/, '') : digits.slice(at);
   return (units < 0 ? '-' : '') + digits.slice(0, at) + (fraction && mark + fraction);
+}
+
+/** A unit cost with its currency's decimals, and as few more as it needs. */
+export function writeCost(cost: UnitCost, decimals: number, mark = '.'): string {
+  const [whole, fraction = ''] = writeUnits(cost, decimals + COST_DECIMALS, { trim: true }).split(
+    '.',
+  );
+  const shown = fraction.padEnd(decimals, '0');
+  return whole + (shown && mark + shown);
 }

@@ -1,7 +1,9 @@
 import { currencyDecimals } from './currency';
 import { noonOf, type Day, type DayRange } from './day';
 import { writeUnits, type Marks } from './decimal';
-import { QUANTITY_DECIMALS, RATE_DECIMALS, type Money, type Quantity, type Rate } from './units';
+import { mulDiv } from './exact';
+import { COST_DECIMALS, QUANTITY_DECIMALS, RATE_DECIMALS } from './units';
+import type { Money, Quantity, Rate, UnitCost } from './units';
 
 export interface Locale {
   /** A BCP 47 tag, such as `en-GB`. */
@@ -19,6 +21,8 @@ export interface Format {
   /** The currency's number of decimals. */
   decimals: number;
   money: (amount: Money) => string;
+  /** With as few extra decimals as it needs, and in a list with at most two. */
+  cost: (cost: UnitCost, place?: 'list') => string;
   quantity: (quantity: Quantity, unit?: string) => string;
   rate: (rate: Rate) => string;
   count: (count: number, one: string, many?: string) => string;
@@ -39,12 +43,17 @@ export type DayStyle = Exclude<keyof typeof DATE_STYLES, 'time'>;
 
 export function createFormat(locale: Locale, currency: string): Format {
   const decimals = currencyDecimals(currency);
-  const money = new Intl.NumberFormat(locale.tag, {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  });
+  const inCurrency = (places: number) => {
+    const formatter = new Intl.NumberFormat(locale.tag, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: places,
+    });
+    // The app's typeface has no full-width yen sign.
+    return (units: number) => formatter.format(shown(units, places)).replace('￥', '¥');
+  };
+  const fine = inCurrency(decimals + COST_DECIMALS);
   const plain = new Intl.NumberFormat(locale.tag, { maximumFractionDigits: RATE_DECIMALS });
   // Hermes formats numbers only. A double carries 15 digits to the screen unchanged.
   const shown = (units: number, places: number) => Number(writeUnits(units, places));
@@ -76,8 +85,8 @@ export function createFormat(locale: Locale, currency: string): Format {
     locale,
     currency,
     decimals,
-    // The app's typeface has no full-width yen sign.
-    money: amount => money.format(shown(amount, decimals)).replace('￥', '¥'),
+    money: inCurrency(decimals),
+    cost: (cost, place) => fine(place === 'list' ? mulDiv(cost, 1, 100) * 100 : cost),
     quantity: (quantity, unit) =>
       plain.format(shown(quantity, QUANTITY_DECIMALS)) + (unit ? ` ${unit}` : ''),
     rate: rate => `${plain.format(shown(rate, RATE_DECIMALS))}%`,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { findCurrency } from './currency';
 import { isDay } from './day';
 import { isUnreadable, type Entry } from './entry';
-import { HUNDRED_PERCENT, MAX_AMOUNT, MAX_QUANTITY } from './units';
+import { HUNDRED_PERCENT, MAX_AMOUNT, MAX_COST, MAX_QUANTITY } from './units';
 
 // Rules for single fields. Each accepts its own output, so a form and its use case share a schema.
 
@@ -57,6 +57,23 @@ export function quantityRule(options?: NumberOptions): z.ZodType<number, Entry> 
 
 export const rateRule = numberRule(HUNDRED_PERCENT, 'Must be between 0 and 100');
 
+/** For a number whose blank is not zero. */
+export function orBlank(rule: z.ZodType<number, Entry>): z.ZodType<number | null, Entry> {
+  return z.custom<Entry>().transform((entry, context) => {
+    if (entry === null) {
+      return null;
+    }
+    const { data = null, error } = rule.safeParse(entry);
+    if (error) {
+      context.addIssue({ code: 'custom', message: error.issues[0].message });
+    }
+    return data;
+  });
+}
+
+/** A unit cost. Blank is a missing cost, and a typed 0 is a cost. */
+export const costRule = orBlank(numberRule(MAX_COST, 'That cost is too large'));
+
 /** Optional text. Blank is the empty string, in forms and in the database. */
 export function textRule(max: number): z.ZodString {
   // A NUL ends the text for SQLite's own functions, and makes a CSV file look binary.
@@ -81,3 +98,6 @@ export const currencyRule = z
   .refine(code => findCurrency(code) !== undefined, 'Enter a currency code, such as USD or EUR');
 
 export const dayRule = z.string().refine(isDay, 'Choose a date');
+
+/** Made when a form opens, so that saving the form twice records it once. */
+export const requestIdRule = z.string().min(1);

@@ -21,3 +21,8 @@ export function plainCharacters(text: string): string {
       .replace(/\p{Nd}/gu, digit => String(valueOfDigit(digit))),
   );
 }
+
+/** Names that differ only in case have one key. */
+export function nameKey(name: string): string {
+  return name.toUpperCase().toLowerCase().normalize('NFC');
+}

@@ -1,7 +1,9 @@
-import { mulDiv } from './exact';
+import { divide, mulDiv } from './exact';
 
 /** A whole number of the currency's minor units. */
 export type Money = number;
+/** What one unit costs, in ten-thousandths of a minor unit. */
+export type UnitCost = number;
 /** A whole number of thousandths. */
 export type Quantity = number;
 /** A whole number of ten-thousandths of a percent. */
@@ -9,11 +11,15 @@ export type Rate = number;
 
 export const QUANTITY_DECIMALS = 3;
 export const RATE_DECIMALS = 4;
+/** How many more decimals a unit cost has than its currency. */
+export const COST_DECIMALS = 4;
+export const MINOR_UNIT: UnitCost = 10_000;
 export const ONE: Quantity = 1000;
 export const HUNDRED_PERCENT: Rate = 1_000_000;
 
 /** The largest price, cost, discount or expense: in rupiah, just under a billion. */
 export const MAX_AMOUNT: Money = 99_999_999_999;
+export const MAX_COST: UnitCost = MAX_AMOUNT * MINOR_UNIT;
 /** The largest sale, and the largest value of one item's stock: sums of these stay exact. */
 export const MAX_TOTAL: Money = 99_999_999_999;
 /** The largest figure that is shown exactly, since a double carries 15 digits. */
@@ -22,4 +28,21 @@ export const MAX_QUANTITY: Quantity = 999_999_999;
 
 export function amountFor(quantity: Quantity, unitAmount: Money): Money {
   return mulDiv(quantity, unitAmount, ONE);
+}
+
+const COST_SCALE = BigInt(ONE * MINOR_UNIT);
+
+/** What a quantity costs, or is worth. A missing cost counts as nothing. */
+export function costFor(quantity: Quantity, unitCost: UnitCost | null): Money {
+  return divide(BigInt(quantity) * BigInt(unitCost ?? 0), COST_SCALE);
+}
+
+/** An amount in the units of quantity times unit cost, in which averages stay unrounded. */
+export function exactly(amount: Money): bigint {
+  return BigInt(amount) * COST_SCALE;
+}
+
+/** The cost of each, when `quantity` cost `total`. */
+export function costOfEach(total: Money, quantity: Quantity): UnitCost {
+  return divide(exactly(total), BigInt(quantity));
 }

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { deleteCustomer, isOnOpenCart, REMOVED_CUSTOMER } from '../../api/customer/customers';
+import { deleteCustomer } from '../../api/customer/customers';
+import { customerLabel } from '../../api/customer/label';
+import { isOnOpenCart } from '../../api/till/openCart';
 import type { CustomerDetail } from '../../api/customer/findCustomers';
 import { useAsk } from '../screen/ask';
 import { useFormat } from '../books/business';
@@ -23,7 +25,7 @@ export function CustomerActions({ customer }: { customer: CustomerDetail }): Rea
     save(async books => {
       const paragraphs = [
         `The name, contact details and notes of ${name} are wiped. This can't be undone.`,
-        `Their sales stay, under "${REMOVED_CUSTOMER}". Invoices already issued keep their copy of the details.`,
+        `Their sales stay, under "${customerLabel('')}". Invoices already issued keep their copy of the details.`,
         unpaid > 0 && `They still owe you ${format.money(unpaid)}.`,
         (await isOnOpenCart(books, id)) && 'They are also taken off the sale you have open.',
       ];

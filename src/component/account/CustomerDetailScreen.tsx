@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getCustomerDetail, type CustomerDetail } from '../../api/customer/findCustomers';
-import { listSales, type SaleCursor, type SaleRow } from '../../api/sale/findSales';
+import { listSales, type SaleCursor, type SaleRow } from '../../api/sale/listSales';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';
 import { useFormat } from '../books/business';

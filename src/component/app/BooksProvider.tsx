@@ -3,14 +3,16 @@ import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 
 import { AppState } from 'react-native';
 import { today, type Books } from '../../api/books';
 import { getSettings } from '../../api/business/settings';
+import type { Job } from '../../api/job';
 import { untilMidnight, type Day } from '../../api/value/day';
 import { createFormat } from '../../api/value/format';
 import { BooksContext } from '../books/books';
 import { FormatContext, SettingsContext, TodayContext } from '../books/business';
 import { CannotOpen } from './CannotOpen';
+import { Upgrading } from './Upgrading';
 
 interface Props {
-  open: (onChange: () => void) => Promise<Books>;
+  open: (onChange: () => void, upgrade: Job) => Promise<Books>;
   children: ReactNode;
 }
 
@@ -32,16 +34,23 @@ export function BooksProvider({ open, children }: Props): ReactElement | null {
   const [books, setBooks] = useState<Books>();
   const [failure, setFailure] = useState<{ error: unknown }>();
 
+  const [upgraded, setUpgraded] = useState<number>();
+
   useEffect(() => {
     if (!failure) {
       // A read that began before the write would otherwise pass for a fresh one.
       const refresh = () => client.cancelQueries().then(() => client.invalidateQueries());
-      open(refresh).then(setBooks, (error: unknown) => setFailure({ error }));
+      open(refresh, { onProgress: setUpgraded }).then(setBooks, (error: unknown) =>
+        setFailure({ error }),
+      );
     }
   }, [client, open, failure]);
 
+  if (failure) {
+    return <CannotOpen {...failure} onRetry={() => setFailure(undefined)} />;
+  }
   if (!books) {
-    return failure ? <CannotOpen {...failure} onRetry={() => setFailure(undefined)} /> : null;
+    return upgraded === undefined ? null : <Upgrading done={upgraded} />;
   }
   return (
     <QueryClientProvider client={client}>

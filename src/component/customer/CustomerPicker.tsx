@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { REMOVED_CUSTOMER, type CustomerInput } from '../../api/customer/customers';
+import type { CustomerInput } from '../../api/customer/customers';
+import { customerLabel } from '../../api/customer/label';
 import { getCustomer } from '../../api/customer/findCustomers';
 import { useRead } from '../books/books';
 import { Icon } from '../ui/Icon';
@@ -39,7 +40,7 @@ function Chooser({ value, onChange, canAdd }: Props) {
 
 function Chosen({ id, onPress }: { id: number; onPress: () => void }) {
   const { data } = useRead(['customer', id], books => getCustomer(books, id));
-  const name = data === null ? REMOVED_CUSTOMER : (data?.name ?? '');
+  const name = data === null ? customerLabel('') : (data?.name ?? '');
   return (
     <Key
       label={name}

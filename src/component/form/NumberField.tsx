@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { readDecimal, writeUnits } from '../../api/value/decimal';
+import { readDecimal, writeCost, writeUnits } from '../../api/value/decimal';
 import { isUnreadable, readEntry, type Entry } from '../../api/value/entry';
-import { QUANTITY_DECIMALS, RATE_DECIMALS } from '../../api/value/units';
+import { COST_DECIMALS, QUANTITY_DECIMALS, RATE_DECIMALS } from '../../api/value/units';
 import { useFormat } from '../books/business';
 import { Field, type FieldProps } from './Field';
 
 export interface NumberProps {
-  kind: 'money' | 'quantity' | 'rate' | 'count';
+  kind: 'money' | 'cost' | 'quantity' | 'rate' | 'count';
   value: Entry;
   onChange: (value: Entry) => void;
 }
@@ -27,6 +27,7 @@ export function useNumberInput({ kind, value, onChange }: NumberProps): NumberIn
   const { marks } = format.locale;
   const places = {
     money: format.decimals,
+    cost: format.decimals + COST_DECIMALS,
     quantity: QUANTITY_DECIMALS,
     rate: RATE_DECIMALS,
     count: 0,
@@ -35,10 +36,13 @@ export function useNumberInput({ kind, value, onChange }: NumberProps): NumberIn
   const [typed, setTyped] = useState<{ text: string; entry: Entry } | null>(null);
 
   let settled = '';
-  if (value !== null) {
-    settled = isUnreadable(value)
-      ? value.text
-      : writeUnits(value, decimals, { mark: marks.decimal, trim: kind !== 'money' });
+  if (isUnreadable(value)) {
+    settled = value.text;
+  } else if (value !== null) {
+    settled =
+      kind === 'cost'
+        ? writeCost(value, format.decimals, marks.decimal)
+        : writeUnits(value, decimals, { mark: marks.decimal, trim: kind !== 'money' });
   }
   const text = typed && typed.entry === value ? typed.text : settled;
   return {
@@ -74,8 +78,9 @@ export function NumberField({
   const { input, readAs } = useNumberInput({ kind, value, onChange });
   return (
     <Field
-      placeholder="0"
-      suffix={{ money: currency, rate: '%', quantity: '', count: '' }[kind]}
+      // A blank cost is missing, not zero.
+      placeholder={kind === 'cost' ? 'Not set' : '0'}
+      suffix={{ money: currency, cost: currency, rate: '%', quantity: '', count: '' }[kind]}
       {...field}
       {...input}
       hint={readAs ?? hint}

@@ -55,7 +55,13 @@ export const StepRow = memo(function StepRow({ step }: { step: Step }) {
         detail={detailOf(step, format)}
         badge={BADGES[action]}
         value={fields ? format.money(fields.salePrice) : undefined}
-        valueDetail={fields ? `Cost ${format.money(fields.unitCost)}` : undefined}
+        valueDetail={
+          fields
+            ? fields.unitCost === null
+              ? 'No cost'
+              : `Cost ${format.cost(fields.unitCost, 'list')}`
+            : undefined
+        }
       />
       {problems.map((text, index) => (
         <ProblemLine key={index} text={text} />

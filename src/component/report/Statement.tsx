@@ -33,6 +33,10 @@ export function Statement({ statement }: { statement: ProfitAndLoss }): ReactEle
             ))}
           </Column>
         )}
+        {statement.lost !== 0 && <FigureRow label="Stock losses" amount={statement.lost} />}
+        {statement.correction !== 0 && (
+          <FigureRow label="Cost corrections" amount={statement.correction} />
+        )}
         <Divider />
         <FigureRow label="Net profit" amount={statement.netProfit} variant="heading" />
       </Panel>

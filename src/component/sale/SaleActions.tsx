@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { setSalePaid, voidSale } from '../../api/sale/changeSale';
+import { newRequestId, type Books } from '../../api/books';
+import { markUnpaid, takePayment } from '../../api/payment/payments';
+import { voidSale } from '../../api/sale/voidSale';
+import { reenterSale } from '../../api/till/reenter';
 import type { Sale } from '../../api/sale/findSales';
 import { hasOpenCart } from '../../api/till/openCart';
 import { useAsk } from '../screen/ask';
@@ -28,13 +31,20 @@ export function SaleActions({ sale, onReenter }: Props): ReactElement {
           { label: 'Void and re-enter', tone: 'plain' },
         ],
       });
-      const reenter = answer === 'Void and re-enter';
-      if (answer) {
-        await voidSale(books, sale.id, { reenter });
-      }
-      if (reenter) {
+      if (answer === 'Void') {
+        await voidSale(books, sale.id);
+      } else if (answer) {
+        await reenterSale(books, sale.id);
         onReenter();
       }
+    });
+
+  const markPaid = async (books: Books) =>
+    takePayment(books, {
+      id: await newRequestId(books),
+      saleId: sale.id,
+      method: sale.paymentMethod,
+      amount: sale.owed,
     });
 
   return (
@@ -43,7 +53,7 @@ export function SaleActions({ sale, onReenter }: Props): ReactElement {
         label={paid ? 'Mark unpaid' : 'Mark paid'}
         icon={paid ? 'clock-outline' : 'check'}
         shape="small"
-        onPress={() => save(books => setSalePaid(books, sale.id, !paid))}
+        onPress={() => save(books => (paid ? markUnpaid(books, sale.id) : markPaid(books)))}
       />
       <Key label="Void" icon="cancel" tone="danger" shape="small" onPress={cancel} />
     </Cells>

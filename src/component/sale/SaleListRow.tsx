@@ -1,5 +1,6 @@
 import { memo } from 'react';
-import type { SaleRow } from '../../api/sale/findSales';
+import { customerLabel } from '../../api/customer/label';
+import type { SaleRow } from '../../api/sale/listSales';
 import { useFormat } from '../books/business';
 import { ListRow } from '../ui/ListRow';
 import { STATUS_BADGES } from './labels';
@@ -22,7 +23,9 @@ export const SaleListRow = memo(function SaleListRow({
   const voided = sale.status === 'void';
   return (
     <ListRow
-      title={[sale.number, !hideCustomer && sale.customerName].filter(Boolean).join(' · ')}
+      title={[sale.number, !hideCustomer && customerLabel(sale.customerName)]
+        .filter(Boolean)
+        .join(' · ')}
       detail={`${format.day(sale.day)}, ${format.time(sale.soldAt)}`}
       badge={sale.status === 'paid' ? undefined : STATUS_BADGES[sale.status]}
       value={format.money(sale.total)}

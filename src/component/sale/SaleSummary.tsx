@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Sale } from '../../api/sale/findSales';
+import { customerLabel } from '../../api/customer/label';
+import type { Sale, SaleDetail } from '../../api/sale/findSales';
+import { byRate } from '../../api/sale/totals';
 import { dayOf } from '../../api/value/day';
 import { Badge } from '../ui/Badge';
 import { useFormat } from '../books/business';
@@ -16,10 +18,10 @@ interface HeadlineProps {
 
 export function SaleHeadline({ sale, withCustomer }: HeadlineProps): ReactElement {
   const format = useFormat();
-  const changedAt = sale.voidedAt ?? (sale.paidAt === sale.soldAt ? null : sale.paidAt);
   const facts = [
     `${format.day(sale.day)}, ${format.time(sale.soldAt)} · ${METHOD_LABELS[sale.paymentMethod]}`,
-    changedAt && `${sale.voidedAt ? 'Voided' : 'Paid'} on ${format.day(dayOf(changedAt))}`,
+    sale.paidOn && sale.paidOn !== sale.day && `Paid on ${format.day(sale.paidOn)}`,
+    sale.voidedAt && `Voided on ${format.day(dayOf(sale.voidedAt))}`,
     sale.invoiceGeneratedAt && `PDF made on ${format.day(dayOf(sale.invoiceGeneratedAt))}`,
   ];
   return (
@@ -30,9 +32,9 @@ export function SaleHeadline({ sale, withCustomer }: HeadlineProps): ReactElemen
         </Column>
         <Badge {...STATUS_BADGES[sale.status]} />
       </Row>
-      {withCustomer && sale.customerName && (
+      {withCustomer && sale.customerName !== null && (
         <Text variant="strong" color="glow">
-          {sale.customerName}
+          {customerLabel(sale.customerName)}
         </Text>
       )}
       <Text variant="caption" color="glowMuted">
@@ -42,17 +44,20 @@ export function SaleHeadline({ sale, withCustomer }: HeadlineProps): ReactElemen
   );
 }
 
-export function SaleBreakdown({ sale }: { sale: Sale }): ReactElement {
-  const rate = useFormat().rate(sale.taxRate);
+export function SaleBreakdown({ sale }: { sale: SaleDetail }): ReactElement {
+  const format = useFormat();
   return (
     <Panel gap="sm">
       <FigureRow label="Subtotal" amount={sale.subtotal} />
       {sale.discount > 0 && <FigureRow label="Discount" amount={-sale.discount} />}
-      <FigureRow
-        label="Tax"
-        detail={sale.pricesIncludeTax && sale.taxRate > 0 ? `${rate}, included` : rate}
-        amount={sale.tax}
-      />
+      {byRate(sale.lines).map(({ rate, tax }) => (
+        <FigureRow
+          key={rate}
+          label="Tax"
+          detail={format.rate(rate) + (sale.pricesIncludeTax && rate > 0 ? ', included' : '')}
+          amount={tax}
+        />
+      ))}
       <FigureRow label="Charged" amount={sale.total} variant="strong" />
       <Divider />
       <FigureRow label="Cost of goods" amount={sale.costTotal} />

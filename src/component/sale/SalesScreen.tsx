@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { listSales, sumSales, type SaleCursor, type SaleRow } from '../../api/sale/findSales';
+import { listSales, sumSales, type SaleCursor, type SaleRow } from '../../api/sale/listSales';
 import { rangeOf } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';

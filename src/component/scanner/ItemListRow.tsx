@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { isLow, type Item } from '../../api/item/item';
+import type { Item } from '../../api/item/item';
 import type { Format } from '../../api/value/format';
 import type { BadgeProps } from '../ui/Badge';
 import { useFormat } from '../books/business';
@@ -12,7 +12,7 @@ export function stockBadge(item: Item): BadgeProps | undefined {
   if (item.quantity < 0) {
     return { label: 'Oversold', tone: 'danger' };
   }
-  return isLow(item) ? { label: 'Low', tone: 'warning' } : undefined;
+  return item.low ? { label: 'Low', tone: 'warning' } : undefined;
 }
 
 export function priceText({ salePrice, unit }: Item, format: Format): string {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
-import { invoiceNumber } from '../../api/sale/invoiceNumber';
+import { invoiceNumber } from '../../api/business/invoiceNumber';
 import { CURRENCY_LOCKED, isCurrencyLocked } from '../../api/settings/currency';
 import type { SettingsFields, SettingsInput } from '../../api/settings/saveSettings';
 import { useRead } from '../books/books';

@@ -2,11 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { Item } from '../../api/item/item';
-import { deliverySchema, receiveStock } from '../../api/stock/receiveStock';
-import { addLot } from '../../api/ledger/stock';
+import { newRequestId } from '../../api/books';
+import { receipt } from '../../api/ledger/movements';
+import { deliveryLineSchema, receiveStock } from '../../api/stock/delivery';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFormat } from '../books/business';
-import { Figure } from '../ui/Figure';
+import { Reading } from '../ui/Figure';
 import { FormNumber } from '../form/form';
 import { Key } from '../ui/Key';
 import { Cells, Display, Panel } from '../ui/Layout';
@@ -22,8 +23,8 @@ function DeliveryForm({ item }: { item: Item }) {
   const format = useFormat();
   const toast = useToast();
   const form = useForm({
-    resolver: zodResolver(deliverySchema),
-    defaultValues: { quantity: null, unitCost: item.unitCost },
+    resolver: zodResolver(deliveryLineSchema),
+    defaultValues: { itemId: item.id, quantity: null, unitCost: item.unitCost },
   });
   const { control } = form;
   const leave = useLeaveGuard(form.formState.isDirty);
@@ -31,29 +32,38 @@ function DeliveryForm({ item }: { item: Item }) {
   const stock = (quantity: number) => format.quantity(quantity, item.unit);
   const submit = form.handleSubmit(delivery =>
     save(async books => {
-      await receiveStock(books, item.id, delivery);
+      await receiveStock(books, { id: await newRequestId(books), lines: [delivery] });
       toast(`Received ${stock(delivery.quantity)}`);
       leave();
     }),
   );
 
-  const typed = deliverySchema.safeParse(useWatch({ control })).data;
-  const after = typed && addLot(item, typed);
+  const typed = deliveryLineSchema.safeParse(useWatch({ control })).data;
+  const after = typed && {
+    quantity: item.quantity + typed.quantity,
+    unitCost: receipt(
+      item.unitCost === null ? { ...item, quantity: 0 } : item,
+      typed.quantity,
+      typed.total,
+    ).costAfter,
+  };
+  const cost = (unitCost?: number | null) =>
+    typeof unitCost === 'number' ? format.cost(unitCost) : 'Not set';
   return (
     <Screen
       title="Receive stock"
       footer={<Key label="Save" tone="main" shape="large" busy={saving} onPress={submit} />}
     >
       <Display gap="xs">
-        <Figure
+        <Reading
           label={after ? 'New average cost' : 'Average cost'}
-          amount={(after ?? item).unitCost}
+          value={cost((after ?? item).unitCost)}
           variant="hero"
           onDisplay
         />
         <Text variant="label" color="glowMuted">
           {after
-            ? `Was ${format.money(item.unitCost)}. Stock goes from ${stock(item.quantity)} to ${stock(after.quantity)}.`
+            ? `Was ${cost(item.unitCost)}. Stock goes from ${stock(item.quantity)} to ${stock(after.quantity)}.`
             : `${stock(item.quantity)} in stock`}
         </Text>
       </Display>
@@ -71,7 +81,7 @@ function DeliveryForm({ item }: { item: Item }) {
           <FormNumber
             control={control}
             name="unitCost"
-            kind="money"
+            kind="cost"
             label={item.unit ? `Cost per ${item.unit}` : 'Cost of each'}
           />
         </Cells>

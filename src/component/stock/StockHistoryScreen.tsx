@@ -11,15 +11,20 @@ import { Display } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { PagedList } from '../screen/PagedList';
 import { Screen } from '../screen/Screen';
+import { REASON_LABELS } from '../ui/reasonLabels';
 import { Text } from '../ui/Text';
 import { WithItem } from '../item/WithItem';
 
-function ChangeRow({ row, unit }: { row: HistoryRow; unit: string }) {
+function ChangeRow({ row }: { row: HistoryRow }) {
   const format = useFormat();
   const { navigate } = useNavigation();
-  const { saleId, saleNumber, change, at } = row;
-  const cost = format.money(row.unitCost);
+  const { saleId, saleNumber, quantity: change, unit, createdAt: at } = row;
+  const cost = row.unitCost === null ? 'no cost' : format.cost(row.unitCost, 'list');
   const titles = {
+    ...REASON_LABELS,
+    carried: 'Opening balance',
+    revalued: `Cost set to ${cost}`,
+    returned: `Returned on ${saleNumber}`,
     opened: `Opened at ${cost}`,
     received: `Received at ${cost}`,
     corrected: 'Corrected',
@@ -58,7 +63,7 @@ function History({ item }: { item: Item }) {
             </Text>
           </Display>
         }
-        row={row => <ChangeRow row={row} unit={item.unit} />}
+        row={row => <ChangeRow row={row} />}
         empty={
           <EmptyState
             icon="history"

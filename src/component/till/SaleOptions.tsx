@@ -1,5 +1,7 @@
 import { memo, type Dispatch } from 'react';
-import { cartSchema, PAYMENT_METHODS, type Cart, type CartAction } from '../../api/till/cart';
+import { PAYMENT_METHODS } from '../../api/ledger/money';
+import { saleSchema } from '../../api/sale/saleInput';
+import type { Cart, CartAction } from '../../api/till/cart';
 import { dayOf, sameTimeOn } from '../../api/value/day';
 import { useBooks } from '../books/books';
 import { useFormat, useSettings, useToday } from '../books/business';
@@ -32,7 +34,7 @@ export const SaleOptions = memo(function SaleOptions({
   const today = useToday();
   const edit = (changes: Partial<Cart>) => dispatch({ type: 'edit', changes });
   const problemWith = (field: 'discount' | 'note') =>
-    cartSchema.shape[field].safeParse(cart[field]).error?.issues[0].message;
+    saleSchema.shape[field].safeParse(cart[field]).error?.issues[0].message;
   return (
     <Panel>
       <Labelled label="Payment">

@@ -2,13 +2,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import type { Item } from '../../api/item/item';
-import {
-  cartTotals,
-  EMPTY_CART,
-  totalsProblem,
-  type Cart,
-  type CartLine,
-} from '../../api/till/cart';
+import { cartTotals, EMPTY_CART, type Cart, type CartLine } from '../../api/till/cart';
+import { totalsProblem } from '../../api/sale/totals';
 import { orZero } from '../../api/value/entry';
 import type { Quantity } from '../../api/value/units';
 import { useSettings } from '../books/business';
@@ -31,7 +26,9 @@ import { useTiles } from './useTiles';
 function quantitiesIn(lines: readonly CartLine[]): Map<number, Quantity> {
   const quantities = new Map<number, Quantity>();
   for (const { itemId, quantity } of lines) {
-    quantities.set(itemId, (quantities.get(itemId) ?? 0) + orZero(quantity));
+    if (itemId !== null) {
+      quantities.set(itemId, (quantities.get(itemId) ?? 0) + orZero(quantity));
+    }
   }
   return quantities;
 }

@@ -1,6 +1,7 @@
-import { NEW_UUID } from '../uuid';
+// Released, so it imports nothing that could change it. A test pins its text.
 
-const uuid = `uuid text not null default (${NEW_UUID})`;
+const uuid = `uuid text not null default (lower(printf('%s-%s-4%.3s-%x%.3s-%s', hex(randomblob(4)),
+  hex(randomblob(2)), hex(randomblob(2)), 8 + (random() & 3), hex(randomblob(2)), hex(randomblob(6)))))`;
 const flag = (name: string, initial = 0) =>
   `${name} integer not null default ${initial} check (${name} in (0, 1))`;
 const day = `day text not null check (day is date(day))`;

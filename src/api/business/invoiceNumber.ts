@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { readLocal, writeLocal } from '../database/localState';
+import { precompiled } from '../database/precompiled';
 import type { Db } from '../database/tables';
 
 /** The largest next number that can be typed. */
@@ -68,4 +69,36 @@ async function lastCounterInBooks(db: Db, prefix: string): Promise<number> {
 export async function firstFreeInvoiceNo(db: Db, prefix: string): Promise<number> {
   const remembered = (await readRemembered(db)).map(number => counterOf(number, prefix));
   return Math.max(await lastCounterInBooks(db, prefix), ...remembered) + 1;
+}
+
+const CREDIT_NOTE_PREFIX = 'CN-';
+
+const countOn = (column: 'nextInvoiceNo' | 'nextCreditNo') =>
+  precompiled(db =>
+    db
+      .updateTable('settings')
+      .set(eb => ({ [column]: eb(column, '+', 1) }))
+      .returning(['invoicePrefix', sql<number>`${sql.ref(column)} - 1`.as('counter')])
+      .compile(),
+  );
+
+const COUNTERS = { invoice: countOn('nextInvoiceNo'), creditNote: countOn('nextCreditNo') };
+
+const findIssued = precompiled((db, number: string) =>
+  sql`select 1 from sale where (rtrim(number, '0123456789'), length(number), number) =
+    (rtrim(${number}, '0123456789'), length(${number}), ${number})`.compile(db),
+);
+
+/** The next number of a series that no document has. It moves the counter past it. */
+export async function takeNumber(tx: Db, series: keyof typeof COUNTERS): Promise<string> {
+  for (;;) {
+    const [{ invoicePrefix, counter }] = await COUNTERS[series](tx);
+    const number = invoiceNumber(
+      series === 'invoice' ? invoicePrefix : CREDIT_NOTE_PREFIX,
+      counter,
+    );
+    if ((await findIssued(tx, number)).length === 0) {
+      return number;
+    }
+  }
 }

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { dayRule } from '../../src/api/value/rules';
+
+const decimal = z.string().regex(/^-?\d+(\.\d+)?$/, 'Write a number as text, such as "2.50"');
+const pay = z.array(z.strictObject({ method: z.string(), amount: decimal.optional() })).default([]);
+const linesOf = <Shape extends z.ZodRawShape>(shape: Shape) =>
+  z.array(z.strictObject({ quantity: decimal, ...shape }));
+const step = <Name extends string, Shape extends z.ZodRawShape>(name: Name, shape: Shape) =>
+  z.strictObject({ do: z.literal(name), note: z.string().optional(), ...shape });
+
+const item = z.string();
+const customer = z.string().optional();
+
+/** One thing that happened in a shop. docs/stories.md describes them. */
+export const stepSchema = z.discriminatedUnion(
+  'do',
+  [
+    step('shop', { currency: z.string(), tax: decimal, pricesIncludeTax: z.boolean().optional() }),
+    step('day', { day: dayRule }),
+    step('item', {
+      item,
+      quantity: decimal.optional(),
+      cost: decimal,
+      price: decimal,
+      tax: decimal.optional(),
+    }),
+    step('receive', { lines: linesOf({ item, total: decimal }), tax: decimal.optional() }),
+    step('sell', {
+      id: z.string().optional(),
+      customer,
+      lines: linesOf({ item, price: decimal.optional() }),
+      discount: decimal.optional(),
+      pay,
+    }),
+    step('return', {
+      of: z.string().optional(),
+      customer,
+      lines: linesOf({
+        line: z.int().optional(),
+        item: item.optional(),
+        price: decimal.optional(),
+        damaged: z.boolean().optional(),
+      }),
+      pay,
+    }),
+    step('void', { of: z.string() }),
+    step('pay', { customer: z.string(), method: z.string(), amount: decimal }),
+    step('lose', { item, quantity: decimal }),
+    step('count', { item, quantity: decimal }),
+    step('expense', { amount: decimal, tax: decimal.optional() }),
+    step('figures', { from: dayRule.optional(), to: dayRule.optional() }),
+  ],
+  'There is no such step',
+);
+
+export type Step = z.input<typeof stepSchema>;
+export type StepOf<Name> = Extract<z.output<typeof stepSchema>, { do: Name }>;

@@ -1,0 +1,4 @@
+/** A deleted customer keeps no name. Null is no customer. */
+export function customerLabel<Name extends string | null>(name: Name): Name | string {
+  return name === '' ? 'Removed customer' : name;
+}

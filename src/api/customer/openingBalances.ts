@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { write, type Books } from '../books';
+import type { Db } from '../database/tables';
+import { settle } from '../ledger/money';
+import { check, Refusal } from '../refusal';
+import { amountRule, dayRule } from '../value/rules';
+
+/** A debt from before the app, or credit if negative. It is not revenue. */
+export const openingBalanceSchema = z.object({ amount: amountRule({ sign: 'any' }), day: dayRule });
+
+export async function storeOpeningBalance(
+  tx: Db,
+  customerId: number,
+  { amount, day }: z.output<typeof openingBalanceSchema>,
+): Promise<void> {
+  const updated = await tx
+    .updateTable('customer')
+    .set({ openingBalance: amount, openingDay: amount === 0 ? null : day })
+    .where('id', '=', customerId)
+    .where('deleted', '=', 0)
+    .returning('id')
+    .executeTakeFirst();
+  if (!updated) {
+    throw new Refusal('This customer has been deleted');
+  }
+  await settle(tx, { saleId: null, customerId });
+}
+
+export async function setOpeningBalance(
+  books: Books,
+  customerId: number,
+  input: z.input<typeof openingBalanceSchema>,
+): Promise<void> {
+  const balance = check(openingBalanceSchema, input);
+  await write(books, tx => storeOpeningBalance(tx, customerId, balance));
+}

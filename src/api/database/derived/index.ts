@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+import { stage, type Job } from '../../job';
+import { runAll } from '../bulk';
+import { dropTables } from '../dropTables';
+import type { Db } from '../tables';
+import { DEBT_SCHEMA, fillDebts } from './debts';
+import { fillLineTotals, LINE_SCHEMA } from './lineTotals';
+import { fillTotals, TOTAL_TABLES, TOTAL_TRIGGERS } from './summing';
+
+// What is derived belongs to no format: it is dropped and built again whenever it differs from this.
+
+const SCHEMA = [...TOTAL_TABLES, ...DEBT_SCHEMA, ...LINE_SCHEMA];
+
+/** With those of earlier releases. */
+export const DERIVED_TABLES: readonly string[] = [
+  ...SCHEMA.flatMap(statement => /^create table (\w+)/.exec(statement)?.[1] ?? []),
+  'itemTotal',
+];
+
+function readSchema(db: Db): Promise<{ rows: { type: string; name: string; text: string }[] }> {
+  return sql<{ type: string; name: string; text: string }>`select type, name, sql as text
+    from sqlite_schema where sql is not null
+      and (type in ('trigger', 'view') or tbl_name in (${sql.join(DERIVED_TABLES)}))`.execute(db);
+}
+
+export async function isDerivedCurrent(db: Db): Promise<boolean> {
+  // SQLite keeps a statement's text, but writes its first words in capitals.
+  const asOne = (statements: string[]) =>
+    statements
+      .map(text => text.toLowerCase())
+      .sort()
+      .join();
+  const { rows } = await readSchema(db);
+  return asOne(rows.map(row => row.text)) === asOne([...SCHEMA, ...TOTAL_TRIGGERS]);
+}
+
+export async function dropDerived(tx: Db): Promise<void> {
+  const { rows } = await readSchema(tx);
+  for (const { type, name } of rows.filter(row => ['trigger', 'view'].includes(row.type))) {
+    await sql`drop ${sql.raw(type)} if exists ${sql.id(name)}`.execute(tx);
+  }
+  await dropTables(
+    tx,
+    rows.filter(row => row.type === 'table').map(row => row.name),
+  );
+}
+
+/** Call after `dropDerived`. */
+export async function buildDerived(tx: Db, job: Job = {}): Promise<void> {
+  await runAll(tx, [...SCHEMA, ...fillTotals(table => table !== 'debt')]);
+  await fillDebts(tx);
+  await runAll(tx, [...fillTotals(table => table === 'debt'), ...TOTAL_TRIGGERS]);
+  await fillLineTotals(tx, stage(job, 0.2, 1));
+}

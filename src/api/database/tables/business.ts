@@ -1,0 +1,35 @@
+import type { Generated } from 'kysely';
+import type { Rate } from '../../value/units';
+import type { Flag, Instant } from './columns';
+
+export interface SettingsTable {
+  id: Generated<number>;
+  name: string;
+  address: Generated<string>;
+  phone: Generated<string>;
+  email: Generated<string>;
+  taxNumber: Generated<string>;
+  taxRate: Rate;
+  /** Such as VAT. Blank is plain "Tax". */
+  taxName: Generated<string>;
+  pricesIncludeTax: Generated<Flag>;
+  reclaimsTax: Generated<Flag>;
+  currency: string;
+  invoicePrefix: Generated<string>;
+  nextInvoiceNo: Generated<number>;
+  nextCreditNo: Generated<number>;
+  nextQuoteNo: Generated<number>;
+  invoiceFooter: Generated<string>;
+  /** Days until a sale that is not paid falls due. Null gives it no due date. */
+  termsDays: number | null;
+  /** From 1, for January. */
+  yearStartMonth: Generated<number>;
+  /** What the shop's scale labels hold. Null until the owner has been asked. */
+  scaleLabels: 'weight' | 'price' | null;
+  lowStockNotify: Generated<Flag>;
+  createdAt: Instant;
+}
+
+export interface BusinessTables {
+  settings: SettingsTable;
+}

@@ -1,0 +1,63 @@
+import type { Generated } from 'kysely';
+import type { Money, Quantity, Rate, UnitCost } from '../../value/units';
+import type { Flag, Identified, Instant, Named } from './columns';
+
+export interface CategoryTable extends Named {
+  /** A place in the theme's list of category colours. */
+  colour: Generated<number>;
+}
+
+/** Gathers the items that are its sizes or colours. */
+export type ProductTable = Named;
+
+/** Only the stock ledger writes these. */
+interface StockColumns {
+  quantity: Generated<Quantity>;
+  /** Null is a missing cost, which is not a cost of zero. */
+  unitCost: UnitCost | null;
+  /** Quantity times cost, rounded. Negative when the item is oversold. */
+  worth: Generated<Money>;
+  /** The number of its latest stock move. */
+  moves: Generated<number>;
+  /** The cost last typed, and the move that did so. Goods that left before it come back at it. */
+  typedCost: UnitCost | null;
+  typedAtMove: Generated<number>;
+  low: Generated<Flag>;
+}
+
+export interface ItemTable extends Identified, StockColumns {
+  name: string;
+  sku: string;
+  barcode: string;
+  barcodeKey: string | null;
+  search: string;
+  tracked: Flag;
+  unit: string;
+  salePrice: Money;
+  /** It has no set price, so the till asks for one. */
+  openPrice: Flag;
+  /** Null takes the business's rate. */
+  taxRate: Rate | null;
+  lowStockThreshold: Quantity;
+  categoryId: number | null;
+  productId: number | null;
+  /** Its size or colour within its product, and its place among the others. */
+  variant: string;
+  variantOrder: number;
+  supplierId: number | null;
+  /** How many come in a supplier's case. 0 if it is not bought by the case. */
+  caseSize: Quantity;
+  pinned: Generated<Flag>;
+  archived: Generated<Flag>;
+  /** Kept only for the stock ledger. A deleted item is also archived, and has no codes. */
+  deleted: Generated<Flag>;
+  notes: string;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+export interface CatalogueTables {
+  category: CategoryTable;
+  product: ProductTable;
+  item: ItemTable;
+}

@@ -1,0 +1,86 @@
+import type { Generated } from 'kysely';
+import type { Day } from '../../value/day';
+import type { Money, Quantity, Rate, UnitCost } from '../../value/units';
+import type { Flag, Identified, Instant } from './columns';
+import type { PaymentMethod } from './money';
+
+export interface CustomerTable extends Identified {
+  /** Blank once the customer is deleted. */
+  name: string;
+  phone: string;
+  email: string;
+  address: string;
+  taxNumber: Generated<string>;
+  notes: string;
+  search: string;
+  /** A debt from before the app, or credit if negative, and the day it dates from. */
+  openingBalance: Generated<Money>;
+  openingDay: Day | null;
+  deleted: Generated<Flag>;
+  createdAt: Instant;
+}
+
+/** A sale, or a return, whose quantities and amounts are negative. */
+export interface SaleTable extends Identified {
+  kind: 'sale' | 'return';
+  number: string;
+  soldAt: Instant;
+  /** The local day when it was saved. Reports use this, so travel never moves a sale. */
+  day: Day;
+  customerId: number | null;
+  /** The sale that a return came from, if any. */
+  returnOf: number | null;
+  subtotal: Money;
+  discount: Money;
+  /** Set if the discount was given as a percentage. */
+  discountRate: Rate | null;
+  /** The sale's tax switch. */
+  taxed: Flag;
+  pricesIncludeTax: Flag;
+  tax: Money;
+  total: Money;
+  costTotal: Money;
+  profit: Money;
+  /** How many of its lines sold stocked goods with a missing cost. */
+  uncosted: number;
+  /** The method chosen at the till. What was really paid is in `payment`. */
+  paymentMethod: PaymentMethod;
+  dueDay: Day | null;
+  note: string;
+  voidedAt: Instant | null;
+  invoiceGeneratedAt: Instant | null;
+  /** JSON: the business and the customer as the PDF prints them. */
+  invoiceParties: string | null;
+  createdAt: Instant;
+}
+
+export interface SaleLineTable {
+  saleId: number;
+  position: number;
+  uuid: Generated<string>;
+  /** Null for a custom amount. */
+  itemId: number | null;
+  itemName: string;
+  description: string;
+  unit: string;
+  quantity: Quantity;
+  unitPrice: Money;
+  unitCost: UnitCost | null;
+  taxRate: Rate;
+  lineTotal: Money;
+  lineCost: Money;
+  /** The line's shares of the sale's revenue and tax. Together they are what it was charged. */
+  revenue: Money;
+  tax: Money;
+  /** The number of the item's stock move. Null if the line moved no stock. */
+  move: number | null;
+  /** On a return: the position of the line that came back, and whether it was fit to sell. */
+  returnsLine: number | null;
+  damaged: Flag;
+}
+
+export interface SaleTables {
+  customer: CustomerTable;
+  sale: SaleTable;
+  saleLine: SaleLineTable;
+}

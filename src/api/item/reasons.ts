@@ -1,0 +1,28 @@
+import type { Reason } from '../database/tables';
+import { FALL_REASONS, RISE_REASONS } from '../ledger/movements';
+import { Refusal } from '../refusal';
+import { dayOf, type Day } from '../value/day';
+import type { Quantity } from '../value/units';
+
+export function reasonsFor(change: Quantity): readonly Reason[] {
+  return change < 0 ? FALL_REASONS : RISE_REASONS;
+}
+
+/** A fall is a loss, unless the item is new today and has not sold. A rise never flatters profit. */
+export function defaultReason(
+  item: { createdAt: number; hasSales: boolean },
+  change: Quantity,
+  today: Day,
+): Reason {
+  if (change > 0) {
+    return 'surplus';
+  }
+  return dayOf(item.createdAt) === today && !item.hasSales ? 'mistake' : 'missing';
+}
+
+export function checkReason(change: Quantity, reason: Reason): Reason {
+  if (!reasonsFor(change).includes(reason)) {
+    throw new Refusal(`Choose why the quantity went ${change < 0 ? 'down' : 'up'}`, 'quantity');
+  }
+  return reason;
+}

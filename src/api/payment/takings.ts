@@ -1,0 +1,18 @@
+import type { Books } from '../books';
+import { during, total } from '../database/fragments';
+import type { Tables } from '../database/tables';
+import type { DayRange } from '../value/day';
+
+export type Takings = Omit<Tables['takingsDay'], 'day'>;
+
+/** What each method took and refunded. Methods that were not used are left out. */
+export async function readTakings({ db }: Pick<Books, 'db'>, range: DayRange): Promise<Takings[]> {
+  const rows = await db
+    .selectFrom('takingsDay')
+    .select(['method', total('taken'), total('refunded')])
+    .where(during(range))
+    .groupBy('method')
+    .orderBy('method')
+    .execute();
+  return rows.filter(row => row.taken > 0 || row.refunded > 0);
+}

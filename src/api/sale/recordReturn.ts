@@ -1,0 +1,164 @@
+import { write, type Books } from '../books';
+import { flag, type Db, type PaymentMethod } from '../database/tables';
+import { payTowards } from '../ledger/money';
+import { comingBack, costComingBack, damagedReturn } from '../ledger/movements';
+import { openStock, type StockLedger } from '../ledger/stock';
+import { check, Refusal } from '../refusal';
+import { dayOf } from '../value/day';
+import { sum } from '../value/exact';
+import type { Money, UnitCost } from '../value/units';
+import { requireSale, type SaleDetail } from './findSales';
+import { paidSoFar, refundDue, returnPieces } from './returnTotals';
+import { returnSchema, type ReturnFields, type ReturnInput } from './saleInput';
+import {
+  checkCustomer,
+  checkedTotals,
+  lineOfToday,
+  openTill,
+  storeSale,
+  type Till,
+  type UnpricedLine,
+} from './storeSale';
+import type { LineAmounts } from './totals';
+
+/** A line as it would be sold, and the move and cost that its goods left with, if they left stock. */
+interface Incoming {
+  line: UnpricedLine & LineAmounts;
+  left: { move: number; unitCost: UnitCost | null } | null;
+}
+
+function linesFromSale(
+  sale: SaleDetail,
+  wanted: Extract<ReturnFields, { from: 'sale' }>['lines'],
+): Incoming[] {
+  if (sale.kind !== 'sale' || sale.status === 'void') {
+    throw new Refusal(
+      `${sale.number} is ${sale.status === 'void' ? 'void' : 'a return'}, so nothing can come back`,
+    );
+  }
+  return returnPieces(sale, wanted).map(({ line, ...piece }, at) => {
+    const { itemId, itemName, description, unit, unitPrice, unitCost, taxRate, move } = line;
+    const same = { itemId, itemName, description, unit, unitPrice, unitCost, taxRate };
+    return {
+      line: {
+        ...same,
+        ...piece,
+        move: null,
+        returnsLine: line.position,
+        damaged: flag(wanted[at].damaged),
+      },
+      left: move === null ? null : { move, unitCost: line.leftAt },
+    };
+  });
+}
+
+function linesOfToday(
+  input: Extract<ReturnFields, { from: 'none' }>,
+  till: Till,
+  stock: StockLedger,
+): Incoming[] {
+  const lines = input.lines.map(line => ({
+    ...lineOfToday(line, stock, till.taxRate, input.taxed),
+    damaged: flag(line.damaged),
+  }));
+  const totals = checkedTotals({ ...input, lines, pricesIncludeTax: till.pricesIncludeTax === 1 });
+  return lines.map((line, at) => ({
+    line: { ...line, ...totals.lines[at] },
+    left:
+      line.itemId && stock.get(line.itemId).tracked
+        ? { move: Infinity, unitCost: line.unitCost }
+        : null,
+  }));
+}
+
+/** Saves a return inside the caller's transaction. An exchange refunds all that is due, by `exchangeBy`. */
+export async function storeReturn(
+  tx: Db,
+  input: ReturnFields,
+  now: number,
+  exchangeBy?: PaymentMethod,
+): Promise<{ id: number; refunded: Money }> {
+  const till = await openTill(tx, input.id);
+  if (till.savedAs !== null) {
+    return { id: till.savedAs, refunded: 0 };
+  }
+  const sale = input.from === 'sale' ? await requireSale(tx, input.saleId) : null;
+  const sold = input.from === 'none' ? input.lines : sale!.lines;
+  const stock = await openStock(
+    tx,
+    sold.map(line => line.itemId),
+    now,
+  );
+  const incoming =
+    input.from === 'none' ? linesOfToday(input, till, stock) : linesFromSale(sale!, input.lines);
+  const customerId = input.from === 'none' ? input.customerId : sale!.customerId;
+  const soldAt = input.soldAt ?? now;
+  const source = { saleId: till.nextId, day: dayOf(soldAt) };
+  if (!sale) {
+    await checkCustomer(tx, customerId);
+  } else if (source.day < sale.day) {
+    throw new Refusal("A return can't be dated before its sale", 'soldAt');
+  }
+
+  const lines = incoming.map(({ line, left }) => {
+    const { itemId, quantity, unit, unitCost, lineCost } = line;
+    const parcel = { quantity, unitCost, cost: lineCost };
+    const item = itemId === null ? undefined : stock.get(itemId);
+    // A service that has no cost has nothing to lose, and no cost is missing from it.
+    const moves = item && (left || unitCost !== null);
+    const movement =
+      moves &&
+      (line.damaged
+        ? damagedReturn(parcel)
+        : left && comingBack(item, 'returned', parcel, costComingBack(item, left)));
+    return {
+      ...line,
+      quantity: -quantity,
+      lineTotal: 0 - line.lineTotal,
+      // A damaged custom amount has no stock to lose, so its cost stays a cost of goods.
+      lineCost: line.damaged && !item ? 0 : 0 - lineCost,
+      revenue: 0 - line.revenue,
+      tax: 0 - line.tax,
+      move: item && movement ? stock.post(item, { ...movement, unit }, source).number : null,
+    };
+  });
+
+  const value = sum(incoming.map(({ line }) => line.revenue + line.tax));
+  const tenders = exchangeBy
+    ? [{ method: exchangeBy, amount: sale ? refundDue(sale, value) : value, day: null }]
+    : input.refunds;
+  const refunds = payTowards(value, tenders, source.day, 'That is more than the return is worth');
+  const refunded = sum(refunds.map(refund => refund.amount));
+  if (sale && refunded > paidSoFar(sale)) {
+    throw new Refusal('That is more than was paid for this sale', 'amount');
+  }
+  await storeSale(
+    tx,
+    {
+      id: source.saleId,
+      uuid: input.id,
+      kind: 'return',
+      soldAt,
+      day: source.day,
+      customerId,
+      returnOf: sale?.id ?? null,
+      discountRate: input.from === 'none' ? input.discountRate : null,
+      taxed: input.from === 'none' ? flag(input.taxed) : sale!.taxed,
+      pricesIncludeTax: (sale ?? till).pricesIncludeTax,
+      paymentMethod: tenders[0]?.method ?? sale?.paymentMethod ?? 'cash',
+      dueDay: null,
+      note: input.note,
+    },
+    lines,
+    refunds.map(refund => ({ ...refund, amount: -refund.amount })),
+    now,
+  );
+  await stock.save();
+  return { id: source.saleId, refunded };
+}
+
+/** Saves a return as a document of its own, and returns its id. A repeat saves nothing more. */
+export async function recordReturn(books: Books, input: ReturnInput): Promise<number> {
+  const fields = check(returnSchema, input);
+  return (await write(books, tx => storeReturn(tx, fields, books.now()))).id;
+}

@@ -1,0 +1,63 @@
+import { Refusal } from '../refusal';
+import { mulDiv, sum } from '../value/exact';
+import type { Money, Quantity } from '../value/units';
+import type { SaleDetail, SaleLine } from './findSales';
+import type { LineAmounts } from './totals';
+
+export interface Piece extends LineAmounts {
+  line: SaleLine;
+  quantity: Quantity;
+}
+
+/**
+ * What comes back with each of `wanted`, as positive amounts. Each piece takes the line's share so
+ * far, less what has come back already, so that pieces add up to the whole and never to more.
+ */
+export function returnPieces(
+  sale: SaleDetail,
+  wanted: readonly { position: number; quantity: Quantity }[],
+): Piece[] {
+  const lines = new Map(
+    sale.lines.map(line => [line.position, { line, back: { ...line.returned } }]),
+  );
+  return wanted.map(({ position, quantity }, at) => {
+    const { line, back } = lines.get(position) ?? {};
+    if (!line || !back) {
+      throw new Refusal(`${sale.number} has no such line`, 'lines');
+    }
+    back.quantity += quantity;
+    if (back.quantity > line.quantity) {
+      throw new Refusal(
+        `That is more ${line.itemName} than is left to return`,
+        `lines.${at}.quantity`,
+      );
+    }
+    const take = (name: 'paid' | 'tax' | 'lineCost' | 'lineTotal', whole: Money) => {
+      const piece = Math.max(0, mulDiv(whole, back.quantity, line.quantity) - back[name]);
+      back[name] += piece;
+      return piece;
+    };
+    const [paid, tax] = [take('paid', line.revenue + line.tax), take('tax', line.tax)];
+    const charged = sale.pricesIncludeTax ? paid : paid - tax;
+    const lineTotal =
+      sale.discount === 0 ? charged : Math.max(charged, take('lineTotal', line.lineTotal));
+    return {
+      line,
+      quantity,
+      lineTotal,
+      lineCost: take('lineCost', line.lineCost),
+      revenue: paid - tax,
+      tax,
+    };
+  });
+}
+
+/** What the customer has paid for a sale, on account too, and not had back. No refund is above it. */
+export function paidSoFar({ total, returns, owed }: SaleDetail): Money {
+  return Math.max(0, total + sum(returns.map(back => back.total)) - owed);
+}
+
+/** The refund that leaves nothing owed either way: a return first comes off what is still owed. */
+export function refundDue({ owed }: SaleDetail, value: Money): Money {
+  return Math.max(0, value - owed);
+}

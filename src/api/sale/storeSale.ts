@@ -1,0 +1,143 @@
+import { sql, type Insertable } from 'kysely';
+import { takeNumber } from '../business/invoiceNumber';
+import { findCustomer } from '../customer/findCustomers';
+import { insertRows } from '../database/bulk';
+import { countLines } from '../database/derived/lineTotals';
+import { precompiled } from '../database/precompiled';
+import type { Db, SaleLineTable, SaleTable } from '../database/tables';
+import { postPayments, settle, type Paid } from '../ledger/money';
+import type { StockLedger } from '../ledger/stock';
+import { Refusal } from '../refusal';
+import { sum } from '../value/exact';
+import type { Rate } from '../value/units';
+import type { SaleFields } from './saleInput';
+import {
+  addUp,
+  saleTotals,
+  totalsProblem,
+  type LineAmounts,
+  type SaleTerms,
+  type Totals,
+} from './totals';
+
+// What saving a sale and saving a return have in common.
+
+export type NewLine = Omit<Insertable<SaleLineTable>, 'saleId' | 'position' | 'uuid'>;
+export type UnpricedLine = Required<Omit<NewLine, keyof LineAmounts>>;
+
+const readTill = precompiled((db, uuid: string) =>
+  db
+    .selectFrom('settings')
+    .select(['taxRate', 'pricesIncludeTax', 'termsDays'])
+    .select(eb => [
+      eb.selectFrom('sale').select('sale.id').where('uuid', '=', uuid).as('savedAs'),
+      sql<number>`(select coalesce(max(id), 0) + 1 from sale)`.as('nextId'),
+    ])
+    .compile(),
+);
+
+export type Till = Awaited<ReturnType<typeof readTill>>[number];
+
+/** The settings that a document needs, its id if it has been saved, and the id that it would get. */
+export async function openTill(tx: Db, uuid: string): Promise<Till> {
+  return (await readTill(tx, uuid))[0];
+}
+
+export async function checkCustomer(tx: Db, customerId: number | null): Promise<void> {
+  if (customerId !== null && !(await findCustomer(tx, customerId))) {
+    throw new Refusal('This customer has been deleted. Choose another, or none');
+  }
+}
+
+/** A line with its item's name, cost and rate as they are now. */
+export function lineOfToday(
+  line: SaleFields['lines'][number],
+  stock: StockLedger,
+  businessRate: Rate,
+  taxed: boolean,
+): UnpricedLine {
+  const item = line.itemId === null ? { ...line, unit: '' } : stock.find(line.itemId);
+  if (!item) {
+    throw new Refusal('An item in this sale has been deleted. Remove its line', 'lines');
+  }
+  return {
+    itemId: line.itemId,
+    itemName: item.name,
+    description: line.description,
+    unit: item.unit,
+    quantity: line.quantity,
+    unitPrice: line.unitPrice,
+    unitCost: item.unitCost,
+    taxRate: taxed ? (item.taxRate ?? businessRate) : 0,
+    move: null,
+    returnsLine: null,
+    damaged: 0,
+  };
+}
+
+export function checkedTotals(terms: SaleTerms): Totals {
+  const totals = saleTotals(terms);
+  const problem = totalsProblem(totals);
+  if (problem) {
+    throw new Refusal(problem.message, problem.field);
+  }
+  return totals;
+}
+
+type Header = Pick<
+  SaleTable,
+  | 'kind'
+  | 'soldAt'
+  | 'day'
+  | 'customerId'
+  | 'returnOf'
+  | 'discountRate'
+  | 'taxed'
+  | 'pricesIncludeTax'
+  | 'paymentMethod'
+  | 'dueDay'
+  | 'note'
+> & { id: number; uuid: string };
+
+/** Numbers and stores a sale or a return, with its payments. Its stock moves are the caller's to save. */
+export async function storeSale(
+  tx: Db,
+  header: Header,
+  lines: NewLine[],
+  payments: readonly Paid[],
+  now: number,
+): Promise<void> {
+  const { subtotal, discount, tax, total, costTotal, profit } = addUp(
+    lines,
+    header.pricesIncludeTax === 1,
+  );
+  const uncosted = lines.filter(
+    line => line.unitCost === null && line.move && line.quantity > 0,
+  ).length;
+  const number = await takeNumber(tx, header.kind === 'sale' ? 'invoice' : 'creditNote');
+  await insertRows(tx, 'sale', [
+    {
+      ...header,
+      number,
+      subtotal,
+      discount,
+      tax,
+      total,
+      costTotal,
+      profit,
+      uncosted,
+      createdAt: now,
+    },
+  ]);
+  await insertRows(
+    tx,
+    'saleLine',
+    lines.map((line, position) => ({ ...line, saleId: header.id, position })),
+  );
+  await countLines(tx, header, 1);
+  const payer = { saleId: header.id, customerId: header.customerId };
+  await postPayments(tx, payer, payments, now);
+  if (header.returnOf !== null || sum(payments.map(payment => payment.amount)) !== total) {
+    await settle(tx, payer);
+  }
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import type { Books } from '../books';
+import { adjustment, FALL_REASONS } from '../ledger/movements';
+import { check } from '../refusal';
+import { quantityRule, requestIdRule } from '../value/rules';
+import { linesRule, recordDocument } from './documents';
+
+export const writeOffSchema = z.object({
+  id: requestIdRule,
+  reason: z.enum(FALL_REASONS, 'Choose a reason'),
+  lines: linesRule(
+    z.object({
+      itemId: z.int(),
+      quantity: quantityRule({ required: 'Enter a quantity', sign: 'positive' }),
+    }),
+  ),
+});
+
+/** Records stock that is lost. It may take stock below zero. */
+export async function writeOffStock(
+  books: Books,
+  input: z.input<typeof writeOffSchema>,
+): Promise<number> {
+  const { id, reason, lines } = check(writeOffSchema, input);
+  return recordDocument(books, {
+    header: () => ({ uuid: id, kind: 'writeOff', supplierId: null, reference: '', tax: 0 }),
+    lines,
+    move: ({ quantity }, item, post) => post(adjustment(item, -quantity, reason)),
+  });
+}

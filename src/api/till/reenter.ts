@@ -1,0 +1,68 @@
+import { write, type Books } from '../books';
+import { requireSale, type SaleDetail } from '../sale/findSales';
+import { checkVoidable } from '../sale/voidSale';
+import { dayOf, sameTimeOn } from '../value/day';
+import { sum } from '../value/exact';
+import type { Cart } from './cart';
+import { startCart, storeCart } from './openCart';
+
+/** Its payments keep their days. If they paid it in full, the last follows a changed total. */
+function paymentOf(sale: SaleDetail): Pick<Cart, 'parts' | 'paid' | 'paymentMethod' | 'paidOn'> {
+  const parts = sale.payments
+    .filter(payment => payment.cancelledAt === null)
+    .map(({ method, amount, day }) => ({ method, amount, day: day === sale.day ? null : day }));
+  const paid = sum(parts.map(part => part.amount)) === sale.total;
+  const last = paid ? parts.pop() : undefined;
+  return {
+    parts,
+    paid,
+    paymentMethod: last?.method ?? sale.paymentMethod,
+    paidOn: last?.day ?? null,
+  };
+}
+
+/** Makes a copy of a sale the open cart. The sale is voided only when that copy is saved. */
+export async function reenterSale(books: Books, id: number): Promise<void> {
+  await write(books, async tx => {
+    const sale = await requireSale(tx, id);
+    checkVoidable(sale);
+    const { number, pricesIncludeTax, customerId, discountRate, dueDay, note } = sale;
+    await storeCart(tx, {
+      ...(await startCart(tx)),
+      ...paymentOf(sale),
+      lines: sale.lines.map(
+        ({
+          position,
+          itemId,
+          itemName,
+          description,
+          unit,
+          unitCost,
+          taxRate,
+          quantity,
+          unitPrice,
+        }) => ({
+          key: position,
+          keeps: position,
+          itemId,
+          name: itemName,
+          description,
+          unit,
+          unitCost,
+          taxRate: sale.taxed ? taxRate : null,
+          quantity,
+          unitPrice,
+        }),
+      ),
+      replaces: { id, number, pricesIncludeTax },
+      customerId,
+      discount: (discountRate === null && sale.discount) || null,
+      discountRate,
+      taxed: sale.taxed === 1,
+      // The same instant can be another day, now that the device is in another time zone.
+      soldAt: dayOf(sale.soldAt) === sale.day ? sale.soldAt : sameTimeOn(sale.day, sale.soldAt),
+      dueDay,
+      note,
+    });
+  });
+}
