@@ -2,7 +2,7 @@ import { onDemand } from '../../component/ui/onDemand';
 import type { Area } from '../area';
 
 export type ImportingRoutes = {
-  Import: undefined;
+  Import: { kind?: 'items' | 'delivery' | 'customers' } | undefined;
 };
 
 export const importing = {
