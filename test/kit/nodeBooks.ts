@@ -1,6 +1,6 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import { openBooks } from '../../src/api/backup/openBooks';
-import type { Books } from '../../src/api/backup/openBooks';
+import type { Books } from '../../src/api/books';
 import { openMemoryDatabase } from './memoryDatabase';
 import { nodeDevice } from './nodeDevice';
 
