@@ -11,6 +11,7 @@ import { AppBoundary } from './src/component/app/AppBoundary';
 import { AskProvider } from './src/component/screen/ask';
 import { BooksProvider } from './src/component/app/BooksProvider';
 import { KeyboardProvider } from './src/component/screen/keyboard';
+import { isStrayTouch } from './src/component/ui/doubleTap';
 import { themed } from './src/component/ui/theme';
 import { ThemeProvider } from './src/component/ui/ThemeProvider';
 import { ToastProvider } from './src/component/screen/toast';
@@ -26,7 +27,7 @@ async function open(onChange: () => void, upgrade: Job): Promise<Books> {
 
 export default function App(): ReactElement {
   return (
-    <View style={useStyles().app}>
+    <View style={useStyles().app} onStartShouldSetResponderCapture={isStrayTouch}>
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider>

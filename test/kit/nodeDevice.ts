@@ -4,9 +4,17 @@ import { nodeFiles } from './nodeFiles';
 
 /** The device that command-line programs give to the books. It has no notifications. */
 export function nodeDevice(): Device {
+  let log = '';
   return {
     locale: { tag: 'en-US', country: 'US', currency: 'USD', marks: { decimal: '.', group: ',' } },
     files: nodeFiles(),
+    logFile: {
+      read: async () => log,
+      async write(text) {
+        log = text;
+      },
+    },
+    shareText: async () => 'dismissed',
     store: createStandInStore({ platform: 'android', account: { script: 'offline' } }),
     pdf: { make: () => Promise.reject(new Error('Only a phone or a browser can make a PDF')) },
     notifications: {

@@ -1,10 +1,12 @@
 import { files } from './files';
 import { readLocale } from './locale';
+import { logFile } from './logFile';
 import { notifications } from './notifications';
 import { pdf } from './pdf';
+import { shareText } from './shareText';
 import { store } from './store';
 import type { Device } from './types';
 
 export function createDevice(): Device {
-  return { locale: readLocale(), files, notifications, pdf, store };
+  return { locale: readLocale(), files, logFile, notifications, pdf, shareText, store };
 }

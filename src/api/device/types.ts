@@ -7,10 +7,28 @@ import type { Store } from './storeTypes';
 export interface Device {
   locale: Locale;
   files: Files;
+  logFile: LogFile;
   notifications: Notifications;
   pdf: Pdf;
+  shareText: ShareText;
   store: Store;
 }
+
+/** One small text, kept apart from the books so that it outlasts damage to them. */
+export interface LogFile {
+  /** Empty if nothing was ever written. */
+  read: () => Promise<string>;
+  write: (text: string) => Promise<void>;
+}
+
+/**
+ * Opens the share sheet on a message. A browser that has none copies the text instead.
+ * Android never says that the owner backed out, so `shared` is no proof that it was sent.
+ */
+export type ShareText = (message: {
+  title: string;
+  text: string;
+}) => Promise<'shared' | 'copied' | 'dismissed'>;
 
 export interface ItemAlert {
   /** Null when it is about several items. */

@@ -6,6 +6,7 @@ import type { Books } from '../../api/books';
 import { LimitReached } from '../../api/pro/limits';
 import { Refusal } from '../../api/refusal';
 import { useBooks } from '../books/books';
+import { useFailure } from '../books/useFailure';
 import { useToast } from '../screen/toast';
 
 export const SAVE_FAILED = "Couldn't save; try again";
@@ -26,6 +27,7 @@ export function useSave<Values extends FieldValues>(
   const books = useBooks();
   const navigation = useNavigation();
   const toast = useToast();
+  const explain = useFailure();
   const busy = useRef(false);
   const [saving, setSaving] = useState(false);
 
@@ -39,7 +41,7 @@ export function useSave<Values extends FieldValues>(
     if (error instanceof LimitReached) {
       navigation.navigate('Paywall', { limit: error.limit });
     } else {
-      toast(error instanceof Refusal ? error.message : SAVE_FAILED);
+      toast(explain(error, SAVE_FAILED));
     }
   };
 

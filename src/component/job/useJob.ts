@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import type { Books } from '../../api/books';
 import { LimitReached } from '../../api/pro/limits';
-import { Refusal } from '../../api/refusal';
 import { Cancelled, type Job } from '../../api/job';
+import { useFailure } from '../books/useFailure';
 import { useSave } from '../form/useSave';
 
 export interface JobState {
@@ -13,7 +13,7 @@ export interface JobState {
   /** Why the last run failed, in the owner's words. */
   problem: string | null;
   cancel: () => void;
-  /** Never rejects. `failure` is the problem to show for an error that is not a Refusal. */
+  /** Never rejects. `failure` is shown when the cause is unknown, so it must not guess at one. */
   run: (
     words: { label: string; failure: string },
     work: (books: Books, job: Job) => Promise<unknown>,
@@ -23,6 +23,7 @@ export interface JobState {
 /** Runs long work, one piece at a time. A free limit opens the Paywall, and a cancel is quiet. */
 export function useJob(): JobState {
   const { save } = useSave();
+  const explain = useFailure();
   const controller = useRef<AbortController>(null);
   const [label, setLabel] = useState<string | null>(null);
   const [percent, setPercent] = useState(0);
@@ -45,7 +46,7 @@ export function useJob(): JobState {
           throw error;
         }
         if (!(error instanceof Cancelled)) {
-          setProblem(error instanceof Refusal ? error.message : words.failure);
+          setProblem(explain(error, words.failure));
         }
       } finally {
         setLabel(null);

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { selection } from './selection';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { PINNED_SCALE, radius, space, TARGET, themed, useColors, type Colors } from './theme';
 
@@ -26,6 +27,8 @@ export interface KeyProps {
   selected?: boolean;
   disabled?: boolean;
   busy?: boolean;
+  /** Counts every tap of a quick run, as a tile or a stepper must. Others count only the first. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   /** A face of its own, in place of the icon and label. */
   children?: ReactNode;
@@ -42,6 +45,7 @@ export function Key({
   selected,
   disabled = false,
   busy = false,
+  repeats = false,
   style,
   children,
 }: KeyProps): ReactElement {
@@ -50,12 +54,13 @@ export function Key({
   const ink = selected ? 'onTint' : INK[tone];
   const iconInk = shape === 'stacked' && tone === 'plain' ? 'main' : ink;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={name}
       aria-busy={busy}
       {...selection(selected)}
       disabled={disabled}
+      repeatsAs={repeats ? label : undefined}
       onPress={busy ? undefined : onPress}
       style={({ pressed }) => [
         styles.key,
@@ -89,7 +94,7 @@ export function Key({
           )}
         </>
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Badge, type BadgeProps } from './Badge';
 import { mostScaleOf } from './largeText';
 import { selection } from './selection';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, themed } from './theme';
 
@@ -20,6 +21,8 @@ interface Props {
   cancelled?: boolean;
   /** Open in the pane beside the list. */
   selected?: boolean;
+  /** As on a Key. */
+  repeats?: boolean;
   onPress?: () => void;
 }
 
@@ -31,6 +34,7 @@ export function ListRow({
   valueDetail,
   cancelled = false,
   selected = false,
+  repeats = false,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -83,15 +87,16 @@ export function ListRow({
     );
   }
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={[title, detail, badge?.label, value, valueDetail].filter(Boolean).join(', ')}
       {...selection(selected || undefined)}
+      repeatsAs={repeats ? title : undefined}
       onPress={onPress}
       style={({ pressed }) => [styles.row, (pressed || selected) && styles.selected]}
     >
       {content}
-    </Pressable>
+    </Tappable>
   );
 }
 

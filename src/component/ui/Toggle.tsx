@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Column } from './Layout';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, TARGET, themed } from './theme';
 
@@ -15,7 +16,7 @@ export interface ToggleProps {
 export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable
+    <Tappable
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -36,7 +37,7 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactElem
       <View style={[styles.slot, value && styles.slotOn]}>
         <View style={[styles.knob, value && styles.knobOn]} />
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

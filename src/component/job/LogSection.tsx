@@ -1,0 +1,105 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import type { Cause } from '../../api/cause';
+import { shareText } from '../../api/device/shareText';
+import { clearLog, logText, MOST_ENTRIES, readLog, type LogEntry } from '../../api/log/log';
+import { dayOf } from '../../api/value/day';
+import { useFormat } from '../books/business';
+import { DEVICE_LOG } from '../books/useFailure';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
+import { EmptyState } from '../ui/EmptyState';
+import { HeaderKey } from '../ui/HeaderKey';
+import { Key, type KeyProps } from '../ui/Key';
+import { Panel, Section } from '../ui/Layout';
+import { Text } from '../ui/Text';
+
+const CAUSES: Record<Cause, string> = {
+  fullDisk: 'Out of space',
+  damagedBooks: 'Damaged books',
+  bug: 'Something failed',
+};
+
+/** It needs no books and no screen, so it also serves where the books cannot be opened. */
+export function ShareLogKey(look: Pick<KeyProps, 'tone' | 'shape'>): ReactElement {
+  const [outcome, setOutcome] = useState<string>();
+  const share = async () => {
+    const text = logText(await readLog(DEVICE_LOG)) || 'No problems recorded';
+    await shareText({ title: 'Small Business Inventory problem log', text }).then(
+      result => setOutcome(result === 'copied' ? 'Copied. Paste it into a message.' : undefined),
+      () => setOutcome("Couldn't share the log."),
+    );
+  };
+  return (
+    <>
+      {outcome ? (
+        <Text variant="label" color="muted" align="center" role="status">
+          {outcome}
+        </Text>
+      ) : null}
+      <Key {...look} label="Share the log" icon="share-variant-outline" onPress={share} />
+    </>
+  );
+}
+
+function Entry({ at, times, where, cause, detail }: LogEntry) {
+  const format = useFormat();
+  const when = `${format.day(dayOf(at))}, ${format.time(at)}`;
+  return (
+    <Panel gap="xs">
+      <Text variant="strong">{CAUSES[cause]}</Text>
+      <Text variant="label" color="muted">
+        {[where, when, ...(times > 1 ? [format.count(times, 'time')] : [])].join(' · ')}
+      </Text>
+      <Text variant="caption" color="muted" selectable>
+        {detail}
+      </Text>
+    </Panel>
+  );
+}
+
+function LogScreen() {
+  const [entries, setEntries] = useState<LogEntry[]>();
+  useEffect(() => {
+    readLog(DEVICE_LOG).then(setEntries);
+  }, []);
+  const any = Boolean(entries?.length);
+  const clear = () => clearLog(DEVICE_LOG).then(() => setEntries([]));
+  return (
+    <Screen
+      title="Problem log"
+      actions={any && <HeaderKey label="Clear" icon="delete-outline" onPress={clear} />}
+      footer={any && <ShareLogKey tone="main" shape="large" />}
+    >
+      {entries?.map(entry => (
+        <Entry key={entry.where + entry.detail} {...entry} />
+      ))}
+      {entries && !any && (
+        <EmptyState
+          icon="check"
+          title="No problems recorded"
+          text="If something fails, it is noted here for you to share with whoever helps you."
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** For Settings. */
+export function LogSection(): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <Section title="Problems">
+      <Panel>
+        <Text variant="caption" color="muted">
+          {`The app notes its last ${MOST_ENTRIES} failures, with no names, contact details or amounts. They stay on this device unless you share them.`}
+        </Text>
+        <Key label="Problem log" icon="text-box-outline" onPress={() => setOpen(true)} />
+      </Panel>
+      {open && (
+        <Sheet label="Problem log" onClose={() => setOpen(false)}>
+          <LogScreen />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
