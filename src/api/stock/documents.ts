@@ -10,12 +10,10 @@ import { dayOf, type Day } from '../value/day';
 import { sum } from '../value/exact';
 
 export const MAX_DOCUMENT_LINES = 50_000;
+export const TOO_MANY_LINES = 'Use at most 50,000 lines';
 
 export function linesRule<Line extends z.ZodType>(line: Line): z.ZodArray<Line> {
-  return z
-    .array(line)
-    .min(1, 'Add at least one item')
-    .max(MAX_DOCUMENT_LINES, 'Use at most 50,000 lines');
+  return z.array(line).min(1, 'Add at least one item').max(MAX_DOCUMENT_LINES, TOO_MANY_LINES);
 }
 
 type Header = Pick<Insertable<StockDocumentTable>, 'kind' | 'supplierId' | 'reference' | 'tax'> & {

@@ -2,11 +2,21 @@ import { onDemand } from '../../component/ui/onDemand';
 import { withId, type Area } from '../area';
 
 export type StockRoutes = {
+  Stock: undefined;
+  Delivery: undefined;
   ReceiveStock: { id: number };
   StockHistory: { id: number };
 };
 
 export const stock = {
+  Stock: {
+    link: 'stock',
+    screen: onDemand(async () => (await import('../../component/stock/StockScreen')).StockScreen),
+  },
+  Delivery: {
+    link: 'stock/delivery',
+    screen: onDemand(async () => (await import('../../component/stock/StockScreen')).StockScreen),
+  },
   ReceiveStock: {
     link: withId('item/:id/receive'),
     screen: onDemand(

@@ -54,6 +54,8 @@ export interface StockMoveTable {
   sold: Money;
   lost: Money;
   correction: Money;
+  /** -1 if the stock ran out with this move, 1 if it came back, and otherwise 0. */
+  turn?: number;
   saleId: number | null;
   documentId: number | null;
   /** Its place in its document. */
@@ -61,8 +63,24 @@ export interface StockMoveTable {
   createdAt: Instant;
 }
 
+/** Goods asked of a supplier. It touches no figure, and goes once it is delivered or cancelled. */
+export interface StockOrderTable extends Identified {
+  supplierId: number | null;
+  day: Day;
+  createdAt: Instant;
+}
+
+export interface StockOrderLineTable {
+  orderId: number;
+  itemId: number;
+  position: number;
+  quantity: Quantity;
+}
+
 export interface StockTables {
   supplier: SupplierTable;
   stockDocument: StockDocumentTable;
   stockMove: StockMoveTable;
+  stockOrder: StockOrderTable;
+  stockOrderLine: StockOrderLineTable;
 }

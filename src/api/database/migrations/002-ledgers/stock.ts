@@ -33,6 +33,7 @@ export const stock = [
     sold integer not null default 0,
     lost integer not null default 0,
     correction integer not null default 0,
+    turn integer not null default 0 check (turn in (-1, 0, 1)),
     saleId integer references sale,
     documentId integer references stockDocument,
     position integer,
@@ -41,4 +42,21 @@ export const stock = [
   ) strict, without rowid`,
   'create index stockMoveByDocument on stockMove (documentId, position) where documentId is not null',
   'create index stockMoveLost on stockMove (day) where lost <> 0',
+  `create index stockMoveReceived on stockMove (itemId, number) where kind = 'received'`,
+  'create index stockMoveTurns on stockMove (itemId, number, turn, day) where turn <> 0',
+
+  `create table stockOrder (
+    id integer primary key autoincrement,
+    ${uuid} unique,
+    supplierId integer references supplier,
+    ${day},
+    createdAt integer not null
+  ) strict`,
+  `create table stockOrderLine (
+    orderId integer not null references stockOrder,
+    itemId integer not null references item,
+    position integer not null,
+    quantity integer not null check (quantity > 0),
+    primary key (orderId, itemId)
+  ) strict, without rowid`,
 ];

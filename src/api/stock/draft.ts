@@ -1,0 +1,176 @@
+import type { LossReason, Reason } from '../database/tables';
+import type { Item } from '../item/item';
+import type { Day } from '../value/day';
+import { orZero, type Entry } from '../value/entry';
+import { ONE, type Money, type Quantity, type UnitCost } from '../value/units';
+
+// The list that is scanned and typed into. One of each kind can be open, and none touches a figure.
+
+export const DRAFT_KINDS = ['delivery', 'count', 'writeOff', 'order', 'labels'] as const;
+export type DraftKind = (typeof DRAFT_KINDS)[number];
+
+export type ListedItem = Item & {
+  /** What it cost when last delivered or typed, which is not its average. */
+  lastCost: UnitCost | null;
+};
+
+export interface LineFields {
+  /** In cases while `inCases`. */
+  quantity: Entry;
+  inCases: boolean;
+  caseSize: Entry;
+  /** For each piece or case. With neither this nor a total, the line is at the item's last cost. */
+  cost: Entry;
+  total: Entry;
+  /** A new sale price that the owner has accepted. */
+  salePrice: Money | null;
+  /** The stock at the moment that it was counted. */
+  expected: Quantity;
+  reason: Reason | null;
+}
+
+export interface DraftLine extends LineFields {
+  key: number;
+  item: ListedItem;
+}
+
+export interface DraftDetails {
+  supplier: string;
+  reference: string;
+  /** Null is the day of saving. */
+  day: Day | null;
+  invoiceTotal: Entry;
+  tax: Entry;
+  fill: boolean;
+  /** The orders that this delivery fulfils. */
+  orderIds: number[];
+  reason: LossReason | 'mistake';
+  /** What a count covers. Null is everything. */
+  categoryId: number | null;
+  /** A code for each scan that no item has yet. */
+  unknown: string[];
+}
+
+export interface Draft extends DraftDetails {
+  kind: DraftKind;
+  /** The request id that it is saved under. */
+  id: string;
+  /** Counts the changes made from outside its screen, such as by an import. */
+  revision: number;
+  /** The line last added comes first. */
+  lines: DraftLine[];
+}
+
+export const BLANK_DETAILS: DraftDetails = {
+  supplier: '',
+  reference: '',
+  day: null,
+  invoiceTotal: null,
+  tax: null,
+  fill: true,
+  orderIds: [],
+  reason: 'damaged',
+  categoryId: null,
+  unknown: [],
+};
+
+export function newLine(key: number, item: ListedItem, fields: Partial<LineFields>): DraftLine {
+  return {
+    key,
+    item,
+    quantity: null,
+    inCases: false,
+    caseSize: item.caseSize || null,
+    cost: null,
+    total: null,
+    salePrice: null,
+    expected: item.quantity,
+    reason: null,
+    ...fields,
+  };
+}
+
+export function nextKey(lines: readonly DraftLine[]): number {
+  return lines.reduce((most, line) => Math.max(most, line.key), 0) + 1;
+}
+
+export type DraftAction =
+  /** `quantity` is added to the item's line. Null only brings the line to the top, to be typed. */
+  | { type: 'add'; item: ListedItem; quantity: Quantity | null }
+  | { type: 'edit'; key: number; changes: Partial<LineFields> }
+  | { type: 'remove'; key: number }
+  /** Puts back lines that were removed, above those added since. */
+  | { type: 'putBack'; lines: DraftLine[] }
+  | { type: 'details'; changes: Partial<DraftDetails> }
+  | { type: 'unknown'; code: string }
+  /** What the books hold now. */
+  | { type: 'refresh'; stored: Draft };
+
+function add(draft: Draft, item: ListedItem, quantity: Quantity | null): DraftLine[] {
+  const line = draft.lines.find(each => each.item.id === item.id);
+  if (!line) {
+    return [newLine(nextKey(draft.lines), item, { quantity }), ...draft.lines];
+  }
+  // A further scan adds to what was counted before, so it keeps that moment's stock.
+  const added = {
+    ...line,
+    item,
+    quantity: quantity === null ? line.quantity : orZero(line.quantity) + quantity,
+    expected: line.quantity === null ? item.quantity : line.expected,
+  };
+  return [added, ...draft.lines.filter(each => each !== line)];
+}
+
+function edit(line: DraftLine, changes: Partial<LineFields>): DraftLine {
+  return {
+    ...line,
+    // A typed quantity is what is there now.
+    ...('quantity' in changes && { expected: line.item.quantity, reason: null }),
+    ...('cost' in changes && { total: null, salePrice: null }),
+    ...('total' in changes && { cost: null, salePrice: null }),
+    ...changes,
+  };
+}
+
+function refresh(draft: Draft, stored: Draft): Draft {
+  if (stored.revision !== draft.revision || stored.id !== draft.id) {
+    return stored;
+  }
+  const items = new Map(stored.lines.map(({ item }) => [item.id, item]));
+  const lines = draft.lines.map(line => ({ ...line, item: items.get(line.item.id) ?? line.item }));
+  return { ...draft, lines };
+}
+
+export function changeDraft(draft: Draft, action: DraftAction): Draft {
+  const { lines } = draft;
+  switch (action.type) {
+    case 'add':
+      return { ...draft, lines: add(draft, action.item, action.quantity) };
+    case 'edit':
+      return {
+        ...draft,
+        lines: lines.map(line => (line.key === action.key ? edit(line, action.changes) : line)),
+      };
+    case 'remove':
+      return { ...draft, lines: lines.filter(line => line.key !== action.key) };
+    case 'putBack': {
+      const listed = new Set(lines.map(line => line.item.id));
+      const first = nextKey(lines);
+      const back = action.lines
+        .filter(line => draft.kind === 'delivery' || !listed.has(line.item.id))
+        .map((line, at) => ({ ...line, key: first + at }));
+      return { ...draft, lines: [...back, ...lines] };
+    }
+    case 'details':
+      return { ...draft, ...action.changes };
+    case 'unknown':
+      return { ...draft, unknown: [...draft.unknown, action.code] };
+    case 'refresh':
+      return refresh(draft, action.stored);
+  }
+}
+
+/** What one scan adds. Goods that are weighed or measured wait for their quantity. */
+export function scanned(kind: DraftKind, item: Pick<Item, 'unit'>): Quantity | null {
+  return item.unit && kind !== 'labels' ? null : ONE;
+}

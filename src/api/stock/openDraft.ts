@@ -1,0 +1,208 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { read, write, type Books } from '../books';
+import { listOf } from '../database/fragments';
+import { readLocal, writeLocal } from '../database/localState';
+import type { Db } from '../database/tables';
+import { newUuid } from '../database/uuid';
+import { FALL_REASONS, RISE_REASONS } from '../ledger/movements';
+import { Refusal } from '../refusal';
+import type { Money, Quantity, UnitCost } from '../value/units';
+import { MAX_DOCUMENT_LINES, TOO_MANY_LINES } from './documents';
+import { BLANK_DETAILS, DRAFT_KINDS, newLine, nextKey } from './draft';
+import type { Draft, DraftDetails, DraftKind, LineFields, ListedItem } from './draft';
+
+const keyOf = (kind: DraftKind) => `stockDraft.${kind}`;
+
+const entry = z.union([z.number(), z.null(), z.object({ text: z.string(), problem: z.string() })]);
+
+// The shape alone: a draft may hold what a document may not.
+const storedDraft = z.object({
+  id: z.string(),
+  revision: z.number(),
+  lines: z.array(
+    z.object({
+      key: z.number(),
+      itemId: z.number(),
+      quantity: entry,
+      inCases: z.boolean(),
+      caseSize: entry,
+      cost: entry,
+      total: entry,
+      salePrice: z.number().nullable(),
+      expected: z.number(),
+      reason: z.enum([...FALL_REASONS, ...RISE_REASONS]).nullable(),
+    }),
+  ),
+  supplier: z.string(),
+  reference: z.string(),
+  day: z.string().nullable(),
+  invoiceTotal: entry,
+  tax: entry,
+  fill: z.boolean(),
+  orderIds: z.array(z.number()),
+  reason: z.enum(FALL_REASONS),
+  categoryId: z.number().nullable(),
+  unknown: z.array(z.string()),
+});
+
+/** For a query on `item`: its latest standing delivery's cost, unless a cost has been typed since. */
+export const LAST_COST = sql<UnitCost | null>`iif(item.unitCost is null, null, coalesce(
+  (select move.unitCost from stockMove as move indexed by stockMoveReceived
+    left join stockDocument on stockDocument.id = documentId
+    where itemId = item.id and move.kind = 'received' and number > item.typedAtMove
+      and reversedAt is null
+    order by number desc limit 1),
+  item.unitCost))`;
+
+export async function readListedItems(
+  db: Db,
+  ids: readonly number[],
+): Promise<Map<number, ListedItem>> {
+  const items = await db
+    .selectFrom('item')
+    .selectAll()
+    .select(LAST_COST.as('lastCost'))
+    .where('id', 'in', listOf(ids))
+    .where('deleted', '=', 0)
+    .execute();
+  return new Map(items.map(item => [item.id, item]));
+}
+
+/** The item as it stands now, ready for a list of this kind. */
+export async function getListedItem(
+  books: Books,
+  kind: DraftKind,
+  id: number,
+): Promise<ListedItem> {
+  return listable(kind, (await readListedItems(books.db, [id])).get(id));
+}
+
+function listable(kind: DraftKind, item: ListedItem | undefined): ListedItem {
+  if (!item) {
+    throw new Refusal('This item has been deleted');
+  }
+  if (!item.tracked && kind !== 'labels') {
+    throw new Refusal(`The stock of ${item.name} isn't tracked`);
+  }
+  return item;
+}
+
+/** The stored draft, unless it has been saved: the app may have died just after the commit. */
+async function readStored(db: Db, kind: DraftKind) {
+  const stored = await readLocal(db, keyOf(kind), storedDraft);
+  const saved =
+    stored &&
+    (await db
+      .selectFrom(kind === 'order' ? 'stockOrder' : 'stockDocument')
+      .select('id')
+      .where('uuid', '=', stored.id)
+      .executeTakeFirst());
+  return saved ? undefined : stored;
+}
+
+export async function startDraft(db: Db, kind: DraftKind): Promise<Draft> {
+  const draft = { ...BLANK_DETAILS, kind, id: await newUuid(db), revision: 0, lines: [] };
+  await storeDraft(db, draft);
+  return draft;
+}
+
+async function readDraft(db: Db, kind: DraftKind): Promise<Draft> {
+  const stored = await readStored(db, kind);
+  if (!stored) {
+    return startDraft(db, kind);
+  }
+  const items = await readListedItems(
+    db,
+    stored.lines.map(line => line.itemId),
+  );
+  const lines = stored.lines.flatMap(({ itemId, ...line }) => {
+    const item = items.get(itemId);
+    return item ? { ...line, item } : [];
+  });
+  return { ...stored, kind, lines };
+}
+
+function storeDraft(db: Db, { kind, lines, ...draft }: Draft): Promise<void> {
+  const stored: z.infer<typeof storedDraft> = {
+    ...draft,
+    lines: lines.map(({ item, ...line }) => ({ ...line, itemId: item.id })),
+  };
+  return writeLocal(db, keyOf(kind), stored);
+}
+
+/** The list that was left open, with its items as they are now, or a new one. */
+export function resumeDraft(books: Books, kind: DraftKind): Promise<Draft> {
+  return read(books, db => readDraft(db, kind));
+}
+
+/** Keeps the list for after a restart. */
+export function keepDraft(books: Books, draft: Draft): Promise<void> {
+  return storeDraft(books.db, draft);
+}
+
+export function discardDraft(books: Books, kind: DraftKind): Promise<Draft> {
+  return write(books, tx => startDraft(tx, kind));
+}
+
+/** For a restore, after which their items' ids would mean other items. */
+export async function dropDrafts(tx: Db): Promise<void> {
+  await tx.deleteFrom('localState').where('key', 'in', DRAFT_KINDS.map(keyOf)).execute();
+}
+
+/** How many lines each kind of list has open. */
+export function countOpenLines(books: Books): Promise<Record<DraftKind, number>> {
+  return read(books, async db => {
+    const counts = { delivery: 0, count: 0, writeOff: 0, order: 0, labels: 0 };
+    for (const kind of DRAFT_KINDS) {
+      counts[kind] = (await readStored(db, kind))?.lines.length ?? 0;
+    }
+    return counts;
+  });
+}
+
+export type AddedLine = Partial<LineFields> & { itemId: number };
+
+/** Adds lines to an open list, inside a transaction. Only a delivery may have an item twice. */
+export async function addToDraft(
+  tx: Db,
+  kind: DraftKind,
+  added: readonly AddedLine[],
+  details: (draft: Draft) => Partial<DraftDetails> = () => ({}),
+): Promise<void> {
+  const draft = await readDraft(tx, kind);
+  const ids = new Set(added.map(line => line.itemId));
+  const kept = draft.lines.filter(line => kind === 'delivery' || !ids.has(line.item.id));
+  if (kept.length + added.length > MAX_DOCUMENT_LINES) {
+    throw new Refusal(TOO_MANY_LINES);
+  }
+  const items = await readListedItems(tx, [...ids]);
+  const first = nextKey(draft.lines);
+  const lines = added.map(({ itemId, ...fields }, at) =>
+    newLine(first + at, listable(kind, items.get(itemId)), fields),
+  );
+  await storeDraft(tx, {
+    ...draft,
+    ...details(draft),
+    revision: draft.revision + 1,
+    lines: [...lines, ...kept],
+  });
+}
+
+export interface DeliveredLine {
+  itemId: number;
+  quantity: Quantity;
+  unitCost?: UnitCost | null;
+  total?: Money | null;
+}
+
+/** Adds lines to the open delivery, to be checked and saved there. With no cost, a line takes the last. */
+export function addToDelivery(books: Books, lines: readonly DeliveredLine[]): Promise<void> {
+  const added = lines.map(({ itemId, quantity, unitCost = null, total = null }) => ({
+    itemId,
+    quantity,
+    total,
+    cost: total === null ? unitCost : null,
+  }));
+  return write(books, tx => addToDraft(tx, 'delivery', added));
+}
