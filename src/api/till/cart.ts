@@ -1,11 +1,11 @@
 import type { Settings } from '../business/settings';
 import type { Flag, PaymentMethod } from '../database/tables';
-import type { Item } from '../item/item';
 import type { ReturnFields } from '../sale/saleInput';
-import { saleTotals, type Totals } from '../sale/totals';
 import type { Day } from '../value/day';
-import { orZero, type Entry } from '../value/entry';
-import { ONE, type Rate, type UnitCost } from '../value/units';
+import type { Entry } from '../value/entry';
+import type { Rate, UnitCost } from '../value/units';
+import { byRate, saleTotals, type RateTotal, type Totals } from '../sale/totals';
+import { HUNDRED_PERCENT, MAX_AMOUNT, MAX_QUANTITY } from '../value/units';
 
 export interface CartLine {
   /** Unique in its cart: an item can be on several lines, at different prices. */
@@ -23,6 +23,12 @@ export interface CartLine {
   keeps: number | null;
 }
 
+export interface Part {
+  method: PaymentMethod;
+  amount: Entry;
+  day: Day | null;
+}
+
 /** A sale being rung up. `saleSchema` explains the fields that saving reads. */
 export interface Cart {
   id: string;
@@ -31,15 +37,19 @@ export interface Cart {
   discount: Entry;
   discountRate: Entry;
   taxed: boolean;
-  parts: { method: PaymentMethod; amount: Entry; day: Day | null }[];
+  parts: Part[];
   paymentMethod: PaymentMethod;
   paid: boolean;
+  /** The customer's credit pays before `paymentMethod` does. */
+  usesCredit: boolean;
   paidOn: Day | null;
   dueDay: Day | null;
   soldAt: number | null;
   note: string;
   replaces: { id: number; number: string; pricesIncludeTax: Flag } | null;
   exchange: ReturnFields | null;
+  /** The number of the quote that it was picked up from. */
+  quote: string | null;
 }
 
 export const EMPTY_CART: Omit<Cart, 'id' | 'paymentMethod'> = {
@@ -50,84 +60,55 @@ export const EMPTY_CART: Omit<Cart, 'id' | 'paymentMethod'> = {
   taxed: true,
   parts: [],
   paid: true,
+  usesCredit: false,
   paidOn: null,
   dueDay: null,
   soldAt: null,
   note: '',
   replaces: null,
   exchange: null,
+  quote: null,
 };
+
+/** Whether there is anything in it to sell or to take back. */
+export function hasGoods(cart: Cart): boolean {
+  return cart.lines.length > 0 || cart.exchange !== null;
+}
+
+/** Whether nothing at all has been chosen. */
+export function isBlank(cart: Cart): boolean {
+  return Object.entries(EMPTY_CART).every(([name, blank]) => {
+    const value = cart[name as keyof Cart];
+    return Array.isArray(value) ? value.length === 0 : value === blank;
+  });
+}
+
+/** In a preview, what saving would refuse counts as nothing, so that no total is absurd. */
+function within(entry: Entry, most: number): number {
+  return typeof entry === 'number' && entry >= 0 && entry <= most ? entry : 0;
+}
+
+export const amountIn = (entry: Entry): number => within(entry, MAX_AMOUNT);
+export const quantityIn = (entry: Entry): number => within(entry, MAX_QUANTITY);
+
+export type CartTotals = Totals & { rates: RateTotal[] };
 
 export function cartTotals(
   cart: Cart,
   settings: Pick<Settings, 'taxRate' | 'pricesIncludeTax'>,
-): Totals {
-  return saleTotals({
-    lines: cart.lines.map(line => ({
-      quantity: orZero(line.quantity),
-      unitPrice: orZero(line.unitPrice),
-      unitCost: line.unitCost,
-      taxRate: cart.taxed ? (line.taxRate ?? settings.taxRate) : 0,
-    })),
-    discount: orZero(cart.discount),
-    discountRate: cart.discountRate === null ? null : orZero(cart.discountRate),
+): CartTotals {
+  const lines = cart.lines.map(line => ({
+    quantity: quantityIn(line.quantity),
+    unitPrice: amountIn(line.unitPrice),
+    unitCost: line.unitCost,
+    taxRate: cart.taxed ? (line.taxRate ?? settings.taxRate) : 0,
+  }));
+  const totals = saleTotals({
+    lines,
+    discount: amountIn(cart.discount),
+    discountRate: cart.discountRate === null ? null : within(cart.discountRate, HUNDRED_PERCENT),
     pricesIncludeTax: (cart.replaces ?? settings).pricesIncludeTax === 1,
   });
-}
-
-export type Sellable = Pick<Item, 'id' | 'name' | 'unit' | 'unitCost' | 'taxRate' | 'salePrice'>;
-
-export type CartAction =
-  | { type: 'add'; item: Sellable }
-  | { type: 'editLine'; key: number; changes: Partial<Pick<CartLine, 'quantity' | 'unitPrice'>> }
-  | { type: 'remove'; key: number }
-  | { type: 'putBack'; line: CartLine; index: number }
-  | { type: 'edit'; changes: Partial<Omit<Cart, 'id'>> };
-
-function nextKey(lines: readonly CartLine[]): number {
-  return lines.reduce((most, line) => Math.max(most, line.key), 0) + 1;
-}
-
-export function changeCart(cart: Cart, action: CartAction): Cart {
-  const { lines } = cart;
-  switch (action.type) {
-    case 'add': {
-      const { id: itemId, name, unit, unitCost, taxRate, salePrice: unitPrice } = action.item;
-      // A line whose price was changed is a deal of its own, so more units start a new one.
-      const same = lines.find(line => line.itemId === itemId && line.unitPrice === unitPrice);
-      if (same) {
-        const changes = { quantity: orZero(same.quantity) + ONE };
-        return changeCart(cart, { type: 'editLine', key: same.key, changes });
-      }
-      const line = {
-        key: nextKey(lines),
-        itemId,
-        name,
-        description: '',
-        unit,
-        unitCost,
-        taxRate,
-        quantity: ONE,
-        unitPrice,
-        keeps: null,
-      };
-      return { ...cart, lines: [...lines, line] };
-    }
-    case 'editLine':
-      return {
-        ...cart,
-        lines: lines.map(line => (line.key === action.key ? { ...line, ...action.changes } : line)),
-      };
-    case 'remove':
-      return { ...cart, lines: lines.filter(line => line.key !== action.key) };
-    case 'putBack': {
-      const line = { ...action.line, key: nextKey(lines) };
-      return {
-        ...cart,
-        lines: [...lines.slice(0, action.index), line, ...lines.slice(action.index)],
-      };
-    }
-    case 'edit':
-      return { ...cart, ...action.changes };
-  }
+  const rates = byRate(lines.map(({ taxRate }, at) => ({ taxRate, ...totals.lines[at] })));
+  return { ...totals, rates };
 }

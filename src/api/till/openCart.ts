@@ -1,54 +1,16 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Books } from '../books';
+import { readSettings } from '../business/settings';
 import { findCustomer } from '../customer/findCustomers';
 import { listOf } from '../database/fragments';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db } from '../database/tables';
 import { NEW_UUID } from '../database/uuid';
-import { returnSchema } from '../sale/saleInput';
-import { EMPTY_CART, type Cart } from './cart';
+import type { Money } from '../value/units';
+import { cartTotals, EMPTY_CART, hasGoods, isBlank, type Cart, type CartLine } from './cart';
+import { storedCart } from './storedCart';
 
 const KEY = 'cart';
-
-const entry = z.union([z.number(), z.null(), z.object({ text: z.string(), problem: z.string() })]);
-const orNull = <Shape extends z.ZodType>(shape: Shape) => shape.nullable().default(null);
-
-// The shape alone: an open cart may hold what a sale may not. Defaults fill a cart of format 1.
-const storedCart: z.ZodType<Cart> = z.object({
-  id: z.string(),
-  lines: z.array(
-    z.object({
-      key: z.number(),
-      itemId: z.number().nullable(),
-      name: z.string(),
-      description: z.string().default(''),
-      unit: z.string(),
-      unitCost: z.number().nullable(),
-      taxRate: orNull(z.number()),
-      quantity: entry,
-      unitPrice: entry,
-      keeps: orNull(z.number()),
-    }),
-  ),
-  customerId: z.number().nullable(),
-  discount: entry,
-  discountRate: entry.default(null),
-  taxed: z.boolean(),
-  parts: z
-    .array(z.object({ method: z.string(), amount: entry, day: z.string().nullable() }))
-    .default([]),
-  paymentMethod: z.string(),
-  paid: z.boolean(),
-  paidOn: orNull(z.string()),
-  dueDay: orNull(z.string()),
-  soldAt: z.number().nullable(),
-  note: z.string(),
-  replaces: orNull(
-    z.object({ id: z.number(), number: z.string(), pricesIncludeTax: z.literal([0, 1]) }),
-  ),
-  exchange: orNull(returnSchema),
-});
 
 export async function startCart(db: Db): Promise<Cart> {
   const { id, method } = await db
@@ -70,22 +32,22 @@ function findSaleOfCart(db: Db, cartId: string): Promise<{ id: number } | undefi
   return db.selectFrom('sale').select('id').where('uuid', '=', cartId).executeTakeFirst();
 }
 
-/** The stored cart, unless it has been sold or has no lines. */
+/** The stored cart, unless it has been sold or is blank. */
 export async function readOpenCart(db: Db): Promise<Cart | null> {
   const cart = await readLocal(db, KEY, storedCart);
-  return cart && cart.lines.length > 0 && !(await findSaleOfCart(db, cart.id)) ? cart : null;
+  return cart && !isBlank(cart) && !(await findSaleOfCart(db, cart.id)) ? cart : null;
 }
 
 export function storeCart(db: Db, cart: Cart): Promise<void> {
   return writeLocal(db, KEY, cart);
 }
 
-/** The cart that was left open, brought up to date with its items and customer, or a new one. */
-export async function resumeCart({ db }: Books): Promise<Cart> {
-  const cart = await readOpenCart(db);
-  if (!cart) {
-    return startCart(db);
-  }
+/** Brings a stored cart up to date with its items and customer. Its prices stay as they were. */
+export async function refreshCart(
+  db: Db,
+  cart: Cart,
+  withoutItem: (line: CartLine) => CartLine[],
+): Promise<Cart> {
   const items = await db
     .selectFrom('item')
     .select(['id as itemId', 'name', 'unit', 'unitCost', 'taxRate'])
@@ -101,9 +63,30 @@ export async function resumeCart({ db }: Books): Promise<Cart> {
       if (line.itemId === null || line.keeps !== null) {
         return line;
       }
-      return current.has(line.itemId) ? { ...line, ...current.get(line.itemId) } : [];
+      const item = current.get(line.itemId);
+      return item ? { ...line, ...item } : withoutItem(line);
     }),
   };
+}
+
+/** The cart that was left open, less any item that has been deleted, or a new one. */
+export async function resumeCart({ db }: Pick<Books, 'db'>): Promise<Cart> {
+  const cart = await readOpenCart(db);
+  return cart ? refreshCart(db, cart, () => []) : startCart(db);
+}
+
+export interface CartSummary {
+  lines: number;
+  total: Money;
+}
+
+/** For Home. Null unless a sale is being rung up. */
+export async function openCartSummary({ db }: Books): Promise<CartSummary | null> {
+  const stored = await readOpenCart(db);
+  const cart = stored && (await refreshCart(db, stored, () => []));
+  return cart && hasGoods(cart)
+    ? { lines: cart.lines.length, total: cartTotals(cart, await readSettings(db)).total }
+    : null;
 }
 
 /** Keeps the cart for after a restart. No screen reads it live, so nothing needs to refresh. */
@@ -112,7 +95,8 @@ export function keepCart(books: Books, cart: Cart): Promise<void> {
 }
 
 export async function hasOpenCart(books: Books): Promise<boolean> {
-  return (await readOpenCart(books.db)) !== null;
+  const cart = await readOpenCart(books.db);
+  return cart !== null && hasGoods(cart);
 }
 
 export async function isOnOpenCart(books: Books, customerId: number): Promise<boolean> {

@@ -4,6 +4,7 @@ import { checkVoidable } from '../sale/voidSale';
 import { dayOf, sameTimeOn } from '../value/day';
 import { sum } from '../value/exact';
 import type { Cart } from './cart';
+import { makeWay } from './heldCarts';
 import { startCart, storeCart } from './openCart';
 
 /** Its payments keep their days. If they paid it in full, the last follows a changed total. */
@@ -26,6 +27,7 @@ export async function reenterSale(books: Books, id: number): Promise<void> {
   await write(books, async tx => {
     const sale = await requireSale(tx, id);
     checkVoidable(sale);
+    await makeWay(tx, books.now(), open => open.replaces?.id === id);
     const { number, pricesIncludeTax, customerId, discountRate, dueDay, note } = sale;
     await storeCart(tx, {
       ...(await startCart(tx)),

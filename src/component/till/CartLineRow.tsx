@@ -1,7 +1,8 @@
 import { memo, useEffect, useRef, type Dispatch, type Ref } from 'react';
 import { TextInput, useWindowDimensions } from 'react-native';
 import { lineSchema } from '../../api/sale/saleInput';
-import { type CartAction, type CartLine } from '../../api/till/cart';
+import { type CartLine } from '../../api/till/cart';
+import type { CartAction } from '../../api/till/changeCart';
 import { orZero } from '../../api/value/entry';
 import { amountFor, ONE } from '../../api/value/units';
 import { useFormat } from '../books/business';

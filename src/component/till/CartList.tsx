@@ -10,7 +10,8 @@ import {
   type Ref,
 } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Cart, CartAction, CartLine } from '../../api/till/cart';
+import type { Cart, CartLine } from '../../api/till/cart';
+import type { CartAction } from '../../api/till/changeCart';
 import { Column, Panel } from '../ui/Layout';
 import { listDefaults } from '../screen/PagedList';
 import { Text } from '../ui/Text';

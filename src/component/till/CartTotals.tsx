@@ -2,7 +2,8 @@ import { memo, type Dispatch, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PaymentMethod } from '../../api/database/tables';
 import { PAYMENT_METHODS } from '../../api/ledger/money';
-import type { CartAction } from '../../api/till/cart';
+
+import type { CartAction } from '../../api/till/changeCart';
 import type { Totals } from '../../api/sale/totals';
 import { useAsk } from '../screen/ask';
 import { useSettings } from '../books/business';

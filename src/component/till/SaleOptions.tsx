@@ -1,7 +1,8 @@
 import { memo, type Dispatch } from 'react';
 import { PAYMENT_METHODS } from '../../api/ledger/money';
 import { saleSchema } from '../../api/sale/saleInput';
-import type { Cart, CartAction } from '../../api/till/cart';
+import type { Cart } from '../../api/till/cart';
+import type { CartAction } from '../../api/till/changeCart';
 import { dayOf, sameTimeOn } from '../../api/value/day';
 import { useBooks } from '../books/books';
 import { useFormat, useSettings, useToday } from '../books/business';

@@ -1,5 +1,6 @@
 import { useEffect, useReducer, useRef, type Dispatch } from 'react';
-import { changeCart, type Cart, type CartAction } from '../../api/till/cart';
+import type { Cart } from '../../api/till/cart';
+import { changeCart, type CartAction } from '../../api/till/changeCart';
 import { keepCart } from '../../api/till/openCart';
 import { useBooks } from '../books/books';
 

@@ -1,0 +1,146 @@
+import { sql, type Selectable } from 'kysely';
+import { read, write, type Books } from '../books';
+import { readSettings } from '../business/settings';
+import { findCustomer } from '../customer/findCustomers';
+import type { Db } from '../database/tables';
+import type { HeldCartTable } from '../database/tables/till';
+import { Refusal } from '../refusal';
+import { cartTotals, hasGoods, type Cart, type CartTotals } from './cart';
+import { readOpenCart, refreshCart, startCart, storeCart } from './openCart';
+import { storedCart } from './storedCart';
+
+export const MAX_HELD = 200;
+
+type HeldRow = Selectable<HeldCartTable>;
+
+export type HeldCart = Omit<HeldRow, 'cart'> & {
+  cart: Cart;
+  totals: CartTotals;
+  /** Null with no customer. */
+  customerName: string | null;
+};
+
+// A quote keeps its row, and so its number, while it is in the till and after it is sold.
+async function waiting(db: Db) {
+  const open = await readOpenCart(db);
+  return {
+    rows: db
+      .selectFrom('heldCart')
+      .where('uuid', '<>', open?.id ?? '')
+      .where(sql<boolean>`not exists (select 1 from sale where sale.uuid = heldCart.uuid)`),
+  };
+}
+
+async function countWaiting(db: Db): Promise<number> {
+  const { rows } = await waiting(db);
+  return (await rows.select(sql<number>`count(*)`.as('count')).executeTakeFirstOrThrow()).count;
+}
+
+async function unpack(db: Db, row: HeldRow): Promise<HeldCart> {
+  const stored = { ...storedCart.parse(JSON.parse(row.cart)), id: row.uuid };
+  // What was promised is still sold at its price, though its item has been deleted since.
+  const fresh = await refreshCart(db, stored, line => [{ ...line, itemId: null, unit: '' }]);
+  const cart = { ...fresh, quote: row.quoteNumber };
+  const customer = cart.customerId === null ? null : await findCustomer(db, cart.customerId);
+  const totals = cartTotals(cart, await readSettings(db));
+  return { ...row, cart, totals, customerName: customer?.name ?? null };
+}
+
+/** For use inside a read or a write. */
+export async function findHeldCart(db: Db, id: number): Promise<HeldCart | null> {
+  const row = await db.selectFrom('heldCart').selectAll().where('id', '=', id).executeTakeFirst();
+  return row ? unpack(db, row) : null;
+}
+
+export function getHeldCart(books: Books, id: number): Promise<HeldCart | null> {
+  return read(books, db => findHeldCart(db, id));
+}
+
+/** The carts that wait to be picked up, the latest first. */
+export function listHeldCarts(books: Books): Promise<HeldCart[]> {
+  return read(books, async db => {
+    const { rows } = await waiting(db);
+    const held: HeldCart[] = [];
+    const latestFirst = rows.selectAll().orderBy('heldAt', 'desc').orderBy('id', 'desc');
+    for (const row of await latestFirst.execute()) {
+      held.push(await unpack(db, row));
+    }
+    return held;
+  });
+}
+
+export function countHeldCarts(books: Books): Promise<number> {
+  return read(books, countWaiting);
+}
+
+async function putAside(tx: Db, cart: Cart, heldAt: number): Promise<void> {
+  const held = { cart: JSON.stringify(cart), heldAt };
+  await tx
+    .insertInto('heldCart')
+    .values({ uuid: cart.id, ...held })
+    .onConflict(conflict => conflict.column('uuid').doUpdateSet(held))
+    .execute();
+}
+
+async function checkRoom(tx: Db): Promise<void> {
+  if ((await countWaiting(tx)) > MAX_HELD) {
+    throw new Refusal(`At most ${MAX_HELD} carts can be held. Sell or delete one first`);
+  }
+}
+
+/** Holds the open cart, which another is about to take the place of, unless that `repeats` it. */
+export async function makeWay(
+  tx: Db,
+  now: number,
+  repeats: (open: Cart) => boolean,
+): Promise<void> {
+  const open = await readOpenCart(tx);
+  if (open && hasGoods(open) && !repeats(open)) {
+    await hold(tx, open, now);
+  }
+}
+
+async function hold(tx: Db, cart: Cart, now: number): Promise<Cart> {
+  await putAside(tx, cart, now);
+  const next = await startCart(tx);
+  await storeCart(tx, next);
+  await checkRoom(tx);
+  return next;
+}
+
+/** Puts a cart aside, outside the books, and returns the empty one that follows it. */
+export async function holdCart(books: Books, cart: Cart): Promise<Cart> {
+  if (!hasGoods(cart)) {
+    throw new Refusal('Add at least one item');
+  }
+  return write(books, tx => hold(tx, cart, books.now()));
+}
+
+/** Makes a held cart the open one, and holds `current` in its place. */
+export function pickUpCart(books: Books, id: number, current: Cart): Promise<Cart> {
+  return write(books, async tx => {
+    const held = await findHeldCart(tx, id);
+    if (!held) {
+      throw new Refusal('That cart is no longer held');
+    }
+    if (hasGoods(current) && current.id !== held.uuid) {
+      await putAside(tx, current, books.now());
+    }
+    await tx.deleteFrom('heldCart').where('id', '=', id).where('quoteNumber', 'is', null).execute();
+    await storeCart(tx, held.cart);
+    return held.cart;
+  });
+}
+
+/** Empties the till, and returns its new cart. A quote that was in it waits among the held again. */
+export function clearCart(books: Books): Promise<Cart> {
+  return write(books, async tx => {
+    const next = await startCart(tx);
+    await storeCart(tx, next);
+    return next;
+  });
+}
+
+export async function deleteHeldCart(books: Books, id: number): Promise<void> {
+  await write(books, tx => tx.deleteFrom('heldCart').where('id', '=', id).execute());
+}
