@@ -16,6 +16,7 @@ import { useBooks } from '../component/books/books';
 import { SettingsContext } from '../component/books/business';
 import { CrashBoundary } from '../component/screen/CrashBoundary';
 import { useColors } from '../component/ui/theme';
+import { keepOrder } from './keepOrder';
 import { linksFrom } from './links';
 import type { Routes } from './routes';
 import { preloadTill, SCREENS } from './screens';
@@ -62,9 +63,13 @@ export function Navigator(): ReactElement {
     >
       <Stack.Navigator
         initialRouteName={first}
+        UNSTABLE_router={keepOrder}
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => (
-          <CrashBoundary goHome={() => navigation.reset({ routes: [{ name: first }] })}>
+        screenLayout={({ children, route }) => (
+          <CrashBoundary
+            where={route.name}
+            goHome={() => navigation.reset({ routes: [{ name: first }] })}
+          >
             {children}
           </CrashBoundary>
         )}
@@ -76,8 +81,6 @@ export function Navigator(): ReactElement {
               key={name}
               name={name}
               component={SCREENS[name].screen as ComponentType}
-              // A tapped alert must open its own item, not take over a form that is open.
-              getId={({ params }) => (params && 'id' in params ? String(params.id) : undefined)}
             />
           ))}
         </Stack.Group>

@@ -5,3 +5,4 @@ export const getNumberFormatSettings = jest.fn(() => ({
   decimalSeparator: '.',
   groupingSeparator: ',',
 }));
+export const getTimeZone = jest.fn(() => 'UTC');

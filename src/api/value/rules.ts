@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { findCurrency } from './currency';
 import { isDay } from './day';
 import { isUnreadable, type Entry } from './entry';
+import { tidyName } from './text';
 import { HUNDRED_PERCENT, MAX_AMOUNT, MAX_COST, MAX_QUANTITY } from './units';
 
 // Rules for single fields. Each accepts its own output, so a form and its use case share a schema.
@@ -84,10 +85,28 @@ export function textRule(max: number): z.ZodString {
     .max(max, `Use at most ${max} characters`);
 }
 
-export const nameRule = textRule(MAX_NAME).min(1, 'Enter a name');
+/** An optional name, such as a supplier's. */
+export const optionalNameRule = textRule(MAX_NAME).overwrite(tidyName);
+
+export const nameRule = optionalNameRule.min(1, 'Enter a name');
+
+// Any script, but none of the marks that separate addresses in a list or a link.
+const MAILBOX = /^[^\s@.,;:<>()[\]\\"\p{C}]+$/u;
+const DOMAIN_PART = /^(?!-)[\p{L}\p{M}\p{N}-]+$/u;
+
+function isEmail(text: string): boolean {
+  const [mailbox, domain = '', ...rest] = text.split('@');
+  const parts = domain.split('.');
+  return (
+    rest.length === 0 &&
+    mailbox.split('.').every(part => MAILBOX.test(part)) &&
+    parts.length > 1 &&
+    parts.every(part => DOMAIN_PART.test(part) && !part.endsWith('-'))
+  );
+}
 
 export const emailRule = textRule(254).refine(
-  text => text === '' || /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/.test(text),
+  text => text === '' || isEmail(text),
   'Enter an email like name@example.com',
 );
 

@@ -22,7 +22,17 @@ export function plainCharacters(text: string): string {
   );
 }
 
-/** Names that differ only in case have one key. */
+// Hangul fillers and the Braille blank are letters and signs that draw nothing.
+const ALL_BLANK = /^[\s\p{Cc}\p{Cf}\u034f\u115f\u1160\u2800\u3164\ufe00-\ufe0f\uffa0]*$/u;
+// Joiners are left in: Persian words and emoji are spelled with them.
+const ZERO_WIDTH = /[\u00ad\u200b\u2060\ufeff]/g;
+
+/** One line with single spaces. A name of which nothing can be seen is the empty string. */
+export function tidyName(name: string): string {
+  return ALL_BLANK.test(name) ? '' : name.replace(ZERO_WIDTH, '').replace(/\s+/g, ' ').trim();
+}
+
+/** Names that differ only in case, spacing or characters that cannot be seen have one key. */
 export function nameKey(name: string): string {
-  return name.toUpperCase().toLowerCase().normalize('NFC');
+  return tidyName(name.replace(INVISIBLE, '')).toUpperCase().toLowerCase().normalize('NFC');
 }

@@ -1,16 +1,19 @@
 import { Component, type ReactNode } from 'react';
+import { logError } from '../../api/log/log';
+import { DEVICE_LOG } from '../books/useFailure';
+import type { Crash } from '../screen/CrashBoundary';
 import { CannotOpen } from './CannotOpen';
 
-interface State {
-  failure: { error: unknown } | null;
-}
-
 /** Catches what no screen can. A release build would otherwise close without a word. */
-export class AppBoundary extends Component<{ children: ReactNode }, State> {
-  state: State = { failure: null };
+export class AppBoundary extends Component<{ children: ReactNode }, Crash> {
+  state: Crash = { failure: null };
 
-  static getDerivedStateFromError(error: unknown): State {
+  static getDerivedStateFromError(error: unknown): Crash {
     return { failure: { error } };
+  }
+
+  componentDidCatch(error: unknown): void {
+    logError(DEVICE_LOG, 'App', error);
   }
 
   render(): ReactNode {

@@ -1,23 +1,37 @@
 import { Component, type ReactNode } from 'react';
+import { explain } from '../../api/cause';
+import { logError } from '../../api/log/log';
+import { DEVICE_LOG } from '../books/useFailure';
 import { EmptyState } from '../ui/EmptyState';
 import { Key } from '../ui/Key';
 import { Screen } from './Screen';
 
 interface Props {
+  /** The screen's name, for the log. */
+  where: string;
   goHome: () => void;
   children: ReactNode;
 }
 
-/** Keeps a crash inside its screen. */
-export class CrashBoundary extends Component<Props, { crashed: boolean }> {
-  state = { crashed: false };
+export interface Crash {
+  failure: { error: unknown } | null;
+}
 
-  static getDerivedStateFromError(): { crashed: boolean } {
-    return { crashed: true };
+/** Keeps a crash inside its screen. */
+export class CrashBoundary extends Component<Props, Crash> {
+  state: Crash = { failure: null };
+
+  static getDerivedStateFromError(error: unknown): Crash {
+    return { failure: { error } };
+  }
+
+  componentDidCatch(error: unknown): void {
+    logError(DEVICE_LOG, this.props.where, error);
   }
 
   render(): ReactNode {
-    if (!this.state.crashed) {
+    const { failure } = this.state;
+    if (!failure) {
       return this.props.children;
     }
     return (
@@ -25,7 +39,10 @@ export class CrashBoundary extends Component<Props, { crashed: boolean }> {
         <EmptyState
           icon="alert-outline"
           title="This screen stopped working"
-          text="Everything you saved is safe."
+          text={explain(
+            failure.error,
+            'Everything you saved is safe. The fault is noted in Settings, under Problem log.',
+          )}
         >
           <Key label="Back to Home" tone="main" onPress={this.props.goHome} />
         </EmptyState>

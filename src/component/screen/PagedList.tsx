@@ -56,7 +56,7 @@ export function PagedList<Row extends { id: number | string }, Cursor>({
   columns = 1,
 }: Props<Row, Cursor>): ReactElement {
   const books = useBooks();
-  const { data, isError, isPlaceholderData, refetch, hasNextPage, fetchNextPage } =
+  const { data, error, isError, isPlaceholderData, refetch, hasNextPage, fetchNextPage } =
     useInfiniteQuery({
       queryKey,
       queryFn: ({ pageParam }) => read(books, pageParam as Cursor | null),
@@ -88,7 +88,7 @@ export function PagedList<Row extends { id: number | string }, Cursor>({
         onEndReachedThreshold={2}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={header && styles.header}
-        ListEmptyComponent={isError ? <ReadFailed retry={refetch} /> : rows && empty}
+        ListEmptyComponent={isError ? <ReadFailed error={error} retry={refetch} /> : rows && empty}
       />
     </Column>
   );

@@ -1,16 +1,27 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useFailure } from '../books/useFailure';
 import { EmptyState } from './EmptyState';
 import { Key } from './Key';
 
 interface Query<Data> {
   data: Data | undefined;
   isError: boolean;
+  error?: unknown;
   refetch: () => unknown;
 }
 
-export function ReadFailed({ retry }: { retry: () => unknown }): ReactElement {
+export function ReadFailed({
+  error,
+  retry,
+}: {
+  error?: unknown;
+  retry: () => unknown;
+}): ReactElement {
+  const explain = useFailure();
+  const [text, setText] = useState('');
+  useEffect(() => setText(explain(error, 'Nothing has been lost.')), [explain, error]);
   return (
-    <EmptyState icon="alert-outline" title="Couldn't load this" text="Nothing has been lost.">
+    <EmptyState icon="alert-outline" title="Couldn't load this" text={text}>
       <Key label="Try again" onPress={() => retry()} />
     </EmptyState>
   );
@@ -24,7 +35,7 @@ interface Props<Data> {
 /** Renders once a read has data. Reads take a frame or two, so a spinner would only flicker. */
 export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
   if (query.isError) {
-    return <ReadFailed retry={query.refetch} />;
+    return <ReadFailed error={query.error} retry={query.refetch} />;
   }
   return query.data === undefined ? null : children(query.data);
 }
