@@ -11,6 +11,7 @@ export const customerSchema = z.object({
   phone: textRule(40),
   email: emailRule,
   address: textRule(300),
+  taxNumber: textRule(40),
   notes: textRule(MAX_NOTES),
 });
 
@@ -21,14 +22,15 @@ export const BLANK_CUSTOMER: CustomerInput = {
   phone: '',
   email: '',
   address: '',
+  taxNumber: '',
   notes: '',
 };
 
 /** The fields as they are stored. A phone number is found with or without its spaces and dashes. */
-function customerColumns(fields: CustomerInput): CustomerInput & { search: string } {
-  const { name, phone, email, address, notes } = fields;
-  const search = searchText(name, phone, dialledNumber(phone), email);
-  return { name, phone, email, address, notes, search };
+export function customerColumns(fields: CustomerInput): CustomerInput & { search: string } {
+  const { name, phone, email, address, taxNumber, notes } = fields;
+  const search = searchText(name, phone, dialledNumber(phone), email, address);
+  return { name, phone, email, address, taxNumber, notes, search };
 }
 
 export async function createCustomer(books: Books, input: CustomerInput): Promise<number> {
@@ -67,7 +69,7 @@ export async function deleteCustomer(books: Books, id: number): Promise<void> {
   await write(books, async tx => {
     await tx
       .updateTable('customer')
-      .set({ ...BLANK_CUSTOMER, taxNumber: '', search: '', deleted: 1 })
+      .set({ ...BLANK_CUSTOMER, search: '', deleted: 1 })
       .where('id', '=', id)
       .execute();
   });

@@ -72,9 +72,8 @@ async function storeCartAsSale(
   if (till.savedAs !== null) {
     return { id: till.savedAs, low: [] };
   }
-  let refund = 0;
-  if (cart.exchange) {
-    refund = (await storeReturn(tx, cart.exchange, now, cart.paymentMethod)).refunded;
+  const back = cart.exchange && (await storeReturn(tx, cart.exchange, now, cart.paymentMethod));
+  if (back) {
     till = await openTill(tx, cart.id);
   }
   const old = cart.replaces && (await replaceSale(tx, cart.replaces.id, cart, now));
@@ -126,7 +125,7 @@ async function storeCartAsSale(
     }
   });
 
-  const tenders = tendersOf(cart, Math.min(refund, totals.total));
+  const tenders = tendersOf(cart, Math.min(back?.refunded ?? 0, totals.total));
   const payments = payTowards(totals.total, tenders, source.day, 'That is more than the total');
   const owing = sum(payments.map(payment => payment.amount)) < totals.total;
   const onTerms =
@@ -142,6 +141,7 @@ async function storeCartAsSale(
       day: source.day,
       customerId,
       returnOf: null,
+      ...(back && { exchangeId: back.id }),
       discountRate,
       taxed: flag(cart.taxed),
       pricesIncludeTax,

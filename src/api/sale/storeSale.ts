@@ -97,7 +97,7 @@ type Header = Pick<
   | 'paymentMethod'
   | 'dueDay'
   | 'note'
-> & { id: number; uuid: string };
+> & { id: number; uuid: string; exchangeId?: number };
 
 /** Numbers and stores a sale or a return, with its payments. Its stock moves are the caller's to save. */
 export async function storeSale(

@@ -31,10 +31,13 @@ export function CustomerForm({
   saveLabel = 'Save',
   onSaved,
 }: Props): ReactElement {
-  const { name, phone, email, address, notes } = customer ?? { ...BLANK_CUSTOMER, ...draft };
+  const { name, phone, email, address, taxNumber, notes } = customer ?? {
+    ...BLANK_CUSTOMER,
+    ...draft,
+  };
   const form = useForm({
     resolver: zodResolver(customerSchema),
-    defaultValues: { name, phone, email, address, notes },
+    defaultValues: { name, phone, email, address, taxNumber, notes },
   });
   const { control } = form;
   const { dirtyFields } = form.formState;
@@ -65,6 +68,14 @@ export function CustomerForm({
           autoFocus={name === ''}
         />
         <ContactFields control={control} />
+        <FormText
+          control={control}
+          name="taxNumber"
+          label="Tax number"
+          hint="For a business that needs it on its invoices."
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
       </Panel>
       <Panel>
         <FormText

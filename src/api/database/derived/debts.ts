@@ -13,11 +13,14 @@ export const DEBT_SCHEMA = [
     soldAt integer not null,
     billed integer not null,
     due integer not null,
-    owed integer not null
+    owed integer not null,
+    dueDay text
   ) strict`,
   'create index debtOwed on debt (customerId, day, soldAt) where owed > 0',
   'create index debtSettled on debt (customerId, day, soldAt) where owed < due',
   'create index debtByDay on debt (day, soldAt) where owed > 0',
+  'create index debtDue on debt (customerId, dueDay, owed) where owed > 0 and dueDay is not null',
+  'create index customerOwing on customerTotal (balance) where balance > 0',
 ];
 
 const paidFor = (id: string) =>
@@ -27,7 +30,7 @@ const paidFor = (id: string) =>
 
 /** What each sale, and each return with no sale, was billed and has left. Less than 0 is credit. */
 export const DUES: RawBuilder<unknown> = sql`(
-  select id as saleId, coalesce(customerId, 0) as customerId, day, soldAt,
+  select id as saleId, coalesce(customerId, 0) as customerId, day, soldAt, dueDay,
     total + (select coalesce(sum(total), 0) from sale as back
       where returnOf = own.id and voidedAt is null) as billed,
     total - ${paidFor('own.id')} + (select coalesce(sum(total - ${paidFor('back.id')}), 0)
@@ -39,7 +42,7 @@ export async function fillDebts(tx: Db): Promise<void> {
   await sql`insert into debt
     select saleId, customerId, day, soldAt, billed, due, iif(customerId = 0, due,
       max(0, min(due, balance + due - sum(due) over
-        (partition by customerId order by day desc, soldAt desc, saleId desc))))
+        (partition by customerId order by day desc, soldAt desc, saleId desc)))), dueDay
     from ${DUES} join customerTotal using (customerId) where due > 0`.execute(tx);
 }
 
@@ -49,7 +52,7 @@ export async function refreshDebt(tx: Db, saleId: number): Promise<void> {
   await sql`insert into debt
     select saleId, customerId, day, soldAt, billed, due,
       iif(customerId = 0 or exists (select 1 from debt where owed > 0 and customerId = dues.customerId
-        and (day, soldAt, saleId) < (dues.day, dues.soldAt, dues.saleId)), due, 0)
+        and (day, soldAt, saleId) < (dues.day, dues.soldAt, dues.saleId)), due, 0), dueDay
     from ${DUES} as dues where saleId = ${saleId} and due > 0`.execute(tx);
 }
 

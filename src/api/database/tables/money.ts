@@ -29,6 +29,16 @@ export interface PaymentTable {
   createdAt: Instant;
 }
 
+/** Cash put in the drawer, or taken out if negative. It changes what a count expects, and no figure. */
+export interface CashMoveTable extends Identified {
+  day: Day;
+  amount: Money;
+  note: string;
+  /** The voided sale or return whose cash this was. */
+  saleId: number | null;
+  createdAt: Instant;
+}
+
 /** A day's count of the drawer. Counted less expected reaches profit. */
 export interface CashUpTable extends Identified {
   day: Day;
@@ -41,5 +51,6 @@ export interface CashUpTable extends Identified {
 export interface MoneyTables {
   paymentMethod: PaymentMethodTable;
   payment: PaymentTable;
+  cashMove: CashMoveTable;
   cashUp: CashUpTable;
 }

@@ -30,6 +30,8 @@ export interface SaleTable extends Identified {
   customerId: number | null;
   /** The sale that a return came from, if any. */
   returnOf: number | null;
+  /** The return that was saved with this sale, and whose refund paid towards it. */
+  exchangeId: Generated<number | null>;
   subtotal: Money;
   discount: Money;
   /** Set if the discount was given as a percentage. */

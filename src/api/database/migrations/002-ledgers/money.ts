@@ -23,7 +23,19 @@ export const money = [
   'create unique index paymentByUuid on payment (uuid) where uuid is not null',
   'create index paymentBySale on payment (saleId) where saleId is not null',
   'create index paymentByCustomer on payment (customerId, day) where customerId is not null',
+  'create index paymentByMethod on payment (method, saleId)',
   'create index paymentByDay on payment (day)',
+
+  `create table cashMove (
+    id integer primary key,
+    ${uuid} unique,
+    ${day},
+    amount integer not null check (amount <> 0),
+    note text not null default '',
+    saleId integer references sale,
+    createdAt integer not null
+  ) strict`,
+  'create index cashMoveByDay on cashMove (day)',
 
   `create table cashUp (
     id integer primary key,

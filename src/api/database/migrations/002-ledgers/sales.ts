@@ -1,3 +1,7 @@
+import { sql } from 'kysely';
+import { fold } from '../../../value/search';
+import { updateRows } from '../../bulk';
+import type { Db } from '../../tables';
 import { day, flag, optionalDay, rate, uuid } from './columns';
 
 export const sales = [
@@ -30,6 +34,7 @@ export const sales = [
     ${day},
     customerId integer references customer,
     returnOf integer references sale,
+    exchangeId integer references sale,
     subtotal integer not null,
     discount integer not null check (abs(discount) <= abs(subtotal)),
     ${rate('discountRate')},
@@ -62,6 +67,7 @@ export const sales = [
   `create index saleByCustomer on sale (customerId, day, soldAt, id, voidedAt, total, kind)
     where customerId is not null`,
   'create index saleReturned on sale (returnOf) where returnOf is not null',
+  'create index saleByTotal on sale (total)',
   'create index saleInvoiced on sale (invoiceGeneratedAt) where invoiceGeneratedAt is not null',
 
   `create table saleLine (
@@ -86,5 +92,18 @@ export const sales = [
     primary key (saleId, position)
   ) strict, without rowid`,
   'create index saleLineByItem on saleLine (itemId)',
+  `create index saleLineCustom on saleLine (saleId, itemName, description, itemId)
+    where itemId is null`,
   'create index saleLineUncosted on saleLine (itemId) where unitCost is null and move is not null',
 ];
+
+/** Format 1 did not search addresses. The text must be folded as today's search folds its words. */
+export async function carryCustomerSearch(tx: Db): Promise<void> {
+  const { rows } = await sql<{ id: number; search: string; address: string }>`
+    select id, search, address from customer where not deleted`.execute(tx);
+  const searched = rows.map(({ id, search, address }) => ({
+    id,
+    search: `${search}\n${fold(address)}`,
+  }));
+  await updateRows(tx, 'customer', searched, ['id'], ['search']);
+}

@@ -1,0 +1,128 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { write, type Books } from '../books';
+import { flag, type Db, type PaymentMethod } from '../database/tables';
+import { newUuid } from '../database/uuid';
+import { PAYMENT_METHODS } from '../ledger/money';
+import { check, Refusal } from '../refusal';
+import { nameRule } from '../value/rules';
+import { nameKey } from '../value/text';
+
+export const MAX_OWN_METHODS = 8;
+const MAX_METHOD_NAME = 24;
+
+const BUILT_IN: Record<PaymentMethod, string> = {
+  cash: 'Cash',
+  card: 'Card',
+  transfer: 'Transfer',
+  other: 'Other',
+};
+
+export interface Method {
+  id: PaymentMethod;
+  label: string;
+  /** The owner named it, and can rename or remove it. */
+  own: boolean;
+  /** No longer offered. Its payments keep its name. */
+  archived: boolean;
+}
+
+export const methodSchema = z.object({
+  name: nameRule.refine(
+    name => name.length <= MAX_METHOD_NAME,
+    `Use at most ${MAX_METHOD_NAME} characters`,
+  ),
+});
+
+/** For a row of `paymentMethod`. The four that every shop has keep no name. */
+export function methodLabel({ id, name }: { id: PaymentMethod; name?: string | null }): string {
+  return name || (BUILT_IN[id] ?? BUILT_IN.other);
+}
+
+export const BUILT_IN_METHODS: readonly Method[] = PAYMENT_METHODS.map(id => ({
+  id,
+  label: methodLabel({ id }),
+  own: false,
+  archived: false,
+}));
+
+/** The four, and then the owner's by name, removed ones included. */
+export async function listPaymentMethods({ db }: Pick<Books, 'db'>): Promise<Method[]> {
+  const own = await db
+    .selectFrom('paymentMethod')
+    .selectAll()
+    .where('name', '<>', '')
+    .orderBy(sql`name collate nocase`)
+    .execute();
+  return [
+    ...BUILT_IN_METHODS,
+    ...own.map(({ id, name, archived }) => ({ id, label: name, own: true, archived: !!archived })),
+  ];
+}
+
+/** Gives any method's label from its id. */
+export function labelsOf(methods: readonly Method[]): (id: PaymentMethod) => string {
+  return id => methods.find(method => method.id === id)?.label ?? methodLabel({ id });
+}
+
+async function findNamed(tx: Db, name: string) {
+  const methods = await listPaymentMethods({ db: tx });
+  return { methods, same: methods.find(method => nameKey(method.label) === nameKey(name)) };
+}
+
+/** A removed method's name brings it back, with its history. */
+export async function addPaymentMethod(
+  books: Books,
+  input: z.input<typeof methodSchema>,
+): Promise<PaymentMethod> {
+  const { name } = check(methodSchema, input);
+  return write(books, async tx => {
+    const { methods, same } = await findNamed(tx, name);
+    if (same && !same.archived) {
+      throw new Refusal(`You already have ${same.label}`, 'name');
+    }
+    if (methods.filter(method => method.own && !method.archived).length >= MAX_OWN_METHODS) {
+      throw new Refusal(`You can name ${MAX_OWN_METHODS} methods. Remove one first`, 'name');
+    }
+    const id = same?.id ?? (await newUuid(tx));
+    await tx
+      .insertInto('paymentMethod')
+      .values({ id, name })
+      .onConflict(conflict => conflict.doUpdateSet({ name, archived: flag(false) }))
+      .execute();
+    return id;
+  });
+}
+
+async function changeOwn(tx: Db, id: PaymentMethod, change: { name: string } | { archived: 1 }) {
+  const changed = await tx
+    .updateTable('paymentMethod')
+    .set(change)
+    .where('id', '=', id)
+    .where('name', '<>', '')
+    .returning('id')
+    .executeTakeFirst();
+  if (!changed) {
+    throw new Refusal('Only a method that you named can be changed');
+  }
+}
+
+export async function renamePaymentMethod(
+  books: Books,
+  id: PaymentMethod,
+  input: z.input<typeof methodSchema>,
+): Promise<void> {
+  const { name } = check(methodSchema, input);
+  await write(books, async tx => {
+    const { same } = await findNamed(tx, name);
+    if (same && same.id !== id) {
+      throw new Refusal(`Another method has used the name ${same.label}`, 'name');
+    }
+    await changeOwn(tx, id, { name });
+  });
+}
+
+/** Stops offering a method. What it took stays under its name. */
+export async function removePaymentMethod(books: Books, id: PaymentMethod): Promise<void> {
+  await write(books, tx => changeOwn(tx, id, { archived: 1 }));
+}

@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import type { PaymentMethod } from '../../api/database/tables';
+import {
+  BUILT_IN_METHODS,
+  labelsOf,
+  listPaymentMethods,
+  type Method,
+} from '../../api/payment/methods';
+import { useRead } from '../books/books';
+
+interface Methods {
+  /** Those to offer for a new payment. */
+  methods: Method[];
+  /** With those that the owner has removed. */
+  all: readonly Method[];
+  labelOf: (id: PaymentMethod) => string;
+}
+
+export function useMethods(): Methods {
+  const all = useRead(['paymentMethods'], listPaymentMethods).data ?? BUILT_IN_METHODS;
+  return useMemo(
+    () => ({ all, methods: all.filter(method => !method.archived), labelOf: labelsOf(all) }),
+    [all],
+  );
+}
