@@ -1,17 +1,7 @@
-import { inOrder, isDay, type Period, type Preset } from '../api/value/day';
+import { inOrder, isDay, PRESETS, type Period } from '../api/value/day';
 import { CALENDAR } from '../api/value/typedDay';
 
 const TO = '_';
-// A record, so that the compiler asks for any preset that is added.
-const PRESETS: Record<Preset, true> = {
-  today: true,
-  week: true,
-  thirtyDays: true,
-  month: true,
-  lastMonth: true,
-  year: true,
-  all: true,
-};
 
 const canBePicked = (day: string) => isDay(day) && day >= CALENDAR.from && day <= CALENDAR.to;
 
@@ -25,5 +15,5 @@ export function readPeriod(text: string): Period | undefined {
   const days = text.split(TO);
   return days.length === 2 && days.every(canBePicked)
     ? inOrder({ from: days[0], to: days[1] })
-    : (Object.keys(PRESETS) as Preset[]).find(preset => preset === text);
+    : PRESETS.find(preset => preset === text);
 }

@@ -9,7 +9,20 @@ export interface DayRange {
   to: Day;
 }
 
-export type Preset = 'today' | 'week' | 'thirtyDays' | 'month' | 'lastMonth' | 'year' | 'all';
+export const PRESETS = [
+  'all',
+  'today',
+  'week',
+  'thirtyDays',
+  'month',
+  'lastMonth',
+  'quarter',
+  'lastQuarter',
+  'year',
+  'lastYear',
+] as const;
+
+export type Preset = (typeof PRESETS)[number];
 
 /** What a period picker holds. A preset moves on at midnight; a custom range stays. */
 export type Period = Preset | DayRange;
@@ -63,7 +76,29 @@ export function calendarRange(unit: 'month' | 'year', day: Day): DayRange {
   return { from: date.startOf(unit).format(FORMAT), to: date.endOf(unit).format(FORMAT) };
 }
 
-export function rangeOf(period: Period, today: Day): DayRange {
+/** The same date some months on, or that month's last day if it is shorter. */
+export function addMonths(day: Day, count: number): Day {
+  return moment.utc(day).add(count, 'months').format(FORMAT);
+}
+
+function monthsFrom(from: Day, months: number): DayRange {
+  return { from, to: addDays(addMonths(from, months), -1) };
+}
+
+const SPANS = {
+  month: { months: 1, back: 0 },
+  lastMonth: { months: 1, back: 1 },
+  quarter: { months: 3, back: 0 },
+  lastQuarter: { months: 3, back: 1 },
+  year: { months: 12, back: 0 },
+  lastYear: { months: 12, back: 1 },
+};
+
+/** Years and quarters count from `yearStartMonth`, where January is 1. */
+export function rangeOf(period: Period, today: Day, yearStartMonth = 1): DayRange {
+  if (typeof period !== 'string') {
+    return inOrder(period);
+  }
   switch (period) {
     case 'today':
       return lastDays(1, today);
@@ -71,16 +106,24 @@ export function rangeOf(period: Period, today: Day): DayRange {
       return lastDays(7, today);
     case 'thirtyDays':
       return lastDays(30, today);
-    case 'month':
-    case 'year':
-      return calendarRange(period, today);
-    case 'lastMonth':
-      return calendarRange('month', addDays(calendarRange('month', today).from, -1));
     case 'all':
       return ALL_DAYS;
-    default:
-      return inOrder(period);
+    default: {
+      const { months, back } = SPANS[period];
+      const gone = (Number(today.slice(5, 7)) - yearStartMonth + 12) % months;
+      return monthsFrom(addMonths(`${today.slice(0, 8)}01`, -gone - back * months), months);
+    }
   }
+}
+
+/** The period just before: as many whole months if it is made of them, or else as many days. */
+export function rangeBefore(range: DayRange): DayRange {
+  const next = addDays(range.to, 1);
+  if (!range.from.endsWith('-01') || !next.endsWith('-01')) {
+    return lastDays(countDays(range), addDays(range.from, -1));
+  }
+  const months = moment.utc(next).diff(moment.utc(range.from), 'months');
+  return monthsFrom(addMonths(range.from, -months), months);
 }
 
 export function untilMidnight(instant: number): number {

@@ -1,4 +1,4 @@
-import { isDay, type Day, type DayRange } from './day';
+import { countDays, isDay, type Day, type DayRange } from './day';
 import { plainCharacters } from './text';
 
 export const FIRST_YEAR = 1900;
@@ -49,10 +49,16 @@ function split(text: string, order: readonly Part[]): string[] {
 }
 
 /**
- * Reads a date in the locale's order, or with a four-digit year first. A missing year is today's,
- * and a two-digit one is in this century. Null if there is no such day: 31 February never rolls on.
+ * Reads a date in the locale's order, or with a four-digit year first. With no year it is the
+ * nearest such date up to `latest`, and a two-digit year is in this century. Null if there is no
+ * such day: 31 February never rolls on.
  */
-export function readDay(text: string, pattern: DayPattern, today: Day): Day | null {
+export function readDay(
+  text: string,
+  pattern: DayPattern,
+  today: Day,
+  latest = CALENDAR.to,
+): Day | null {
   const plain = plainCharacters(text);
   const groups = /\p{L}/u.test(plain) ? [] : split(plain, pattern.order);
   let { order } = groups[0]?.length === 4 ? ISO : pattern;
@@ -62,10 +68,17 @@ export function readDay(text: string, pattern: DayPattern, today: Day): Day | nu
   if (groups.length !== order.length) {
     return null;
   }
-  const [year = today.slice(0, 4), month, date] = ISO.order.map(
-    part => groups[order.indexOf(part)],
-  );
-  const century = year.length === 2 ? '20' : '';
-  const day = `${century}${year}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
-  return isDay(day) ? day : null;
+  const [year, month, date] = ISO.order.map(part => groups[order.indexOf(part)]);
+  const inYear = (full: string | number) =>
+    `${full}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
+  if (year !== undefined) {
+    const day = inYear(year.length === 2 ? `20${year}` : year);
+    return isDay(day) ? day : null;
+  }
+  const away = (day: Day) => Math.abs(countDays({ from: today, to: day }) - 1);
+  const [nearest = null] = [-1, 0, 1]
+    .map(step => inYear(Number(today.slice(0, 4)) + step))
+    .filter(day => isDay(day) && day <= latest)
+    .sort((a, b) => away(a) - away(b));
+  return nearest;
 }

@@ -47,7 +47,7 @@ export function Calendar({ mode, value, latest, onPick, onClose }: CalendarProps
   const single = mode === 'single';
 
   const read = (text: string): TypedDay => {
-    const day = readDay(text, pattern, today);
+    const day = readDay(text, pattern, today, latest);
     if (!day) {
       return { problem: `Enter a date like ${writeDay(today, pattern)}` };
     }

@@ -1,7 +1,21 @@
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { Period, Preset } from '../../api/value/day';
+import { rangeOf, type DayRange, type Period, type Preset } from '../../api/value/day';
 import type { Routes } from '../../navigation/routes';
+import { useFormat, useSettings, useToday } from '../books/business';
+
+export const PRESET_LABELS: Record<Preset, string> = {
+  all: 'All time',
+  today: 'Today',
+  week: '7 days',
+  thirtyDays: '30 days',
+  month: 'This month',
+  lastMonth: 'Last month',
+  quarter: 'This quarter',
+  lastQuarter: 'Last quarter',
+  year: 'This year',
+  lastYear: 'Last year',
+};
 
 type Dated = 'Sales' | 'Expenses' | 'Reports' | 'Export';
 
@@ -10,4 +24,16 @@ export function usePeriod(initial: Preset): [Period, (period: Period) => void] {
   const navigation = useNavigation<NativeStackNavigationProp<Routes, Dated>>();
   const { params } = useRoute<RouteProp<Routes, Dated>>();
   return [params?.period ?? initial, period => navigation.setParams({ period })];
+}
+
+/** The days that a period stands for today, in the business's own year. */
+export function useRange(period: Period): DayRange {
+  return rangeOf(period, useToday(), useSettings().yearStartMonth);
+}
+
+/** Those days, in words. */
+export function usePeriodText(period: Period): string {
+  const range = useRange(period);
+  const format = useFormat();
+  return period === 'all' ? PRESET_LABELS.all : format.range(range);
 }
