@@ -1,5 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutRectangle,
+  type ScrollViewInstance,
+} from 'react-native';
 import { PRESETS, type Period } from '../../api/value/day';
 import { Key } from '../ui/Key';
 import { Row } from '../ui/Layout';
@@ -18,7 +24,7 @@ interface Props {
 export function PeriodKeys({ value, onChange, allTime = false }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const range = useRange(value === 'all' ? 'today' : value);
-  const strip = useRef<ScrollView>(null);
+  const strip = useRef<ScrollViewInstance>(null);
   const opening = useRef<{ key?: LayoutRectangle; room?: number; done?: true }>({});
 
   // A screen may open on a period whose key lies out of view.
