@@ -1,10 +1,11 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Books } from '../books';
 import { listOf, type NameCursor } from '../database/fragments';
 import type { Page } from '../database/page';
 import { pageByName } from '../database/pageByName';
 import { flag, type Db } from '../database/tables';
 import { Refusal } from '../refusal';
+import { barcodeKey, isProductCode, productCodeIn } from '../value/barcode';
 import type { Item } from './item';
 
 export type ItemFilter = 'all' | 'low' | 'archived';
@@ -43,20 +44,46 @@ export async function getItem(books: Books, id: number): Promise<ItemDetail | nu
   return item ? { ...item, hasSales: await hasSales(books.db, id) } : null;
 }
 
-/** Items in name order whose name, SKU or barcode holds every word of `term`. */
-export async function listItems(
-  books: Books,
-  { term = '', filter = 'all' }: { term?: string; filter?: ItemFilter } = {},
-  cursor: NameCursor | null = null,
-): Promise<Page<Item, NameCursor>> {
-  const items = books.db.selectFrom('item');
-  // The scan stays inside the index, and only the page's own rows are read from the table.
-  const names = items
+/** Barcodes that differ only in case are one. */
+export function hasBarcode(key: string): RawBuilder<boolean> {
+  return sql`barcodeKey = ${key} collate nocase`;
+}
+
+export interface ItemQuery {
+  term?: string;
+  filter?: ItemFilter;
+  categoryId?: number | null;
+}
+
+/** The ids and search text of a list's items. A scan of them stays inside an index. */
+export function namesIn(db: Db, { filter = 'all', categoryId = null }: ItemQuery) {
+  return db
+    .selectFrom('item')
     .select(['id', 'search'])
     .where('archived', '=', sql.lit(flag(filter === 'archived')))
     .$if(filter === 'archived', query => query.where('deleted', '=', sql.lit(0)))
-    .$if(filter === 'low', query => query.where('low', '=', sql.lit(1)));
+    .$if(filter === 'low', query => query.where('low', '=', sql.lit(1)))
+    .$if(categoryId !== null, query => query.where('categoryId', '=', categoryId));
+}
+
+/** In name order. */
+export async function readItems(db: Db, ids: readonly number[]): Promise<Item[]> {
+  const items = db.selectFrom('item').selectAll().where('id', 'in', listOf(ids));
+  return ids.length === 0 ? [] : items.orderBy('search').orderBy('id').execute();
+}
+
+/** Items in name order whose name, SKU or barcode holds every word of `term`. */
+export async function listItems(
+  books: Books,
+  query: ItemQuery = {},
+  cursor: NameCursor | null = null,
+): Promise<Page<Item, NameCursor>> {
+  const term = query.term?.trim() ?? '';
+  const names = namesIn(books.db, query);
   const { rows, next } = await pageByName(names, term, cursor);
-  const found = items.selectAll().where('id', 'in', listOf(rows.map(row => row.id)));
-  return { rows: await found.orderBy('search').orderBy('id').execute(), next };
+  // A product's code may be written in a form that shares no digits in a row with the stored one.
+  const key = barcodeKey(isProductCode(term) ? term : (productCodeIn(term) ?? ''));
+  const coded = key && !cursor && !next ? await names.where('barcodeKey', '=', key).execute() : [];
+  const ids = [...rows, ...coded].map(row => row.id);
+  return { rows: await readItems(books.db, ids), next };
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Books } from '../books';
-import { barcodeKey, barcodeProblem, isProductCode } from '../value/barcode';
-import { listItems } from './findItems';
+import { barcodeKey, barcodeProblem, isProductCode, productCodeIn } from '../value/barcode';
+import { hasBarcode, listItems, type ItemFilter } from './findItems';
 import type { Item } from './item';
 
 const MAX_MATCHES = 20;
@@ -24,9 +24,9 @@ export async function findByCode(books: Books, code: string): Promise<Item[]> {
     return [];
   }
   const items = books.db.selectFrom('item').selectAll();
-  const byBarcode = await items.where('barcodeKey', '=', key).execute();
+  const byBarcode = await items.where(hasBarcode(key)).execute();
   if (byBarcode.length > 0) {
-    return byBarcode;
+    return [byBarcode.find(item => item.barcodeKey === key) ?? byBarcode[0]];
   }
   // The plus keeps SQLite from walking the whole name index to save itself a sort.
   const bySku = await items
@@ -35,6 +35,10 @@ export async function findByCode(books: Books, code: string): Promise<Item[]> {
     .orderBy('search')
     .limit(MAX_MATCHES)
     .execute();
+  const inside = bySku.length === 0 && productCodeIn(code.trim());
+  if (inside) {
+    return findByCode(books, inside);
+  }
   return bySku.filter(item => item.archived === bySku[0].archived);
 }
 
@@ -47,14 +51,19 @@ export async function lookUp(books: Books, text: string): Promise<LookUp> {
   if (items.length === 1) {
     return { code, kind: items[0].archived ? 'archived' : 'found', item: items[0] };
   }
-  const problem = barcodeProblem(code);
-  return problem ? { code, kind: 'unusable', problem } : { code, kind: 'unknown' };
+  const own = productCodeIn(code) ?? code;
+  const problem = barcodeProblem(own);
+  return problem ? { code, kind: 'unusable', problem } : { code: own, kind: 'unknown' };
 }
+
+const WORD = /^[\p{L}\p{M}'’&-]+$/u;
 
 /** Whether text that is no item's code was meant as a search, and not sent by a scanner. */
 export async function isSearch(books: Books, text: string): Promise<boolean> {
-  if (isProductCode(text)) {
+  if (isProductCode(text) || productCodeIn(text)) {
     return false;
   }
-  return text.includes(' ') || (await listItems(books, { term: text })).rows.length > 0;
+  const finds = async (filter: ItemFilter) =>
+    (await listItems(books, { term: text, filter })).rows.length > 0;
+  return text.includes(' ') || WORD.test(text) || (await finds('all')) || finds('archived');
 }

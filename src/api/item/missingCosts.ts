@@ -1,13 +1,19 @@
 import { sql } from 'kysely';
+import { z } from 'zod';
 import { write, type Books } from '../books';
 import type { NameCursor } from '../database/fragments';
 import type { Page } from '../database/page';
 import { pageByName } from '../database/pageByName';
 import { fillCosts, planFilling, UNCOSTED } from '../ledger/missingCosts';
 import { Refusal } from '../refusal';
+import { costRule } from '../value/rules';
 import type { Money, UnitCost } from '../value/units';
 import { requireItem } from './findItems';
 import type { Item } from './item';
+
+export const firstCostSchema = z.object({
+  unitCost: costRule.refine(cost => cost !== null, 'Enter a cost'),
+});
 
 /** The items, archived ones too, that have sold from stock with no cost. */
 export function listUncostedItems(

@@ -1,7 +1,19 @@
+import { write, type Books } from '../books';
 import { insertRows } from '../database/bulk';
 import { listOf } from '../database/fragments';
 import type { Db } from '../database/tables';
+import { check } from '../refusal';
+import { nameRule } from '../value/rules';
 import { nameKey } from '../value/text';
+
+/** Each new category takes the next of the theme's colours. */
+export async function nextColour(db: Db): Promise<number> {
+  const last = await db
+    .selectFrom('category')
+    .select(eb => eb.fn.max('colour').as('colour'))
+    .executeTakeFirst();
+  return (last?.colour ?? -1) + 1;
+}
 
 /** Finds categories, products or suppliers by name, adding those that are new. Returns each name's id. */
 export async function ensureNamed(
@@ -21,11 +33,30 @@ export async function ensureNamed(
   };
   const known = await readIds();
   const added = [...wanted].filter(([key]) => !known.has(key));
-  await insertRows(
-    tx,
-    table,
-    added.map(([key, name]) => ({ name, nameKey: key })),
-  );
+  const rows = added.map(([key, name]) => ({ name, nameKey: key }));
+  if (table === 'category' && rows.length > 0) {
+    const first = await nextColour(tx);
+    await insertRows(
+      tx,
+      table,
+      rows.map((row, at) => ({ ...row, colour: first + at })),
+    );
+  } else {
+    await insertRows(tx, table, rows);
+  }
   const ids = added.length > 0 ? await readIds() : known;
   return new Map(names.map(name => [name, ids.get(nameKey(name))!]));
+}
+
+/** What an item can be filed under. */
+export type Group = 'category' | 'supplier';
+
+export function listNamed(books: Books, table: Group): Promise<{ id: number; name: string }[]> {
+  return books.db.selectFrom(table).select(['id', 'name']).orderBy('nameKey').execute();
+}
+
+/** Returns its id, which is the old one if the name is known. */
+export async function addNamed(books: Books, table: Group, text: string): Promise<number> {
+  const name = check(nameRule, text);
+  return (await write(books, tx => ensureNamed(tx, table, [name]))).get(name)!;
 }

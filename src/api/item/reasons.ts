@@ -1,8 +1,9 @@
 import type { Reason } from '../database/tables';
-import { FALL_REASONS, RISE_REASONS } from '../ledger/movements';
+import { adjustment, FALL_REASONS, RISE_REASONS } from '../ledger/movements';
+import { applyMovement, type Stock } from '../ledger/stock';
 import { Refusal } from '../refusal';
 import { dayOf, type Day } from '../value/day';
-import type { Quantity } from '../value/units';
+import { costFor, type Money, type Quantity } from '../value/units';
 
 export function reasonsFor(change: Quantity): readonly Reason[] {
   return change < 0 ? FALL_REASONS : RISE_REASONS;
@@ -25,4 +26,11 @@ export function checkReason(change: Quantity, reason: Reason): Reason {
     throw new Refusal(`Choose why the quantity went ${change < 0 ? 'down' : 'up'}`, 'quantity');
   }
   return reason;
+}
+
+/** What a change of quantity would do to profit, at the cost that `item` is given with. */
+export function profitChangeOf(item: Stock, change: Quantity, reason: Reason, today: Day): Money {
+  const held = { ...item, worth: costFor(item.quantity, item.unitCost) };
+  const move = applyMovement(held, adjustment(held, change, reason), { day: today }, 0);
+  return 0 - move.lost - move.correction;
 }

@@ -5,7 +5,7 @@ import { NEW_UUID } from '../database/uuid';
 import { requirePlan } from '../pro/limits';
 import { check, Refusal } from '../refusal';
 import { alertLowStock, offerAlerts } from './alerts';
-import { hasSales, requireItem } from './findItems';
+import { hasBarcode, hasSales, requireItem } from './findItems';
 import {
   columnsOf,
   fieldsOf,
@@ -17,16 +17,25 @@ import {
 } from './item';
 import { changeItems, insertItems, type StockChoices } from './storeItems';
 
-async function checkBarcodeIsFree(tx: Db, { barcodeKey }: ItemColumns, ownId = 0): Promise<void> {
+/** `item` is the one that is being changed, which may keep the barcode that it has. */
+export async function checkBarcodeIsFree(
+  tx: Db,
+  { barcodeKey }: ItemColumns,
+  item?: Item,
+  field = 'barcode',
+): Promise<void> {
+  if (barcodeKey === null || barcodeKey === item?.barcodeKey) {
+    return;
+  }
   const owner = await tx
     .selectFrom('item')
     .select(['name', 'archived'])
-    .where('barcodeKey', '=', barcodeKey)
-    .where('id', '!=', ownId)
+    .where(hasBarcode(barcodeKey))
+    .where('id', '!=', item?.id ?? 0)
     .executeTakeFirst();
   if (owner) {
     const archived = owner.archived ? ' (archived)' : '';
-    throw new Refusal(`Already used by ${owner.name}${archived}`, 'barcode');
+    throw new Refusal(`Already used by ${owner.name}${archived}`, field);
   }
 }
 
@@ -53,11 +62,23 @@ export async function updateItem(
   const low = await write(books, async tx => {
     const item = await requireItem(tx, id);
     const columns = columnsOf({ ...fieldsOf(item), ...changes });
-    await checkBarcodeIsFree(tx, columns, id);
+    await checkBarcodeIsFree(tx, columns, item);
     return changeItems(tx, [{ ...choices, item, columns }], books.now());
   });
   const asked = changes.lowStockThreshold ? offerAlerts(books) : Promise.resolve();
   asked.then(() => alertLowStock(books, low));
+}
+
+/** Keeps an item's tile at the front of the till. A product's variants share one tile. */
+export async function setPinned(books: Books, id: number, pinned: boolean): Promise<void> {
+  await write(books, async tx => {
+    const { productId } = await requireItem(tx, id);
+    await tx
+      .updateTable('item')
+      .set({ pinned: flag(pinned) })
+      .where(productId === null ? 'id' : 'productId', '=', productId ?? id)
+      .execute();
+  });
 }
 
 async function emptyStock(

@@ -1,4 +1,4 @@
-import { barcodeKey } from '../value/barcode';
+import { barcodeKey, productCodeIn } from '../value/barcode';
 
 /** Longer than the blur of a shaking hand or a refocus, shorter than swapping two products. */
 const GONE_MS = 800;
@@ -12,7 +12,9 @@ export type Sightings = (codes: readonly string[], now: number) => string[];
 export function watchSightings(): Sightings {
   const inView = new Map<string, { frames: number; missingSince: number | null }>();
   return (codes, now) => {
-    const frame = new Map(codes.map(code => [barcodeKey(code), code.trim()]));
+    const frame = new Map(
+      codes.map(code => [barcodeKey(productCodeIn(code) ?? code), code.trim()]),
+    );
     inView.forEach((seen, key) => {
       seen.missingSince = frame.has(key) ? null : (seen.missingSince ?? now);
       if (now - (seen.missingSince ?? now) >= GONE_MS) {

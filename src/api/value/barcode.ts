@@ -44,6 +44,22 @@ export function barcodeKey(barcode: string): string | null {
   return /^\d{12}$/.test(full) ? `0${full}` : full || null;
 }
 
+// A scanner may put the symbology first, as in ]d2, or a group separator.
+const GS1_ELEMENTS = /^(?:\][A-Za-z]\d|\p{Cc})?(?:01|\(01\))(\d{14})(?:$|[\d(\p{Cc}])/u;
+const GS1_LINK = /^https?:\/\/[^?#]*?\/01\/(\d{8}|\d{12,14})(?:$|[/?#])/i;
+const WITH_ADD_ON = /^(97[789]\d{10})[ -]?(?:\d{2}|\d{5})$/;
+
+/**
+ * The product's own code inside a longer one, whose rest changes with the batch or the price:
+ * a GS1 element string, a GS1 Digital Link, or a book's or magazine's code with its add-on.
+ */
+export function productCodeIn(text: string): string | null {
+  const digits = (GS1_ELEMENTS.exec(text) ?? GS1_LINK.exec(text) ?? WITH_ADD_ON.exec(text))?.[1];
+  return digits && hasCheckDigit(digits)
+    ? digits.replace(/^0{6}(?=\d{8}$)|^0(?=\d{13}$)/, '')
+    : null;
+}
+
 /** Why scanned text cannot be an item's barcode, as with a QR code that holds a contact card. */
 export function barcodeProblem(code: string): string | null {
   if (code.length > MAX_BARCODE) {

@@ -42,3 +42,34 @@ export function searchText(name: string, ...others: string[]): string {
 export function searchWords(term: string): string[] {
   return fold(term).split(/\s+/).filter(Boolean).slice(0, MAX_WORDS);
 }
+
+/** What a hurried typist leaves out, or puts in the wrong place. */
+export const JOINERS = [' ', '-', "'"] as const;
+
+export function withoutJoiners(text: string): string {
+  return JOINERS.reduce((rest, joiner) => rest.replaceAll(joiner, ''), text);
+}
+
+/**
+ * The fewest slips (a letter missing, added, wrong, or swapped with the next) that turn `word`
+ * into the start of `text`.
+ */
+export function slipsToStart(word: string, text: string): number {
+  const columns = Math.min(text.length, word.length + 2) + 1;
+  let before: number[] = [];
+  let last = Array.from({ length: columns }, (_, at) => at);
+  for (let i = 1; i <= word.length; i++) {
+    const row = [i];
+    for (let j = 1; j < columns; j++) {
+      const swapped = i > 1 && j > 1 && word[i - 1] === text[j - 2] && word[i - 2] === text[j - 1];
+      row[j] = Math.min(
+        last[j] + 1,
+        row[j - 1] + 1,
+        last[j - 1] + (word[i - 1] === text[j - 1] ? 0 : 1),
+        swapped ? before[j - 2] + 1 : Infinity,
+      );
+    }
+    [before, last] = [last, row];
+  }
+  return Math.min(...last);
+}

@@ -17,11 +17,19 @@ import { ItemRemoval } from './ItemRemoval';
 import { StockKeys } from './StockKeys';
 import { WithItem } from './WithItem';
 
-function ItemForm({ item, barcode = '' }: { item?: ItemDetail; barcode?: string }) {
+function ItemForm({
+  item,
+  name = '',
+  barcode = '',
+}: {
+  item?: ItemDetail;
+  name?: string;
+  barcode?: string;
+}) {
   const form = useForm({
     resolver: zodResolver(item ? itemSchema : newItemSchema),
     // Fields that the owner has not touched follow the books, as when stock is received.
-    values: item ? fieldsOf(item) : { ...BLANK_ITEM, barcode },
+    values: item ? fieldsOf(item) : { ...BLANK_ITEM, name, barcode },
     resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields } = form.formState;
@@ -79,9 +87,17 @@ function ItemForm({ item, barcode = '' }: { item?: ItemDetail; barcode?: string 
   );
 }
 
-export function ItemEditor({ id, barcode }: { id?: number; barcode?: string }): ReactElement {
+export function ItemEditor({
+  id,
+  name,
+  barcode,
+}: {
+  id?: number;
+  name?: string;
+  barcode?: string;
+}): ReactElement {
   return id === undefined ? (
-    <ItemForm barcode={barcode} />
+    <ItemForm name={name} barcode={barcode} />
   ) : (
     <WithItem id={id}>{item => <ItemForm key={item.id} item={item} />}</WithItem>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import type { Item } from '../../api/item/item';
@@ -14,17 +14,22 @@ import { useSave } from '../form/useSave';
 import { buzz } from './buzz';
 import { MissNotice } from './MissNotice';
 import { Scanner } from './Scanner';
+import { useStillMissing } from './useStillMissing';
 
 interface Props {
   term: string;
   placeholder?: string;
   onTerm: (term: string) => void;
   onItem: (item: Item) => void;
+  /** Has first refusal on a code that no item has. Resolves with whether it dealt with it. */
+  onUnknown?: (code: string) => Promise<boolean>;
   /**
    * What the Scanner shows of a sale. With it, the Scanner stays open, every miss waits to be
    * dealt with, and an item that is created for a code goes to `onItem` too.
    */
   basket?: ReactNode;
+  /** Takes a code that was scanned into some other field. */
+  finder?: Ref<{ scan: (code: string) => void }>;
   ref?: Ref<Listener>;
 }
 
@@ -34,7 +39,9 @@ export function ItemFinder({
   placeholder,
   onTerm,
   onItem,
+  onUnknown,
   basket,
+  finder,
   ref,
 }: Props): ReactElement {
   const books = useBooks();
@@ -66,14 +73,27 @@ export function ItemFinder({
   };
   const showFailure = (code: string) =>
     show({ code, kind: 'unusable', problem: "Couldn't look up that code; try again" });
-  const scan = (code: string) => lookUp(books, code).then(show, () => showFailure(code));
+  const offer = async (result: LookUp) => {
+    if (result.kind === 'unknown' && (await onUnknown?.(result.code))) {
+      buzz(true);
+      moveOn(result.code);
+    } else {
+      show(result);
+    }
+  };
+  const scan = (code: string) =>
+    lookUp(books, code)
+      .then(offer)
+      .catch(() => showFailure(code));
+
+  useImperativeHandle(finder, () => ({ scan }));
 
   const enter = async (code: string) => {
     const result = await lookUp(books, code);
     if (result.kind === 'unknown' && (await isSearch(books, code))) {
       onTerm(code);
     } else {
-      show(result);
+      await offer(result);
     }
   };
 
@@ -86,11 +106,11 @@ export function ItemFinder({
     }
   }, [focused]);
 
-  const [miss] = misses;
+  const [miss, ...earlier] = useStillMissing(misses);
   const notice = miss && (
     <MissNotice
       miss={miss}
-      waiting={misses.length - 1}
+      waiting={earlier.length}
       onChoose={item => show({ code: miss.code, kind: item.archived ? 'archived' : 'found', item })}
       onUnarchive={item =>
         save(async () => {

@@ -5,6 +5,8 @@ import type { BadgeProps } from '../ui/Badge';
 import { useFormat } from '../books/business';
 import { ListRow } from '../ui/ListRow';
 
+const NO_SET_PRICE = 'No set price';
+
 export function stockBadge(item: Item): BadgeProps | undefined {
   if (item.archived) {
     return { label: 'Archived', tone: 'neutral' };
@@ -15,8 +17,8 @@ export function stockBadge(item: Item): BadgeProps | undefined {
   return item.low ? { label: 'Low', tone: 'warning' } : undefined;
 }
 
-export function priceText({ salePrice, unit }: Item, format: Format): string {
-  return format.money(salePrice) + (unit && `/${unit}`);
+export function priceText({ salePrice, openPrice, unit }: Item, format: Format): string {
+  return openPrice ? NO_SET_PRICE : format.money(salePrice) + (unit && `/${unit}`);
 }
 
 interface Props {
@@ -35,7 +37,7 @@ export const ItemListRow = memo(function ItemListRow({ item, selected, onOpen }:
       title={item.name}
       detail={item.sku ? `${stock} · ${item.sku}` : stock}
       badge={stockBadge(item)}
-      value={format.money(item.salePrice)}
+      value={item.openPrice ? NO_SET_PRICE : format.money(item.salePrice)}
       valueDetail={item.unit && `per ${item.unit}`}
       selected={selected}
       onPress={() => onOpen(item.id)}

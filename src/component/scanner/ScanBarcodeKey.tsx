@@ -1,24 +1,38 @@
 import { useState, type ReactElement } from 'react';
-import { barcodeProblem } from '../../api/value/barcode';
+import { barcodeProblem, productCodeIn } from '../../api/value/barcode';
 import { Key } from '../ui/Key';
 import { Notice } from '../ui/Notice';
 import { buzz } from './buzz';
 import { Scanner } from './Scanner';
 
 /** A key that reads one barcode for a form. */
-export function ScanBarcodeKey({ onCode }: { onCode: (code: string) => void }): ReactElement {
+export function ScanBarcodeKey({
+  name,
+  onCode,
+}: {
+  name?: string;
+  onCode: (code: string) => void;
+}): ReactElement {
   const [scanning, setScanning] = useState<{ problem?: string } | null>(null);
-  const read = (code: string) => {
+  const read = (scanned: string) => {
+    const code = productCodeIn(scanned) ?? scanned;
     const problem = barcodeProblem(code);
     buzz(!problem);
     setScanning(problem ? { problem } : null);
     if (!problem) {
       onCode(code);
     }
+    return !problem;
   };
   return (
     <>
-      <Key label="Scan barcode" icon="barcode-scan" shape="icon" onPress={() => setScanning({})} />
+      <Key
+        label="Scan barcode"
+        name={name}
+        icon="barcode-scan"
+        shape="icon"
+        onPress={() => setScanning({})}
+      />
       {scanning && (
         <Scanner onCode={read} onClose={() => setScanning(null)}>
           {scanning.problem ? <Notice tone="warning" text={scanning.problem} /> : null}

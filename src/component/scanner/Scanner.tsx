@@ -11,8 +11,8 @@ import { Sheet } from '../screen/Sheet';
 const CameraView = onDemand(async () => (await import('./CameraView')).CameraView);
 
 interface Props {
-  /** Called once for each code that is shown to the camera or typed. */
-  onCode: (code: string) => void;
+  /** Called once for each code that is shown to the camera or typed. False refuses the code. */
+  onCode: (code: string) => unknown;
   onClose: () => void;
   /** What came of the scans, shown under the camera. */
   children: ReactNode;
@@ -25,27 +25,29 @@ export function Scanner({ onCode, onClose, children }: Props): ReactElement {
   useEffect(() => Keyboard.dismiss(), []);
   const enter = (text: string) => {
     setTyped('');
-    if (text.trim()) {
-      onCode(text.trim());
-    }
+    return !text.trim() || onCode(text.trim()) !== false;
   };
   return (
     <Sheet label="Scanner" onClose={onClose}>
       <Screen
         title="Scanner"
-        footer={<Key label="Done" tone="main" shape="large" onPress={onClose} />}
+        footer={
+          <>
+            <SearchField
+              label="Type a code"
+              icon="keyboard-outline"
+              value={typed}
+              onChange={setTyped}
+              onEnter={enter}
+              listening
+              action={<Key label="Enter" onPress={() => enter(typed)} />}
+            />
+            <Key label="Done" tone="main" shape="large" onPress={() => enter(typed) && onClose()} />
+          </>
+        }
       >
         <CameraView onFrame={codes => sightings(codes, Date.now()).forEach(code => onCode(code))} />
         {children}
-        <SearchField
-          label="Type a code"
-          icon="keyboard-outline"
-          value={typed}
-          onChange={setTyped}
-          onEnter={enter}
-          listening
-          action={<Key label="Enter" onPress={() => enter(typed)} />}
-        />
       </Screen>
     </Sheet>
   );

@@ -4,7 +4,9 @@ import { withId, type Area } from '../area';
 
 export type CatalogueRoutes = {
   Items: { filter?: ItemFilter } | undefined;
-  ItemEdit: { id?: number; barcode?: string } | undefined;
+  /** With no `id` it adds an item, starting from a name, a barcode or a copy of another. */
+  ItemEdit: { id?: number; name?: string; barcode?: string; copyOf?: number } | undefined;
+  MissingCosts: undefined;
 };
 
 export const catalogue = {
@@ -13,9 +15,15 @@ export const catalogue = {
     screen: onDemand(async () => (await import('../../component/item/ItemsScreen')).ItemsScreen),
   },
   ItemEdit: {
-    link: withId('item/:id?'),
+    link: withId('item/:id?', { copyOf: Number }),
     screen: onDemand(
       async () => (await import('../../component/item/ItemEditScreen')).ItemEditScreen,
+    ),
+  },
+  MissingCosts: {
+    link: 'missing-costs',
+    screen: onDemand(
+      async () => (await import('../../component/item/MissingCostsScreen')).MissingCostsScreen,
     ),
   },
 } satisfies Area<CatalogueRoutes>;

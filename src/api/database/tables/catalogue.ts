@@ -3,8 +3,10 @@ import type { Money, Quantity, Rate, UnitCost } from '../../value/units';
 import type { Flag, Identified, Instant, Named } from './columns';
 
 export interface CategoryTable extends Named {
-  /** A place in the theme's list of category colours. */
+  /** A place in the theme's list of category colours, which starts again at its end. */
   colour: Generated<number>;
+  /** Offered to items that join it. A sale reads only the item's own. */
+  taxRate: Rate | null;
 }
 
 /** Gathers the items that are its sizes or colours. */

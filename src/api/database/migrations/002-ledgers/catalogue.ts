@@ -1,7 +1,11 @@
 import { fineCost, flag, named, rate, uuid } from './columns';
 
 export const catalogue = [
-  `create table category (${named}, colour integer not null default 0 check (colour >= 0)) strict`,
+  `create table category (
+    ${named},
+    colour integer not null default 0 check (colour >= 0),
+    ${rate('taxRate')}
+  ) strict`,
   `create table product (${named}) strict`,
 
   // Autoincrement, so that a saved cart can never point at another item.
@@ -53,6 +57,8 @@ export const catalogue = [
   'create index itemByName on item (search) where archived = 0',
   'create index itemArchived on item (search) where archived = 1 and deleted = 0',
   'create index itemLow on item (search) where archived = 0 and low = 1',
+  // Not unique: older books may hold two barcodes that differ only in case.
+  'create index itemByBarcode on item (barcodeKey collate nocase) where barcodeKey is not null',
   'create index itemBySku on item (sku collate nocase)',
   'create index itemByCategory on item (categoryId, archived, search) where categoryId is not null',
   'create index itemByProduct on item (productId, variantOrder) where productId is not null',

@@ -1,0 +1,73 @@
+import { memo, useEffect } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { listCategories, type Category } from '../../api/item/categories';
+import { useRead } from '../books/books';
+import { Key } from '../ui/Key';
+import { space } from '../ui/theme';
+import { CategoryKey } from './CategoryKey';
+
+/** Undefined until they have been read. */
+export function useCategories(): Category[] | undefined {
+  return useRead(['categories'], listCategories).data;
+}
+
+interface Props {
+  /** Null is every category. */
+  value: number | null;
+  onChange: (categoryId: number | null) => void;
+  allLabel?: string;
+}
+
+/** One row of keys that narrows a list to a category. A shop with no categories sees nothing. */
+export const CategoryChoices = memo(function CategoryChoices({
+  value,
+  onChange,
+  allLabel = 'All',
+}: Props) {
+  const categories = useCategories()?.filter(category => category.used);
+  const isGone = value !== null && categories?.every(category => category.id !== value);
+  useEffect(() => {
+    if (isGone) {
+      onChange(null);
+    }
+  }, [isGone, onChange]);
+  if (!categories?.length) {
+    return null;
+  }
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Categories"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.keys}
+    >
+      <Key
+        label={allLabel}
+        name="All categories"
+        shape="small"
+        selected={value === null}
+        onPress={() => onChange(null)}
+      />
+      {categories.map(({ id, name, colour }) => (
+        <CategoryKey
+          key={id}
+          label={name}
+          colour={colour}
+          selected={id === value}
+          onPress={() => onChange(id === value ? null : id)}
+          style={styles.key}
+        />
+      ))}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  // It runs to the screen's edges, so that a key cut off there shows that there are more.
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  keys: { gap: space.xs, paddingHorizontal: space.lg },
+  key: { maxWidth: 240 },
+});
