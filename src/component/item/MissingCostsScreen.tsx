@@ -68,7 +68,7 @@ function CostForm({ item }: { item: Item }) {
               ? `Sale price: ${priceText(item, format)}. Enter 0 if it cost you nothing.`
               : 'The cost that the item has now'
           }
-          onSubmitEditing={submit}
+          onSubmitEditing={() => submit()}
         />
       </Panel>
       {filling && <Notice text={filling} />}
