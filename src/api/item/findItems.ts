@@ -1,9 +1,9 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Books } from '../books';
 import { listOf, type NameCursor } from '../database/fragments';
 import type { Page } from '../database/page';
 import { pageByName } from '../database/pageByName';
-import { flag, type Db } from '../database/tables';
+import { flag, type Db, type Tables } from '../database/tables';
 import { Refusal } from '../refusal';
 import { barcodeKey, isProductCode, productCodeIn } from '../value/barcode';
 import type { Item } from './item';
@@ -56,7 +56,10 @@ export interface ItemQuery {
 }
 
 /** The ids and search text of a list's items. A scan of them stays inside an index. */
-export function namesIn(db: Db, { filter = 'all', categoryId = null }: ItemQuery) {
+export function namesIn(
+  db: Db,
+  { filter = 'all', categoryId = null }: ItemQuery,
+): SelectQueryBuilder<Tables, 'item', NameCursor> {
   return db
     .selectFrom('item')
     .select(['id', 'search'])
