@@ -118,7 +118,7 @@ export async function openStoryShop(open: OpenBooks, shop: StepOf<'shop'>): Prom
       customerId: await customerId(step.customer),
       discount: money(step.discount),
       parts: tenders(step),
-      paymentMethod: step.pay.at(-1)?.method ?? 'cash',
+      paymentMethod: 'cash',
       paid: false,
     };
     sales.set(step.id ?? id, await recordSale(books, sale, { sellAnyway: true }));

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { backUp, pickAndCheck, restore, rewrite } from '../../../test/backups/helpers';
+import { backUp, pickAndCheck, restore, rewrite } from '../../../test/backupFiles';
 import { dumpTables, openShop } from '../../../test/shop';
 import { Refusal } from '../refusal';
 import { CUT_OFF, DAMAGED, MAX_BACKUP_BYTES, NEWER, NOT_A_BACKUP, TOO_LARGE } from './format';

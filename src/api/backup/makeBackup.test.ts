@@ -1,6 +1,6 @@
 import { disk } from 'react-native-blob-util';
 import { shareSheet } from 'react-native-share';
-import { backUp, restore } from '../../../test/backups/helpers';
+import { backUp, restore } from '../../../test/backupFiles';
 import { failAtEachStatement, openEmptyBooks, openShop } from '../../../test/shop';
 import { Cancelled } from '../job';
 import { getLastBackup, isBackupDue, snoozeBackupReminder } from './lastBackup';

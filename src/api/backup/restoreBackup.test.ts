@@ -1,5 +1,5 @@
 import { disk } from 'react-native-blob-util';
-import { backUp, pickAndCheck, restore } from '../../../test/backups/helpers';
+import { backUp, pickAndCheck, restore } from '../../../test/backupFiles';
 import { dumpTables, failAtEachStatement, openEmptyBooks, openShop } from '../../../test/shop';
 import { shareInvoice } from '../invoice/shareInvoice';
 import { getPlan, LimitReached } from '../pro/limits';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { recount } from '../../../test/kit/recount';
-import { backUp, pickAndCheck, restore } from '../../../test/backups/helpers';
+import { backUp, pickAndCheck, restore } from '../../../test/backupFiles';
 import { dumpTables, openEmptyBooks, openShop, qty } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
 import { createCustomer, deleteCustomer } from '../customer/customers';
@@ -157,7 +157,7 @@ test("an older backup goes through the database's own migrations", async () => {
 
 // Owners hold files like this one. Never remake it: add another beside it for each new format.
 test('a backup made by the first release restores', async () => {
-  const bytes = readFileSync(join(__dirname, '../../../../test/backups/format-1.backup'));
+  const bytes = readFileSync(join(__dirname, '../../../test/releases/format-1.backup'));
   const { books } = await openEmptyBooks();
   await restore(books, bytes);
 

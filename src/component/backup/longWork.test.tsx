@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import BlobUtil, { disk } from 'react-native-blob-util';
 import { shareSheet } from 'react-native-share';
 import { launchApp } from '../../../test/app';
-import { backUp } from '../../../test/backups/helpers';
+import { backUp } from '../../../test/backupFiles';
 import { openEmptyBooks, openShop } from '../../../test/shop';
 
 beforeEach(() => {

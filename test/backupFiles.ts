@@ -1,8 +1,8 @@
 import { willPick } from '@react-native-documents/picker';
 import { crc32 } from '@exodus/bytes/crc.js';
 import { shareSheet } from 'react-native-share';
-import { makeBackup } from '../../src/api/backup/makeBackup';
-import { checkBackup, restoreBackup } from '../../src/api/backup/restoreBackup';
+import { makeBackup } from '../src/api/backup/makeBackup';
+import { checkBackup, restoreBackup } from '../src/api/backup/restoreBackup';
 
 /** The bytes that the share sheet was given. */
 export async function backUp(books) {

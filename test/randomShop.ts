@@ -1,0 +1,25 @@
+import { BLANK_CUSTOMER, createCustomer } from '../src/api/customer/customers';
+import { EVENT_MIX, happen } from './kit/events';
+import { seeded } from './kit/random';
+import { openShop } from './shop';
+
+const DAY_MS = 86_400_000;
+
+/** A shop with a fine cost, a missing one and a service. `step` makes the next thing happen. */
+export async function openRandomShop(seed) {
+  const shop = await openShop({ pricesIncludeTax: seed % 2 });
+  await shop.addItem({ name: 'Bead', unitCost: 33_333 });
+  await shop.addItem({ name: 'Wine', taxRate: 200_000 });
+  await shop.addItem({ name: 'Sticker', unitCost: null });
+  await shop.addItem({ name: 'Repair', tracked: false });
+  for (const name of ['Café', 'School']) {
+    await createCustomer(shop.books, { ...BLANK_CUSTOMER, name });
+  }
+  const scene = { books: shop.books, random: seeded(seed), items: 4, customers: 2 };
+  async function step() {
+    shop.clock.now += scene.random.pick([0, 0, 0, 1, 9]) * DAY_MS + 1;
+    const kind = scene.random.pick(EVENT_MIX);
+    return { kind, outcome: await happen(kind, scene) };
+  }
+  return { ...shop, random: scene.random, step };
+}
