@@ -3,12 +3,20 @@ import type { Books } from '../books';
 import type { NameCursor } from '../database/fragments';
 import type { Page } from '../database/page';
 import { pageByName } from '../database/pageByName';
-import type { CustomerTable, Db } from '../database/tables';
+import type { CustomerTable, Db, Instant } from '../database/tables';
 import type { Day } from '../value/day';
 import type { Money } from '../value/units';
 
 export type Customer = Selectable<CustomerTable>;
-export type CustomerRow = Pick<Customer, 'id' | 'name' | 'phone' | 'email' | 'search'>;
+export type CustomerRow = Pick<
+  Customer,
+  'id' | 'name' | 'phone' | 'email' | 'address' | 'search'
+> & {
+  /** What they owe. Negative is credit. */
+  balance: Money;
+  /** When they were added, if another customer has the same name and details. */
+  twinAddedAt: Instant | null;
+};
 
 /** What a customer has bought, tax included, less returns, and voided sales left out. */
 export interface Purchases {
@@ -47,7 +55,7 @@ export async function getCustomerDetail(books: Books, id: number): Promise<Custo
   return rows[0] ?? null;
 }
 
-/** Customers in name order whose name, phone or email holds every word of `term`. */
+/** Customers in name order whose name, phone, email or address holds every word of `term`. */
 export function listCustomers(
   books: Books,
   term = '',
@@ -55,7 +63,14 @@ export function listCustomers(
 ): Promise<Page<CustomerRow, NameCursor>> {
   const query = books.db
     .selectFrom('customer')
-    .select(['id', 'name', 'phone', 'email', 'search'])
+    .select(['id', 'name', 'phone', 'email', 'address', 'search'])
+    .select([
+      sql<Money>`(select balance from customerTotal where customerId = customer.id)`.as('balance'),
+      sql<Instant | null>`(select customer.createdAt from customer as twin
+        where twin.deleted = 0 and twin.search = customer.search and twin.id <> customer.id)`.as(
+        'twinAddedAt',
+      ),
+    ])
     .where('deleted', '=', 0);
   return pageByName(query, term, cursor);
 }

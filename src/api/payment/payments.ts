@@ -11,10 +11,12 @@ import {
   type Payer,
 } from '../ledger/money';
 import { check, Refusal } from '../refusal';
-import { requireSale } from '../sale/findSales';
+import { requireSale, type Payment } from '../sale/findSales';
 import { dayOf } from '../value/day';
 import { amountRule, dayRule, requestIdRule } from '../value/rules';
 import type { Money } from '../value/units';
+import { checkNotFuture } from './drawer';
+import { findPayment } from './findPayments';
 
 export const paymentSchema = z.object({
   id: requestIdRule,
@@ -44,13 +46,23 @@ async function payerOfSale(tx: Db, saleId: number, amount: Money): Promise<Payer
 }
 
 async function payerOfAccount(tx: Db, customerId: number | null, amount: Money): Promise<Payer> {
-  if (customerId === null || !(await findCustomer(tx, customerId))) {
-    throw new Refusal('Choose a customer');
+  const balance = customerId === null ? 0 : await readBalance(tx, customerId);
+  // A deleted customer can still settle up, but gets no new credit.
+  if (
+    customerId === null ||
+    (amount > balance && amount > 0 && !(await findCustomer(tx, customerId)))
+  ) {
+    throw new Refusal(balance > 0 ? 'That is more than they owe' : 'Choose a customer');
   }
-  if (amount < 0 && amount < (await readBalance(tx, customerId))) {
+  if (amount < 0 && amount < balance) {
     throw new Refusal('That is more than their credit', 'amount');
   }
   return { saleId: null, customerId };
+}
+
+async function isSaved(tx: Db, uuid: string): Promise<boolean> {
+  const saved = tx.selectFrom('payment').select('id').where('uuid', '=', uuid);
+  return (await saved.executeTakeFirst()) !== undefined;
 }
 
 async function storePayment(
@@ -58,13 +70,11 @@ async function storePayment(
   { id, saleId, customerId, refund, ...payment }: PaymentFields,
   now: number,
 ): Promise<void> {
-  if (await tx.selectFrom('payment').select('id').where('uuid', '=', id).executeTakeFirst()) {
+  if (await isSaved(tx, id)) {
     return;
   }
   const [amount, day] = [refund ? -payment.amount : payment.amount, payment.day ?? dayOf(now)];
-  if (day > dayOf(now)) {
-    throw new Refusal("Can't be in the future", 'day');
-  }
+  checkNotFuture(day, now);
   const payer =
     saleId === null
       ? await payerOfAccount(tx, customerId, amount)
@@ -79,17 +89,65 @@ export async function takePayment(books: Books, input: PaymentInput): Promise<vo
   await write(books, tx => storePayment(tx, payment, books.now()));
 }
 
+async function requirePayment(tx: Db, id: number): Promise<Payment> {
+  const payment = await findPayment(tx, id);
+  if (!payment) {
+    throw new Refusal('There is no such payment');
+  }
+  return payment;
+}
+
+/** A payment that grows must be one that could be taken now. A return fixed its refund's amount. */
+async function checkCorrection(tx: Db, old: Payment, amount: Money): Promise<void> {
+  if (old.cancelledAt !== null) {
+    throw new Refusal('This payment has already been cancelled or corrected');
+  }
+  const more = amount - old.amount;
+  if (old.saleId !== null && old.amount < 0 && more !== 0) {
+    throw new Refusal('To refund another amount, void the return and enter it again', 'amount');
+  }
+  if (Math.abs(amount) <= Math.abs(old.amount)) {
+    return;
+  }
+  if (old.saleId === null) {
+    await payerOfAccount(tx, old.customerId, more);
+    return;
+  }
+  const { owed, fromAccount } = await requireSale(tx, old.saleId);
+  if (more > owed + fromAccount) {
+    throw new Refusal('That is more than is left to pay', 'amount');
+  }
+}
+
+/** Cancels a payment and records another in its place. Both stay on record. A repeat saves nothing. */
+export async function correctPayment(
+  books: Books,
+  paymentId: number,
+  input: PaymentInput,
+): Promise<void> {
+  const { id: uuid, method, ...fields } = check(paymentSchema, input);
+  await write(books, async tx => {
+    const old = await requirePayment(tx, paymentId);
+    const [amount, day] = [Math.sign(old.amount) * fields.amount, fields.day ?? old.day];
+    if (
+      (amount === old.amount && day === old.day && method === old.method) ||
+      (await isSaved(tx, uuid))
+    ) {
+      return;
+    }
+    const now = books.now();
+    checkNotFuture(day, now);
+    await checkCorrection(tx, old, amount);
+    await cancelPayments(tx, { id: paymentId }, now);
+    await postPayments(tx, old, [{ uuid, method, amount, day, correctsId: paymentId }], now);
+    await settle(tx, old);
+  });
+}
+
 /** The payment stays on record as cancelled. */
 export async function cancelPayment(books: Books, id: number): Promise<void> {
   await write(books, async tx => {
-    const payer = await tx
-      .selectFrom('payment')
-      .select(['saleId', 'customerId'])
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (!payer) {
-      throw new Refusal('There is no such payment');
-    }
+    const payer = await requirePayment(tx, id);
     await cancelPayments(tx, { id }, books.now());
     await settle(tx, payer);
   });

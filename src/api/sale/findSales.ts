@@ -1,6 +1,6 @@
 import { sql, type Selectable } from 'kysely';
 import { read, type Books } from '../books';
-import type { Db, PaymentTable, SaleLineTable, SaleTable } from '../database/tables';
+import type { Db, Flag, PaymentTable, SaleLineTable, SaleTable } from '../database/tables';
 import { Refusal } from '../refusal';
 import type { Day } from '../value/day';
 import type { Money, Quantity, UnitCost } from '../value/units';
@@ -29,7 +29,10 @@ export type SaleLine = Selectable<SaleLineTable> & {
   returned: Returned;
 };
 
-export type Payment = Selectable<PaymentTable>;
+export type Payment = Selectable<PaymentTable> & {
+  /** It was cancelled by the payment that corrects it. */
+  corrected: Flag;
+};
 
 export type SaleDetail = Sale & {
   lines: SaleLine[];
@@ -37,6 +40,12 @@ export type SaleDetail = Sale & {
   payments: Payment[];
   /** Those that are not void. */
   returns: Pick<Sale, 'id' | 'number' | 'day' | 'total'>[];
+  /** What money on the customer's account has paid of it. */
+  fromAccount: Money;
+  /** The number of the sale that a return came from. */
+  returnOfNumber: string | null;
+  /** The return that was saved with it, and the cash that this refunded. */
+  exchange: { id: number; number: string; cash: Money } | null;
 };
 
 const NOTHING: Returned = { quantity: 0, paid: 0, tax: 0, lineCost: 0, lineTotal: 0 };
@@ -44,6 +53,24 @@ const NOTHING: Returned = { quantity: 0, paid: 0, tax: 0, lineCost: 0, lineTotal
 export const CUSTOMER_NAME = sql<
   string | null
 >`(select name from customer where id = sale.customerId)`.as('customerName');
+
+export const CORRECTED = sql<Flag>`iif(cancelledAt is null, 0,
+  exists (select 1 from payment as later where correctsId = payment.id))`.as('corrected');
+
+const LINKS = [
+  sql<Money>`coalesce((select due - owed from debt where saleId = sale.id), 0)`.as('fromAccount'),
+  sql<string | null>`(select number from sale as sold where sold.id = sale.returnOf)`.as(
+    'returnOfNumber',
+  ),
+] as const;
+
+async function readExchange(db: Db, id: number): Promise<SaleDetail['exchange']> {
+  const { rows } = await sql<NonNullable<SaleDetail['exchange']>>`select id, number,
+      (select coalesce(-sum(amount), 0) from payment indexed by paymentBySale
+        where saleId = sale.id and method = 'cash' and cancelledAt is null) as cash
+    from sale where id = ${id}`.execute(db);
+  return rows[0];
+}
 
 async function readReturned(db: Db, id: number): Promise<Map<number, Returned>> {
   // A damaged custom amount books no cost, yet has had its share.
@@ -60,7 +87,7 @@ export async function readSale(db: Db, id: number): Promise<SaleDetail | null> {
   const sale = await db
     .selectFrom('sale')
     .selectAll()
-    .select([CUSTOMER_NAME, PAID_ON, ...STANDING])
+    .select([CUSTOMER_NAME, PAID_ON, ...STANDING, ...LINKS])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!sale) {
@@ -80,6 +107,7 @@ export async function readSale(db: Db, id: number): Promise<SaleDetail | null> {
   const payments = await db
     .selectFrom('payment')
     .selectAll()
+    .select(CORRECTED)
     .where('saleId', '=', id)
     .orderBy('id')
     .execute();
@@ -95,6 +123,7 @@ export async function readSale(db: Db, id: number): Promise<SaleDetail | null> {
     ...sale,
     payments,
     returns,
+    exchange: sale.exchangeId === null ? null : await readExchange(db, sale.exchangeId),
     lines: lines.map(line => ({ ...line, returned: returned?.get(line.position) ?? NOTHING })),
   };
 }

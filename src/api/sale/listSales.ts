@@ -1,24 +1,29 @@
 import { sql } from 'kysely';
-import type { Books } from '../books';
-import { during, total } from '../database/fragments';
+import { read, type Books } from '../books';
+import { during, listOf, total } from '../database/fragments';
 import { PAGE_SIZE, toPage, type Page } from '../database/page';
 import type { Db } from '../database/tables';
-import { ALL_DAYS, inOrder, type DayRange } from '../value/day';
-import type { Money } from '../value/units';
+import { ALL_DAYS, inOrder } from '../value/day';
+import type { Money, Quantity } from '../value/units';
 import { CUSTOMER_NAME, type Sale } from './findSales';
+import { searchSales, type SaleFilter } from './searchSales';
 import { STANDING } from './status';
 
-const ROW = ['id', 'kind', 'number', 'day', 'soldAt', 'total', 'profit'] as const;
+const ROW = ['id', 'kind', 'number', 'day', 'soldAt', 'total', 'profit', 'dueDay'] as const;
 
-export type SaleRow = Pick<Sale, 'customerName' | 'status' | 'owed' | (typeof ROW)[number]>;
+export type SaleRow = Pick<Sale, 'customerName' | 'status' | 'owed' | (typeof ROW)[number]> & {
+  /** Its first lines, and one more than are named if there are more. */
+  sold: [name: string, quantity: Quantity, unit: string][];
+};
 export type SaleCursor = Pick<Sale, 'day' | 'soldAt' | 'id'>;
 
-export interface SaleFilter {
-  range?: DayRange;
-  customerId?: number | null;
-  /** Only those with something left to pay. */
-  unpaid?: boolean;
-}
+/** How many lines a row names. */
+export const NAMED_LINES = 3;
+
+const SOLD = sql<string>`(select json_group_array(json_array(itemName, abs(quantity), unit))
+  from (select * from saleLine where saleId = sale.id order by position limit ${sql.lit(NAMED_LINES + 1)}))`.as(
+  'sold',
+);
 
 const DEBTS = sql`(select saleId as id, customerId, day, soldAt, owed from debt where owed > 0)`;
 
@@ -27,25 +32,38 @@ function matching({ range = ALL_DAYS, customerId, unpaid }: SaleFilter) {
     ${customerId ? sql`and customerId = ${customerId}` : sql``}`;
 }
 
-/** Sales and returns, newest first, voided ones included. */
-export async function listSales(
+const NEWEST_FIRST = sql`day desc, soldAt desc, id desc`;
+
+function pageByDay(filter: SaleFilter, cursor: SaleCursor | null) {
+  const range = inOrder(filter.range ?? ALL_DAYS);
+  // The range ends at the cursor, so the index is entered there whichever bound SQLite picks.
+  return sql<number>`(select id from ${matching({ ...filter, range: { ...range, to: cursor?.day ?? range.to } })}
+    ${cursor ? sql`and (day, soldAt, id) < (${cursor.day}, ${cursor.soldAt}, ${cursor.id})` : sql``}
+    order by ${NEWEST_FIRST} limit ${PAGE_SIZE})`;
+}
+
+/** Sales and returns, newest first, voided ones included. A search lists the last entered first. */
+export function listSales(
   books: Books,
   filter: SaleFilter = {},
   cursor: SaleCursor | null = null,
 ): Promise<Page<SaleRow, SaleCursor>> {
-  const range = inOrder(filter.range ?? ALL_DAYS);
-  const newestFirst = sql`day desc, soldAt desc, id desc`;
-  // The range ends at the cursor, so the index is entered there whichever bound SQLite picks.
-  const page = sql<number>`(select id from ${matching({ ...filter, range: { ...range, to: cursor?.day ?? range.to } })}
-    ${cursor ? sql`and (day, soldAt, id) < (${cursor.day}, ${cursor.soldAt}, ${cursor.id})` : sql``}
-    order by ${newestFirst} limit ${PAGE_SIZE})`;
-  const rows = await books.db
-    .selectFrom('sale')
-    .select([...ROW, CUSTOMER_NAME, ...STANDING])
-    .where('id', 'in', page)
-    .orderBy(newestFirst)
-    .execute();
-  return toPage(rows, ({ day, soldAt, id }) => ({ day, soldAt, id }));
+  return read(books, async db => {
+    const found =
+      filter.term?.trim() || filter.method
+        ? await searchSales(db, filter, cursor?.id ?? null)
+        : null;
+    const rows = await db
+      .selectFrom('sale')
+      .select([...ROW, CUSTOMER_NAME, SOLD, ...STANDING])
+      .where('id', 'in', found ? listOf(found) : pageByDay(filter, cursor))
+      .orderBy(found ? sql`id desc` : NEWEST_FIRST)
+      .execute();
+    return toPage(
+      rows.map(row => ({ ...row, sold: JSON.parse(row.sold) as SaleRow['sold'] })),
+      ({ day, soldAt, id }) => ({ day, soldAt, id }),
+    );
+  });
 }
 
 interface SalesSum {
@@ -63,7 +81,10 @@ async function sumCustomersSales(db: Db, filter: SaleFilter): Promise<SalesSum> 
   return rows[0];
 }
 
-/** How many sales the filter holds, and their total less returns, or what is left to pay on them. */
+/**
+ * How many sales the filter holds, and their total less returns, or what is left to pay on them.
+ * The filter's term and method play no part.
+ */
 export async function sumSales({ db }: Books, filter: SaleFilter = {}): Promise<SalesSum> {
   if (filter.customerId) {
     return sumCustomersSales(db, filter);

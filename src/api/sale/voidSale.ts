@@ -6,7 +6,7 @@ import { alertLowStock } from '../item/alerts';
 import { cancelPayments, settle } from '../ledger/money';
 import { comingBack, costComingBack } from '../ledger/movements';
 import { readPastMoves, reversal } from '../ledger/reversal';
-import { openStock, type StockLedger } from '../ledger/stock';
+import { openStock, type Stock, type StockLedger } from '../ledger/stock';
 import { Refusal } from '../refusal';
 import { requireSale, type SaleDetail } from './findSales';
 
@@ -45,26 +45,27 @@ async function takeBackOut(tx: Db, { id }: SaleDetail, stock: StockLedger): Prom
   }
 }
 
+/** Voids inside the caller's transaction, once. Returns the items that this leaves low. */
+export async function storeVoid(tx: Db, sale: SaleDetail, now: number): Promise<Stock[]> {
+  if (sale.status === 'void') {
+    return [];
+  }
+  await markVoid(tx, sale, now);
+  const stock = await openStock(
+    tx,
+    sale.lines.map(line => line.itemId),
+    now,
+  );
+  if (sale.kind === 'sale') {
+    putBack(sale, stock);
+  } else {
+    await takeBackOut(tx, sale, stock);
+  }
+  return stock.save();
+}
+
 /** Voids a sale or a return, once. Its stock moves back on its own day. */
 export async function voidSale(books: Books, id: number): Promise<void> {
-  const low = await write(books, async tx => {
-    const sale = await requireSale(tx, id);
-    if (sale.status === 'void') {
-      return [];
-    }
-    const now = books.now();
-    await markVoid(tx, sale, now);
-    const stock = await openStock(
-      tx,
-      sale.lines.map(line => line.itemId),
-      now,
-    );
-    if (sale.kind === 'sale') {
-      putBack(sale, stock);
-    } else {
-      await takeBackOut(tx, sale, stock);
-    }
-    return stock.save();
-  });
+  const low = await write(books, async tx => storeVoid(tx, await requireSale(tx, id), books.now()));
   alertLowStock(books, low);
 }

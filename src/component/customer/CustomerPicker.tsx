@@ -1,17 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CustomerInput } from '../../api/customer/customers';
 import { customerLabel } from '../../api/customer/label';
 import { getCustomer } from '../../api/customer/findCustomers';
 import { useRead } from '../books/books';
 import { Icon } from '../ui/Icon';
 import { Key } from '../ui/Key';
 import { Row } from '../ui/Layout';
-import { Sheet } from '../screen/Sheet';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
-import { CustomerForm } from './CustomerForm';
-import { CustomerList } from './CustomerList';
+import { CustomerSheet } from './CustomerSheet';
 
 const TITLE = 'Choose customer';
 
@@ -22,20 +19,6 @@ interface Props {
   canAdd?: boolean;
   /** What the key says while nobody is chosen. */
   none?: string;
-}
-
-function Chooser({ value, onChange, canAdd }: Props) {
-  const [draft, setDraft] = useState<Partial<CustomerInput>>();
-  return draft ? (
-    <CustomerForm draft={draft} saveLabel="Save customer" onSaved={onChange} />
-  ) : (
-    <CustomerList
-      title={TITLE}
-      selected={value}
-      onOpen={onChange}
-      onAdd={canAdd ? setDraft : undefined}
-    />
-  );
 }
 
 function Chosen({ id, onPress }: { id: number; onPress: () => void }) {
@@ -85,9 +68,13 @@ export function CustomerPicker({ value, onChange, canAdd, none = TITLE }: Props)
         )}
       </Row>
       {picking && (
-        <Sheet label={TITLE} onClose={() => setPicking(false)}>
-          <Chooser value={value} onChange={pick} canAdd={canAdd} />
-        </Sheet>
+        <CustomerSheet
+          title={TITLE}
+          value={value}
+          onChange={pick}
+          onClose={() => setPicking(false)}
+          canAdd={canAdd}
+        />
       )}
     </>
   );

@@ -24,6 +24,7 @@ export const money = [
   'create index paymentBySale on payment (saleId) where saleId is not null',
   'create index paymentByCustomer on payment (customerId, day) where customerId is not null',
   'create index paymentByMethod on payment (method, saleId)',
+  'create index paymentCorrecting on payment (correctsId) where correctsId is not null',
   'create index paymentByDay on payment (day)',
 
   `create table cashMove (

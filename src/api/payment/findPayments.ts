@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import type { Books } from '../books';
+import { PAGE_SIZE, toPage, type Page } from '../database/page';
+import type { Db } from '../database/tables';
+import { CORRECTED, type Payment } from '../sale/findSales';
+
+/** `number` is its sale's or return's, and null for money on account. */
+export type ListedPayment = Payment & { number: string | null };
+export type PaymentCursor = Pick<Payment, 'day' | 'id'>;
+
+const selectPayments = (db: Db) =>
+  db
+    .selectFrom('payment')
+    .selectAll()
+    .select([
+      CORRECTED,
+      sql<string | null>`(select number from sale where id = saleId)`.as('number'),
+    ]);
+
+export async function findPayment(db: Db, id: number): Promise<ListedPayment | null> {
+  return (await selectPayments(db).where('id', '=', id).executeTakeFirst()) ?? null;
+}
+
+/** All that a customer has paid and had back, newest first, cancelled payments included. */
+export async function listPayments(
+  { db }: Books,
+  customerId: number,
+  cursor: PaymentCursor | null = null,
+): Promise<Page<ListedPayment, PaymentCursor>> {
+  const rows = await selectPayments(db)
+    .where('customerId', '=', customerId)
+    .where(cursor ? sql<boolean>`(day, id) < (${cursor.day}, ${cursor.id})` : sql<boolean>`true`)
+    .orderBy(sql`day desc, id desc`)
+    .limit(PAGE_SIZE)
+    .execute();
+  return toPage(rows, ({ day, id }) => ({ day, id }));
+}

@@ -1,0 +1,86 @@
+import { read, write, type Books } from '../books';
+import { insertRows } from '../database/bulk';
+import { listOf } from '../database/fragments';
+import { alertLowStock } from '../item/alerts';
+import { requireSale, type Payment, type SaleDetail } from '../sale/findSales';
+import { checkVoidable, storeVoid } from '../sale/voidSale';
+import { dayOf, type Day } from '../value/day';
+import { sum } from '../value/exact';
+import type { Money } from '../value/units';
+
+/** What voiding a sale or a return would do, so that the owner is asked a true question. */
+export interface VoidEffects {
+  /** How many of its lines would move stock, and how many of its items' lines would not. */
+  moving: number;
+  still: number;
+  /** It changes the figures of a month that has ended. */
+  pastMonth: boolean;
+  /** Its own payments, which are cancelled. Negative for a return's refunds. */
+  paid: Money;
+  /** What money on the customer's account has paid of it. That stays theirs. */
+  fromAccount: Money;
+  /** The part of `paid` that was cash, on a day before today. */
+  earlierCash: Money;
+  /** The days that were counted with its cash in the drawer. */
+  closedDays: Day[];
+}
+
+const standing = (sale: SaleDetail) => sale.payments.filter(paid => paid.cancelledAt === null);
+const cashOf = (sale: SaleDetail) => standing(sale).filter(paid => paid.method === 'cash');
+const totalOf = (payments: readonly Payment[]) => sum(payments.map(paid => paid.amount));
+
+/** Refuses if it cannot be voided. */
+export function readVoidEffects(books: Books, id: number): Promise<VoidEffects> {
+  return read(books, async db => {
+    const sale = await requireSale(db, id);
+    checkVoidable(sale);
+    const today = dayOf(books.now());
+    const goods = sale.lines.filter(line => line.itemId !== null);
+    const tracked = await db
+      .selectFrom('item')
+      .select('id')
+      .where('id', 'in', listOf(goods.map(line => line.itemId ?? 0)))
+      .where('tracked', '=', 1)
+      .execute();
+    const stocked = new Set<number | null>(tracked.map(item => item.id));
+    const moving = goods.filter(
+      line => line.move !== null && !line.damaged && stocked.has(line.itemId),
+    ).length;
+    const closed = await db
+      .selectFrom('cashUp')
+      .select('day')
+      .where('day', 'in', listOf(cashOf(sale).map(paid => paid.day)))
+      .where('createdAt', '>=', sale.createdAt)
+      .execute();
+    return {
+      moving,
+      still: goods.length - moving,
+      pastMonth: sale.day.slice(0, 7) < today.slice(0, 7),
+      paid: totalOf(standing(sale)),
+      fromAccount: sale.fromAccount,
+      earlierCash: totalOf(cashOf(sale).filter(paid => paid.day < today)),
+      closedDays: closed.map(count => count.day),
+    };
+  });
+}
+
+/**
+ * Voids a sale whose cash was taken on an earlier day and is handed back today. The cash stays in
+ * that day's drawer and leaves today's, so that neither count shows a false difference.
+ */
+export async function voidWithCash(books: Books, id: number): Promise<void> {
+  const low = await write(books, async tx => {
+    const sale = await requireSale(tx, id);
+    const createdAt = books.now();
+    const today = dayOf(createdAt);
+    const moves = cashOf(sale)
+      .filter(paid => paid.day < today)
+      .flatMap(({ day, amount }) => [
+        { day, amount, saleId: id, createdAt },
+        { day: today, amount: -amount, saleId: id, createdAt },
+      ]);
+    await insertRows(tx, 'cashMove', moves);
+    return storeVoid(tx, sale, createdAt);
+  });
+  alertLowStock(books, low);
+}

@@ -1,0 +1,166 @@
+import { sql, type RawBuilder } from 'kysely';
+import { during } from '../database/fragments';
+import { PAGE_SIZE } from '../database/page';
+import type { Db, PaymentMethod } from '../database/tables';
+import { ALL_DAYS, type DayRange } from '../value/day';
+import { fold, searchWords } from '../value/search';
+import type { Money } from '../value/units';
+
+// Found sales are in the order they were entered, which every index ends in. So each way of
+// matching reads only its own newest page, however many sales it could match.
+
+export interface SaleFilter {
+  range?: DayRange;
+  customerId?: number | null;
+  /** Only those with something left to pay. */
+  unpaid?: boolean;
+  /** Only those that it paid or refunded, in whole or part. */
+  method?: PaymentMethod;
+  /** A number, or words that one item, one custom amount or the customer holds. */
+  term?: string;
+  /** `term` read as money, if it can be. It finds totals too. */
+  amount?: Money | null;
+}
+
+type Sql = RawBuilder<unknown>;
+
+/** A term so common that these hold a page of it is not looked for in the whole catalogue. */
+const RECENT = 400;
+const NUMBER_DIGITS = 4;
+const PREFIX = sql`rtrim(number, '0123456789')`;
+
+const all = (tests: readonly Sql[]) => sql.join([sql`true`, ...tests], sql` and `);
+const holds = (words: readonly string[]) => all(words.map(word => sql`instr(search, ${word})`));
+
+/** A custom amount has no folded text, and GLOB is how SQLite ignores case outside ASCII. */
+function anyCase(word: string): string {
+  const letters = [...word].map(char => {
+    const cases = [char.toLowerCase(), char.toUpperCase()];
+    return cases[0] !== cases[1] || '*?['.includes(char) ? `[${cases.join('')}]` : char;
+  });
+  return `*${letters.join('')}*`;
+}
+
+/** `42`, `inv 42` and `INV-0042` all name INV-0042, under any prefix that has been used. */
+async function findNumbered(db: Db, term: string): Promise<number[]> {
+  const [, lead, digits] = /^(.*?)(\d+)$/s.exec(fold(term).trim()) ?? [];
+  if (!digits) {
+    return [];
+  }
+  const bare = (text: string) => text.replace(/[\s#./_-]/g, '');
+  const { rows: used } = await sql<{ prefix: string }>`with recursive used(prefix) as (
+      select min(${PREFIX}) from sale
+      union all select (select min(${PREFIX}) from sale where ${PREFIX} > prefix)
+      from used where prefix is not null)
+    select prefix from used where prefix is not null`.execute(db);
+  const numbers = used
+    .filter(({ prefix }) => bare(fold(prefix)).includes(bare(lead)))
+    .map(({ prefix }) => [prefix, prefix + digits.padStart(NUMBER_DIGITS, '0')]);
+  const { rows } = await sql<{ id: number }>`select sale.id
+    from (select value ->> 0 as prefix, value ->> 1 as wanted from json_each(${JSON.stringify(numbers)}))
+    cross join sale on ${PREFIX} = +prefix and length(number) = length(wanted) and number = wanted`.execute(
+    db,
+  );
+  return rows.map(row => row.id);
+}
+
+const paidBy = (method: PaymentMethod) => sql`method = ${method} and (cancelledAt is null
+  or cancelledAt = (select voidedAt from sale where id = payment.saleId))`;
+
+/** What the filter asks of a row of `sale`, apart from its term. */
+function narrowing({ range, customerId, unpaid, method }: SaleFilter): Sql[] {
+  return [
+    range && during(range),
+    customerId ? sql`customerId = ${customerId}` : undefined,
+    unpaid ? sql`(select owed from debt where saleId = sale.id) > 0` : undefined,
+    method
+      ? sql`exists (select 1 from payment indexed by paymentBySale
+          where saleId = sale.id and ${paidBy(method)})`
+      : undefined,
+  ].filter(test => test !== undefined);
+}
+
+/** The lowest and highest ids that are worth reading. */
+async function spanOf(db: Db, { range, customerId, unpaid }: SaleFilter, before: number | null) {
+  const { rows } = await (
+    range || customerId || unpaid
+      ? sql<Record<'low' | 'high', number | null>>`select min(id) as low, max(id) as high
+        from ${unpaid ? sql`(select saleId as id, * from debt where owed > 0)` : sql`sale`}
+        where ${during(range ?? ALL_DAYS)} ${customerId ? sql`and customerId = ${customerId}` : sql``}`
+      : sql<Record<'low' | 'high', number | null>>`select 0 as low, max(id) as high from sale`
+  ).execute(db);
+  const [{ low, high }] = rows;
+  return { low: low ?? 0, high: Math.min(high ?? 0, (before ?? Infinity) - 1) };
+}
+
+/** The ids of a page of the sales that match, last entered first, from below the id `before`. */
+export async function searchSales(
+  db: Db,
+  asked: SaleFilter,
+  before: number | null,
+): Promise<number[]> {
+  const allTime = asked.range?.from === ALL_DAYS.from && asked.range.to === ALL_DAYS.to;
+  const filter = allTime ? { ...asked, range: undefined } : asked;
+  const { term = '', amount, method } = filter;
+  const words = searchWords(term);
+  const { low, high } = await spanOf(db, filter, before);
+  const tests = narrowing(filter);
+
+  /** A page of `table`, whose `column` is a sale's id. */
+  const newest = (table: Sql, column: 'id' | 'saleId', where: Sql, from = low) => {
+    const id = sql.ref(`found.${column}`);
+    const passes = sql`(select 1 from sale where sale.id = ${id} and ${all(tests)})`;
+    return sql`select * from (select distinct ${id} as id from ${table}
+      where ${id} between ${from} and ${high} and ${where} ${tests.length > 0 ? sql`and ${passes}` : sql``}
+      order by ${id} desc limit ${PAGE_SIZE})`;
+  };
+  const merged = async (pages: Sql[]) => {
+    const { rows } = await sql<{ id: number }>`${sql.join(pages, sql` union `)}
+      order by id desc limit ${PAGE_SIZE}`.execute(db);
+    return rows.map(row => row.id);
+  };
+  const sales = sql`sale as found`;
+  if (words.length === 0) {
+    const payments = sql`(select saleId from payment where ${paidBy(method ?? '')}) as found`;
+    return merged([
+      method ? newest(payments, 'saleId', sql`true`) : newest(sales, 'id', sql`true`),
+    ]);
+  }
+
+  const typed = term.trim().split(/\s+/).slice(0, words.length);
+  const custom = all(typed.map(word => sql`itemName || ' ' || description glob ${anyCase(word)}`));
+  const numbered = await findNumbered(db, term);
+  const exact = [
+    ...numbered.map(id => sql`id = ${id}`),
+    ...(amount ? [sql`total = ${amount}`, sql`total = ${-amount}`] : []),
+  ];
+  const named = [
+    sql`(select ${holds(words)} from customer where id = found.customerId)`,
+    sql`exists (select 1 from saleLine where saleId = found.id and
+      iif(itemId is null, ${custom}, (select ${holds(words)} from item where id = itemId)))`,
+  ];
+  const anyOf = sql`(${sql.join([...exact, ...named], sql` or `)})`;
+  const notIndexed = sql`sale as found not indexed`;
+  const recent = await merged([newest(notIndexed, 'id', anyOf, Math.max(low, high - RECENT))]);
+  if (recent.length === PAGE_SIZE || high - RECENT <= low) {
+    return recent;
+  }
+  return merged([
+    ...exact.map(test => newest(sales, 'id', test)),
+    newest(
+      sql`sale as found indexed by saleByCustomer`,
+      'id',
+      sql`customerId in (select id from customer where deleted = 0 and ${holds(words)})`,
+    ),
+    newest(
+      sql`saleLine as found indexed by saleLineByItem`,
+      'saleId',
+      sql`itemId in (select id from item where ${holds(words)})`,
+    ),
+    newest(
+      sql`saleLine as found indexed by saleLineCustom`,
+      'saleId',
+      sql`itemId is null and ${custom}`,
+    ),
+  ]);
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import type { CustomerInput } from '../../api/customer/customers';
+import { Sheet } from '../screen/Sheet';
+import { Key } from '../ui/Key';
+import { CustomerForm } from './CustomerForm';
+import { CustomerList } from './CustomerList';
+
+interface Props {
+  title: string;
+  value: number | null;
+  onChange: (id: number | null) => void;
+  onClose: () => void;
+  /** Offers to add a customer on the spot. */
+  canAdd?: boolean;
+  /** The label of a key that chooses nobody. */
+  skip?: string;
+}
+
+function Chooser({ title, value, onChange, canAdd, skip }: Props) {
+  const [draft, setDraft] = useState<Partial<CustomerInput>>();
+  return draft ? (
+    <CustomerForm draft={draft} saveLabel="Save customer" onSaved={onChange} />
+  ) : (
+    <CustomerList
+      title={title}
+      selected={value}
+      onOpen={onChange}
+      onAdd={canAdd ? setDraft : undefined}
+      otherKey={
+        skip ? <Key label={skip} shape="large" onPress={() => onChange(null)} /> : undefined
+      }
+    />
+  );
+}
+
+/** Chooses a customer. It stays open until its owner stops showing it. */
+export function CustomerSheet(props: Props): ReactElement {
+  return (
+    <Sheet label={props.title} onClose={props.onClose}>
+      <Chooser {...props} />
+    </Sheet>
+  );
+}
