@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { write, type Books } from '../books';
+import { listOf } from '../database/fragments';
+import type { Db } from '../database/tables';
 import { check, Refusal } from '../refusal';
 import { emailRule, MAX_NOTES, nameRule, textRule } from '../value/rules';
 import { searchText } from '../value/search';
@@ -64,13 +66,15 @@ export async function updateCustomer(
   });
 }
 
+const erase = (tx: Db) =>
+  tx.updateTable('customer').set({ ...BLANK_CUSTOMER, search: '', deleted: 1 });
+
+/** Deletes customers inside the caller's transaction. */
+export async function eraseCustomers(tx: Db, uuids: readonly string[]): Promise<void> {
+  await erase(tx).where('uuid', 'in', listOf(uuids)).execute();
+}
+
 /** Wipes all that is known of a customer. Their sales stay, and issued invoices keep their copy. */
 export async function deleteCustomer(books: Books, id: number): Promise<void> {
-  await write(books, async tx => {
-    await tx
-      .updateTable('customer')
-      .set({ ...BLANK_CUSTOMER, search: '', deleted: 1 })
-      .where('id', '=', id)
-      .execute();
-  });
+  await write(books, tx => erase(tx).where('id', '=', id).execute());
 }

@@ -33,7 +33,7 @@ export interface PaymentTable {
 export interface CashMoveTable extends Identified {
   day: Day;
   amount: Money;
-  note: string;
+  note: Generated<string>;
   /** The voided sale or return whose cash this was. */
   saleId: number | null;
   createdAt: Instant;
