@@ -7,3 +7,7 @@ for (const file of [
 ]) {
   jest.doMock(file, () => jest.requireActual(`${file}.android`));
 }
+
+jest.doMock('../src/component/scanner/useCodeOutput', () =>
+  jest.requireActual('../src/component/scanner/useCodeOutput.ts'),
+);

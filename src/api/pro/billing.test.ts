@@ -1,6 +1,7 @@
 import { dumpTables, settle } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
 import { DAY, EXPIRY, openFreeShop, openSubscribedShop } from '../../../test/subscriber';
+import { clearLog, readLog } from '../log/log';
 import { createBilling, OWNER_WAIT_MS, STORE_WAIT_MS } from './billing';
 import { PRODUCT_ID } from './config';
 
@@ -43,7 +44,12 @@ describe.each(['ios', 'android'])('on %s', platform => {
     store.play(script);
     expect(await billing.buy(offer)).toEqual(outcome);
     await billing.check();
-    expect(dumpTables()).toEqual(before);
+    const remembered = script === 'pending' && platform === 'ios' ? ['paymentPendingSince'] : [];
+    const { localState, ...after } = dumpTables();
+    expect({ ...after, localState: before.localState }).toEqual(before);
+    expect(localState.map(row => row.key).sort()).toEqual(
+      [...before.localState.map(row => row.key), ...remembered].sort(),
+    );
     expect(finish).not.toHaveBeenCalled();
   });
 
@@ -64,6 +70,62 @@ describe.each(['ios', 'android'])('on %s', platform => {
     expect(store.account().subscription.finished).toBe(true);
   });
 
+  test('Restore says that a payment is pending, also after a restart', async () => {
+    const { books, store, buy } = await openFreeShop(platform);
+    store.play('pending');
+    await buy();
+    expect(await createBilling(books).restore()).toEqual({ kind: 'pending' });
+  });
+
+  test('a pending payment that is declined in silence is not waited for past a day', async () => {
+    const { store, billing, buy, clock } = await openFreeShop(platform);
+    store.play('pending');
+    await buy();
+    store.refund();
+    clock.now += DAY;
+    expect(await billing.restore()).toEqual({ kind: 'none' });
+  });
+
+  test('a refund is not taken for the pending payment that came before it', async () => {
+    const { store, billing, buy } = await openFreeShop(platform);
+    store.play('pending');
+    await buy();
+    store.approve();
+    await settle();
+    store.refund();
+    expect(await billing.restore()).toEqual({ kind: 'none' });
+  });
+
+  test("a refusal is logged by its code, without the store's words", async () => {
+    const { books, store, buy } = await openFreeShop(platform);
+    await clearLog(books);
+    store.play('cancel');
+    await buy();
+    expect(await readLog(books)).toEqual([]);
+    store.play('error');
+    await buy();
+    const [entry] = await readLog(books);
+    expect(entry).toMatchObject({
+      where: 'Store',
+      detail: expect.stringMatching(/purchase-error/),
+    });
+    expect(entry.detail).not.toContain('declined');
+  });
+
+  test('a store that lists another product, or takes a request and says nothing, gives no Pro', async () => {
+    const { store, billing, isPro } = await openFreeShop(platform);
+    const offer = await billing.loadOffer();
+    jest.spyOn(store, 'requestPurchase').mockResolvedValue([]);
+    jest
+      .spyOn(store, 'getAvailablePurchases')
+      .mockResolvedValue([{ productId: 'other', purchaseState: 'purchased' }]);
+    jest.useFakeTimers({ advanceTimers: true });
+    const buying = billing.buy(offer);
+    await jest.advanceTimersByTimeAsync(OWNER_WAIT_MS + STORE_WAIT_MS);
+    expect(await buying).toEqual({ kind: 'none' });
+    expect(await isPro()).toBe(false);
+  });
+
   test('a missed finishTransaction is made at the next launch', async () => {
     const { books, store, billing, buy } = await openFreeShop(platform);
     jest.spyOn(store, 'finishTransaction').mockRejectedValueOnce(new Error('Disconnected'));
@@ -82,7 +144,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
         throw new Error('database or disk is full');
       }
     };
-    expect(await buy()).toEqual({ kind: 'unsaved' });
+    expect(await buy()).toEqual({ kind: 'unsaved', cause: 'fullDisk' });
     expect(store.account().subscription.finished).toBe(false);
 
     sqlite.beforeStatement = null;

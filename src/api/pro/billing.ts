@@ -1,9 +1,12 @@
 import type { EventSubscription, Purchase, PurchaseAndroid } from 'react-native-iap';
 import type { Books } from '../books';
+import { causeOf } from '../cause';
+import { logError } from '../log/log';
 import { PRODUCT_ID } from './config';
 import { saveNoTerm, saveTerm, termOf } from './entitlement';
 import { findOffer, type Offer } from './offer';
 import { isAlreadyOwned, outcomeOf, type Outcome, type StoreError } from './outcome';
+import { endPending, isAwaitingApproval, notePending } from './pending';
 
 /** The library has no timeouts of its own. */
 export const STORE_WAIT_MS = 10_000;
@@ -26,7 +29,7 @@ export interface Billing {
 
 function within<T>(ms: number, work: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The store did not answer')), ms);
+    const timer = setTimeout(() => reject(new Error('The store timed out')), ms);
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
@@ -43,6 +46,17 @@ export function createBilling(books: Books): Billing {
   // Answers are numbered when asked for, so that a slow one never undoes a newer one.
   let asked = 0;
   let newest = 0;
+
+  const note = (error: unknown) => logError(books, 'Store', error);
+
+  /** Backing out, or waiting for approval, is no fault. */
+  function failed(error: StoreError): Outcome {
+    const outcome = outcomeOf(error);
+    if (outcome.kind === 'refused' || outcome.kind === 'unavailable') {
+      note(error);
+    }
+    return outcome;
+  }
 
   /** Google Play drops its connection at will, so every step begins here. */
   async function connect() {
@@ -61,7 +75,7 @@ export function createBilling(books: Books): Billing {
       purchase.purchaseState === 'purchased' &&
       !(purchase as PurchaseAndroid).isAcknowledgedAndroid
     ) {
-      store.finishTransaction({ purchase, isConsumable: false }).catch(() => {});
+      store.finishTransaction({ purchase, isConsumable: false }).catch(note);
     }
   }
 
@@ -74,18 +88,25 @@ export function createBilling(books: Books): Billing {
       newest = turn;
       try {
         await (term ? saveTerm(books, term) : saveNoTerm(books));
-      } catch {
-        return { kind: term ? 'unsaved' : 'none' };
+      } catch (error) {
+        note(error);
+        return term ? { kind: 'unsaved', cause: causeOf(error) } : { kind: 'none' };
       }
       purchases.forEach(finish);
     }
-    return { kind: term ? 'pro' : purchases.some(isPending) ? 'pending' : 'none' };
+    if (term) {
+      await endPending(books).catch(note);
+      return { kind: 'pro' };
+    }
+    const waiting = purchases.some(isPending) || (await isAwaitingApproval(books).catch(note));
+    return { kind: waiting ? 'pending' : 'none' };
   }
 
   function check(): Promise<Outcome> {
     const turn = ++asked;
     return ask(() => store.getAvailablePurchases()).then(
       purchases => accept(purchases, turn),
+      // Not logged: it runs at every launch, and being offline is usual.
       () => ({ kind: 'unavailable' }),
     );
   }
@@ -112,7 +133,7 @@ export function createBilling(books: Books): Billing {
 
   /** A failed connection is reported here as well, so errors count only during a purchase. */
   function onError(error: StoreError) {
-    endPurchase?.(isAlreadyOwned(error) ? check() : outcomeOf(error));
+    endPurchase?.(isAlreadyOwned(error) ? check() : failed(error));
   }
 
   async function requestPurchase({ token }: Offer): Promise<Outcome> {
@@ -128,9 +149,13 @@ export function createBilling(books: Books): Billing {
           request: { apple: { sku }, google: { skus: [sku], subscriptionOffers } },
         })
         .catch(onError);
-      return await within(OWNER_WAIT_MS, outcome).catch(check);
+      const ended = await within(OWNER_WAIT_MS, outcome).catch(check);
+      if (ended.kind === 'pending' && store.platform === 'ios') {
+        await notePending(books).catch(note);
+      }
+      return ended;
     } catch (error) {
-      return outcomeOf(error as StoreError);
+      return failed(error as StoreError);
     } finally {
       endPurchase = null;
     }
@@ -141,16 +166,20 @@ export function createBilling(books: Books): Billing {
     loadOffer: () =>
       ask(() => store.fetchProducts({ skus: [PRODUCT_ID], type: 'subs' }))
         .then(findOffer)
-        .catch(() => null),
+        .catch((error: unknown) => {
+          note(error);
+          return null;
+        }),
     buy: offer => (buying ??= requestPurchase(offer).finally(() => (buying = null))),
     restore: () =>
       within(STORE_WAIT_MS, connect())
         .then(() => within(OWNER_WAIT_MS, store.restorePurchases()))
-        .then(check, outcomeOf),
+        .then(check, failed),
     async manage() {
       try {
         await store.deepLinkToSubscriptions({ skuAndroid: PRODUCT_ID });
-      } catch {
+      } catch (error) {
+        note(error);
         return false;
       }
       // An iPhone shows the page as a sheet, so the app never returns to the foreground.

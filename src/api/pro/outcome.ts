@@ -1,8 +1,10 @@
+import type { Cause } from '../cause';
 import type { StoreErrorCode } from '../device/storeTypes';
 
 /** How buying, restoring or checking ended. `unsaved` is a paid purchase that could not be written. */
 export type Outcome =
-  | { kind: 'pro' | 'none' | 'pending' | 'cancelled' | 'unavailable' | 'unsaved' }
+  | { kind: 'pro' | 'none' | 'pending' | 'cancelled' | 'unavailable' }
+  | { kind: 'unsaved'; cause: Cause }
   | { kind: 'refused'; message: string };
 
 const UNREACHABLE: StoreErrorCode[] = [

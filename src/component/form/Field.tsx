@@ -1,6 +1,7 @@
 import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import type { TextInput as NativeInput, TextInputProps } from 'react-native';
+import { View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { useRevealed } from '../screen/reveal';
 import { useAnnounce } from '../ui/announce';
 import { useLargeText } from '../ui/largeText';
 import { Column, Row } from '../ui/Layout';
@@ -16,12 +17,21 @@ export interface LabelProps {
   error?: string;
 }
 
-export function FieldError({ error }: { error?: string }): ReactNode {
+interface ErrorProps {
+  error?: string;
+  /** How often its field has been entered. A second Save must bring the same error back into view. */
+  visits?: number;
+}
+
+export function FieldError({ error, visits }: ErrorProps): ReactNode {
   useAnnounce(error);
+  const box = useRevealed(`${visits} ${error}`);
   return error ? (
-    <Text variant="label" color="danger" role="alert" aria-live="polite">
-      {error}
-    </Text>
+    <View ref={box} collapsable={false}>
+      <Text variant="label" color="danger" role="alert" aria-live="polite">
+        {error}
+      </Text>
+    </View>
   ) : null;
 }
 
@@ -30,15 +40,16 @@ export function Labelled({
   label,
   hint,
   error,
+  visits,
   children,
-}: LabelProps & { children: ReactNode }): ReactElement {
+}: LabelProps & ErrorProps & { children: ReactNode }): ReactElement {
   return (
     <Column gap="xs">
       <Text variant="label" color="muted" aria-hidden>
         {label}
       </Text>
       {children}
-      <FieldError error={error} />
+      <FieldError error={error} visits={visits} />
       {hint && !error ? (
         <Text variant="caption" color="muted">
           {hint}
@@ -88,12 +99,19 @@ export function Field({
   const inLabel = useLargeText();
   const inside = inLabel ? '' : suffix;
   const [suffixWidth, setSuffixWidth] = useState(0);
+  const [visits, setVisits] = useState(0);
   return (
-    <Labelled label={suffix && inLabel ? `${label} in ${suffix}` : label} hint={hint} error={error}>
+    <Labelled
+      label={suffix && inLabel ? `${label} in ${suffix}` : label}
+      hint={hint}
+      error={error}
+      visits={visits}
+    >
       <Row>
         <Column fill style={styles.box}>
           <TextInput
             {...input}
+            onFocus={() => error && setVisits(visits + 1)}
             mode="outlined"
             dense
             // Paper stops at 150% unless it is told.

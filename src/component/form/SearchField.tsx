@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useImperativeHandle, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { TextInput } from 'react-native';
+import { Keyboard, Platform, TextInput } from 'react-native';
 import type { InputRef } from './Field';
 import { Icon, type IconName } from '../ui/Icon';
 import { Key } from '../ui/Key';
@@ -44,6 +44,13 @@ export function SearchField({
   const covered = useCovered();
   const listen = useListening(input, useIsFocused() && listening && !covered, hasFocus);
   useImperativeHandle(ref, () => ({ listen }), [listen]);
+  // Android raises the keyboard only as a field gains the focus, and a listening one has it already.
+  const raiseKeyboard = () => {
+    if (input.current?.isFocused() && !Keyboard.isVisible()) {
+      input.current.blur();
+      input.current.focus();
+    }
+  };
   return (
     <Row>
       <Row fill gap="xs" style={[styles.box, hasFocus && styles.focused]}>
@@ -64,6 +71,7 @@ export function SearchField({
             setTapped(false);
           }}
           onTouchStart={() => setTapped(true)}
+          onPress={Platform.OS === 'android' ? raiseKeyboard : undefined}
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

@@ -47,3 +47,19 @@ test('a phone names its own store, and notices a refund on returning to the fore
   });
   expect(await text('Free plan')).toBeOnTheScreen();
 });
+
+test.each(['Try again', 'Restore'])(
+  '"Store unavailable" goes once %s reaches the store',
+  async key => {
+    store.play('offline');
+    const { press, text } = await launchApp();
+    await press('Settings');
+    await press('Upgrade');
+    await press('Restore');
+    await text(/Check your connection and try again/);
+    store.play('success');
+    await press(key);
+    await text('$4.99 per month');
+    expect(screen.queryByText(/Store unavailable/)).toBeNull();
+  },
+);

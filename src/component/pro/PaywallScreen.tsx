@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { Offer } from '../../api/pro/offer';
 import type { ScreenProps } from '../../navigation/routes';
 import { useBooks } from '../books/books';
@@ -30,7 +30,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const billing = useBilling();
   const toast = useToast();
   const { offer, reload } = useOffer();
-  const { run, running, notice } = useStoreAction();
+  const { run, running, notice, reached: storeAnswered } = useStoreAction();
+  useEffect(() => {
+    if (offer) {
+      storeAnswered();
+    }
+  }, [offer, storeAnswered]);
   const standing = useStanding().data;
   const isPro = standing !== undefined && standing.kind !== 'free';
   const reached = limit && BENEFITS[limit]?.reached;
@@ -49,7 +54,14 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       close();
     }
   };
-  const restore = async () => (await run('restore', billing.restore)) === 'pro' && welcome();
+  const restore = async () => {
+    const outcome = await run('restore', billing.restore);
+    if (outcome === 'pro') {
+      welcome();
+    } else if (outcome !== 'unavailable' && offer === null) {
+      reload();
+    }
+  };
 
   const footer =
     isPro && !running ? (

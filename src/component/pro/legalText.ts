@@ -1,3 +1,4 @@
+import { MOST_ENTRIES } from '../../api/log/log';
 import { FREE_ITEMS, FREE_PDFS, FREE_REPORT_DAYS } from '../../api/pro/limits';
 
 export interface LegalText {
@@ -39,14 +40,20 @@ export const PRIVACY: LegalText = {
     {
       title: 'Scanning barcodes',
       paragraphs: [
-        "The camera is on only while the scanner is open. Barcodes are read on the device by Google's ML Kit, and no picture is saved or sent.",
-        "ML Kit sends Google diagnostics and usage figures: your device's model and system version, the app's name and version, an identifier for this installation, scanner settings and events, timings and error codes. Google's privacy policy applies to them.",
+        'The camera is on only while the scanner is open. Barcodes are read on the device, and no picture is saved or sent. On an iPhone or iPad the system reads them, and the app holds no Google code for it.',
+        "On Android they are read by Google's ML Kit. It sends Google diagnostics and usage figures: your device's model and system version, the app's name and version, an identifier for this installation, scanner settings and events, timings and error codes. Google's privacy policy applies to them.",
       ],
     },
     {
       title: 'Low-stock alerts',
       paragraphs: [
         'Alerts are made on the device and pass through no server. They name your items, which can show on the lock screen.',
+      ],
+    },
+    {
+      title: 'The problem log',
+      paragraphs: [
+        `When something fails, the app notes the time, the screen and the kind of fault. The log keeps the last ${MOST_ENTRIES}, and holds no names, contact details or amounts. It is sent nowhere unless you share it from Settings, where you can also read and clear it.`,
       ],
     },
     {

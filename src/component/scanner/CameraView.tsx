@@ -1,33 +1,25 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { AppState, Linking, StyleSheet } from 'react-native';
-import {
-  Camera,
-  getAllCameraDevices,
-  getDefaultCameraDevice,
-  useCameraPermission,
-  type CameraDevice,
-  type TorchMode,
-} from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
+import { Camera, useCameraPermission, type TorchMode } from 'react-native-vision-camera';
+import { logError } from '../../api/log/log';
+import { DEVICE_LOG } from '../books/useFailure';
 import { Key } from '../ui/Key';
+import { chooseLens, type Lens } from './lens';
+import { useCodeOutput } from './useCodeOutput';
 import { CameraTrouble, Viewfinder, type CameraViewProps } from './Viewfinder';
 
-// A new array would rebuild the native scanner on each render.
-const FORMATS: TargetBarcodeFormat[] = ['ean-13', 'ean-8', 'upc-a', 'upc-e', 'code-128', 'qr-code'];
+const note = (error: unknown) => logError(DEVICE_LOG, 'Camera', error);
 
 /** Undefined while the cameras are being listed, and null if there is none. */
-function useDevice(): CameraDevice | null | undefined {
-  const [device, setDevice] = useState<CameraDevice | null>();
+function useLens(): Lens | null | undefined {
+  const [lens, setLens] = useState<Lens | null>();
   useEffect(() => {
-    getDefaultCameraDevice('back').then(
-      back => setDevice(back ?? getAllCameraDevices()[0] ?? null),
-      () => setDevice(null),
-    );
+    chooseLens().then(setLens, (error: unknown) => {
+      note(error);
+      setLens(null);
+    });
   }, []);
-  return device;
+  return lens;
 }
 
 function useInForeground(): boolean {
@@ -40,22 +32,22 @@ function useInForeground(): boolean {
 }
 
 function LiveCamera({
-  device,
+  lens: { device, zoom },
   onFrame,
   onRetry,
-}: CameraViewProps & { device: CameraDevice; onRetry: () => void }) {
+}: CameraViewProps & { lens: Lens; onRetry: () => void }) {
   // Unset until the key is tapped: Android rejects even "off" before the camera has started.
   const [torchMode, setTorchMode] = useState<TorchMode>();
   // Some errors pass, so the camera stays on and the next frame withdraws the message.
   const [failed, setFailed] = useState(false);
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: FORMATS,
-    onBarcodeScanned(barcodes) {
-      setFailed(false);
-      onFrame(barcodes.flatMap(barcode => barcode.rawValue ?? []));
-    },
-    onError: () => setFailed(true),
-  });
+  const onError = (error: Error) => {
+    // A decoder that fails does so on every frame.
+    if (!failed) {
+      note(error);
+    }
+    setFailed(true);
+  };
+  const output = useCodeOutput({ onFrame, onAlive: () => setFailed(false), onError });
   const outputs = useMemo(() => [output], [output]);
   const on = torchMode === 'on';
   const torch = { on, toggle: () => setTorchMode(on ? 'off' : 'on') };
@@ -64,6 +56,7 @@ function LiveCamera({
       <Viewfinder torch={device.hasTorch ? torch : undefined}>
         <Camera
           device={device}
+          zoom={zoom}
           isActive={useInForeground()}
           outputs={outputs}
           torchMode={torchMode}
@@ -74,7 +67,7 @@ function LiveCamera({
           implementationMode="compatible"
           // The system turns the torch off with the camera.
           onStopped={() => setTorchMode(undefined)}
-          onError={() => setFailed(true)}
+          onError={onError}
           style={StyleSheet.absoluteFill}
         />
       </Viewfinder>
@@ -89,32 +82,36 @@ function LiveCamera({
 
 export function CameraView({ onFrame }: CameraViewProps): ReactElement {
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
-  const device = useDevice();
+  const lens = useLens();
   const [attempt, setAttempt] = useState(0);
 
   // A refusal leaves Android's status undetermined, so this must not run again on the answer.
-  const shouldAsk = canRequestPermission && Boolean(device);
+  const shouldAsk = canRequestPermission && Boolean(lens);
   useEffect(() => {
     if (shouldAsk) {
       // If the question cannot be shown, the explanation and its key remain.
-      requestPermission().catch(() => {});
+      requestPermission().catch(note);
     }
   }, [shouldAsk, requestPermission]);
 
-  if (device === null || !hasPermission) {
+  if (lens === null || !hasPermission) {
     return (
-      <CameraTrouble trouble={device === null ? 'none' : 'denied'}>
-        <Key label="Open settings" icon="cog-outline" onPress={() => Linking.openSettings()} />
+      <CameraTrouble trouble={lens === null ? 'none' : 'denied'}>
+        <Key
+          label="Open settings"
+          icon="cog-outline"
+          onPress={() => Linking.openSettings().catch(note)}
+        />
       </CameraTrouble>
     );
   }
-  if (!device) {
+  if (!lens) {
     return <Viewfinder />;
   }
   return (
     <LiveCamera
       key={attempt}
-      device={device}
+      lens={lens}
       onFrame={onFrame}
       onRetry={() => setAttempt(attempt + 1)}
     />

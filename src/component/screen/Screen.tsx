@@ -3,7 +3,9 @@ import {
   createContext,
   useContext,
   useEffect,
+  useRef,
   useState,
+  type ComponentRef,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -14,6 +16,7 @@ import { AboveKeyboard } from './keyboard';
 import { useLargeText } from '../ui/largeText';
 import { Column, Row } from '../ui/Layout';
 import { PaneContext, useClose } from './pane';
+import { RevealContext, useRevealing } from './reveal';
 import { FooterHeight, Scroll } from './Scroll';
 import { Text } from '../ui/Text';
 import { COLUMN, space, themed } from '../ui/theme';
@@ -52,6 +55,9 @@ export function Screen({
   const { key } = useRoute();
   const isFirst = useNavigationState(state => state.routes[0]?.key === key);
   const [footerHeight, setFooterHeight] = useState(0);
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  const scroller = useRef<ComponentRef<typeof Scroll>>(null);
+  const reveal = useRevealing(frame, scroller);
   const canLeave = pane ? pane.kind !== 'beside' : !isFirst;
   const spare = insets.bottom + useContext(GapBelow);
   const width = [styles.width, !full && styles.column];
@@ -99,18 +105,20 @@ export function Screen({
         </Column>
         {actions}
       </Row>
-      <Column fill>
+      <View ref={frame} style={styles.frame}>
         <FooterHeight value={footerHeight}>
           {scroll ? (
-            <Scroll contentContainerStyle={[width, styles.content]}>{children}</Scroll>
+            <Scroll ref={scroller} contentContainerStyle={[width, styles.content]}>
+              <RevealContext value={reveal}>{children}</RevealContext>
+            </Scroll>
           ) : (
             <Column fill style={width}>
               {children}
             </Column>
           )}
         </FooterHeight>
-        {focused && <ToastOutlet spare={spare} />}
-      </Column>
+      </View>
+      {focused && <ToastOutlet spare={spare} />}
       {footer ? (
         <AboveKeyboard spare={spare} style={styles.footer}>
           <Column
@@ -128,6 +136,7 @@ export function Screen({
 
 const useStyles = themed(colors => ({
   screen: { flex: 1, backgroundColor: colors.body },
+  frame: { flex: 1 },
   width: { width: '100%', alignSelf: 'center' },
   column: { maxWidth: COLUMN },
   header: { minHeight: 64, paddingHorizontal: space.lg },

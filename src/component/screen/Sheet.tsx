@@ -1,10 +1,11 @@
 import { useIsFocused, useNavigation, type ParamListBase } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AskProvider } from './ask';
+import { guardLastTouch, isStrayTouch } from '../ui/doubleTap';
 import { Column } from '../ui/Layout';
 import { useBrowserBack, usePaneGuard } from './leaving';
 import { Overlay } from './Overlay';
@@ -32,6 +33,7 @@ function Guarded({ onClose, children, closeRef }: Props & { closeRef: Ref<() => 
   const close = () => whenFree(onClose);
   useImperativeHandle(closeRef, () => close);
   useBrowserBack(close);
+  useLayoutEffect(() => guardLastTouch, []);
   return (
     <PaneContext value={{ kind: 'sheet', close, changed }}>
       <SafeAreaInsetsContext value={card ? NO_INSETS : insets}>
@@ -69,7 +71,8 @@ export function Sheet(props: Props): ReactElement | null {
     <Overlay label={props.label} onClose={() => close.current?.()}>
       {/* A question from the app's own provider would lie under the sheet on iOS. */}
       <AskProvider>
-        <Column fill style={styles.backdrop}>
+        {/* In a browser the sheet lies outside the app's root. */}
+        <Column fill style={styles.backdrop} onStartShouldSetResponderCapture={isStrayTouch}>
           <Guarded {...props} closeRef={close} />
         </Column>
       </AskProvider>

@@ -1,11 +1,12 @@
 import { createContext, useCallback, useEffect, useId, useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 import { useAnnounce } from '../ui/announce';
 import { AboveKeyboard } from './keyboard';
 import { useRequired } from '../books/required';
-import { COLUMN, space, TARGET } from '../ui/theme';
+import { Key } from '../ui/Key';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { COLUMN, PINNED_SCALE, radius, space, TARGET, themed } from '../ui/theme';
 
 type Action = { label: string; onPress: () => void };
 type Show = (text: string, action?: Action) => void;
@@ -61,32 +62,53 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-/** Sits inside a screen, so that a message is above both the footer's keys and the keyboard. */
+/** Takes room of its own between a screen's content and its footer, so that it covers no key. */
 export function ToastOutlet({ spare }: { spare: number }): ReactElement | null {
   const { toast, top, register, dismiss } = useRequired(OutletsContext);
+  const styles = useStyles();
   const id = useId();
   useEffect(() => register(id), [register, id]);
   if (!toast || top !== id) {
     return null;
   }
+  const { text, action } = toast;
   return (
-    <AboveKeyboard spare={spare} style={styles.layer}>
-      <Snackbar
-        key={toast.id}
-        visible
-        duration={Infinity}
-        action={toast.action && { ...toast.action, contentStyle: styles.action }}
-        onDismiss={dismiss}
-        wrapperStyle={styles.wrapper}
-      >
-        {toast.text}
-      </Snackbar>
+    <AboveKeyboard spare={spare} style={styles.room}>
+      <Row key={toast.id} style={styles.toast}>
+        <Column fill role="status" aria-live="polite">
+          <Text variant="label" color="body" maxFontSizeMultiplier={PINNED_SCALE}>
+            {text}
+          </Text>
+        </Column>
+        {action && (
+          <Key
+            label={action.label}
+            shape="small"
+            onPress={() => {
+              dismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </Row>
     </AboveKeyboard>
   );
 }
 
-const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  action: { minHeight: TARGET },
-  wrapper: { maxWidth: COLUMN, alignSelf: 'center', paddingBottom: 0, paddingHorizontal: space.sm },
-});
+const useStyles = themed(colors => ({
+  room: {
+    width: '100%',
+    maxWidth: COLUMN,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+  toast: {
+    minHeight: TARGET,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.ink,
+  },
+}));

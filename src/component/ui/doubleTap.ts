@@ -13,6 +13,8 @@ interface Tap {
 }
 
 let last: Tap | null = null;
+/** Where a finger last came down, and when that was heard of. */
+let touch: { tap: Tap; heardAt: number } | null = null;
 
 /** Null for a keyboard or a screen reader, which press at no place. */
 function tapOf(event: GestureResponderEvent | undefined, repeater?: string): Tap | null {
@@ -51,5 +53,14 @@ export function admitTap(event: GestureResponderEvent, repeater?: string): boole
 /** For the app's root, which keeps a second tap from libraries' controls too, such as a calendar. */
 export function isStrayTouch(event: GestureResponderEvent): boolean {
   const tap = tapOf(event);
+  touch = tap && { tap, heardAt: Date.now() };
   return tap !== null && isSecond(tap) && last?.repeater === undefined;
+}
+
+/** For a sheet as it closes: a library's control may have closed it, and told the guard nothing. */
+export function guardLastTouch(): void {
+  if (touch && Date.now() - touch.heardAt < DOUBLE_TAP.ms && !(last && last.at >= touch.tap.at)) {
+    last = touch.tap;
+    shield({ ...DOUBLE_TAP, ...last }, null);
+  }
 }
