@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { write, type Books } from '../books';
 import type { Db } from '../database/tables';
@@ -16,21 +17,21 @@ export interface Category {
   name: string;
 }
 
-export type CategoryUse = Category & { expenses: number };
+export type CategoryUse = Category & { expenses: number; repeats: number };
 
 function active(db: Db) {
   return db.selectFrom('expenseCategory').select(['id', 'name']).where('deleted', '=', 0);
 }
 
+const HOLDERS = ['expense', 'repeatingExpense'] as const;
+
 function withUse(db: Db) {
-  return active(db).select(eb =>
-    eb
-      .selectFrom('expense')
-      .select(eb.fn.countAll<number>().as('expenses'))
-      .whereRef('categoryId', '=', 'expenseCategory.id')
-      .$asScalar()
-      .as('expenses'),
-  );
+  const count = (table: (typeof HOLDERS)[number]) =>
+    sql<number>`(select count(*) from ${sql.table(table)} where categoryId = expenseCategory.id)`;
+  return active(db).select([
+    count('expense').as('expenses'),
+    count('repeatingExpense').as('repeats'),
+  ]);
 }
 
 /** In the order they were added, so that a key keeps its place under the thumb. */
@@ -51,7 +52,6 @@ export async function requireCategory(tx: Db, id: number, field?: string): Promi
 
 async function freeName(tx: Db, input: CategoryInput, ownId = 0) {
   const { name } = check(categorySchema, input);
-  // By way of upper case, so that ß meets SS and ς meets σ.
   const key = nameKey(name);
   const owner = await active(tx)
     .where('nameKey', '=', key)
@@ -98,16 +98,18 @@ export async function deleteCategory(
 ): Promise<void> {
   await write(books, async tx => {
     const category = await withUse(tx).where('id', '=', id).executeTakeFirst();
-    if (category?.expenses) {
+    if (category && category.expenses + category.repeats > 0) {
       if (moveTo === id) {
         throw new Refusal(`Move the expenses in ${category.name} to another category first`);
       }
       await requireCategory(tx, moveTo);
-      await tx
-        .updateTable('expense')
-        .set({ categoryId: moveTo })
-        .where('categoryId', '=', id)
-        .execute();
+      for (const table of HOLDERS) {
+        await tx
+          .updateTable(table)
+          .set({ categoryId: moveTo })
+          .where('categoryId', '=', id)
+          .execute();
+      }
     }
     await tx.updateTable('expenseCategory').set({ deleted: 1 }).where('id', '=', id).execute();
   });

@@ -6,7 +6,16 @@ import type { Db, ExpenseTable } from '../database/tables';
 import { ALL_DAYS, inOrder, type DayRange } from '../value/day';
 import type { Money } from '../value/units';
 
-const COLUMNS = ['id', 'day', 'amount', 'categoryId', 'description'] as const;
+const COLUMNS = [
+  'id',
+  'day',
+  'amount',
+  'categoryId',
+  'description',
+  'tax',
+  'fromDrawer',
+  'repeatId',
+] as const;
 
 export type Expense = Pick<Selectable<ExpenseTable>, (typeof COLUMNS)[number]>;
 export type ExpenseRow = Expense & { category: string };
@@ -48,8 +57,8 @@ export async function listExpenses(
 export function sumExpenses(
   books: Books,
   filter: ExpenseFilter = {},
-): Promise<{ expenses: number; amount: Money }> {
+): Promise<{ expenses: number; amount: Money; tax: Money }> {
   return filtered(books.db, filter)
-    .select(eb => [eb.fn.countAll<number>().as('expenses'), total('amount')])
+    .select(eb => [eb.fn.countAll<number>().as('expenses'), total('amount'), total('tax')])
     .executeTakeFirstOrThrow();
 }

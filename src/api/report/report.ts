@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { read, type Books } from '../books';
 import type { Page } from '../database/page';
 import type { Db } from '../database/tables';
+import { readTakings, type Takings } from '../payment/takings';
 import { requirePlan } from '../pro/limits';
 import { Refusal } from '../refusal';
 import { inOrder, type Day, type DayRange } from '../value/day';
@@ -12,7 +14,11 @@ import {
   type ItemCursor,
   type ItemSales,
 } from './breakdown';
+import { readGroupPage, type GroupCursor, type Grouping, type GroupSales } from './groups';
 import { profitAndLoss, type ProfitAndLoss } from './profit';
+import { readLossesByReason, readLossPage, readStockAccount } from './stock';
+import type { LossByItem, LossByReason, LossCursor, StockAccount } from './stock';
+import { readTax, type TaxFigures } from './tax';
 import { readTrend, type Trend } from './trend';
 
 // What the Reports screen reads. Each throws LimitReached for a range that the plan does not cover.
@@ -56,4 +62,53 @@ export async function salesByDay(
   cursor: Day | null = null,
 ): Promise<Page<DayRow, Day>> {
   return readDayPage(await reportable(books, range), range, cursor);
+}
+
+export async function salesByGroup(
+  books: Books,
+  range: DayRange,
+  by: Grouping,
+  cursor: GroupCursor | null = null,
+): Promise<Page<GroupSales, GroupCursor>> {
+  return readGroupPage(await reportable(books, range), range, by, cursor);
+}
+
+export async function getTakings(books: Books, range: DayRange): Promise<Takings[]> {
+  return readTakings({ db: await reportable(books, range) }, range);
+}
+
+export async function getTaxReport(books: Books, range: DayRange): Promise<TaxFigures> {
+  await reportable(books, range);
+  return read(books, db => readTax({ db }, range));
+}
+
+export type StockReport = StockAccount & { reasons: LossByReason[] };
+
+export async function getStockReport(books: Books, range: DayRange): Promise<StockReport> {
+  await reportable(books, range);
+  return read(books, async db => ({
+    ...(await readStockAccount(db, range)),
+    reasons: await readLossesByReason(db, range),
+  }));
+}
+
+export async function lossesByItem(
+  books: Books,
+  range: DayRange,
+  cursor: LossCursor | null = null,
+): Promise<Page<LossByItem, LossCursor>> {
+  return readLossPage(await reportable(books, range), range, cursor);
+}
+
+export type Subject = Grouping | 'tax' | 'stock';
+
+/** Which of the further reports this shop has anything to put in. */
+export async function getSubjects(books: Books): Promise<Record<Subject, 0 | 1>> {
+  const { rows } = await sql<Record<Subject, 0 | 1>>`select
+      exists (select 1 from product) as product,
+      exists (select 1 from category) as category,
+      taxRate > 0 or reclaimsTax or exists (select 1 from taxDay where tax <> 0) as tax,
+      exists (select 1 from stockMove) as stock
+    from settings`.execute(books.db);
+  return rows[0];
 }

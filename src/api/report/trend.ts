@@ -8,7 +8,7 @@ import type { Money } from '../value/units';
 export type TrendUnit = 'day' | 'week' | 'month';
 
 /** A day, a week from Monday or a calendar month, cut to the range. The profit is gross. */
-export type Bucket = DayRange & { sales: number; revenue: Money; profit: Money };
+export type Bucket = DayRange & { sales: number; returns: number; revenue: Money; profit: Money };
 
 export interface Trend {
   unit: TrendUnit;
@@ -35,7 +35,13 @@ export async function readTrend(db: Db, anyWay: DayRange): Promise<Trend> {
   const unit = unitFor(range);
   const rows = await db
     .selectFrom('dayTotal')
-    .select([FIRST_DAY[unit].as('first'), total('sales'), total('revenue'), total('cost')])
+    .select([
+      FIRST_DAY[unit].as('first'),
+      total('sales'),
+      total('returns'),
+      total('revenue'),
+      total('cost'),
+    ])
     .where(during(range))
     .groupBy('first')
     .execute();
@@ -45,11 +51,12 @@ export async function readTrend(db: Db, anyWay: DayRange): Promise<Trend> {
   const date = moment.utc(range.from).startOf(unit === 'week' ? 'isoWeek' : unit);
   for (let first = dayAt(+date); first <= range.to; first = dayAt(+date)) {
     const last = dayAt(+date.add(1, unit) - 1);
-    const { sales = 0, revenue = 0, cost = 0 } = sold.get(first) ?? {};
+    const { sales = 0, returns = 0, revenue = 0, cost = 0 } = sold.get(first) ?? {};
     buckets.push({
       from: first < range.from ? range.from : first,
       to: last > range.to ? range.to : last,
       sales,
+      returns,
       revenue,
       profit: revenue - cost,
     });

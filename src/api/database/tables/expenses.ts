@@ -17,10 +17,25 @@ export interface ExpenseTable extends Identified {
   fromDrawer: Generated<Flag>;
   categoryId: number;
   description: string;
+  /** The repeat that it belongs to, until that is stopped. */
+  repeatId: number | null;
   createdAt: Instant;
+}
+
+/** What is posted as an expense each month. */
+export interface RepeatingExpenseTable extends Identified {
+  amount: Money;
+  tax: Money;
+  categoryId: number;
+  description: string;
+  /** The day of the month. A shorter month takes its last. */
+  date: number;
+  /** The first day that has not been posted. */
+  nextDay: Day;
 }
 
 export interface ExpenseTables {
   expenseCategory: ExpenseCategoryTable;
   expense: ExpenseTable;
+  repeatingExpense: RepeatingExpenseTable;
 }

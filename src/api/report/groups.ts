@@ -1,0 +1,77 @@
+import { sql } from 'kysely';
+import { PAGE_SIZE, toPage, type Page } from '../database/page';
+import type { Db } from '../database/tables';
+import type { DayRange } from '../value/day';
+import type { Quantity } from '../value/units';
+import type { Earnings } from './breakdown';
+import { soldDuring } from './soldDuring';
+
+export type Grouping = 'product' | 'category';
+
+/** Items added up as they are grouped today. Custom amounts keep a row of their own. */
+export interface GroupSales extends Earnings {
+  id: string;
+  /** Blank for custom amounts, and for the items that have no category. */
+  name: string;
+  custom: 0 | 1;
+  items: number;
+  /** A product has a row for each unit. A category's units are mixed, so it has no quantity. */
+  quantity: Quantity | null;
+  unit: string;
+}
+
+export type GroupCursor = Pick<GroupSales, 'revenue' | 'id'>;
+
+const GROUPINGS = {
+  // An item that belongs to no product stands for itself.
+  product: {
+    key: sql`coalesce('p' || productId, 'i' || sold.itemId) || ' ' || sold.unit`,
+    quantity: sql`sum(sold.quantity)`,
+    unit: sql`sold.unit`,
+    name: sql`coalesce((select name from product where id = productId),
+      (select name from item where id = itemId))`,
+  },
+  category: {
+    key: sql`iif(sold.itemId = 0, 'custom', 'c' || coalesce(categoryId, 0))`,
+    quantity: sql`null`,
+    unit: sql`''`,
+    name: sql`(select name from category where id = categoryId)`,
+  },
+};
+
+/** Most revenue first. */
+export async function readGroupRows(
+  db: Db,
+  range: DayRange,
+  by: Grouping,
+  after: GroupCursor | null = null,
+  limit = -1,
+): Promise<GroupSales[]> {
+  const { key, quantity, unit, name } = GROUPINGS[by];
+  const rest = after ? sql`(-revenue, groupId) > (${-after.revenue}, ${after.id})` : sql`true`;
+  const { rows } = await sql<GroupSales>`
+    select groupId as id, coalesce(${name}, '') as name, itemId = 0 as custom, items, quantity, unit,
+      revenue, cost, revenue - cost as profit
+    from (select ${key} as groupId, sold.itemId, productId, categoryId, ${unit} as unit,
+        count(distinct sold.itemId) as items, ${quantity} as quantity,
+        sum(revenue) as revenue, sum(cost) as cost
+      from ${soldDuring(range)} as sold left join item on item.id = sold.itemId group by 1)
+    where ${rest} order by revenue desc, groupId limit ${limit}`.execute(db);
+  return rows;
+}
+
+export async function readGroupPage(
+  db: Db,
+  range: DayRange,
+  by: Grouping,
+  after: GroupCursor | null,
+): Promise<Page<GroupSales, GroupCursor>> {
+  const rows = await readGroupRows(db, range, by, after, PAGE_SIZE);
+  return toPage(rows, ({ revenue, id }) => ({ revenue, id }));
+}
+
+/** What a row of sales by item, product or category is called. */
+export function rowName(row: { name: string } & ({ itemId: number } | { custom: 0 | 1 })): string {
+  const custom = 'custom' in row ? row.custom === 1 : row.itemId === 0;
+  return custom ? 'Custom amounts' : row.name || 'No category';
+}
