@@ -18,8 +18,9 @@ export function CategoryRemoval({ category, all, onDeleted }: Props): ReactEleme
   const toast = useToast();
   const format = useFormat();
   const { save } = useSave();
-  const { id, name, expenses } = category;
-  const held = format.count(expenses, 'expense');
+  const { id, name, expenses, repeats } = category;
+  const held =
+    expenses > 0 ? format.count(expenses, 'expense') : format.count(repeats, 'repeating expense');
 
   const remove = (heir?: CategoryUse) =>
     save(async books => {
@@ -30,7 +31,7 @@ export function CategoryRemoval({ category, all, onDeleted }: Props): ReactEleme
 
   const confirm = async () => {
     const title = 'Delete this category?';
-    if (expenses === 0) {
+    if (expenses + repeats === 0) {
       const answers = [{ label: 'Delete', tone: 'danger' }] as const;
       return (await ask({ title, text: `${name} holds no expenses.`, answers })) && remove();
     }

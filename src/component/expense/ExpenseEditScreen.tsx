@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { getExpense, type Expense } from '../../api/expense/findExpenses';
+import { dateOf, daysDue, monthAfter } from '../../api/expense/repeats';
 import {
   createExpense,
   deleteExpense,
@@ -9,12 +10,13 @@ import {
   updateExpense,
   type ExpenseInput,
 } from '../../api/expense/saveExpense';
+import type { Day, DayRange } from '../../api/value/day';
+import type { Format } from '../../api/value/format';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAsk } from '../screen/ask';
 import { useRead } from '../books/books';
-import { useFormat, useToday } from '../books/business';
+import { useFormat, useSettings, useToday } from '../books/business';
 import { DayField } from '../date/dates';
-import { FormNumber, FormText } from '../form/form';
+import { FormNumber, FormText, FormToggle } from '../form/form';
 import { Key } from '../ui/Key';
 import { useLeaveGuard } from '../screen/leaving';
 import { Notice } from '../ui/Notice';
@@ -23,17 +25,46 @@ import { Screen } from '../screen/Screen';
 import { useToast } from '../screen/toast';
 import { useSave } from '../form/useSave';
 import { CategoryField } from './CategoryField';
+import { useExpenseQuestions } from './useExpenseQuestions';
 
-function ExpenseForm({ expense }: { expense?: Expense }) {
-  const ask = useAsk();
+interface Props {
+  /** A new expense starts as paid from the drawer. */
+  fromDrawer?: boolean;
+  /** What the list that opened it shows, so that saving can say when it will not be there. */
+  listed?: Partial<DayRange> & { categoryId?: number };
+}
+
+function valuesOf({ id: _, repeatId, fromDrawer, tax, ...same }: Expense): ExpenseInput {
+  return { ...same, tax: tax || null, fromDrawer: fromDrawer === 1, repeats: repeatId !== null };
+}
+
+function repeatHint(day: Day, today: Day, format: Format): string {
+  const date = dateOf(day);
+  const { days, nextDay } = daysDue({ nextDay: monthAfter(day, date), date }, today);
+  const since =
+    days.length > 0 ? `Also adds the ${format.count(days.length, 'month')} since. ` : '';
+  return `${since}Next on ${format.day(nextDay)}`;
+}
+
+function ExpenseForm({ expense, fromDrawer = false, listed = {} }: Props & { expense?: Expense }) {
   const toast = useToast();
   const format = useFormat();
+  const settings = useSettings();
+  const { beforeSaving, beforeDeleting } = useExpenseQuestions();
   const [openedOn] = useState(useToday());
-  const blank: ExpenseInput = { amount: null, categoryId: null, day: openedOn, description: '' };
+  const blank: ExpenseInput = {
+    amount: null,
+    tax: null,
+    categoryId: null,
+    day: openedOn,
+    description: '',
+    fromDrawer,
+    repeats: false,
+  };
   const form = useForm({
     resolver: zodResolver(expenseSchema),
     // An untouched category follows the books, as when its expenses move to another.
-    values: expense ?? blank,
+    values: expense ? valuesOf(expense) : blank,
     resetOptions: { keepDirtyValues: true },
   });
   const { control, formState } = form;
@@ -44,23 +75,31 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
   // The key can still be tapped while the screen slides away.
   const saved = useRef(false);
 
-  const submit = form.handleSubmit(values =>
-    save(async books => {
-      if (!saved.current) {
-        await (expense ? updateExpense(books, expense.id, values) : createExpense(books, values));
-        saved.current = true;
-        toast(`${format.money(values.amount)} expense saved`);
-        leave();
+  const startsRepeat = useWatch({ control, name: 'repeats' }) && !expense?.repeatId;
+
+  const submit = form.handleSubmit(async values => {
+    const reach = saved.current ? null : await beforeSaving(values, expense);
+    if (!reach) {
+      return;
+    }
+    await save(async books => {
+      if (saved.current) {
+        return;
       }
-    }),
-  );
-  const remove = async ({ id, amount }: Expense) => {
-    const answer = await ask({
-      title: `Delete this ${format.money(amount)} expense?`,
-      text: "It leaves your totals and reports. This can't be undone.",
-      answers: [{ label: 'Delete', tone: 'danger' }],
+      await (expense
+        ? updateExpense(books, expense.id, values, reach)
+        : createExpense(books, values));
+      saved.current = true;
+      const { from = values.day, to = values.day, categoryId = values.categoryId } = listed;
+      const unseen = values.day < from || values.day > to || values.categoryId !== categoryId;
+      const where = unseen ? ` on ${format.day(values.day)}, outside this filter` : '';
+      toast(`${format.money(values.amount)} expense saved${where}`);
+      leave();
     });
-    if (answer && (await save(books => deleteExpense(books, id)))) {
+  });
+  const remove = async (stored: Expense) => {
+    const reach = await beforeDeleting(stored);
+    if (reach && (await save(books => deleteExpense(books, stored.id, reach)))) {
       toast('Expense deleted');
       leave();
     }
@@ -78,6 +117,16 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
         kind="money"
         autoFocus={!expense}
       />
+      {(settings.reclaimsTax === 1 || Boolean(expense?.tax)) && (
+        <FormNumber
+          control={control}
+          name="tax"
+          label={`${settings.taxName || 'Tax'} to reclaim`}
+          hint="The part of the amount that you claim back"
+          placeholder="Optional"
+          kind="money"
+        />
+      )}
       <CategoryField
         value={category.field.value}
         onChange={category.field.onChange}
@@ -90,7 +139,19 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
         error={day.fieldState.error?.message}
       />
       <FormText control={control} name="description" label="Description" placeholder="Optional" />
-      <Notice text="Bought stock to sell? Use Receive stock on the item instead. Its cost counts when it sells, so here it would count twice." />
+      <FormToggle
+        control={control}
+        name="fromDrawer"
+        label="Paid from the drawer"
+        hint="Closing the day expects that much less cash"
+      />
+      <FormToggle
+        control={control}
+        name="repeats"
+        label="Repeat every month"
+        hint={startsRepeat ? repeatHint(day.field.value, openedOn, format) : undefined}
+      />
+      <Notice text="Bought stock to sell? Receive it in Stock instead. Its cost counts when it sells, so here it would count twice." />
       {expense && (
         <Key
           label="Delete"
@@ -103,19 +164,20 @@ function ExpenseForm({ expense }: { expense?: Expense }) {
   );
 }
 
-function StoredExpense({ id }: { id: number }) {
+function StoredExpense({ id, listed }: Props & { id: number }) {
   const query = useRead(['expense', id], books => getExpense(books, id));
   return (
     <RecordScreen noun="Expense" query={query}>
-      {expense => <ExpenseForm key={expense.id} expense={expense} />}
+      {expense => <ExpenseForm key={expense.id} expense={expense} listed={listed} />}
     </RecordScreen>
   );
 }
 
-export function ExpenseEditor({ id }: { id?: number }): ReactElement {
-  return id === undefined ? <ExpenseForm /> : <StoredExpense id={id} />;
+export function ExpenseEditor({ id, ...props }: Props & { id?: number }): ReactElement {
+  return id === undefined ? <ExpenseForm {...props} /> : <StoredExpense id={id} {...props} />;
 }
 
 export function ExpenseEditScreen({ route }: ScreenProps<'ExpenseEdit'>): ReactElement {
-  return <ExpenseEditor {...route.params} />;
+  const { id, fromDrawer, ...listed } = route.params ?? {};
+  return <ExpenseEditor id={id} fromDrawer={fromDrawer} listed={listed} />;
 }

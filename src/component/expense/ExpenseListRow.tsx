@@ -11,11 +11,17 @@ interface Props {
 
 export const ExpenseListRow = memo(function ExpenseListRow({ expense, selected, onOpen }: Props) {
   const format = useFormat();
-  const { id, day, amount, category, description } = expense;
+  const { id, day, amount, category, description, repeatId, fromDrawer } = expense;
+  const details = [
+    format.day(day),
+    description && category,
+    fromDrawer && 'Drawer',
+    repeatId && 'Monthly',
+  ];
   return (
     <ListRow
       title={description || category}
-      detail={description ? `${format.day(day)} · ${category}` : format.day(day)}
+      detail={details.filter(Boolean).join(' · ')}
       value={format.money(amount)}
       selected={selected}
       onPress={() => onOpen(id)}

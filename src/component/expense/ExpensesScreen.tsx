@@ -6,11 +6,10 @@ import {
   type ExpenseCursor,
   type ExpenseRow,
 } from '../../api/expense/findExpenses';
-import { rangeOf } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';
-import { useFormat, useToday } from '../books/business';
-import { RangePicker, usePeriodText } from '../date/dates';
+import { useFormat } from '../books/business';
+import { PeriodKeys } from '../date/PeriodKeys';
 import { EmptyState } from '../ui/EmptyState';
 import { Figure } from '../ui/Figure';
 import { HeaderKey } from '../ui/HeaderKey';
@@ -18,11 +17,13 @@ import { Key } from '../ui/Key';
 import { Column, Display } from '../ui/Layout';
 import { ListAndDetail } from '../screen/ListAndDetail';
 import { PagedList } from '../screen/PagedList';
-import { usePeriod } from '../date/period';
+import { usePeriod, usePeriodText, useRange } from '../date/period';
+import { Text } from '../ui/Text';
 import { Screen } from '../screen/Screen';
 import { CategoryFilter } from './CategoryFilter';
 import { ExpenseEditor } from './ExpenseEditScreen';
 import { ExpenseListRow } from './ExpenseListRow';
+import { RepeatsKey } from './RepeatsKey';
 
 export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactElement {
   const format = useFormat();
@@ -32,13 +33,16 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
   const [categoryId, setCategoryId] = useState<number>();
   // Looked up, so that the filter ends when its category is deleted.
   const category = categories.find(({ id }) => id === categoryId);
-  const filter = { range: rangeOf(period, useToday()), categoryId: category?.id };
+  const filter = { range: useRange(period), categoryId: category?.id };
   const sum = useRead(['expensesSum', filter], books => sumExpenses(books, filter)).data;
+
+  const listed = { ...(period !== 'all' && filter.range), ...(category && { categoryId }) };
 
   const header = (
     <Column gap="sm">
-      <RangePicker presets={['all', 'month', 'lastMonth']} value={period} onChange={setPeriod} />
+      <PeriodKeys allTime value={period} onChange={setPeriod} />
       <CategoryFilter categories={categories} value={category} onChange={setCategoryId} />
+      <RepeatsKey />
       {sum && (
         <Display>
           <Figure
@@ -48,6 +52,11 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
             variant="hero"
             onDisplay
           />
+          {sum.tax > 0 && (
+            <Text variant="caption" color="glowMuted">
+              {`Includes ${format.money(sum.tax)} of reclaimed tax, which reports leave out`}
+            </Text>
+          )}
         </Display>
       )}
     </Column>
@@ -69,8 +78,8 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
 
   return (
     <ListAndDetail<number | 'new'>
-      navigate={id => navigation.navigate('ExpenseEdit', id === 'new' ? undefined : { id })}
-      detail={id => <ExpenseEditor id={id === 'new' ? undefined : id} />}
+      navigate={id => navigation.navigate('ExpenseEdit', id === 'new' ? listed : { id, ...listed })}
+      detail={id => <ExpenseEditor id={id === 'new' ? undefined : id} listed={listed} />}
       placeholder={
         <EmptyState
           icon="wallet-outline"

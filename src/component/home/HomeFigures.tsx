@@ -1,66 +1,87 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Dashboard } from '../../api/report/dashboard';
 import type { Money } from '../../api/value/units';
-import { Figure, FigureRow } from '../ui/Figure';
+import { uncostedText } from '../report/uncostedText';
+import { useFormat } from '../books/business';
+import { Figure } from '../ui/Figure';
 import { Cells, Column, Display, Panel } from '../ui/Layout';
-import { useWide } from '../screen/pane';
+import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
 import { WeekChart } from './WeekChart';
 
 interface Props {
   dashboard: Dashboard;
-  /** The period's dates, in words. */
-  dates: string;
 }
 
-export function HomeFigures({ dashboard, dates }: Props): ReactElement {
-  const { profit, inventoryValue, trend } = dashboard;
-  const wide = useWide();
-  const net = { label: 'Net profit', amount: profit.netProfit, onDisplay: true };
-  const card = (label: string, amount: Money) => (
-    <Panel style={[styles.card, !wide && styles.low]}>
-      <Figure label={label} amount={amount} />
-    </Panel>
-  );
-  const revenue = card('Revenue', profit.revenue);
-  const grossProfit = card('Gross profit', profit.grossProfit);
-
-  if (wide) {
-    return (
-      <Column gap="sm">
-        <Cells>
-          <Display style={styles.card}>
-            <Figure {...net} variant="hero" />
-          </Display>
-          {revenue}
-          {grossProfit}
-          {card('Inventory value', inventoryValue)}
-        </Cells>
-        <Display>
-          <WeekChart trend={trend} height={150} />
-        </Display>
-      </Column>
-    );
-  }
+function NetProfit({ dashboard: { profit }, detail }: Props & { detail?: string }) {
+  const format = useFormat();
   return (
-    <Column gap="sm">
-      <Display gap="sm">
-        <Figure {...net} detail={`· ${dates}`} variant="hero" />
-        <WeekChart trend={trend} height={48} />
+    <Column>
+      <Figure
+        label="Net profit"
+        detail={detail}
+        amount={profit.netProfit}
+        variant="hero"
+        onDisplay
+      />
+      {profit.uncosted > 0 && (
+        <Text variant="caption" color="glowLoss">
+          {uncostedText(profit.uncosted, format)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const othersOf = ({ profit, inventoryValue }: Dashboard): [string, Money][] => [
+  ['Revenue', profit.revenue],
+  ['Gross profit', profit.grossProfit],
+  ['Inventory value', inventoryValue],
+];
+
+// What each label needs to stay on one line.
+const WIDTHS = [84, 84, 108];
+
+/** On a phone: net profit and the week on the display, with the other figures in a strip below. */
+export function HomeFigures({ dashboard, dates }: Props & { dates: string }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Column gap="xs">
+      <Display gap="xs" style={styles.display}>
+        <NetProfit dashboard={dashboard} detail={`· ${dates}`} />
+        <WeekChart trend={dashboard.trend} height={36} />
       </Display>
-      <Cells>
-        {revenue}
-        {grossProfit}
-      </Cells>
-      <Panel style={styles.low}>
-        <FigureRow label="Inventory value" amount={inventoryValue} variant="strong" />
+      <Panel gap="sm" style={styles.strip}>
+        {othersOf(dashboard).map(([label, amount], at) => (
+          <View key={label} style={[styles.figure, { flexBasis: WIDTHS[at] * fontScale }]}>
+            <Figure label={label} amount={amount} variant="heading" />
+          </View>
+        ))}
       </Panel>
     </Column>
   );
 }
 
+/** On a tablet: four cards across. */
+export function HomeCards({ dashboard }: Props): ReactElement {
+  return (
+    <Cells>
+      <Display style={styles.card}>
+        <NetProfit dashboard={dashboard} />
+      </Display>
+      {othersOf(dashboard).map(([label, amount]) => (
+        <Panel key={label} style={styles.card}>
+          <Figure label={label} amount={amount} />
+        </Panel>
+      ))}
+    </Cells>
+  );
+}
+
 const styles = StyleSheet.create({
+  display: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', padding: space.md },
+  figure: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   card: { flexGrow: 1, justifyContent: 'center' },
-  low: { paddingVertical: space.md },
 });

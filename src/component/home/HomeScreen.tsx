@@ -1,41 +1,44 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { getDashboard } from '../../api/report/dashboard';
-import { rangeOf, type Period } from '../../api/value/day';
+import type { Period } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';
+import { BackupReminder } from '../backup/BackupReminder';
 import { useRead } from '../books/books';
-import { useSettings, useToday } from '../books/business';
-import { RangePicker, usePeriodText } from '../date/dates';
+import { useSettings } from '../books/business';
+import { usePeriodText, useRange } from '../date/period';
+import { PeriodKeys } from '../date/PeriodKeys';
+import { useWide } from '../screen/pane';
+import { Screen } from '../screen/Screen';
+import { Scroll } from '../screen/Scroll';
 import { Key } from '../ui/Key';
 import { Cells } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
-import { useWide } from '../screen/pane';
-import { Screen } from '../screen/Screen';
+import { onDemand } from '../ui/onDemand';
 import { Text } from '../ui/Text';
-import { BackupReminder } from '../backup/BackupReminder';
-import { HomeFigures } from './HomeFigures';
-import { HomePrompts } from './HomePrompts';
+import { space } from '../ui/theme';
+import { Destinations } from './Destinations';
+import { HomeCards, HomeFigures } from './HomeFigures';
+import { useRepeats } from './useRepeats';
 
-const DESTINATIONS = [
-  ['Items', 'tag-outline'],
-  ['Sales', 'receipt-text-outline'],
-  ['Expenses', 'wallet-outline'],
-  ['Customers', 'account-multiple-outline'],
-  ['Reports', 'chart-box-outline'],
-  ['Settings', 'cog-outline'],
-] as const;
+// These read the till and the sales list, which the first screen should not wait for.
+const Attention = onDemand(async () => (await import('./Attention')).Attention);
+const Highlights = onDemand(async () => (await import('./Highlights')).Highlights);
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const [period, setPeriod] = useState<Period>('today');
-  const today = useToday();
-  const range = rangeOf(period, today);
+  const range = useRange(period);
   const dates = usePeriodText(period);
   const wide = useWide();
   const query = useRead(['dashboard', range], books => getDashboard(books, range));
+  const dashboard = query.isError ? undefined : query.data;
+  useRepeats();
 
   return (
     <Screen
       title={useSettings().name}
       full={wide}
+      scroll={false}
       actions={wide && <Text color="muted">{dates}</Text>}
       footer={
         <Cells>
@@ -54,33 +57,27 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         </Cells>
       }
     >
-      <RangePicker
-        presets={['today', 'week', 'thirtyDays', 'month']}
-        value={period}
-        onChange={setPeriod}
-      />
-      <Loaded query={query}>
-        {dashboard => (
-          <>
-            <HomeFigures dashboard={dashboard} dates={dates} />
-            <HomePrompts dashboard={dashboard} />
-          </>
-        )}
-      </Loaded>
-      {!query.isPending && (
-        <Cells min={90}>
-          {DESTINATIONS.map(([name, icon]) => (
-            <Key
-              key={name}
-              label={name}
-              icon={icon}
-              shape="stacked"
-              onPress={() => navigation.navigate(name)}
-            />
-          ))}
-        </Cells>
-      )}
-      <BackupReminder />
+      <Scroll contentContainerStyle={styles.content}>
+        <PeriodKeys value={period} onChange={setPeriod} />
+        <Loaded query={query}>
+          {figures =>
+            wide ? (
+              <HomeCards dashboard={figures} />
+            ) : (
+              <HomeFigures dashboard={figures} dates={dates} />
+            )
+          }
+        </Loaded>
+        {/* Above whatever comes and goes, so that they keep their places under the thumb. */}
+        {!query.isPending && <Destinations />}
+        {dashboard && <Attention dashboard={dashboard} />}
+        <BackupReminder />
+        {dashboard && wide && <Highlights trend={dashboard.trend} range={range} />}
+      </Scroll>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.md },
+});

@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Dashboard } from '../../api/report/dashboard';
-import { useFormat } from '../books/business';
+import { useFormat, useToday } from '../books/business';
 import { Column } from '../ui/Layout';
-import { Measured } from '../ui/Measured';
 import { onDemand } from '../ui/onDemand';
 import { Text } from '../ui/Text';
 
@@ -11,7 +10,8 @@ const WeekBars = onDemand(async () => (await import('./WeekBars')).WeekBars);
 
 interface Props {
   trend: Dashboard['trend'];
-  height: number;
+  /** Of the bars. Without one, the chart fills the room that it is given. */
+  height?: number;
 }
 
 /** Seven days of revenue, drawn for the display. */
@@ -21,17 +21,35 @@ export function WeekChart({ trend, height }: Props): ReactElement {
     ({ day, revenue }) => `${format.day(day, 'short')} ${format.money(revenue)}`,
   );
   const best = Math.max(...trend.map(point => point.revenue));
+  const week = { from: trend[0].day, to: trend[trend.length - 1].day };
+  const title = week.to === useToday() ? 'Sales by day' : `Sales, ${format.range(week)}`;
+  const [size, setSize] = useState<{ width: number; height: number }>();
   return (
-    <Column gap="xs" accessible role="img" aria-label={`Sales by day: ${spoken.join(', ')}`}>
+    <Column
+      gap="xs"
+      fill={!height}
+      accessible
+      role="img"
+      aria-label={`Sales by day: ${spoken.join(', ')}`}
+    >
       <Text variant="caption" color="glowMuted">
-        Sales by day{best > 0 && ` · best ${format.money(best)}`}
+        {title}
+        {best > 0 && ` · best ${format.money(best)}`}
       </Text>
-      <View style={[styles.bars, { height }]}>
-        <Measured>
-          {width => (
-            <WeekBars values={trend.map(point => point.revenue)} width={width} height={height} />
-          )}
-        </Measured>
+      <View
+        style={[styles.room, height ? { height } : styles.grows]}
+        // A covered screen measures 0 in the browser.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+      >
+        {size && (
+          <View style={StyleSheet.absoluteFill}>
+            <WeekBars
+              values={trend.map(point => point.revenue)}
+              width={size.width}
+              height={size.height}
+            />
+          </View>
+        )}
       </View>
       <View style={styles.days}>
         {trend.map(({ day }) => (
@@ -53,6 +71,7 @@ export function WeekChart({ trend, height }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bars: { overflow: 'hidden', pointerEvents: 'none' },
+  room: { overflow: 'hidden', pointerEvents: 'none' },
+  grows: { flex: 1 },
   days: { flexDirection: 'row' },
 });

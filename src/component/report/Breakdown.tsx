@@ -1,65 +1,112 @@
 import { memo, type ReactElement } from 'react';
-import type { DayRow, ItemCursor, ItemSales } from '../../api/report/breakdown';
-import { salesByDay, salesByItem, type Report } from '../../api/report/report';
 import type { Books } from '../../api/books';
 import type { Page } from '../../api/database/page';
-import type { Day } from '../../api/value/day';
+import type { DayRow, ItemCursor, ItemSales } from '../../api/report/breakdown';
+import { rowName, type GroupCursor, type GroupSales } from '../../api/report/groups';
+import {
+  lossesByItem,
+  salesByDay,
+  salesByGroup,
+  salesByItem,
+  type Report,
+} from '../../api/report/report';
+import type { LossByItem, LossCursor } from '../../api/report/stock';
+import type { Day, DayRange } from '../../api/value/day';
+import type { Format } from '../../api/value/format';
 import { useFormat } from '../books/business';
+import { PagedList } from '../screen/PagedList';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
-import { PagedList } from '../screen/PagedList';
+import type { ReportView } from './views';
 
-export type By = 'item' | 'day';
+type Row = ItemSales | GroupSales | DayRow | LossByItem;
+type Cursor = ItemCursor | GroupCursor | Day | LossCursor;
 
-type Row = ItemSales | DayRow;
-type Cursor = ItemCursor | Day;
+async function readRows(
+  books: Books,
+  range: DayRange,
+  view: ReportView,
+  cursor: Cursor | null,
+): Promise<Page<Row, Cursor>> {
+  switch (view) {
+    case 'item':
+      return salesByItem(books, range, cursor as ItemCursor | null);
+    case 'product':
+    case 'category':
+      return salesByGroup(books, range, view, cursor as GroupCursor | null);
+    case 'day':
+      return salesByDay(books, range, cursor as Day | null);
+    case 'stock':
+      return lossesByItem(books, range, cursor as LossCursor | null);
+    default:
+      return { rows: [], next: null };
+  }
+}
+
+function describe(row: Exclude<Row, LossByItem>, format: Format): [string, (string | false)[]] {
+  if (!('name' in row)) {
+    const returns = row.returns > 0 && format.count(row.returns, 'return');
+    return [
+      format.day(row.id),
+      [format.day(row.id, 'weekday'), format.count(row.sales, 'sale'), returns],
+    ];
+  }
+  const { quantity, unit } = row;
+  const moved =
+    quantity !== null &&
+    `${format.quantity(Math.abs(quantity), unit)} ${quantity < 0 ? 'returned' : 'sold'}`;
+  const counted = 'items' in row && !row.custom && (quantity === null || row.items > 1);
+  return [rowName(row), [moved, counted && format.count(row.items, moved ? 'variant' : 'item')]];
+}
 
 const BreakdownRow = memo(function BreakdownRow({ row }: { row: Row }) {
   const format = useFormat();
-  const [title, detail] =
-    'name' in row
-      ? [row.name, `${format.quantity(row.quantity, row.unit)} sold`]
-      : [
-          format.day(row.id),
-          `${format.day(row.id, 'weekday')} · ${format.count(row.sales, 'sale')}`,
-        ];
+  if ('amount' in row) {
+    const quantity = format.quantity(Math.abs(row.quantity), row.unit);
+    return (
+      <ListRow
+        title={row.name}
+        detail={`${quantity} ${row.quantity < 0 ? 'found' : 'lost'}`}
+        value={format.money(row.amount)}
+      />
+    );
+  }
+  const [title, details] = describe(row, format);
   return (
     <ListRow
       title={title}
-      detail={detail}
-      badge={row.profit < 0 ? { label: 'Loss', tone: 'danger' } : undefined}
+      detail={details.filter(Boolean).join(' · ')}
+      // A return takes profit back, which is not selling at a loss.
+      badge={row.profit < 0 && row.revenue >= 0 ? { label: 'Loss', tone: 'danger' } : undefined}
       value={format.money(row.revenue)}
       valueDetail={`Profit ${format.money(row.profit)}`}
     />
   );
 });
 
+export const isSalesView = (view: ReportView): boolean =>
+  view !== 'summary' && view !== 'tax' && view !== 'stock';
+
 interface Props {
-  /** Without a report and a way to break it down, only the header shows. */
+  /** Without a report, only the header shows. */
   report: Report | undefined;
-  by: By | undefined;
+  view: ReportView;
   header: ReactElement;
 }
 
-/** Sales by item or by day. One list serves both, so that its header stays put between them. */
-export function Breakdown({ report, by, header }: Props): ReactElement {
+/** The rows of a report. One list serves them all, so that its header stays put between them. */
+export function Breakdown({ report, view, header }: Props): ReactElement {
   const range = report?.range;
-  const read = async (books: Books, cursor: Cursor | null): Promise<Page<Row, Cursor>> => {
-    if (!range || !by) {
-      return { rows: [], next: null };
-    }
-    return by === 'item'
-      ? salesByItem(books, range, cursor as ItemCursor | null)
-      : salesByDay(books, range, cursor as Day | null);
-  };
   return (
     <PagedList<Row, Cursor>
-      queryKey={['breakdown', by, range]}
-      read={read}
+      queryKey={['breakdown', view, range]}
+      read={async (books, cursor) =>
+        range ? readRows(books, range, view, cursor) : { rows: [], next: null }
+      }
       row={row => <BreakdownRow row={row} />}
       header={header}
       empty={
-        by && report?.statement.sales === 0 ? (
+        isSalesView(view) && report?.statement.sales === 0 ? (
           <EmptyState
             icon="chart-box-outline"
             title="No sales on these dates"

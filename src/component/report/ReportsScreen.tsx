@@ -1,63 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { LimitReached } from '../../api/pro/limits';
 import { getReport, type Report } from '../../api/report/report';
-import { rangeOf } from '../../api/value/day';
 import { useRead } from '../books/books';
-import { useFormat, useToday } from '../books/business';
+import { useFormat } from '../books/business';
 import { Choices } from '../ui/Choices';
-import { RangePicker, usePeriodText } from '../date/dates';
+import { PeriodKeys } from '../date/PeriodKeys';
 import { Figure } from '../ui/Figure';
+import { Key } from '../ui/Key';
+import { Notice } from '../ui/Notice';
 import { Column, Display } from '../ui/Layout';
 import { ReadFailed } from '../ui/Loaded';
 import { useWide } from '../screen/pane';
-import { usePeriod } from '../date/period';
+import { usePeriod, usePeriodText, useRange } from '../date/period';
 import { Screen } from '../screen/Screen';
 import { Scroll } from '../screen/Scroll';
 import { space } from '../ui/theme';
 import { Toolbar } from '../ui/Toolbar';
-import { Breakdown, type By } from './Breakdown';
+import { Breakdown, isSalesView } from './Breakdown';
 import { ReportActions } from './ReportActions';
 import { ReportLimit } from './ReportLimit';
 import { Statement } from './Statement';
+import { StockReport } from './StockReport';
+import { TaxReport } from './TaxReport';
 import { TrendChart } from './TrendChart';
-
-const PRESETS = ['today', 'week', 'thirtyDays', 'month', 'lastMonth', 'year'] as const;
-const BREAKDOWNS = [
-  { value: 'item', label: 'By item' },
-  { value: 'day', label: 'By day' },
-] as const;
-const VIEWS = [{ value: 'summary', label: 'Summary' }, ...BREAKDOWNS] as const;
+import { uncostedText } from './uncostedText';
+import { useViews, type ReportView } from './views';
 
 /** Above the statement, which ends on the same figure, a screen reader gets only the dates. */
 function Headline({ report, repeated }: { report: Report; repeated: boolean }) {
-  const dates = useFormat().range(report.range);
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const dates = format.range(report.range);
+  const { netProfit, uncosted } = report.statement;
   return (
-    <Display accessible={repeated} role="group" aria-label={dates}>
-      <Column aria-hidden={repeated}>
-        <Figure
-          label="Net profit"
-          detail={`· ${dates}`}
-          amount={report.statement.netProfit}
-          variant="hero"
-          onDisplay
-        />
-      </Column>
-    </Display>
+    <>
+      <Display accessible={repeated} role="group" aria-label={dates}>
+        <Column aria-hidden={repeated}>
+          <Figure
+            label="Net profit"
+            detail={`· ${dates}`}
+            amount={netProfit}
+            variant="hero"
+            onDisplay
+          />
+        </Column>
+      </Display>
+      {uncosted > 0 && (
+        <Notice tone="warning" text={uncostedText(uncosted, format)}>
+          <Key label="Missing costs" shape="small" onPress={() => navigate('MissingCosts')} />
+        </Notice>
+      )}
+    </>
   );
 }
 
 export function ReportsScreen(): ReactElement {
   // The free plan always covers these days, which is not so of a month on its 31st.
   const [period, setPeriod] = usePeriod('thirtyDays');
-  const [view, setView] = useState<By | 'summary'>('summary');
-  const range = rangeOf(period, useToday());
+  const [view, setView] = useState<ReportView>('summary');
+  const views = useViews();
+  const range = useRange(period);
   const dates = usePeriodText(period);
   const wide = useWide();
   const { data, error, refetch } = useRead(['report', range], books => getReport(books, range));
   const report = error ? undefined : data;
 
-  const picker = <RangePicker presets={PRESETS} value={period} onChange={setPeriod} />;
+  const picker = <PeriodKeys value={period} onChange={setPeriod} />;
   const problem =
     error instanceof LimitReached ? (
       <ReportLimit dates={dates} onShorten={() => setPeriod('thirtyDays')} />
@@ -65,7 +75,17 @@ export function ReportsScreen(): ReactElement {
       error && <ReadFailed retry={refetch} />
     );
   const chart = report && <TrendChart key={JSON.stringify(report.range)} trend={report.trend} />;
-  const by = view === 'summary' ? undefined : view;
+  // A tablet always has the statement beside the rest.
+  const shown = wide && view === 'summary' ? 'item' : view;
+  const choices = report && (
+    <Choices label="Show" choices={views.slice(wide ? 1 : 0)} value={shown} onChange={setView} />
+  );
+  const account = report && (
+    <>
+      {shown === 'tax' && <TaxReport range={report.range} />}
+      {shown === 'stock' && <StockReport range={report.range} />}
+    </>
+  );
 
   return (
     <Screen
@@ -83,21 +103,17 @@ export function ReportsScreen(): ReactElement {
               <Column style={styles.statement}>
                 <Scroll contentContainerStyle={styles.statementContent}>
                   <Headline report={report} repeated />
-                  <Statement statement={report.statement} />
+                  <Statement report={report} />
                 </Scroll>
               </Column>
               <Breakdown
                 report={report}
-                by={by ?? 'item'}
+                view={shown}
                 header={
                   <Column gap="sm">
-                    {chart}
-                    <Choices
-                      label="Sales"
-                      choices={BREAKDOWNS}
-                      value={by ?? 'item'}
-                      onChange={setView}
-                    />
+                    {choices}
+                    {isSalesView(shown) && chart}
+                    {account}
                   </Column>
                 }
               />
@@ -107,15 +123,16 @@ export function ReportsScreen(): ReactElement {
       ) : (
         <Breakdown
           report={report}
-          by={by}
+          view={shown}
           header={
             <Column gap="sm">
               {picker}
               {problem}
-              {report && <Headline report={report} repeated={!by} />}
-              {report && <Choices label="Show" choices={VIEWS} value={view} onChange={setView} />}
-              {report && !by && <Statement statement={report.statement} />}
-              {!by && chart}
+              {report && <Headline report={report} repeated={shown === 'summary'} />}
+              {choices}
+              {report && shown === 'summary' && <Statement report={report} />}
+              {shown === 'summary' && chart}
+              {account}
             </Column>
           }
         />

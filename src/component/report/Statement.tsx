@@ -1,45 +1,59 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import type { ProfitAndLoss } from '../../api/report/profit';
+import { getTakings, type Report } from '../../api/report/report';
+import { statementLines, type StatementLine } from '../../api/report/statement';
+import type { DayRange } from '../../api/value/day';
+import { sum } from '../../api/value/exact';
+import { useRead } from '../books/books';
 import { useFormat } from '../books/business';
+import { useMethods } from '../payment/useMethods';
 import { FigureRow } from '../ui/Figure';
-import { Column, Divider, Panel } from '../ui/Layout';
-import { Text } from '../ui/Text';
-import { space, themed } from '../ui/theme';
+import { Column, Panel } from '../ui/Layout';
+import { Account, Note, Part, Total } from './Account';
 
-/** Profit and loss, and beneath it the two sums that are not profit. */
-export function Statement({ statement }: { statement: ProfitAndLoss }): ReactElement {
+function Line({ line, statement }: { line: StatementLine; statement: ProfitAndLoss }) {
   const format = useFormat();
-  const styles = useStyles();
-  const { expensesByCategory, unpaidSales } = statement;
+  const { id, label, kind, amounts } = line;
+  const details: Record<string, string | undefined> = {
+    revenue: `· ${format.count(statement.sales, 'sale')}`,
+    returns: `· ${format.count(statement.returns, 'return')}`,
+    surplus: '· adds to profit',
+  };
+  const row = { label, amount: amounts[0], detail: details[id] };
+  if (kind === 'total') {
+    return <Total {...row} variant={id === 'net' ? 'heading' : 'strong'} />;
+  }
+  return kind === 'line' ? <FigureRow {...row} /> : <Part {...row} />;
+}
+
+function Takings({ range }: { range: DayRange }) {
+  const { labelOf } = useMethods();
+  const takings = useRead(['takings', range], books => getTakings(books, range)).data ?? [];
+  return takings.length === 0 ? null : (
+    <Account title="Takings">
+      {takings.map(({ method, taken, refunded }) => (
+        <Fragment key={method}>
+          <FigureRow label={labelOf(method)} amount={taken - refunded} />
+          {refunded > 0 && <Part label="After refunds of" amount={refunded} />}
+        </Fragment>
+      ))}
+      <Total label="All takings" amount={sum(takings.map(row => row.taken - row.refunded))} />
+      <Note>Money received on these dates, with tax, whenever the sale was made.</Note>
+    </Account>
+  );
+}
+
+/** Profit and loss, and beneath it the sums that are not profit. */
+export function Statement({ report: { statement, range } }: { report: Report }): ReactElement {
+  const format = useFormat();
+  const { unpaidSales } = statement;
   return (
     <Column gap="sm">
-      <Panel gap="sm">
-        <Text variant="heading" role="heading" aria-level={2}>
-          Profit and loss
-        </Text>
-        <FigureRow
-          label="Revenue"
-          detail={`· ${format.count(statement.sales, 'sale')}`}
-          amount={statement.revenue}
-        />
-        <FigureRow label="Cost of goods" amount={statement.cost} />
-        <Divider />
-        <FigureRow label="Gross profit" amount={statement.grossProfit} variant="strong" />
-        <FigureRow label="Expenses" amount={statement.expenses} />
-        {expensesByCategory.length > 0 && (
-          <Column gap="xs" style={styles.categories}>
-            {expensesByCategory.map(({ categoryId, name, amount }) => (
-              <FigureRow key={categoryId} label={name} amount={amount} variant="caption" />
-            ))}
-          </Column>
-        )}
-        {statement.lost !== 0 && <FigureRow label="Stock losses" amount={statement.lost} />}
-        {statement.correction !== 0 && (
-          <FigureRow label="Cost corrections" amount={statement.correction} />
-        )}
-        <Divider />
-        <FigureRow label="Net profit" amount={statement.netProfit} variant="heading" />
-      </Panel>
+      <Account title="Profit and loss">
+        {statementLines([statement]).map(line => (
+          <Line key={line.id} line={line} statement={statement} />
+        ))}
+      </Account>
       <Panel gap="sm">
         <FigureRow label="Tax collected" amount={statement.tax} />
         <FigureRow
@@ -47,14 +61,9 @@ export function Statement({ statement }: { statement: ProfitAndLoss }): ReactEle
           detail={unpaidSales > 0 ? `· ${format.count(unpaidSales, 'sale')}` : undefined}
           amount={statement.unpaid}
         />
-        <Text variant="caption" color="muted">
-          Revenue leaves out tax, and includes unpaid sales.
-        </Text>
+        <Note>Revenue leaves out tax, and includes unpaid sales.</Note>
       </Panel>
+      <Takings range={range} />
     </Column>
   );
 }
-
-const useStyles = themed(colors => ({
-  categories: { paddingLeft: space.md, borderLeftWidth: 2, borderColor: colors.line },
-}));

@@ -44,6 +44,7 @@ export function TrendChart({ trend }: { trend: Trend }): ReactElement {
         label={`${label} ${partial ? 'year' : unit}`}
         icon={icon}
         shape="icon"
+        repeats
         disabled={next === at}
         onPress={() => setChosen(buckets[next].from)}
       />

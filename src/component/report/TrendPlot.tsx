@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Bucket, Trend } from '../../api/report/trend';
 import { useFormat } from '../books/business';
 import { Column, Row } from '../ui/Layout';
@@ -24,7 +24,7 @@ interface Props {
 export function TrendPlot({ trend, shown, marked, onMark, width }: Props): ReactElement {
   const styles = useStyles();
   const format = useFormat();
-  const top = Math.max(...trend.buckets.map(bucket => bucket.revenue));
+  const top = Math.max(0, ...trend.buckets.flatMap(({ revenue, profit }) => [revenue, profit]));
   const bottom = Math.min(0, ...trend.buckets.map(bucket => bucket.profit));
   const scale = Math.max(1, top - bottom) / HEIGHT;
   const below = bottom < 0 ? Math.max(-bottom / scale, LEAST_SIDE) : 0;
@@ -42,14 +42,7 @@ export function TrendPlot({ trend, shown, marked, onMark, width }: Props): React
   return (
     <Column gap="xs" accessible role="img" aria-label={describeTrend(trend, format)}>
       {caption(format.money(top))}
-      <View
-        style={{ height: above + below }}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={({ nativeEvent }) => {
-          const bucket = shown[Math.floor(nativeEvent.locationX / slot)];
-          return bucket && onMark(bucket);
-        }}
-      >
+      <View style={{ height: above + below }}>
         <View style={styles.drawing}>
           {at >= 0 && shown.length > 1 && (
             <View style={[styles.mark, { left: at * slot, width: slot }]} />
@@ -59,6 +52,15 @@ export function TrendPlot({ trend, shown, marked, onMark, width }: Props): React
           <TrendBars buckets={shown} scale={scale} above={above} below={below} width={width} />
           <View style={[styles.rule, styles.zero, { top: above - 1 }]} />
         </View>
+        {/* Over the bars and empty, since a touch is measured from whatever it lands on. */}
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={({ nativeEvent }) => {
+            const bucket = shown[Math.floor(nativeEvent.locationX / slot)];
+            return bucket && onMark(bucket);
+          }}
+        />
       </View>
       {bottom < 0 && caption(format.money(bottom))}
       <Row style={ticks.length > 1 ? styles.spread : styles.centred}>

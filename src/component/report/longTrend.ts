@@ -3,9 +3,11 @@ import type { Bucket } from '../../api/report/trend';
 /** Ten years of months. More would be too thin to read on a phone. */
 export const MOST_BARS = 120;
 
+export const traded = ({ sales, returns }: Bucket): boolean => sales > 0 || returns > 0;
+
 /** A trend too long to draw whole drops the empty months before its first sale and after its last. */
 export function worthDrawing(buckets: readonly Bucket[]): readonly Bucket[] {
-  const sold = buckets.map(bucket => bucket.sales > 0);
+  const sold = buckets.map(traded);
   return buckets.length > MOST_BARS && sold.includes(true)
     ? buckets.slice(sold.indexOf(true), sold.lastIndexOf(true) + 1)
     : buckets;

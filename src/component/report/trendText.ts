@@ -1,6 +1,7 @@
 import type { Bucket, Trend, TrendUnit } from '../../api/report/trend';
 import { calendarRange } from '../../api/value/day';
 import type { Format } from '../../api/value/format';
+import { traded } from './longTrend';
 
 /** A bucket's dates. Only a whole month goes by its name. */
 export function bucketName(bucket: Bucket, format: Format): string {
@@ -14,9 +15,9 @@ export function axisLabel(bucket: Bucket, unit: TrendUnit, format: Format): stri
   return format.day(bucket.from, unit === 'month' ? 'month' : 'short');
 }
 
-/** The bucket with the most revenue, of those with sales. */
+/** The bucket with the most revenue, of those with sales or returns. */
 export function bestOf(buckets: readonly Bucket[]): Bucket | undefined {
-  return buckets.filter(bucket => bucket.sales > 0).sort((a, b) => b.revenue - a.revenue)[0];
+  return buckets.filter(traded).sort((a, b) => b.revenue - a.revenue)[0];
 }
 
 /** What the chart shows, for those who cannot see it. */

@@ -1,4 +1,4 @@
-import type { Period } from '../../api/value/day';
+import type { DayRange, Period } from '../../api/value/day';
 import { HomeScreen } from '../../component/home/HomeScreen';
 import { onDemand } from '../../component/ui/onDemand';
 import { isTrue, withId, withPeriod, type Area } from '../area';
@@ -6,7 +6,9 @@ import { isTrue, withId, withPeriod, type Area } from '../area';
 export type ReportsRoutes = {
   Home: undefined;
   Expenses: { period?: Period } | undefined;
-  ExpenseEdit: { id?: number } | undefined;
+  /** The range and category are the filter of the list that opened it. */
+  ExpenseEdit:
+    ({ id?: number; fromDrawer?: boolean; categoryId?: number } & Partial<DayRange>) | undefined;
   Categories: undefined;
   Reports: { period?: Period } | undefined;
   Export: { period?: Period; everything?: boolean } | undefined;
@@ -21,7 +23,7 @@ export const reports = {
     ),
   },
   ExpenseEdit: {
-    link: withId('expense/:id?'),
+    link: withId('expense/:id?', { fromDrawer: isTrue, categoryId: Number }),
     screen: onDemand(
       async () => (await import('../../component/expense/ExpenseEditScreen')).ExpenseEditScreen,
     ),

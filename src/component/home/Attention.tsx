@@ -1,0 +1,68 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { getAttention } from '../../api/report/attention';
+import type { Dashboard } from '../../api/report/dashboard';
+import { useRead } from '../books/books';
+import { useFormat } from '../books/business';
+import type { IconName } from '../ui/Icon';
+import { Key } from '../ui/Key';
+import { Row } from '../ui/Layout';
+
+type Prompt = [label: string, icon: IconName, open: () => void];
+
+/** What needs the owner next: first steps in a new shop, then carts, stock, debts and costs. */
+export function Attention({ dashboard }: { dashboard: Dashboard }): ReactElement | null {
+  const { activeItems, hasSales, lowItems, owed } = dashboard;
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const { data, refetch } = useRead(['attention'], getAttention);
+  // The till keeps its cart without announcing a change.
+  useFocusEffect(
+    useCallback(() => {
+      refetch({ cancelRefetch: false });
+    }, [refetch]),
+  );
+  if (!data) {
+    return null;
+  }
+  const { openCart, heldCarts, overdue, missingCosts } = data;
+  const toTill = () => navigate('NewSale');
+  const late = overdue > 0 ? ` · ${format.money(overdue)} overdue` : '';
+  const prompts: (Prompt | false)[] = [
+    activeItems === 0 && ['Add your first item', 'tag-plus-outline', () => navigate('ItemEdit')],
+    !hasSales && ['Record a sale', 'cash-register', toTill],
+    openCart !== null && [`Open sale · ${format.money(openCart.total)}`, 'cart-outline', toTill],
+    heldCarts > 0 && [`${format.count(heldCarts, 'sale')} on hold`, 'pause', toTill],
+    lowItems > 0 && [
+      `${format.count(lowItems, 'item')} low`,
+      'alert-outline',
+      () => navigate('Items', { filter: 'low' }),
+    ],
+    missingCosts && ['Missing costs', 'help-circle-outline', () => navigate('MissingCosts')],
+    owed.unpaid > 0 && [
+      `${format.money(owed.unpaid)} owed${late}`,
+      'clock-outline',
+      () => navigate('Debtors'),
+    ],
+  ];
+  const shown = prompts.filter(prompt => prompt !== false);
+  return shown.length === 0 ? null : (
+    <Row wrap role="group" aria-label="Needs attention">
+      {shown.map(([label, icon, open]) => (
+        <Key
+          key={icon}
+          label={label}
+          icon={icon}
+          tone="warning"
+          shape="small"
+          style={styles.prompt}
+          onPress={open}
+        />
+      ))}
+    </Row>
+  );
+}
+
+// Each is as wide as its words need, so that an amount is not split from them.
+const styles = StyleSheet.create({ prompt: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { customerLabel } from '../../api/customer/label';
+import type { Dashboard } from '../../api/report/dashboard';
+import { rowName } from '../../api/report/groups';
+import { getHighlights } from '../../api/report/highlights';
+import type { DayRange } from '../../api/value/day';
+import { useRead } from '../books/books';
+import { useFormat, useToday } from '../books/business';
+import { Column, Display, Panel } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { WeekChart } from './WeekChart';
+
+const MOST_ROWS = 8;
+const ROW_HEIGHT = 66;
+
+/** A list that shows as many of its rows as fit whole. */
+function Fitted({ title, empty, rows }: { title: string; empty: string; rows?: ReactNode[] }) {
+  const [height, setHeight] = useState(0);
+  const fits = Math.floor(height / (ROW_HEIGHT * useWindowDimensions().fontScale));
+  return (
+    <Panel gap="xs" fill style={styles.list}>
+      <Text variant="heading" role="heading" aria-level={2} style={styles.words}>
+        {title}
+      </Text>
+      <View
+        style={styles.room}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+      >
+        <View style={styles.rows}>
+          {rows?.slice(0, fits)}
+          {rows?.length === 0 && (
+            <Text color="muted" style={styles.words}>
+              {empty}
+            </Text>
+          )}
+        </View>
+      </View>
+    </Panel>
+  );
+}
+
+interface Props {
+  trend: Dashboard['trend'];
+  range: DayRange;
+}
+
+/** Fills what is left of a tablet's Home with the trend, best sellers and latest sales. */
+export function Highlights({ trend, range }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const today = useToday();
+  const { width, height, fontScale } = useWindowDimensions();
+  const { data } = useRead(['highlights', range], books => getHighlights(books, range, MOST_ROWS));
+  const least = { minHeight: (2 * ROW_HEIGHT + 50) * fontScale };
+  return (
+    <Column gap="sm" style={[styles.grows, width > height && styles.across]}>
+      <Display style={[styles.part, least]}>
+        <WeekChart trend={trend} />
+      </Display>
+      <Column gap="sm" style={[styles.part, styles.across, styles.lists, least]}>
+        <Fitted
+          title="Best sellers"
+          empty="Nothing sold on these dates."
+          rows={data?.bestSellers.map(item => (
+            <ListRow
+              key={item.id}
+              title={rowName(item)}
+              detail={`${format.quantity(item.quantity, item.unit)} sold`}
+              value={format.money(item.revenue)}
+            />
+          ))}
+        />
+        <Fitted
+          title="Latest sales"
+          empty="Your sales will show here."
+          rows={data?.latestSales.map(sale => (
+            <ListRow
+              key={sale.id}
+              title={customerLabel(sale.customerName) || sale.number}
+              detail={sale.day === today ? format.time(sale.soldAt) : format.day(sale.day, 'short')}
+              badge={sale.status === 'void' ? { label: 'Void', tone: 'danger' } : undefined}
+              value={format.money(sale.total)}
+              cancelled={sale.status === 'void'}
+              onPress={() => navigate('SaleDetail', { id: sale.id })}
+            />
+          ))}
+        />
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  grows: { flexGrow: 1 },
+  across: { flexDirection: 'row' },
+  part: { flexGrow: 3, flexBasis: 0 },
+  lists: { flexGrow: 5 },
+  list: { paddingHorizontal: space.xs, paddingTop: space.md, paddingBottom: space.xs },
+  words: { paddingHorizontal: space.md },
+  room: { flex: 1, overflow: 'hidden' },
+  // Out of the flow, so that the rows never decide how much room there is.
+  rows: { position: 'absolute', left: 0, right: 0 },
+});

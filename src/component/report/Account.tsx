@@ -1,0 +1,58 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { FigureRow } from '../ui/Figure';
+import { Divider, Panel } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { space, themed } from '../ui/theme';
+
+// What every column of figures in Reports is made of.
+
+type RowProps = ComponentProps<typeof FigureRow>;
+
+export function Account({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <Panel gap="sm">
+      <Text variant="heading" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {children}
+    </Panel>
+  );
+}
+
+/** Explains the row above it. */
+export function Part(row: RowProps): ReactElement {
+  return (
+    <View style={useStyles().part}>
+      <FigureRow {...row} variant="caption" />
+    </View>
+  );
+}
+
+export function Total(row: RowProps): ReactElement {
+  return (
+    <>
+      <Divider />
+      <FigureRow variant="strong" {...row} />
+    </>
+  );
+}
+
+export function Note({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="caption" color="muted">
+      {children}
+    </Text>
+  );
+}
+
+const useStyles = themed(colors => ({
+  // Each reaches up to the one before, so that their rule is unbroken.
+  part: {
+    marginTop: -space.sm,
+    paddingTop: space.xs,
+    paddingLeft: space.md,
+    borderLeftWidth: 2,
+    borderColor: colors.line,
+  },
+}));
