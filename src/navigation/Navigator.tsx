@@ -24,7 +24,8 @@ import { preloadTill, SCREENS } from './screens';
 const Stack = createNativeStackNavigator<Routes>();
 
 const BEFORE_SET_UP: (keyof Routes)[] = ['Onboarding', 'Restore'];
-const AFTER_SET_UP = (Object.keys(SCREENS) as (keyof Routes)[]).filter(
+// When Onboarding goes, the stack falls back on the first route in this list.
+const AFTER_SET_UP = [...new Set(['Home', ...Object.keys(SCREENS)] as (keyof Routes)[])].filter(
   name => name !== 'Onboarding',
 );
 
