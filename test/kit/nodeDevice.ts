@@ -16,6 +16,9 @@ export function nodeDevice(): Device {
     },
     shareText: async () => 'dismissed',
     store: createStandInStore({ platform: 'android', account: { script: 'offline' } }),
+    images: {
+      shrink: () => Promise.reject(new Error('Only a phone or a browser can redraw a picture')),
+    },
     pdf: { make: () => Promise.reject(new Error('Only a phone or a browser can make a PDF')) },
     notifications: {
       isAllowed: async () => false,

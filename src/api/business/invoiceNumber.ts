@@ -1,104 +1,179 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { readLocal, writeLocal } from '../database/localState';
+import { writeLocal } from '../database/localState';
 import { precompiled } from '../database/precompiled';
 import type { Db } from '../database/tables';
+import { fileNameOf } from '../print/fileName';
+import { nameKey } from '../value/text';
 
 /** The largest next number that can be typed. */
 export const MAX_INVOICE_NO = 999_999_999;
 
-const KEY = 'issuedNumbers';
 const PADDED = 4;
-// Selling can carry the counter one digit past what can be typed.
-const LONGEST = String(MAX_INVOICE_NO).length + 1;
+const LARGEST_BATCH = 4096;
 
 export function invoiceNumber(prefix: string, counter: number): string {
   return prefix + String(counter).padStart(PADDED, '0');
 }
 
-async function readRemembered(db: Db): Promise<string[]> {
-  return (await readLocal(db, KEY, z.array(z.string()))) ?? [];
+/** `INV-0001`, `inv-0001` and `INV/0001` would share a file, so they are one number. */
+const keyOf = (number: string) => nameKey(fileNameOf(number));
+const keyOfStart = (start: string) => keyOf(invoiceNumber(start, 0)).slice(0, -PADDED);
+
+// Numbers that were issued from books which a restore has since replaced. They are kept for each
+// shop, known by the moment it was set up, so that another shop's backup takes none of this one's.
+const REMEMBERED = 'issuedNumbers ';
+const rememberedShape = z.object({
+  /** Each is all of a key but its last four digits, and a first and last value of those. */
+  runs: z.array(z.tuple([z.string(), z.number(), z.number()])),
+  quotes: z.number(),
+});
+type Remembered = z.output<typeof rememberedShape>;
+const NONE: Remembered = { runs: [], quotes: 0 };
+
+function rememberedIn(stored: string | null | undefined): Remembered {
+  return (stored && rememberedShape.safeParse(JSON.parse(stored)).data) || NONE;
 }
 
-/** Call before a restore drops the sales, so that this device never issues their numbers again. */
-export async function rememberIssuedNumbers(tx: Db): Promise<void> {
-  // The last of each ten thousand, which holds the last under any prefix, wherever that ends.
-  const { rows } = await sql<{ last: string }>`
-    select max(number) as last
-    from (select number from sale
-      union all select value from json_each(${JSON.stringify(await readRemembered(tx))}))
-    group by substr(number, 1, length(number) - ${PADDED})`.execute(tx);
-  await writeLocal(
-    tx,
-    KEY,
-    rows.map(row => row.last),
-  );
+/** For a query on `settings`. */
+const STORED = sql<string | null>`(select value from localState
+  where key = ${sql.lit(REMEMBERED)} || settings.createdAt)`.as('stored');
+
+async function readRemembered(db: Db): Promise<Remembered> {
+  return rememberedIn((await db.selectFrom('settings').select(STORED).executeTakeFirst())?.stored);
 }
 
-/** The counter that makes `number` with this prefix, or 0 if none does. */
-function counterOf(number: string, prefix: string): number {
-  const counter = Number(/^\d+$/.exec(number.slice(prefix.length))?.[0] ?? 0);
-  return counter < 10 ** LONGEST && invoiceNumber(prefix, counter) === number ? counter : 0;
+function isRemembered({ runs }: Remembered, key: string): boolean {
+  const [head, tail] = [key.slice(0, -PADDED), Number(key.slice(-PADDED))];
+  return runs.some(([start, first, last]) => start === head && first <= tail && tail <= last);
 }
 
-async function lastCounterInBooks(db: Db, prefix: string): Promise<number> {
-  // Numbers sort as their counters do only among those of one length, so each length is one seek.
-  for (let digits = LONGEST; digits >= PADDED; digits--) {
-    const lowest = digits === PADDED ? 1 : 10 ** (digits - 1);
-    const issued = await db
-      .selectFrom('sale')
-      .select('number')
-      .where(sql<boolean>`rtrim(number, '0123456789') = rtrim(${prefix}, '0123456789')`)
-      .where(sql<boolean>`length(number) = length(${prefix}) + ${digits}`)
-      .where('number', '>=', invoiceNumber(prefix, lowest))
-      .where('number', '<=', invoiceNumber(prefix, 10 ** digits - 1))
-      .orderBy('number', 'desc')
-      .limit(1)
-      .executeTakeFirst();
-    if (issued) {
-      return counterOf(issued.number, prefix);
+function joined(runs: Remembered['runs']): Remembered['runs'] {
+  const all: Remembered['runs'] = [];
+  runs.sort((a, b) => (a[0] === b[0] ? a[1] - b[1] : a[0] < b[0] ? -1 : 1));
+  for (const [head, first, last] of runs) {
+    const before = all.at(-1);
+    if (before?.[0] === head && first <= before[2] + 1) {
+      before[2] = Math.max(before[2], last);
+    } else {
+      all.push([head, first, last]);
     }
   }
-  return 0;
+  return all;
+}
+
+/** Call before a restore replaces the books, so that this device never issues their numbers again. */
+export async function rememberIssuedNumbers(tx: Db): Promise<void> {
+  const shop = await tx
+    .selectFrom('settings')
+    .select(['createdAt', 'nextQuoteNo'])
+    .executeTakeFirst();
+  if (!shop) {
+    return;
+  }
+  const before = await readRemembered(tx);
+  const { rows } = await sql<{ head: string; tails: string }>`
+    select substr(number, 1, length(number) - ${sql.lit(PADDED)}) as head,
+      json_group_array(cast(substr(number, ${sql.lit(-PADDED)}) as integer)) as tails
+    from sale group by head`.execute(tx);
+  const runs = rows.flatMap(({ head, tails }) => {
+    const start = keyOfStart(head);
+    return joined((JSON.parse(tails) as number[]).map(tail => [start, tail, tail]));
+  });
+  await writeLocal(tx, REMEMBERED + shop.createdAt, {
+    runs: joined([...before.runs, ...runs]),
+    quotes: Math.max(before.quotes, shop.nextQuoteNo - 1),
+  });
 }
 
 /**
- * The lowest counter from which `prefix` can never repeat an issued number, whichever prefix that
- * was issued under: `INV-1` and 1 make the same number as `INV-` and 10001.
+ * The issued numbers that end in any of a list of digits. It hops through the index from one prefix
+ * to the next, so finding look-alikes needs no index of its own for every sale to write to.
  */
-export async function firstFreeInvoiceNo(db: Db, prefix: string): Promise<number> {
-  const remembered = (await readRemembered(db)).map(number => counterOf(number, prefix));
-  return Math.max(await lastCounterInBooks(db, prefix), ...remembered) + 1;
+const findEndingIn = precompiled((db, endings: string) => {
+  const prefix = sql`rtrim(number, '0123456789')`;
+  return sql<{ number: string }>`
+    with recursive used(start) as (
+      select (select ${prefix} from sale order by 1 limit 1)
+      union all select (select ${prefix} from sale where ${prefix} > start order by 1 limit 1)
+      from used where start is not null)
+    select number from used cross join json_each(${endings}) cross join sale
+    where ${prefix} = start and length(number) = length(start || value) and number = start || value`.compile(
+    db,
+  );
+});
+
+/** The first of `count` counters that makes a number which was never issued. */
+async function firstFreeOf(
+  db: Db,
+  prefix: string,
+  from: number,
+  count: number,
+  remembered: Remembered,
+): Promise<number | undefined> {
+  const [digits, start] = [/\d*$/.exec(prefix)?.[0] ?? '', keyOfStart(prefix)];
+  const counters = Array.from({ length: count }, (_, at) => from + at);
+  const endings = JSON.stringify(counters.map(counter => invoiceNumber(digits, counter)));
+  const issued = new Set((await findEndingIn(db, endings)).map(row => keyOf(row.number)));
+  return counters.find(counter => {
+    const key = invoiceNumber(start, counter);
+    return !issued.has(key) && !isRemembered(remembered, key);
+  });
 }
 
-const CREDIT_NOTE_PREFIX = 'CN-';
-
-const countOn = (column: 'nextInvoiceNo' | 'nextCreditNo') =>
-  precompiled(db =>
-    db
-      .updateTable('settings')
-      .set(eb => ({ [column]: eb(column, '+', 1) }))
-      .returning(['invoicePrefix', sql<number>`${sql.ref(column)} - 1`.as('counter')])
-      .compile(),
-  );
-
-const COUNTERS = { invoice: countOn('nextInvoiceNo'), creditNote: countOn('nextCreditNo') };
-
-const findIssued = precompiled((db, number: string) =>
-  sql`select 1 from sale where (rtrim(number, '0123456789'), length(number), number) =
-    (rtrim(${number}, '0123456789'), length(${number}), ${number})`.compile(db),
-);
-
-/** The next number of a series that no document has. It moves the counter past it. */
-export async function takeNumber(tx: Db, series: keyof typeof COUNTERS): Promise<string> {
-  for (;;) {
-    const [{ invoicePrefix, counter }] = await COUNTERS[series](tx);
-    const number = invoiceNumber(
-      series === 'invoice' ? invoicePrefix : CREDIT_NOTE_PREFIX,
-      counter,
-    );
-    if ((await findIssued(tx, number)).length === 0) {
-      return number;
+async function firstFree(
+  db: Db,
+  prefix: string,
+  from: number,
+  remembered: Remembered,
+): Promise<number> {
+  // In growing batches, since a counter that was set back may meet a long run of issued numbers.
+  for (let count = 1; ; from += count, count = Math.min(count * 8, LARGEST_BATCH)) {
+    const free = await firstFreeOf(db, prefix, from, count, remembered);
+    if (free !== undefined) {
+      return free;
     }
   }
+}
+
+/** Whichever prefix it was issued under: `INV-1` and 1 make the same number as `INV-` and 10001. */
+export async function isNumberTaken(db: Db, prefix: string, counter: number): Promise<boolean> {
+  return (await firstFreeOf(db, prefix, counter, 1, await readRemembered(db))) === undefined;
+}
+
+/** The counter that the next sale would take, were it set to `from`. */
+export async function firstFreeInvoiceNo(db: Db, prefix: string, from = 1): Promise<number> {
+  return firstFree(db, prefix, from, await readRemembered(db));
+}
+
+function series(column: 'nextInvoiceNo' | 'nextCreditNo' | 'nextQuoteNo', prefix?: string) {
+  const countOn = precompiled((db, steps: number) =>
+    db
+      .updateTable('settings')
+      .set(eb => ({ [column]: eb(column, '+', steps) }))
+      .returning(['invoicePrefix', sql<number>`${sql.ref(column)} - 1`.as('counter'), STORED])
+      .compile(),
+  );
+  return { countOn, prefix };
+}
+
+const SERIES = {
+  invoice: series('nextInvoiceNo'),
+  creditNote: series('nextCreditNo', 'CN-'),
+  quote: series('nextQuoteNo', 'Q-'),
+};
+
+/** The next number of a series that has never been issued. It moves the counter past it. */
+export async function takeNumber(tx: Db, name: keyof typeof SERIES): Promise<string> {
+  const { countOn, prefix: fixed } = SERIES[name];
+  const [{ invoicePrefix, counter, stored }] = await countOn(tx, 1);
+  const prefix = fixed ?? invoicePrefix;
+  const remembered = rememberedIn(stored);
+  // A quote that was deleted leaves no row, so all up to the last count as issued.
+  const from = name === 'quote' ? Math.max(counter, remembered.quotes + 1) : counter;
+  const free = await firstFree(tx, prefix, from, remembered);
+  if (free > counter) {
+    await countOn(tx, free - counter);
+  }
+  return invoiceNumber(prefix, free);
 }

@@ -14,6 +14,11 @@ export const businessSchema = z.object({
   pricesIncludeTax: z.boolean().optional(),
 });
 
+/** What the shop calls its tax, such as VAT. In the middle of a sentence, the plain word is lower case. */
+export function taxLabel({ taxName }: Pick<Settings, 'taxName'>, place?: 'midSentence'): string {
+  return taxName || (place ? 'tax' : 'Tax');
+}
+
 /** Null until the business has been set up. */
 export async function getSettings(books: Books): Promise<Settings | null> {
   return (await books.db.selectFrom('settings').selectAll().executeTakeFirst()) ?? null;
@@ -22,6 +27,12 @@ export async function getSettings(books: Books): Promise<Settings | null> {
 /** For use inside a write, where the business is known to exist. */
 export function readSettings(db: Db): Promise<Settings> {
   return db.selectFrom('settings').selectAll().executeTakeFirstOrThrow();
+}
+
+/** A shop with no rate of its own may still have items that are taxed. */
+export async function chargesTaxOnAnItem({ db }: Books): Promise<boolean> {
+  const taxed = db.selectFrom('item').select('id').where('taxRate', '>', 0).limit(1);
+  return (await taxed.executeTakeFirst()) !== undefined;
 }
 
 export async function setUpBusiness(
@@ -34,7 +45,8 @@ export async function setUpBusiness(
       .insertInto('settings')
       .values({
         ...business,
-        pricesIncludeTax: flag(pricesIncludeTax),
+        // Onboarding hides the switch while there is no rate.
+        pricesIncludeTax: flag(pricesIncludeTax && business.taxRate > 0),
         id: 1,
         createdAt: books.now(),
       })

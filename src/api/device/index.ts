@@ -1,4 +1,5 @@
 import { files } from './files';
+import { images } from './image';
 import { readLocale } from './locale';
 import { logFile } from './logFile';
 import { notifications } from './notifications';
@@ -8,5 +9,5 @@ import { store } from './store';
 import type { Device } from './types';
 
 export function createDevice(): Device {
-  return { locale: readLocale(), files, logFile, notifications, pdf, shareText, store };
+  return { locale: readLocale(), files, images, logFile, notifications, pdf, shareText, store };
 }

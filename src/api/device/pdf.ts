@@ -43,6 +43,7 @@ async function convert({ html, name, paper }: Printable): Promise<MadePdf> {
   // iOS reports success even if it wrote nothing, in which case the move fails.
   const file = await moveToOutbox(filePath, `${name}.pdf`);
   return {
+    file,
     async share() {
       await files.share([file], 'application/pdf');
     },

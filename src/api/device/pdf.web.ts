@@ -25,6 +25,7 @@ export const pdf: Pdf = {
   async make({ html, name }) {
     const frame = await loadFrame(html);
     return {
+      file: null,
       async share() {
         const page = frame.contentWindow!;
         // Chromium names the file after the tab, not after the frame that it prints.

@@ -1,3 +1,5 @@
+import type { OutboxFile } from './fileTypes';
+
 /** A sheet's size in points. */
 export interface Paper {
   width: number;
@@ -12,6 +14,8 @@ export interface Printable {
 }
 
 export interface MadePdf {
+  /** Null in a browser, which has no file until its print dialog saves one. */
+  file: OutboxFile | null;
   /** Opens the share sheet, or a browser's print dialog. Backing out of either is no error. */
   share: () => Promise<void>;
   discard: () => Promise<void>;

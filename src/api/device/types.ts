@@ -1,5 +1,6 @@
 import type { Locale } from '../value/format';
 import type { Files } from './fileTypes';
+import type { Images } from './imageTypes';
 import type { Pdf } from './pdfTypes';
 import type { Store } from './storeTypes';
 
@@ -7,6 +8,7 @@ import type { Store } from './storeTypes';
 export interface Device {
   locale: Locale;
   files: Files;
+  images: Images;
   logFile: LogFile;
   notifications: Notifications;
   pdf: Pdf;

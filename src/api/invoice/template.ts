@@ -1,69 +1,110 @@
 import type { Printable } from '../device/pdfTypes';
-import { createFormat, type Locale } from '../value/format';
+import type { Fact } from '../print/document';
+import { printable } from '../print/printable';
+import { countDays, dayOf } from '../value/day';
+import { sum } from '../value/exact';
+import { createFormat, type Format, type Locale } from '../value/format';
+import { goodsTable, totalsFacts } from './goods';
 import type { Invoice } from './invoice';
-import { lineTable, type LineTable } from './lines';
-import { markup, type Markup } from '../value/markup';
-import { paginate, type Block } from '../print/paginate';
-import { paperFor } from '../print/paper';
-import { customerAndFacts, letterhead, passage, STATUS_WORDS, totals } from './sections';
-import { roomOn, styleSheet, textColumn } from './style';
+import { closingParts } from './parties';
+import { isPaidAtOnce, settlementFacts, settlementWords } from './settlements';
 
-/** Keeps only what is safe in a path and in a `file://` address. */
-function fileNameOf(number: string): string {
-  return number.replace(/[^\p{L}\p{M}\p{N}_]+/gu, '-').replace(/^-/, '');
+export function titleOf({ sale }: Invoice): string {
+  return sale.kind === 'return' ? 'Credit note' : 'Invoice';
 }
 
-function bodyOf(page: Block[], table: LineTable): (Markup | null)[] {
-  const rows = page.filter(block => block.isRow);
-  return page.map(block => {
-    if (!block.isRow) {
-      return block.content;
-    }
-    return block === rows[0] ? table.around(rows) : null;
-  });
+/** A credit note has none, unless it is void. */
+function statusOf({ sale, today }: Invoice): Fact | null {
+  const status = (value: string, style: Fact['style']) => ({ label: 'Status', value, style });
+  if (sale.status === 'void') {
+    return status('Void', 'bad');
+  }
+  if (sale.kind === 'return') {
+    return null;
+  }
+  if (sale.status === 'paid') {
+    const allBack = sale.total > 0 && sum(sale.returns.map(back => -back.total)) === sale.total;
+    return allBack ? status('Returned', 'strong') : status('Paid', 'good');
+  }
+  if (sale.dueDay !== null && sale.dueDay < today) {
+    return status('Overdue', 'bad');
+  }
+  return status(sale.status === 'unpaid' ? 'Unpaid' : 'Part paid', 'strong');
 }
 
-/**
- * The one template, for the preview and the PDF alike. It lays out its own pages, because printing
- * on iOS repeats neither table heads nor fixed elements.
- */
+function termsFacts({ sale: { day, dueDay } }: Invoice, format: Format): Fact[] {
+  if (dueDay === null) {
+    return [];
+  }
+  const days = countDays({ from: day, to: dueDay }) - 1;
+  return [
+    { label: 'Terms', value: days > 0 ? format.count(days, 'day') : 'Due on receipt' },
+    { label: 'Due date', value: format.day(dueDay) },
+  ];
+}
+
+function factsOf(invoice: Invoice, format: Format): Fact[] {
+  const { sale, original, settlements, parties } = invoice;
+  const on = (label: string, day: string) => ({ label, value: format.day(day) });
+  const status = statusOf(invoice);
+  const facts: Fact[] = [on('Date', sale.day)];
+  if (parties.correctedOn) {
+    facts.push(on('Corrected on', parties.correctedOn));
+  }
+  if (original) {
+    facts.push(
+      { label: 'For invoice', value: original.number, style: 'strong' },
+      on('Invoice date', original.day),
+    );
+  }
+  if (sale.owed > 0) {
+    facts.push(...termsFacts(invoice, format));
+  }
+  if (status) {
+    facts.push(status);
+  }
+  if (sale.voidedAt !== null) {
+    facts.push(on('Voided on', dayOf(sale.voidedAt)));
+  } else if (sale.owed > 0) {
+    facts.push({ label: 'Amount due', value: format.money(sale.owed), style: 'strong' });
+  } else if (isPaidAtOnce(sale, settlements)) {
+    const [paid] = settlements;
+    facts.push(on(paid.method === 'other' ? 'Paid on' : settlementWords(paid), paid.day));
+  }
+  return facts;
+}
+
 export function invoiceDocument(invoice: Invoice, locale: Locale): Printable {
-  const { sale, parties } = invoice;
+  const { sale, parties, sender, settlements } = invoice;
   const format = createFormat(locale, invoice.currency);
-  const paper = paperFor(locale.country);
-  const width = textColumn(paper);
-  const table = lineTable(sale.lines, format, width);
-  const pages = paginate(
-    [
-      letterhead(invoice, width),
-      customerAndFacts(invoice, format, width),
-      ...table.rows,
-      totals(sale, format),
-      ...passage(sale.note, 'Note', width),
-      ...passage(parties.business.footer, null, width),
-    ],
-    roomOn(paper),
+  const isReturn = sale.kind === 'return';
+  const steps = isPaidAtOnce(sale, settlements) ? [] : settlementFacts(sale, settlements, format);
+  // Of two totals, the balance is the one that must catch the eye.
+  const totals = totalsFacts(sale, sender.taxName, format).map((fact): Fact =>
+    fact.style && steps.at(-1)?.style ? { ...fact, style: 'strong' } : fact,
   );
-
-  const runningHead = markup`<header class="edge">
-<b dir="auto">${parties.business.name}</b><span>${format.day(sale.day)}</span></header>`;
-  const sheets = pages.map(
-    (page, at) => markup`<section class="page">${at > 0 && runningHead}
-${bodyOf(page, table)}
-<footer class="edge"><span><bdi>${sale.number}</bdi> · ${STATUS_WORDS[sale.status]}</span>
-<span>Page ${at + 1} of ${pages.length}</span></footer>
-${sale.status === 'void' && markup`<div class="stamp">VOID</div>`}</section>`,
+  const status = [statusOf(invoice)?.value, parties.correctedOn && 'Corrected'];
+  return printable(
+    {
+      title: titleOf(invoice),
+      reference: sale.number,
+      date: format.day(sale.day),
+      status: status.filter(Boolean).join(' · '),
+      stamp: sale.status === 'void' ? 'VOID' : undefined,
+      sender,
+      recipient: parties.customer && {
+        heading: isReturn ? 'Credit to' : 'Bill to',
+        party: parties.customer,
+      },
+      facts: factsOf(invoice, format),
+      parts: [
+        goodsTable(sale, sender.taxName, format),
+        { kind: 'totals', facts: [...totals, ...steps] },
+        { kind: 'text', heading: 'Note', text: sale.note },
+        // The footer says how to pay, which a credit note does not ask for.
+        ...(isReturn ? [] : closingParts(parties, sale.owed > 0)),
+      ],
+    },
+    locale,
   );
-
-  const name = fileNameOf(sale.number);
-  // The phones' converters run scripts and read files, which the policy forbids this page.
-  const { source } = markup`<!doctype html>
-<html lang="en"><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="color-scheme" content="only light">
-<meta name="format-detection" content="telephone=no, email=no, address=no, date=no">
-<title>${name}</title><style>${styleSheet(paper)}</style></head>
-<body>${sheets}</body></html>`;
-  return { html: source, name, paper };
 }

@@ -2,23 +2,45 @@ import { z } from 'zod';
 import { write, type Books } from '../books';
 import { flag, type Db } from '../database/tables';
 import { check, Refusal } from '../refusal';
-import { firstFreeInvoiceNo, invoiceNumber, MAX_INVOICE_NO } from '../business/invoiceNumber';
-import { emailRule, numberRule, textRule } from '../value/rules';
+import {
+  firstFreeInvoiceNo,
+  invoiceNumber,
+  isNumberTaken,
+  MAX_INVOICE_NO,
+} from '../business/invoiceNumber';
+import { emailRule, numberRule, orBlank, textRule } from '../value/rules';
 import { keepFaceValues } from './currency';
 import { businessSchema, readSettings, type Settings } from '../business/settings';
+
+const MAX_TERMS = 365;
+const MAX_LINK = 300;
+const WEB_ADDRESS = /^[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?]|$)/u;
+// Banks' and wallets' own schemes, such as `upi:`, are links too.
+const LINK = /^(?!javascript:|data:|file:)[a-z][a-z\d+.-]*:\/*[^\s/]\S*$/i;
+
+const linkRule = textRule(MAX_LINK)
+  .overwrite(text => (WEB_ADDRESS.test(text) ? `https://${text}` : text))
+  .max(MAX_LINK, `Use at most ${MAX_LINK} characters`)
+  .refine(text => text === '' || LINK.test(text), 'Enter a link like https://example.com/pay');
 
 export const settingsSchema = businessSchema.extend({
   address: textRule(300),
   phone: textRule(40),
   email: emailRule,
   taxNumber: textRule(40),
+  taxName: textRule(16),
   pricesIncludeTax: z.boolean(),
+  reclaimsTax: z.boolean(),
   invoicePrefix: textRule(20).regex(/^\P{Cc}*$/u, 'Use letters, digits and punctuation only'),
   nextInvoiceNo: numberRule(MAX_INVOICE_NO, 'Use at most 9 digits', {
     required: 'Enter a number',
     sign: 'positive',
   }),
   invoiceFooter: textRule(1000),
+  termsDays: orBlank(numberRule(MAX_TERMS, `Use at most ${MAX_TERMS} days`)),
+  paymentLink: linkRule,
+  yearStartMonth: z.int().min(1).max(12),
+  scaleLabels: z.enum(['weight', 'price']).nullable(),
   lowStockNotify: z.boolean(),
 });
 
@@ -27,7 +49,8 @@ export type SettingsFields = z.output<typeof settingsSchema>;
 
 export function settingsFields(settings: Settings): SettingsFields {
   const { name, address, phone, email, taxNumber, currency, taxRate } = settings;
-  const { invoicePrefix, nextInvoiceNo, invoiceFooter } = settings;
+  const { invoicePrefix, nextInvoiceNo, invoiceFooter, termsDays, paymentLink } = settings;
+  const { taxName, yearStartMonth, scaleLabels } = settings;
   return {
     name,
     address,
@@ -40,14 +63,27 @@ export function settingsFields(settings: Settings): SettingsFields {
     invoicePrefix,
     nextInvoiceNo,
     invoiceFooter,
+    termsDays,
+    paymentLink,
+    taxName,
+    reclaimsTax: settings.reclaimsTax === 1,
+    yearStartMonth,
+    scaleLabels,
     lowStockNotify: settings.lowStockNotify === 1,
   };
 }
 
-async function checkNumbering(tx: Db, next: SettingsFields, field: string): Promise<void> {
-  const free = await firstFreeInvoiceNo(tx, next.invoicePrefix);
-  if (next.nextInvoiceNo < free) {
-    const used = invoiceNumber(next.invoicePrefix, free - 1);
+/** Only an issued number is refused. The counter skips any that it meets later. */
+async function checkNumbering(
+  tx: Db,
+  stored: Settings,
+  { invoicePrefix, nextInvoiceNo }: SettingsFields,
+  field: string,
+): Promise<void> {
+  if (await isNumberTaken(tx, invoicePrefix, nextInvoiceNo)) {
+    const from = Math.max(nextInvoiceNo, stored.nextInvoiceNo);
+    const free = await firstFreeInvoiceNo(tx, invoicePrefix, from);
+    const used = invoiceNumber(invoicePrefix, nextInvoiceNo);
     throw new Refusal(`${used} is already used. Start at ${free} or change the prefix`, field);
   }
 }
@@ -59,9 +95,9 @@ export async function updateSettings(books: Books, input: Partial<SettingsInput>
     const stored = await readSettings(tx);
     const next = { ...settingsFields(stored), ...changes };
     if (next.nextInvoiceNo !== stored.nextInvoiceNo) {
-      await checkNumbering(tx, next, 'nextInvoiceNo');
+      await checkNumbering(tx, stored, next, 'nextInvoiceNo');
     } else if (next.invoicePrefix !== stored.invoicePrefix) {
-      await checkNumbering(tx, next, 'invoicePrefix');
+      await checkNumbering(tx, stored, next, 'invoicePrefix');
     }
     if (next.currency !== stored.currency) {
       await keepFaceValues({ ...books, db: tx }, stored.currency, next.currency);
@@ -71,6 +107,7 @@ export async function updateSettings(books: Books, input: Partial<SettingsInput>
       .set({
         ...next,
         pricesIncludeTax: flag(next.pricesIncludeTax),
+        reclaimsTax: flag(next.reclaimsTax),
         lowStockNotify: flag(next.lowStockNotify),
       })
       .execute();

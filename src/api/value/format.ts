@@ -1,9 +1,11 @@
 import { currencyDecimals } from './currency';
-import { noonOf, type Day, type DayRange } from './day';
+import type { Day, DayRange } from './day';
 import { writeUnits, type Marks } from './decimal';
 import { mulDiv } from './exact';
+import { gregorianTag } from './gregorian';
 import { COST_DECIMALS, QUANTITY_DECIMALS, RATE_DECIMALS } from './units';
 import type { Money, Quantity, Rate, UnitCost } from './units';
+import { wallTime } from './zone';
 
 export interface Locale {
   /** A BCP 47 tag, such as `en-GB`. */
@@ -36,10 +38,18 @@ const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'short' },
   month: { month: 'short', year: 'numeric' },
+  monthName: { month: 'short' },
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DayStyle = Exclude<keyof typeof DATE_STYLES, 'time'>;
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Keeps right-to-left text in its own order when it stands among English words and figures. */
+export function isolate(text: string): string {
+  return RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text;
+}
 
 export function createFormat(locale: Locale, currency: string): Format {
   const decimals = currencyDecimals(currency);
@@ -59,17 +69,16 @@ export function createFormat(locale: Locale, currency: string): Format {
   const shown = (units: number, places: number) => Number(writeUnits(units, places));
 
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
-  const date = (at: Date, style: keyof typeof DATE_STYLES) => {
-    // A formatter keeps the time zone it was made in, and the device can travel.
-    const key = `${style} ${at.getTimezoneOffset()}`;
+  // In UTC, since a formatter keeps the time zone it was made in, and the device can travel.
+  const date = (at: number, style: keyof typeof DATE_STYLES) => {
     const formatter =
-      dateFormats.get(key) ??
-      // Periods and the date picker are Gregorian, so March must not be named as a Persian month.
-      new Intl.DateTimeFormat(locale.tag, { ...DATE_STYLES[style], calendar: 'gregory' });
-    dateFormats.set(key, formatter);
+      dateFormats.get(style) ??
+      new Intl.DateTimeFormat(gregorianTag(locale.tag), { ...DATE_STYLES[style], timeZone: 'UTC' });
+    dateFormats.set(style, formatter);
     return formatter.format(at);
   };
-  const day: Format['day'] = (value, style = 'full') => date(noonOf(value), style);
+  const day: Format['day'] = (value, style = 'full') =>
+    date(Date.parse(`${value}T12:00:00Z`), style);
   const range: Format['range'] = ({ from, to }) => {
     const [first, last] = [day(from), day(to)];
     if (from === to || from.slice(0, 4) !== to.slice(0, 4)) {
@@ -91,8 +100,8 @@ export function createFormat(locale: Locale, currency: string): Format {
       plain.format(shown(quantity, QUANTITY_DECIMALS)) + (unit ? ` ${unit}` : ''),
     rate: rate => `${plain.format(shown(rate, RATE_DECIMALS))}%`,
     count: (count, one, many = `${one}s`) => `${plain.format(count)} ${count === 1 ? one : many}`,
-    day,
-    range,
-    time: instant => date(new Date(instant), 'time'),
+    day: (value, style) => isolate(day(value, style)),
+    range: days => isolate(range(days)),
+    time: instant => isolate(date(wallTime(instant), 'time')),
   };
 }

@@ -1,90 +1,80 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { getInvoice, type Invoice } from '../../api/invoice/invoice';
+import { getInvoice, reissueInvoice, type Invoice } from '../../api/invoice/invoice';
 import { shareInvoice } from '../../api/invoice/shareInvoice';
-import { invoiceDocument } from '../../api/invoice/template';
+import { invoiceDocument, titleOf } from '../../api/invoice/template';
 import { FREE_PDFS, getPlan, type Plan } from '../../api/pro/limits';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';
 import { useFormat } from '../books/business';
-import { Key } from '../ui/Key';
-import { Column } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
+import { useSave } from '../form/useSave';
+import { useAsk } from '../screen/ask';
 import { RecordScreen } from '../screen/RecordScreen';
-import { Screen } from '../screen/Screen';
-import { Text } from '../ui/Text';
-import { PINNED_SCALE, space } from '../ui/theme';
-import { SAVE_FAILED } from '../form/useSave';
-import { useJob } from '../job/useJob';
-import { InvoicePreview } from './InvoicePreview';
+import { Key } from '../ui/Key';
+import { Notice } from '../ui/Notice';
+import { DocumentScreen } from './DocumentScreen';
 
-/** What sharing will cost, or keep. */
-function terms({ issued }: Invoice, { isPro, pdfsLeft }: Plan): string {
-  if (isPro) {
-    return issued
-      ? 'Names and addresses are as first shared.'
-      : 'Names and addresses are fixed once shared.';
+function termsOf({ issued, sale, parties }: Invoice, { isPro, pdfsLeft }: Plan): string {
+  const kept = issued
+    ? `Names and addresses are as ${parties.correctedOn ? 'reissued' : 'first shared'}.`
+    : 'Names and addresses are fixed once shared.';
+  if (isPro || sale.kind === 'return') {
+    return kept;
   }
-  const left = `${pdfsLeft} of ${FREE_PDFS} free PDFs left this month.`;
-  return issued ? `${left} Reprints are free.` : left;
+  return `${pdfsLeft} of ${FREE_PDFS} free PDFs left this month. ${issued ? 'Reprints are free.' : kept}`;
+}
+
+function Reissue({ sale }: Invoice) {
+  const ask = useAsk();
+  const { save, saving } = useSave();
+  const reissue = async () => {
+    const answer = await ask({
+      title: `Reissue ${sale.number}?`,
+      text: "It takes today's names, addresses, logo and footer, and is marked as corrected. Its number and figures stay. This is free.",
+      answers: [{ label: 'Reissue with corrections' }],
+    });
+    if (answer) {
+      await save(books => reissueInvoice(books, sale.id));
+    }
+  };
+  return (
+    <Notice text="Details have changed since this was shared. It still prints the old ones.">
+      <Key label="Reissue" shape="small" busy={saving} onPress={reissue} />
+    </Notice>
+  );
+}
+
+/** What the owner should know before sharing, if anything. */
+function Caution(invoice: Invoice) {
+  const { navigate } = useNavigation();
+  const { issued, corrected, sale, parties } = invoice;
+  if (issued) {
+    return corrected && <Reissue {...invoice} />;
+  }
+  if (sale.customerId !== null && !parties.customer) {
+    return <Notice tone="warning" text="Its customer has been deleted, so it names no one." />;
+  }
+  return (
+    parties.business.address === '' && (
+      <Notice tone="warning" text="Your address is missing. Add it before you share.">
+        <Key label="Add address" shape="small" onPress={() => navigate('Settings')} />
+      </Notice>
+    )
+  );
 }
 
 function InvoiceView({ invoice, plan }: { invoice: Invoice; plan: Plan }) {
-  const { navigate } = useNavigation();
   const { locale } = useFormat();
   const { html } = useMemo(() => invoiceDocument(invoice, locale), [invoice, locale]);
-  const { run, label: working, problem } = useJob();
-  const share = () =>
-    run({ label: 'Making the PDF…', failure: SAVE_FAILED }, (books, job) =>
-      shareInvoice(books, invoice.sale.id, job),
-    );
+  const title = titleOf(invoice);
   return (
-    <Screen
-      title="Invoice"
-      scroll={false}
-      full
-      footer={
-        <Column gap="sm" style={styles.column}>
-          <Text
-            variant="caption"
-            color="muted"
-            align="center"
-            maxFontSizeMultiplier={PINNED_SCALE}
-            aria-live="polite"
-          >
-            {terms(invoice, plan)}
-          </Text>
-          <Key
-            label="Share"
-            icon="share-variant"
-            tone="main"
-            shape="large"
-            busy={working !== null}
-            onPress={share}
-          />
-        </Column>
-      }
-    >
-      <Column fill gap="sm" style={styles.content}>
-        {problem ? (
-          <Notice tone="danger" text={problem}>
-            <Key label="Try again" shape="small" onPress={share} />
-          </Notice>
-        ) : (
-          !invoice.issued &&
-          invoice.parties.business.address === '' && (
-            <Notice
-              tone="warning"
-              text="Your address is missing, and can't be added once you share."
-            >
-              <Key label="Add address" shape="small" onPress={() => navigate('Settings')} />
-            </Notice>
-          )
-        )}
-        <InvoicePreview html={html} label={`Preview of invoice ${invoice.sale.number}`} />
-      </Column>
-    </Screen>
+    <DocumentScreen
+      title={title}
+      notice={<Caution {...invoice} />}
+      preview={{ html, label: `Preview of ${title.toLowerCase()} ${invoice.sale.number}` }}
+      terms={termsOf(invoice, plan)}
+      share={(books, job) => shareInvoice(books, invoice.sale.id, job)}
+    />
   );
 }
 
@@ -100,16 +90,3 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
     </RecordScreen>
   );
 }
-
-// Room for a Letter sheet and a scroll bar.
-const SHEET = 832;
-
-const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: SHEET, alignSelf: 'center' },
-  content: {
-    width: '100%',
-    maxWidth: SHEET + 2 * space.lg,
-    alignSelf: 'center',
-    paddingHorizontal: space.lg,
-  },
-});

@@ -18,8 +18,11 @@ import { useToast } from '../screen/toast';
 import { useSave } from '../form/useSave';
 import { ProSection } from '../pro/ProSection';
 import { BackupSection } from '../backup/BackupSection';
+import { LogSection } from '../job/LogSection';
+import { PaymentMethodsSection } from '../payment/PaymentMethodsSection';
 import { Chapters } from './Chapters';
 import { NotificationSection } from './NotificationSection';
+import { ScaleSection, YearSection } from './ShopSections';
 import { BusinessSection, DataSection, InvoiceSection, TaxSection } from './SettingsSections';
 
 export function SettingsScreen(): ReactElement {
@@ -46,6 +49,9 @@ export function SettingsScreen(): ReactElement {
     <>
       <BusinessSection control={control} />
       <TaxSection control={control} />
+      <PaymentMethodsSection />
+      <ScaleSection control={control} />
+      <YearSection control={control} />
       <NotificationSection control={control} />
     </>
   );
@@ -53,6 +59,7 @@ export function SettingsScreen(): ReactElement {
     <>
       <BackupSection />
       <DataSection />
+      <LogSection />
     </>
   );
   return (

@@ -1,17 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
-import { invoiceNumber } from '../../api/business/invoiceNumber';
+import {
+  firstFreeInvoiceNo,
+  invoiceNumber,
+  MAX_INVOICE_NO,
+} from '../../api/business/invoiceNumber';
+import { chargesTaxOnAnItem } from '../../api/business/settings';
 import { CURRENCY_LOCKED, isCurrencyLocked } from '../../api/settings/currency';
 import type { SettingsFields, SettingsInput } from '../../api/settings/saveSettings';
 import { useRead } from '../books/books';
-import { FormNumber, FormText } from '../form/form';
+import { FormNumber, FormText, FormToggle } from '../form/form';
 import type { IconName } from '../ui/Icon';
 import { Key } from '../ui/Key';
 import { Cells, Column, Divider, Panel, Section } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { ContactFields } from '../customer/ContactFields';
 import { CurrencyField } from './CurrencyField';
+import { LogoField } from './LogoField';
 import { TaxIncludedToggle } from './TaxIncludedToggle';
 
 export interface SectionProps {
@@ -42,6 +48,16 @@ export function TaxSection({ control }: SectionProps): ReactElement {
   const locked = useRead(['currencyLocked'], isCurrencyLocked).data;
   // A code typed before the lock came down must stay open to correction.
   const changed = useFormState({ control, name: 'currency' }).dirtyFields.currency;
+  const [taxRate, taxName, reclaimsTax] = useWatch({
+    control,
+    name: ['taxRate', 'taxName', 'reclaimsTax'],
+  });
+  const { data: onAnItem } = useRead(['chargesTaxOnAnItem'], chargesTaxOnAnItem);
+  // A shop with no tax is not asked about it. Once shown, the fields stay, so none changes unseen.
+  const [taxed, setTaxed] = useState(false);
+  if (!taxed && (taxRate || taxName || reclaimsTax || onAnItem)) {
+    setTaxed(true);
+  }
   return (
     <Section title="Currency and tax">
       <Panel>
@@ -64,8 +80,29 @@ export function TaxSection({ control }: SectionProps): ReactElement {
           label="Tax rate"
           hint="For new sales. Past sales keep their tax."
         />
+        {taxed && (
+          <FormText
+            control={control}
+            name="taxName"
+            label="Tax name"
+            placeholder="Tax"
+            hint="What customers see: VAT, GST or Sales tax."
+            autoCorrect={false}
+          />
+        )}
         <Divider />
         <TaxIncludedToggle control={control} name="pricesIncludeTax" />
+        {taxed && (
+          <>
+            <Divider />
+            <FormToggle
+              control={control}
+              name="reclaimsTax"
+              label="I reclaim tax"
+              hint="Expenses and deliveries ask how much of them was tax."
+            />
+          </>
+        )}
       </Panel>
     </Section>
   );
@@ -73,10 +110,20 @@ export function TaxSection({ control }: SectionProps): ReactElement {
 
 export function InvoiceSection({ control }: SectionProps): ReactElement {
   const [prefix, next] = useWatch({ control, name: ['invoicePrefix', 'nextInvoiceNo'] });
-  const valid = typeof next === 'number' && next > 0;
+  const from = typeof next === 'number' && next > 0 && next <= MAX_INVOICE_NO ? next : null;
+  const changed = useFormState({ control, name: ['invoicePrefix', 'nextInvoiceNo'] }).dirtyFields;
+  // The stored counter may rest on an issued number, which it will skip. A typed one is refused.
+  const asStored = !changed.invoicePrefix && !changed.nextInvoiceNo;
+  const { data: free } = useRead(
+    ['firstFreeInvoiceNo', prefix, from],
+    books => firstFreeInvoiceNo(books.db, prefix, from ?? 1),
+    { enabled: asStored && from !== null },
+  );
+  const counter = from && ((asStored && free) || from);
   return (
     <Section title="Invoices">
       <Panel>
+        <LogoField />
         <FormText control={control} name="invoicePrefix" label="Invoice prefix" {...CODE} />
         <FormNumber
           control={control}
@@ -84,7 +131,26 @@ export function InvoiceSection({ control }: SectionProps): ReactElement {
           kind="count"
           label="Next invoice number"
           placeholder=""
-          hint={valid ? `The next sale will be ${invoiceNumber(prefix.trim(), next)}` : undefined}
+          hint={
+            counter ? `The next sale will be ${invoiceNumber(prefix.trim(), counter)}` : undefined
+          }
+        />
+        <FormNumber
+          control={control}
+          name="termsDays"
+          kind="count"
+          label="Days to pay"
+          placeholder=""
+          hint="Gives new unpaid sales a due date. Leave it blank for none."
+        />
+        <FormText
+          control={control}
+          name="paymentLink"
+          label="Payment link"
+          hint="Optional. Unpaid invoices print it with a QR code."
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
         />
         <FormText
           control={control}

@@ -4,7 +4,12 @@ import { withId, type Area } from '../area';
 export type BusinessRoutes = {
   Onboarding: undefined;
   Settings: undefined;
+  /** A sale's invoice, or a return's credit note. */
   Invoice: { id: number };
+  /** A customer's. */
+  Statement: { id: number };
+  /** A held cart's. */
+  Quote: { id: number };
 };
 
 export const business = {
@@ -25,5 +30,15 @@ export const business = {
     screen: onDemand(
       async () => (await import('../../component/invoice/InvoiceScreen')).InvoiceScreen,
     ),
+  },
+  Statement: {
+    link: withId('statement/:id'),
+    screen: onDemand(
+      async () => (await import('../../component/invoice/StatementScreen')).StatementScreen,
+    ),
+  },
+  Quote: {
+    link: withId('quote/:id'),
+    screen: onDemand(async () => (await import('../../component/invoice/QuoteScreen')).QuoteScreen),
   },
 } satisfies Area<BusinessRoutes>;

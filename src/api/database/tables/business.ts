@@ -20,6 +20,9 @@ export interface SettingsTable {
   nextCreditNo: Generated<number>;
   nextQuoteNo: Generated<number>;
   invoiceFooter: Generated<string>;
+  /** Printed with its QR code while something is owed. */
+  paymentLink: Generated<string>;
+  logoId: number | null;
   /** Days until a sale that is not paid falls due. Null gives it no due date. */
   termsDays: number | null;
   /** From 1, for January. */
@@ -30,6 +33,16 @@ export interface SettingsTable {
   createdAt: Instant;
 }
 
+/** The present logo, and earlier ones that issued documents still print. */
+export interface LogoTable {
+  id: Generated<number>;
+  /** A `data:` address. */
+  source: string;
+  width: number;
+  height: number;
+}
+
 export interface BusinessTables {
+  logo: LogoTable;
   settings: SettingsTable;
 }

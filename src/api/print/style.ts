@@ -1,6 +1,6 @@
 import type { Paper } from '../device/pdfTypes';
 import { markup, type Markup } from '../value/markup';
-import type { Room } from '../print/paginate';
+import type { Room } from './paginate';
 
 /** The sizes, in pixels, that the style sheet and the filling of pages must agree on. */
 export const SIZE = {
@@ -12,20 +12,24 @@ export const SIZE = {
   margin: 56,
   gap: 28,
   /** The right-hand column: the number, the facts and the totals. */
-  side: 290,
+  side: 310,
   cellGap: 16,
   /** A row's padding and rule. */
   rowEdges: 15,
-  /** A label with its value, among the facts or the totals. */
-  entry: 27,
-  /** The total's own line, and the space above the totals. */
-  total: 56,
+  columnHeads: 30,
+  /** The space around a label and its value, and around a total. */
+  factEdges: 8,
+  totalEdges: 27,
+  totalText: 18,
+  aboveTotals: 10,
+  logoWidth: 220,
+  logoHeight: 64,
+  qrCode: 104,
 } as const;
 
 const TOP = 52;
 const BOTTOM = 68;
 const RUNNING_HEAD = SIZE.line + 20;
-const COLUMN_HEADS = 30;
 // A page as tall as its sheet could round up, and be followed by a blank one.
 const SPARE = 12;
 
@@ -37,7 +41,7 @@ export function textColumn(paper: Paper): number {
 
 export function roomOn(paper: Paper): Room {
   const firstPage = pixels(paper.height) - SPARE - TOP - BOTTOM;
-  return { firstPage, laterPages: firstPage - RUNNING_HEAD, columnHeads: COLUMN_HEADS };
+  return { firstPage, laterPages: firstPage - RUNNING_HEAD };
 }
 
 /**
@@ -60,7 +64,7 @@ body {
   margin: 0 auto; padding: ${TOP}px ${SIZE.margin}px ${BOTTOM}px; background: #fff;
 }
 .page + .page { page-break-before: always }
-tr, .totals { page-break-inside: avoid }
+tr, dl div { page-break-inside: avoid }
 
 .split { display: flex; justify-content: space-between; padding-bottom: ${SIZE.gap}px }
 .main { flex: 1; min-width: 0; padding-right: ${SIZE.gap}px }
@@ -72,29 +76,42 @@ h1, h2 { padding-bottom: ${SIZE.underTitle}px }
 h1 { color: var(--teal) }
 h2 { font-weight: normal; letter-spacing: 3px; margin-right: -3px; text-transform: uppercase }
 h3, th { font-size: 11px; letter-spacing: 0.6px; text-transform: uppercase; color: var(--teal) }
+h4 { font-size: 16px; line-height: ${SIZE.titleLine}px; padding-top: ${SIZE.gap}px }
+.split + h4, header + h4 { padding-top: 0 }
+.logo { display: block; margin-bottom: ${SIZE.cellGap}px }
 .muted, dt, .edge { color: var(--muted) }
 .paragraph { min-height: ${SIZE.line}px }
 
 dl div { display: flex; justify-content: space-between; padding: 4px 0 }
-dt { flex: none; padding-right: ${SIZE.cellGap}px }
-dd { text-align: right; min-width: 0 }
+dt { min-width: 0; padding-right: ${SIZE.cellGap}px }
+dd { flex: none; text-align: right }
 .facts div:first-child { margin-top: -4px }
-.paid { color: var(--teal) }
-.void { color: var(--red) }
+.totals .strong dt { color: inherit; font-weight: bold }
+.strong dd, .good dd, .bad dd, .strong td, .total td { font-weight: bold }
+.good dd { color: var(--teal) }
+.bad dd { color: var(--red) }
 
 table { width: 100%; table-layout: fixed; border-spacing: 0 }
-th { height: ${COLUMN_HEADS}px; text-align: left; border-bottom: 2px solid var(--teal) }
+th { height: ${SIZE.columnHeads}px; text-align: left; border-bottom: 2px solid var(--teal) }
 td { padding: 7px 0; vertical-align: top; border-bottom: 1px solid var(--rule) }
-th + th, td + td { padding-left: ${SIZE.cellGap}px; text-align: right }
-th, .money { white-space: nowrap }
+td { text-align: left }
+th { white-space: nowrap }
+.lead { padding-right: ${SIZE.cellGap}px }
+.figure { padding-left: ${SIZE.cellGap}px; text-align: right }
+.indented .words { padding-left: ${SIZE.cellGap}px }
+.total td { color: var(--teal); padding-bottom: 6px; border-bottom: 2px solid var(--teal) }
 
-.totals { width: ${SIZE.side}px; margin-left: auto; padding-top: 10px }
+.totals { width: ${SIZE.side}px; margin-left: auto; padding-top: ${SIZE.aboveTotals}px }
 .totals .total {
   margin-top: 6px; padding: 10px 0 9px; border-top: 2px solid var(--teal);
-  font-size: 18px; font-weight: bold;
+  font-size: ${SIZE.totalText}px; font-weight: bold;
 }
-.total dt, .total dd { color: var(--teal); white-space: nowrap }
+.total dt, .total dd { color: var(--teal) }
 .passage { padding-top: ${SIZE.gap}px }
+.link { display: flex; align-items: center }
+.link svg { flex: none; width: ${SIZE.qrCode}px; height: ${SIZE.qrCode}px; margin-right: ${SIZE.gap}px }
+.link div { min-width: 0 }
+a { color: inherit }
 hr { border: 0; border-top: 1px solid var(--rule); height: ${SIZE.line}px }
 
 .edge { display: flex; justify-content: space-between; font-size: 11px; white-space: nowrap }
@@ -108,6 +125,7 @@ footer.edge { position: absolute; left: ${SIZE.margin}px; right: ${SIZE.margin}p
 }
 
 @media screen {
+  a { pointer-events: none }
   .page { max-width: 100%; border-radius: 6px }
   .page + .page { margin-top: 12px }
 }
@@ -126,9 +144,9 @@ footer.edge { position: absolute; left: ${SIZE.margin}px; right: ${SIZE.margin}p
   table { table-layout: auto }
   col { width: auto !important }
   th { letter-spacing: 0 }
-  th + th, td + td { padding-left: 12px }
-  td:first-child { width: 100%; min-width: 72px; overflow-wrap: anywhere }
-  td + td { white-space: nowrap }
+  .figure { padding-left: 12px }
+  .words { width: 100%; min-width: 72px; overflow-wrap: anywhere }
+  .lead, .figure { white-space: nowrap }
   .lines { overflow-x: auto }
   footer.edge { left: 16px; right: 16px; bottom: 14px }
   .stamp { font-size: 24vw }
@@ -138,10 +156,10 @@ footer.edge { position: absolute; left: ${SIZE.margin}px; right: ${SIZE.margin}p
   table, thead, tbody { display: block }
   tr { display: flex; flex-wrap: wrap; column-gap: 12px; padding: 7px 0; border-bottom: 1px solid var(--rule) }
   thead tr { border-bottom: 2px solid var(--teal) }
-  tr > th, tr > td, tr > td + td, tr > th + th { flex: 1; height: auto; padding: 0; border: 0 }
-  tr > :first-child { flex: 100% }
-  tr > :nth-child(2) { text-align: left }
-  td:first-child { font-weight: bold }
+  .lines tr > * { flex: 1; height: auto; padding: 0; border: 0 }
+  .lines tr > .words { flex: 100%; order: -1; font-weight: bold }
+  .words p { font-weight: normal }
+  .words:first-child + .figure { text-align: left }
 }
 `;
 }

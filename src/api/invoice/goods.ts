@@ -1,0 +1,91 @@
+import { taxLabel } from '../business/settings';
+import type { Flag } from '../database/tables';
+import type { Fact, Table } from '../print/document';
+import { byRate } from '../sale/totals';
+import { isolate, type Format } from '../value/format';
+import type { Money, Quantity, Rate } from '../value/units';
+
+export interface PricedLine {
+  itemName: string;
+  description: string;
+  unit: string;
+  quantity: Quantity;
+  unitPrice: Money;
+  taxRate: Rate;
+  lineTotal: Money;
+  revenue: Money;
+  tax: Money;
+}
+
+/** What a sale, a return and a quote have in common. A return's negatives print as positives. */
+export interface Goods {
+  kind: 'sale' | 'return';
+  lines: readonly PricedLine[];
+  subtotal: Money;
+  discount: Money;
+  discountRate: Rate | null;
+  taxed: Flag;
+  pricesIncludeTax: Flag;
+  tax: Money;
+  total: Money;
+}
+
+const hasSeveralRates = ({ lines }: Goods) => lines.some(line => line.taxRate !== lines[0].taxRate);
+
+/** A line as it reads. Its rate is given only where the lines differ in theirs. */
+export function lineWords(goods: Goods, format: Format) {
+  const several = hasSeveralRates(goods);
+  return goods.lines.map(line => ({
+    line,
+    name: line.itemName || line.description || 'Custom amount',
+    detail: line.itemName && line.description,
+    quantity: format.quantity(Math.abs(line.quantity), line.unit),
+    price: format.money(line.unitPrice),
+    rate: several ? [format.rate(line.taxRate)] : [],
+    amount: format.money(Math.abs(line.lineTotal)),
+  }));
+}
+
+export function goodsTable(goods: Goods, taxName: string, format: Format): Table {
+  const rateHead = hasSeveralRates(goods) ? [taxLabel({ taxName })] : [];
+  return {
+    kind: 'table',
+    heads: ['Item', 'Qty', 'Price', ...rateHead, 'Amount'],
+    rows: lineWords(goods, format).map(({ name, detail, quantity, price, rate, amount }) => ({
+      cells: [name, quantity, price, ...rate, amount],
+      detail,
+    })),
+  };
+}
+
+export function totalsFacts(goods: Goods, taxName: string, format: Format): Fact[] {
+  const isReturn = goods.kind === 'return';
+  const money = (amount: Money) => format.money(isReturn ? 0 - amount : amount);
+  const fact = (label: string, amount: Money): Fact => ({ label, value: money(amount) });
+  const rates = byRate(goods.lines);
+  // A shop that has named its tax says so even when all that it sold is at 0%.
+  const hasTax = rates.some(({ rate }) => rate > 0) || (goods.taxed === 1 && taxName !== '');
+  const taxes = (label: string) =>
+    rates.map(({ rate, net, tax }) => {
+      // With one rate, the net already has a line: the subtotal, or the total without tax.
+      const shown = rates.length === 1 && (goods.pricesIncludeTax || goods.discount === 0);
+      return fact(
+        `${label} (${format.rate(rate)}${shown ? '' : ` on ${isolate(money(net))}`})`,
+        tax,
+      );
+    });
+
+  const percent = goods.discountRate ? ` (${format.rate(goods.discountRate)})` : '';
+  const discount = goods.discount === 0 ? [] : [fact(`Discount${percent}`, -goods.discount)];
+  const above = [fact('Subtotal', goods.subtotal), ...discount];
+  const total: Fact = { ...fact(isReturn ? 'Total credit' : 'Total', goods.total), style: 'total' };
+  if (!hasTax) {
+    return [...above, total];
+  }
+  if (!goods.pricesIncludeTax) {
+    return [...above, ...taxes(isolate(taxLabel({ taxName }))), total];
+  }
+  const tax = isolate(taxLabel({ taxName }, 'midSentence'));
+  const net = fact(`Total without ${tax}`, goods.total - goods.tax);
+  return [...above, total, ...taxes(`Includes ${tax}`), net];
+}

@@ -1,0 +1,161 @@
+import { encode } from 'uqr';
+import { sum } from '../value/exact';
+import { markup, type Markup } from '../value/markup';
+import type { Fact, Part, Party, Picture, PrintedDocument } from './document';
+import { countLines, textWidth } from './measure';
+import type { Block, Frame } from './paginate';
+import { SIZE } from './style';
+import { tableRows } from './table';
+
+const ADDRESS_LINES = 8;
+/** Totals of more lines than this may go on to the next page. */
+const TOTALS_KEPT_WHOLE = 14;
+
+const paragraphsOf = (text: string) => text.split(/\r\n?|\n/).map(line => line.trim());
+
+/** An address of very many lines runs on after the last, so that it stays within one page. */
+export function contactLines(
+  { address, phone, email, taxNumber }: Party,
+  taxName: string,
+): string[] {
+  const lines = paragraphsOf(address).filter(Boolean);
+  const last = lines.splice(ADDRESS_LINES - 1).join(', ');
+  const registered = taxNumber && `${taxName || 'Tax'} number: ${taxNumber}`;
+  return [...lines, last, phone, email, registered].filter(Boolean);
+}
+
+function heightOf(paragraphs: string[], column: number): number {
+  return sum(paragraphs.map(text => countLines(text, SIZE.text, column))) * SIZE.line;
+}
+
+const mainColumn = (width: number) => width - SIZE.side - SIZE.gap;
+const muted = (text: string) => markup`<p class="muted" dir="auto">${text}</p>`;
+
+function factBlock({ label, value, style }: Fact): Block {
+  const size = style === 'total' ? SIZE.totalText : SIZE.text;
+  // The value keeps its one line, and the label wraps in what is left.
+  const column = Math.max(size * 2, SIZE.side - SIZE.cellGap - textWidth(value, size));
+  return {
+    content: markup`<div class="${style ?? ''}"><dt>${label}</dt><dd dir="auto">${value}</dd></div>`,
+    height:
+      countLines(label, size, column) * SIZE.line +
+      (style === 'total' ? SIZE.totalEdges : SIZE.factEdges),
+  };
+}
+
+function logoBlock({ source, width, height }: Picture): Block {
+  const scale = Math.min(SIZE.logoWidth / width, SIZE.logoHeight / height);
+  const [across, down] = [width, height].map(side => Math.max(1, Math.round(side * scale)));
+  return {
+    content: markup`<img class="logo" alt="" src="${source}" width="${across}" height="${down}">`,
+    height: down + SIZE.cellGap,
+  };
+}
+
+export function letterhead({ sender, title, reference }: PrintedDocument, width: number): Block {
+  const column = mainColumn(width);
+  const details = contactLines(sender, sender.taxName);
+  const logo = sender.logo && logoBlock(sender.logo);
+  const left =
+    (logo?.height ?? 0) +
+    countLines(sender.name, SIZE.title, column) * SIZE.titleLine +
+    heightOf(details, column);
+  const right =
+    countLines(title.toUpperCase(), SIZE.title + 2, SIZE.side) * SIZE.titleLine +
+    heightOf([reference], SIZE.side);
+  return {
+    content: markup`<div class="split letterhead">
+<div class="main">${logo && logo.content}<h1 dir="auto">${sender.name}</h1>${details.map(muted)}</div>
+<div class="side"><h2>${title}</h2><p dir="auto"><b>${reference}</b></p></div></div>`,
+    height: Math.max(left, right) + SIZE.underTitle + 2 * SIZE.gap,
+  };
+}
+
+export function recipientAndFacts(
+  { sender, recipient, facts }: PrintedDocument,
+  width: number,
+): Block[] {
+  if (!recipient && facts.length === 0) {
+    return [];
+  }
+  const details = recipient ? contactLines(recipient.party, sender.taxName) : [];
+  const addressed =
+    !!recipient &&
+    markup`<h3>${recipient.heading}</h3><p dir="auto"><b>${recipient.party.name}</b></p>${details.map(muted)}`;
+  const left = SIZE.line + heightOf([recipient?.party.name ?? '', ...details], mainColumn(width));
+  const right = facts.map(factBlock);
+  return [
+    {
+      content: markup`<div class="split"><div class="main">${addressed}</div>
+<dl class="side facts">${right.map(fact => fact.content)}</dl></div>`,
+      height: Math.max(left, sum(right.map(fact => fact.height))) + SIZE.gap,
+    },
+  ];
+}
+
+function totals(facts: readonly Fact[]): Block[] {
+  const frame: Frame = {
+    height: SIZE.aboveTotals,
+    around: some => markup`<dl class="totals">${some}</dl>`,
+  };
+  return facts.map((fact, at) => ({
+    ...factBlock(fact),
+    frame,
+    keepWithNext: at < Math.min(facts.length, TOTALS_KEPT_WHOLE) - 1,
+  }));
+}
+
+const opening = (heading: string | undefined): Block => ({
+  content: markup`<div class="passage">${heading ? markup`<h3>${heading}</h3>` : markup`<hr>`}</div>`,
+  height: SIZE.gap + SIZE.line,
+  keepWithNext: true,
+});
+
+function qrCode(text: string): Markup {
+  const { size, data } = encode(text, { ecc: 'M', border: 0 });
+  const path = data.flatMap((row, y) => row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')));
+  // The page around it is its quiet zone.
+  return markup`<svg role="img" aria-label="QR code" viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges"><path d="${path}"/></svg>`;
+}
+
+function linkBlock(heading: string, link: string, width: number): Block {
+  const words = /^https?:/i.test(link) ? markup`<a href="${link}" tabindex="-1">${link}</a>` : link;
+  const beside = SIZE.line + heightOf([link], width - SIZE.qrCode - SIZE.gap);
+  return {
+    content: markup`<div class="passage link">${qrCode(link)}<div><h3>${heading}</h3><p>${words}</p></div></div>`,
+    height: SIZE.gap + Math.max(SIZE.qrCode, beside),
+  };
+}
+
+export function blocksOf(part: Part, next: Part | undefined, width: number): Block[] {
+  switch (part.kind) {
+    case 'table': {
+      const rows = tableRows(part, width);
+      if (rows.length === 0) {
+        return [];
+      }
+      // The totals never stand on a page without a line.
+      rows[rows.length - 1].keepWithNext = next?.kind === 'totals';
+      const heading = part.heading && {
+        content: markup`<h4>${part.heading}</h4>`,
+        height: SIZE.gap + SIZE.titleLine,
+        keepWithNext: true,
+      };
+      return heading ? [heading, ...rows] : rows;
+    }
+    case 'totals':
+      return totals(part.facts);
+    case 'link':
+      return [linkBlock(part.heading, part.link, width)];
+    case 'text':
+      return part.text === ''
+        ? []
+        : [
+            opening(part.heading),
+            ...paragraphsOf(part.text).map(paragraph => ({
+              content: markup`<p class="paragraph" dir="auto">${paragraph}</p>`,
+              height: heightOf([paragraph], width),
+            })),
+          ];
+  }
+}

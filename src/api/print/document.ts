@@ -1,0 +1,74 @@
+// What a printed document says, as plain text. `printable` escapes it and lays it out.
+
+export interface Party {
+  name: string;
+  address: string;
+  phone: string;
+  email: string;
+  taxNumber: string;
+}
+
+export interface Picture {
+  /** A `data:` address. */
+  source: string;
+  width: number;
+  height: number;
+}
+
+export interface Sender extends Party {
+  /** Such as VAT. Blank is plain "Tax". */
+  taxName: string;
+  logo: Picture | null;
+}
+
+/** A label with its value. A `total` is large, and stands under a rule. */
+export interface Fact {
+  label: string;
+  value: string;
+  style?: 'strong' | 'good' | 'bad' | 'total';
+}
+
+export interface TableRow {
+  /** One for each column. */
+  cells: readonly string[];
+  /** A second, quieter line in the main column. */
+  detail?: string;
+  style?: 'strong' | 'total' | 'indented';
+}
+
+export interface Table {
+  kind: 'table';
+  heading?: string;
+  heads: readonly string[];
+  /** The column of words, which takes the spare width: by default the first. Figures follow it. */
+  main?: number;
+  rows: readonly TableRow[];
+}
+
+export type Part =
+  | Table
+  /** A column at the right, on the same page as the last row of a table before it. */
+  | { kind: 'totals'; facts: readonly Fact[] }
+  /** Under a heading, or else under a rule. Blank text prints nothing. */
+  | { kind: 'text'; heading?: string; text: string }
+  /** A link, with its QR code. */
+  | { kind: 'link'; heading: string; link: string };
+
+export interface PrintedDocument {
+  /** What it is, such as "Invoice". */
+  title: string;
+  /** Its number or its period: under the title, and at the foot of each page. */
+  reference: string;
+  /** By default the reference. */
+  fileName?: string;
+  /** At the head of the pages after the first. */
+  date: string;
+  /** At the foot of each page. */
+  status?: string;
+  /** Across each page. */
+  stamp?: string;
+  sender: Sender;
+  recipient?: { heading: string; party: Party } | null;
+  facts: readonly Fact[];
+  parts: readonly Part[];
+}

@@ -1,0 +1,99 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Books } from '../../api/books';
+import type { Job } from '../../api/job';
+import { SAVE_FAILED } from '../form/useSave';
+import { useJob } from '../job/useJob';
+import { Screen } from '../screen/Screen';
+import { Key } from '../ui/Key';
+import { Column } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { PINNED_SCALE, space } from '../ui/theme';
+import { InvoicePreview } from './InvoicePreview';
+
+interface Props {
+  title: string;
+  /** Keys at the end of the header. */
+  actions?: ReactNode;
+  /** What shapes the document, such as its period. */
+  controls?: ReactNode;
+  /** A failure to share takes its place. */
+  notice?: ReactNode;
+  preview: { html: string; label: string } | null;
+  /** What sharing will cost, or keep. */
+  terms?: string;
+  /** Null while there is nothing that can be shared. */
+  share: ((books: Books, job: Job) => Promise<void>) | null;
+}
+
+/** A document as it will print, over the key that shares its PDF. */
+export function DocumentScreen({
+  title,
+  actions,
+  controls,
+  notice,
+  preview,
+  terms,
+  share,
+}: Props): ReactElement {
+  const { run, label: working, problem } = useJob();
+  const start = () => share && run({ label: 'Making the PDF…', failure: SAVE_FAILED }, share);
+  return (
+    <Screen
+      title={title}
+      actions={actions}
+      scroll={false}
+      full
+      footer={
+        <Column gap="sm" style={styles.column}>
+          {terms ? (
+            <Text
+              variant="caption"
+              color="muted"
+              align="center"
+              maxFontSizeMultiplier={PINNED_SCALE}
+              aria-live="polite"
+            >
+              {terms}
+            </Text>
+          ) : null}
+          <Key
+            label="Share"
+            icon="share-variant"
+            tone="main"
+            shape="large"
+            busy={working !== null}
+            disabled={!share}
+            onPress={start}
+          />
+        </Column>
+      }
+    >
+      <Column fill gap="sm" style={styles.content}>
+        {controls}
+        {problem ? (
+          <Notice tone="danger" text={problem}>
+            <Key label="Try again" shape="small" onPress={start} />
+          </Notice>
+        ) : (
+          notice
+        )}
+        {preview && <InvoicePreview {...preview} />}
+      </Column>
+    </Screen>
+  );
+}
+
+// Room for a Letter sheet and a scroll bar.
+const SHEET = 832;
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: SHEET, alignSelf: 'center' },
+  content: {
+    width: '100%',
+    maxWidth: SHEET + 2 * space.lg,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+  },
+});

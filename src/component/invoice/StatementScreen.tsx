@@ -1,0 +1,62 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { getStatement, sendStatement, statementDocument } from '../../api/invoice/statement';
+import { sharePdf } from '../../api/print/sharePdf';
+import { Refusal } from '../../api/refusal';
+import type { Period } from '../../api/value/day';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../books/books';
+import { useFormat } from '../books/business';
+import { useRange } from '../date/period';
+import { PeriodKeys } from '../date/PeriodKeys';
+import { RecordScreen } from '../screen/RecordScreen';
+import { HeaderKey } from '../ui/HeaderKey';
+import { Notice } from '../ui/Notice';
+import { DocumentScreen } from './DocumentScreen';
+import { useSend } from './useSend';
+
+export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactElement {
+  const { id } = route.params;
+  const { locale } = useFormat();
+  const send = useSend();
+  const [period, setPeriod] = useState<Period>('all');
+  const range = useRange(period);
+  const query = useRead(['statementToShare', id, range], books =>
+    getStatement(books, id, range).then(
+      statement => statement && { statement, tooLong: null },
+      (error: unknown) => {
+        // The period keys must stay, so that a shorter one can be chosen.
+        if (error instanceof Refusal) {
+          return { statement: null, tooLong: error.message };
+        }
+        throw error;
+      },
+    ),
+  );
+  const statement = query.data?.statement;
+  const page = useMemo(
+    () => statement && statementDocument(statement, locale),
+    [statement, locale],
+  );
+  return (
+    <RecordScreen noun="Statement" query={query}>
+      {({ tooLong }) => (
+        <DocumentScreen
+          title="Statement"
+          actions={
+            statement && (
+              <HeaderKey
+                label="Send as text"
+                icon="message-text-outline"
+                onPress={() => send(books => sendStatement(books, statement))}
+              />
+            )
+          }
+          controls={<PeriodKeys allTime value={period} onChange={setPeriod} />}
+          notice={tooLong && <Notice tone="warning" text={tooLong} />}
+          preview={page ? { html: page.html, label: 'Preview of statement' } : null}
+          share={page ? (books, job) => sharePdf(books.device, page, job) : null}
+        />
+      )}
+    </RecordScreen>
+  );
+}

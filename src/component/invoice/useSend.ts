@@ -1,0 +1,21 @@
+import type { Books } from '../../api/books';
+import type { Sent } from '../../api/invoice/message';
+import { useBooks } from '../books/books';
+import { useFailure } from '../books/useFailure';
+import { useToast } from '../screen/toast';
+
+/** Sends a receipt, a reminder or a statement as a message, and says so if it was only copied. */
+export function useSend(): (send: (books: Books) => Promise<Sent>) => Promise<void> {
+  const books = useBooks();
+  const toast = useToast();
+  const explain = useFailure();
+  return async send => {
+    try {
+      if ((await send(books)) === 'copied') {
+        toast('Copied. Paste it into a message');
+      }
+    } catch (error) {
+      toast(explain(error, "Couldn't send it; try again"));
+    }
+  };
+}
