@@ -49,6 +49,10 @@ async function pictureIn({ device }: Books, file: ReadableFile): Promise<Picture
   }
 }
 
+export async function getLogo({ db }: Books): Promise<Picture | null> {
+  return readLogo(db, (await readSettings(db)).logoId);
+}
+
 async function storeLogo(tx: Db, picture: Picture | null): Promise<void> {
   const { logoId: before } = await readSettings(tx);
   if ((await readLogo(tx, before))?.source === picture?.source) {

@@ -32,8 +32,13 @@ export interface Goods {
 
 const hasSeveralRates = ({ lines }: Goods) => lines.some(line => line.taxRate !== lines[0].taxRate);
 
-/** A line as it reads. Its rate is given only where the lines differ in theirs. */
-export function lineWords(goods: Goods, format: Format) {
+interface LineWords extends Record<'name' | 'detail' | 'quantity' | 'price' | 'amount', string> {
+  line: PricedLine;
+  /** Empty unless the lines differ in their rates. */
+  rate: string[];
+}
+
+export function lineWords(goods: Goods, format: Format): LineWords[] {
   const several = hasSeveralRates(goods);
   return goods.lines.map(line => ({
     line,

@@ -73,6 +73,12 @@ export function settingsFields(settings: Settings): SettingsFields {
   };
 }
 
+/** The counter that the next sale will take, which is past any issued numbers in its way. */
+export async function nextFreeInvoiceNo({ db }: Books): Promise<number> {
+  const { invoicePrefix, nextInvoiceNo } = await readSettings(db);
+  return firstFreeInvoiceNo(db, invoicePrefix, nextInvoiceNo);
+}
+
 /** Only an issued number is refused. The counter skips any that it meets later. */
 async function checkNumbering(
   tx: Db,

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { chooseLogo, removeLogo } from '../../api/business/logo';
-import { readLogo } from '../../api/business/sender';
+import { chooseLogo, getLogo, removeLogo } from '../../api/business/logo';
 import { useRead } from '../books/books';
-import { useSettings } from '../books/business';
 import { Labelled } from '../form/Field';
 import { useJob } from '../job/useJob';
 import { useAsk } from '../screen/ask';
@@ -13,8 +11,7 @@ import { radius, space } from '../ui/theme';
 
 /** It is saved as soon as it is chosen, apart from the form around it. */
 export function LogoField(): ReactElement {
-  const { logoId } = useSettings();
-  const { data: logo } = useRead(['logo', logoId], books => readLogo(books.db, logoId));
+  const { data: logo } = useRead(['logo'], getLogo);
   const { run, label: working, problem } = useJob();
   const ask = useAsk();
   const choose = () => run({ label: 'Logo', failure: "Couldn't open that picture." }, chooseLogo);

@@ -8,7 +8,11 @@ import {
 } from '../../api/business/invoiceNumber';
 import { chargesTaxOnAnItem } from '../../api/business/settings';
 import { CURRENCY_LOCKED, isCurrencyLocked } from '../../api/settings/currency';
-import type { SettingsFields, SettingsInput } from '../../api/settings/saveSettings';
+import {
+  nextFreeInvoiceNo,
+  type SettingsFields,
+  type SettingsInput,
+} from '../../api/settings/saveSettings';
 import { useRead } from '../books/books';
 import { FormNumber, FormText, FormToggle } from '../form/form';
 import type { IconName } from '../ui/Icon';
@@ -110,16 +114,11 @@ export function TaxSection({ control }: SectionProps): ReactElement {
 
 export function InvoiceSection({ control }: SectionProps): ReactElement {
   const [prefix, next] = useWatch({ control, name: ['invoicePrefix', 'nextInvoiceNo'] });
-  const from = typeof next === 'number' && next > 0 && next <= MAX_INVOICE_NO ? next : null;
   const changed = useFormState({ control, name: ['invoicePrefix', 'nextInvoiceNo'] }).dirtyFields;
   // The stored counter may rest on an issued number, which it will skip. A typed one is refused.
   const asStored = !changed.invoicePrefix && !changed.nextInvoiceNo;
-  const { data: free } = useRead(
-    ['firstFreeInvoiceNo', prefix, from],
-    books => firstFreeInvoiceNo(books.db, prefix, from ?? 1),
-    { enabled: asStored && from !== null },
-  );
-  const counter = from && ((asStored && free) || from);
+  const { data: free } = useRead(['nextFreeInvoiceNo'], nextFreeInvoiceNo);
+  const counter = (asStored && free) || (typeof next === 'number' && next > 0 && next);
   return (
     <Section title="Invoices">
       <Panel>
