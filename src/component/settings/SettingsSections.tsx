@@ -1,11 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
-import {
-  firstFreeInvoiceNo,
-  invoiceNumber,
-  MAX_INVOICE_NO,
-} from '../../api/business/invoiceNumber';
+import { invoiceNumber } from '../../api/business/invoiceNumber';
 import { chargesTaxOnAnItem } from '../../api/business/settings';
 import { CURRENCY_LOCKED, isCurrencyLocked } from '../../api/settings/currency';
 import {
