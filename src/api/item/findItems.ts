@@ -90,3 +90,13 @@ export async function listItems(
   const ids = [...rows, ...coded].map(row => row.id);
   return { rows: await readItems(books.db, ids), next };
 }
+
+/** The first list in which a search for `term` finds something. */
+export async function listWithMatch(books: Books, term: string): Promise<ItemFilter | null> {
+  for (const filter of ['all', 'archived'] as const) {
+    if ((await listItems(books, { term, filter })).rows.length > 0) {
+      return filter;
+    }
+  }
+  return null;
+}

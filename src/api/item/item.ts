@@ -6,9 +6,9 @@ import { barcodeKey, MAX_BARCODE } from '../value/barcode';
 import {
   amountRule,
   costRule,
-  MAX_NAME,
   MAX_NOTES,
   nameRule,
+  optionalNameRule,
   orBlank,
   quantityRule,
   rateRule,
@@ -34,7 +34,7 @@ export const itemSchema = z.object({
   lowStockThreshold: quantityRule(),
   categoryId: z.int().nullable(),
   productId: z.int().nullable(),
-  variant: textRule(MAX_NAME),
+  variant: optionalNameRule,
   variantOrder: z.int(),
   supplierId: z.int().nullable(),
   caseSize: quantityRule(),
@@ -78,6 +78,13 @@ export function fieldsOf(item: Item): ItemFields {
     keyof ItemFields
   >;
   return { ...stored, tracked: item.tracked === 1, openPrice: item.openPrice === 1 };
+}
+
+/** A new item like this one, without what belongs to it alone: its codes, stock and product. */
+export function copyOf(item: Item): ItemInput {
+  const { sku, barcode, quantity, productId, variant, variantOrder } = BLANK_ITEM;
+  const own = { sku, barcode, quantity, productId, variant, variantOrder };
+  return { ...fieldsOf(item), ...own, name: `${item.name} copy` };
 }
 
 export function isWorthTooMuch({

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Books } from '../books';
 import { barcodeKey, barcodeProblem, isProductCode, productCodeIn } from '../value/barcode';
-import { hasBarcode, listItems, type ItemFilter } from './findItems';
+import { hasBarcode, listWithMatch } from './findItems';
 import type { Item } from './item';
 
 const MAX_MATCHES = 20;
@@ -63,7 +63,5 @@ export async function isSearch(books: Books, text: string): Promise<boolean> {
   if (isProductCode(text) || productCodeIn(text)) {
     return false;
   }
-  const finds = async (filter: ItemFilter) =>
-    (await listItems(books, { term: text, filter })).rows.length > 0;
-  return text.includes(' ') || WORD.test(text) || (await finds('all')) || finds('archived');
+  return text.includes(' ') || WORD.test(text) || (await listWithMatch(books, text)) !== null;
 }

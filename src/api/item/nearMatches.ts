@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Books } from '../books';
 import { lettersInOrder } from '../database/pageByName';
 import { searchWords, slipsToStart, withoutJoiners } from '../value/search';
-import { namesIn, readItems, type ItemQuery } from './findItems';
+import { listWithMatch, namesIn, readItems, type ItemFilter, type ItemQuery } from './findItems';
 import type { Item } from './item';
 
 const MOST_MATCHES = 6;
@@ -74,4 +74,13 @@ export async function nearMatches(
     .map(({ id }) => id);
   const items = await readItems(books.db, ids);
   return items.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
+}
+
+/** For a search that found nothing: another list that does hold a match, or else near matches. */
+export async function searchElsewhere(
+  books: Books,
+  term: string,
+): Promise<{ list: ItemFilter | null; near: Item[] }> {
+  const list = await listWithMatch(books, term);
+  return { list, near: list ? [] : await nearMatches(books, term) };
 }

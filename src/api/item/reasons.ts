@@ -34,3 +34,8 @@ export function profitChangeOf(item: Stock, change: Quantity, reason: Reason, to
   const move = applyMovement(held, adjustment(held, change, reason), { day: today }, 0);
   return 0 - move.lost - move.correction;
 }
+
+/** These two correct what was entered. The others are losses, or take one back. */
+export function leavesProfitAlone(reason: Reason): boolean {
+  return reason === 'mistake' || reason === 'surplus';
+}

@@ -16,13 +16,13 @@ import {
   type ItemInput,
 } from './item';
 import { changeItems, insertItems, type StockChoices } from './storeItems';
+import { nameOfVariant } from './variants';
 
 /** `item` is the one that is being changed, which may keep the barcode that it has. */
 export async function checkBarcodeIsFree(
   tx: Db,
   { barcodeKey }: ItemColumns,
   item?: Item,
-  field = 'barcode',
 ): Promise<void> {
   if (barcodeKey === null || barcodeKey === item?.barcodeKey) {
     return;
@@ -35,7 +35,7 @@ export async function checkBarcodeIsFree(
     .executeTakeFirst();
   if (owner) {
     const archived = owner.archived ? ' (archived)' : '';
-    throw new Refusal(`Already used by ${owner.name}${archived}`, field);
+    throw new Refusal(`Already used by ${owner.name}${archived}`, 'barcode');
   }
 }
 
@@ -61,7 +61,11 @@ export async function updateItem(
   const changes = check(itemSchema.partial(), input);
   const low = await write(books, async tx => {
     const item = await requireItem(tx, id);
-    const columns = columnsOf({ ...fieldsOf(item), ...changes });
+    const fields = { ...fieldsOf(item), ...changes };
+    if (fields.productId !== null && fields.variant !== item.variant) {
+      fields.name = await nameOfVariant(tx, fields.productId, fields.variant, id);
+    }
+    const columns = columnsOf(fields);
     await checkBarcodeIsFree(tx, columns, item);
     return changeItems(tx, [{ ...choices, item, columns }], books.now());
   });

@@ -1,59 +1,73 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm, type Resolver } from 'react-hook-form';
 import type { ItemDetail } from '../../api/item/findItems';
-import { BLANK_ITEM, fieldsOf, itemSchema, newItemSchema } from '../../api/item/item';
-import { createItem, setItemArchived, updateItem } from '../../api/item/saveItem';
-import type { ScreenProps } from '../../navigation/routes';
+import { BLANK_ITEM, copyOf, fieldsOf, itemSchema, newItemSchema } from '../../api/item/item';
+import type { ItemFields, ItemInput } from '../../api/item/item';
+import { productLike, type ProductInput } from '../../api/item/product';
+import { createItem, setItemArchived, setPinned, updateItem } from '../../api/item/saveItem';
+import type { Routes, ScreenProps } from '../../navigation/routes';
 import { changedValues } from '../form/form';
-import { Key } from '../ui/Key';
+import { useSave } from '../form/useSave';
 import { useLeaveGuard } from '../screen/leaving';
-import { Notice } from '../ui/Notice';
 import { Screen } from '../screen/Screen';
 import { useToast } from '../screen/toast';
-import { useSave } from '../form/useSave';
+import { Key } from '../ui/Key';
+import { Notice } from '../ui/Notice';
 import { ItemFormFields } from './ItemFormFields';
 import { ItemRemoval } from './ItemRemoval';
+import { ProductForm } from './ProductForm';
 import { StockKeys } from './StockKeys';
+import { useStockChoices } from './useStockChoices';
 import { WithItem } from './WithItem';
 
-function ItemForm({
-  item,
-  name = '',
-  barcode = '',
-}: {
+/** A field that is out of sight keeps what was typed in it, but is neither checked nor saved. */
+function resolverFor(start: ItemInput, isNew: boolean): Resolver<ItemInput, unknown, ItemFields> {
+  const resolve = zodResolver(isNew ? newItemSchema : itemSchema);
+  const { quantity, lowStockThreshold, salePrice } = start;
+  return (values, ...rest) =>
+    resolve(
+      {
+        ...values,
+        ...(!values.tracked && { quantity, lowStockThreshold }),
+        ...(values.openPrice && { salePrice }),
+      },
+      ...rest,
+    );
+}
+
+interface FormProps {
+  start: ItemInput;
   item?: ItemDetail;
-  name?: string;
-  barcode?: string;
-}) {
+  /** For a new item, which becomes a product with what has been typed. */
+  onProduct?: (product: ProductInput) => void;
+}
+
+function ItemForm({ start, item, onProduct }: FormProps) {
+  const navigation = useNavigation();
   const form = useForm({
-    resolver: zodResolver(item ? itemSchema : newItemSchema),
+    resolver: resolverFor(start, !item),
     // Fields that the owner has not touched follow the books, as when stock is received.
-    values: item ? fieldsOf(item) : { ...BLANK_ITEM, name, barcode },
+    values: start,
     resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields } = form.formState;
   const leave = useLeaveGuard(Object.keys(dirtyFields).length > 0);
   const { save, saving } = useSave(form);
   const toast = useToast();
-  const saveForm = form.handleSubmit(values =>
+  const { choices, reasons, fillOffer } = useStockChoices(item, form.control);
+  const submit = form.handleSubmit(values =>
     save(async books => {
       await (item
-        ? updateItem(books, item.id, changedValues(values, dirtyFields))
+        ? updateItem(books, item.id, changedValues(values, dirtyFields), choices)
         : createItem(books, values));
       // In a long list the row may be out of sight.
       toast(item ? 'Item saved' : 'Item added');
       leave();
     }),
   );
-  const submit = () => {
-    // A mistake in a field that is no longer shown would block the save unseen.
-    if (!form.getValues('tracked')) {
-      form.resetField('quantity');
-      form.resetField('lowStockThreshold');
-    }
-    return saveForm();
-  };
+  const makeProduct = form.handleSubmit(values => onProduct?.(productLike(values)));
 
   return (
     <Screen
@@ -69,37 +83,72 @@ function ItemForm({
         </Notice>
       )}
       <ItemFormFields
-        control={form.control}
-        isNew={!item}
-        stock={item?.quantity ?? 0}
-        stockKeys={
-          item?.tracked === 1 && (
-            <StockKeys
-              id={item.id}
-              edited={Boolean(dirtyFields.quantity || dirtyFields.unitCost)}
+        form={form}
+        item={item}
+        underCost={fillOffer}
+        underStock={
+          <>
+            {reasons}
+            {item?.tracked === 1 && !dirtyFields.tracked && (
+              <StockKeys
+                id={item.id}
+                edited={Boolean(dirtyFields.quantity || dirtyFields.unitCost)}
+              />
+            )}
+          </>
+        }
+        moreKeys={
+          item?.archived === 0 && (
+            <Key
+              label={item.pinned ? 'Unpin from till' : 'Pin to till'}
+              icon={item.pinned ? 'pin-off-outline' : 'pin-outline'}
+              shape="small"
+              onPress={() => save(books => setPinned(books, item.id, !item.pinned))}
             />
           )
         }
-        onScan={code => form.setValue('barcode', code, { shouldDirty: true, shouldValidate: true })}
+        onVariants={() => (item ? navigation.navigate('Variants', { id: item.id }) : makeProduct())}
       />
-      {item && <ItemRemoval item={item} onDeleted={() => leave()} />}
+      {item && (
+        <>
+          <Key
+            label="Duplicate item"
+            icon="content-copy"
+            onPress={() => navigation.dispatch(StackActions.push('ItemEdit', { copyOf: item.id }))}
+          />
+          <ItemRemoval item={item} onDeleted={() => leave()} />
+        </>
+      )}
     </Screen>
+  );
+}
+
+function NewItem({ start }: { start: ItemInput }) {
+  const [product, setProduct] = useState<ProductInput>();
+  return product ? (
+    <ProductForm id={null} start={product} items={[]} />
+  ) : (
+    <ItemForm start={start} onProduct={setProduct} />
   );
 }
 
 export function ItemEditor({
   id,
-  name,
-  barcode,
-}: {
-  id?: number;
-  name?: string;
-  barcode?: string;
-}): ReactElement {
-  return id === undefined ? (
-    <ItemForm name={name} barcode={barcode} />
+  name = '',
+  barcode = '',
+  copyOf: original,
+}: NonNullable<Routes['ItemEdit']>): ReactElement {
+  if (id !== undefined) {
+    return (
+      <WithItem id={id}>
+        {item => <ItemForm key={item.id} item={item} start={fieldsOf(item)} />}
+      </WithItem>
+    );
+  }
+  return original === undefined ? (
+    <NewItem start={{ ...BLANK_ITEM, name, barcode }} />
   ) : (
-    <WithItem id={id}>{item => <ItemForm key={item.id} item={item} />}</WithItem>
+    <WithItem id={original}>{item => <NewItem start={copyOf(item)} />}</WithItem>
   );
 }
 

@@ -1,52 +1,128 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
-import type { ItemFields, ItemInput } from '../../api/item/item';
-import { useFormat } from '../books/business';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import type { Item, ItemFields, ItemInput } from '../../api/item/item';
+import type { Needs } from '../../api/item/needs';
 import { FormNumber, FormText, FormToggle } from '../form/form';
-import { Cells, Panel } from '../ui/Layout';
 import { ScanBarcodeKey } from '../scanner/ScanBarcodeKey';
+import { Key } from '../ui/Key';
+import { Cells, Column, Panel } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { CategoryField } from './CategoryField';
+import { CODE, EDIT } from './formOptions';
+import { GroupField } from './GroupField';
 import { PriceFields } from './PriceFields';
 import { quantityWidth } from './quantityWidth';
+import { TaxRateField } from './TaxRateField';
+import { useNeeds } from './useNeeds';
 
 interface Props {
-  control: Control<ItemInput, unknown, ItemFields>;
-  isNew: boolean;
-  /** The stored quantity, which is cleared if tracking is turned off. */
-  stock: number;
-  /** Shown under the quantity. */
-  stockKeys?: ReactNode;
-  onScan: (barcode: string) => void;
+  form: UseFormReturn<ItemInput, unknown, ItemFields>;
+  item?: Item;
+  /** Shown under the cost, and under the quantity. */
+  underCost: ReactNode;
+  underStock: ReactNode;
+  /** Shown with the options that most items never need. */
+  moreKeys: ReactNode;
+  onVariants: () => void;
 }
 
-export function ItemFormFields({ control, isNew, stock, stockKeys, onScan }: Props): ReactElement {
-  const [tracked, typedUnit] = useWatch({ control, name: ['tracked', 'unit'] });
+/** Side by side. With neither, nothing takes up a gap. */
+function inCells(one: ReactNode, other: ReactNode): ReactNode {
+  return one || other ? (
+    <Cells>
+      {one}
+      {other}
+    </Cells>
+  ) : null;
+}
+
+export function ItemFormFields({
+  form,
+  item,
+  underCost,
+  underStock,
+  moreKeys,
+  onVariants,
+}: Props): ReactElement {
+  const { control, setValue } = form;
+  const [tracked, typedUnit, categoryId, supplierId, taxRate] = useWatch({
+    control,
+    name: ['tracked', 'unit', 'categoryId', 'supplierId', 'taxRate'],
+  });
   const unit = typedUnit.trim();
-  const format = useFormat();
-  const untrackedHint =
-    stock === 0
-      ? 'A service has no stock, warnings or inventory value.'
-      : `Saving clears the ${format.quantity(stock, unit)} in stock.`;
-  const code = { autoCapitalize: 'none', autoCorrect: false } as const;
+  const first = form.formState.defaultValues as ItemInput;
+  // Fields stay where they were when More was opened, though using them changes what the shop needs.
+  const [neededThen, openMore] = useState<Needs | null>(null);
+  const needsNow = useNeeds();
+  const needs = neededThen ?? needsNow;
+  const isMoreOpen = Boolean(neededThen || first.openPrice || first.supplierId || first.caseSize);
+  const isVariant = first.productId !== null;
+  const showsRate = needs.rates || first.taxRate !== null;
+
+  // A variant's category is its product's.
+  const category = !isVariant && (
+    <CategoryField
+      value={categoryId}
+      rate={taxRate}
+      firstRate={first.taxRate}
+      onChange={(id, rate) => {
+        setValue('categoryId', id, EDIT);
+        setValue('taxRate', rate, EDIT);
+      }}
+    />
+  );
+  const rate = <TaxRateField control={control} name="taxRate" />;
+  const variants = (
+    <Key
+      label={isVariant ? 'All sizes and colours' : 'Sizes or colours'}
+      icon="layers-outline"
+      shape="small"
+      onPress={onVariants}
+    />
+  );
+  const inMore = [
+    !isVariant && 'sizes or colours',
+    !isVariant && !needs.categories && 'category',
+    !showsRate && 'tax rate',
+    'supplier',
+    'no set price',
+  ]
+    .filter(Boolean)
+    .join(', ');
+
   return (
     <>
       <Panel>
-        <FormText control={control} name="name" label="Name" autoFocus={isNew} />
+        {isVariant ? (
+          <>
+            <FormText control={control} name="variant" label="Size or colour" />
+            {variants}
+          </>
+        ) : (
+          <FormText control={control} name="name" label="Name" autoFocus={!item} />
+        )}
         <FormText
           control={control}
           name="unit"
           label="Sold by"
           placeholder="Each"
           hint="Blank for each, or a unit such as kg or h"
-          {...code}
+          {...CODE}
         />
         <PriceFields control={control} unit={unit} />
+        {underCost}
+        {inCells(needs.categories && category, showsRate && rate)}
       </Panel>
       <Panel>
         <FormToggle
           control={control}
           name="tracked"
           label="Track stock"
-          hint={tracked ? 'Turn off for a service.' : untrackedHint}
+          hint={
+            tracked
+              ? 'Turn off for a service.'
+              : 'A service has no stock, warnings or inventory value.'
+          }
         />
         {tracked && (
           <Cells min={quantityWidth(unit)}>
@@ -67,19 +143,57 @@ export function ItemFormFields({ control, isNew, stock, stockKeys, onScan }: Pro
             />
           </Cells>
         )}
-        {tracked && stockKeys}
+        {underStock}
       </Panel>
       <Panel>
-        <FormText control={control} name="sku" label="SKU" {...code} />
+        <FormText control={control} name="sku" label="SKU" {...CODE} />
         <FormText
           control={control}
           name="barcode"
           label="Barcode"
-          action={<ScanBarcodeKey onCode={onScan} />}
-          {...code}
+          action={
+            <ScanBarcodeKey
+              onCode={code => setValue('barcode', code, { ...EDIT, shouldValidate: true })}
+            />
+          }
+          {...CODE}
         />
         <FormText control={control} name="notes" label="Notes" multiline />
       </Panel>
+      {isMoreOpen ? (
+        <Panel>
+          {inCells(!isVariant && variants, moreKeys)}
+          {inCells(!needs.categories && category, !showsRate && rate)}
+          <Cells>
+            <GroupField
+              table="supplier"
+              label="Supplier"
+              value={supplierId}
+              onChange={id => setValue('supplierId', id, EDIT)}
+            />
+            <FormNumber
+              control={control}
+              name="caseSize"
+              kind="quantity"
+              label="Case size"
+              hint="How many come in a case"
+            />
+          </Cells>
+          <FormToggle
+            control={control}
+            name="openPrice"
+            label="No set price"
+            hint="The till asks for the price each time."
+          />
+        </Panel>
+      ) : (
+        <Column gap="xs">
+          <Key label="More options" icon="chevron-down" onPress={() => openMore(needsNow)} />
+          <Text variant="caption" color="muted" align="center">
+            {inMore[0].toUpperCase() + inMore.slice(1)}
+          </Text>
+        </Column>
+      )}
     </>
   );
 }

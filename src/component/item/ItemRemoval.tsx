@@ -1,11 +1,67 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { Reason } from '../../api/database/tables';
 import type { ItemDetail } from '../../api/item/findItems';
+import { defaultReason } from '../../api/item/reasons';
 import { deleteItem, setItemArchived } from '../../api/item/saveItem';
-import { useAsk } from '../screen/ask';
-import { Key } from '../ui/Key';
-import { Cells } from '../ui/Layout';
-import { useToast } from '../screen/toast';
+import { useFormat, useToday } from '../books/business';
 import { useSave } from '../form/useSave';
+import { useAsk } from '../screen/ask';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
+import { useToast } from '../screen/toast';
+import { Key } from '../ui/Key';
+import { Cells, Panel } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { ReasonChoices, whatBecameOf } from './ReasonChoices';
+
+const deleteText = (name: string) => `${name} goes for good. This can't be undone.`;
+
+interface QuestionProps {
+  item: ItemDetail;
+  deleting: boolean;
+  busy: boolean;
+  /** With no reason, the stock is kept. */
+  onConfirm: (reason?: Reason) => void;
+}
+
+function StockQuestion({ item, deleting, busy, onConfirm }: QuestionProps) {
+  const format = useFormat();
+  const today = useToday();
+  const [reason, setReason] = useState(
+    deleting ? defaultReason(item, -item.quantity, today) : null,
+  );
+  const verb = deleting ? 'Delete' : 'Archive';
+  return (
+    <Screen
+      title={`${verb} this item?`}
+      footer={
+        <Key
+          label={verb}
+          tone={deleting ? 'danger' : 'main'}
+          shape="large"
+          busy={busy}
+          onPress={() => onConfirm(reason ?? undefined)}
+        />
+      }
+    >
+      <Text color="muted">
+        {deleting
+          ? deleteText(item.name)
+          : `${item.name} leaves your lists and the till. Stock that you keep comes back with it, and is left out of inventory value until then.`}
+      </Text>
+      <Panel>
+        <ReasonChoices
+          label={whatBecameOf(item, format)}
+          item={item}
+          change={-item.quantity}
+          value={reason}
+          onChange={setReason}
+          onKeep={deleting ? undefined : () => setReason(null)}
+        />
+      </Panel>
+    </Screen>
+  );
+}
 
 interface Props {
   item: ItemDetail;
@@ -16,15 +72,29 @@ interface Props {
 export function ItemRemoval({ item, onDeleted }: Props): ReactElement {
   const ask = useAsk();
   const toast = useToast();
-  const { save } = useSave();
+  const format = useFormat();
+  const { save, saving } = useSave();
+  const [asking, setAsking] = useState<'archive' | 'delete' | null>(null);
+  const hasStock = item.quantity !== 0;
 
-  const archive = () =>
+  const archive = (reason?: Reason) =>
     save(async books => {
-      await setItemArchived(books, item.id, true);
-      toast('Item archived');
+      await setItemArchived(books, item.id, true, reason);
+      setAsking(null);
+      const undo = () => save(() => setItemArchived(books, item.id, false));
+      // An item with stock was asked about instead.
+      toast('Item archived', hasStock ? undefined : { label: 'Undo', onPress: undo });
+    });
+  const remove = (reason?: Reason) =>
+    save(async books => {
+      await deleteItem(books, item.id, reason);
+      setAsking(null);
+      toast('Item deleted');
+      onDeleted();
     });
 
-  const remove = async () => {
+  const startArchive = () => (hasStock ? setAsking('archive') : archive());
+  const startDelete = async () => {
     if (item.hasSales) {
       const answer = await ask({
         title: "This item can't be deleted",
@@ -32,23 +102,35 @@ export function ItemRemoval({ item, onDeleted }: Props): ReactElement {
         answers: item.archived ? [] : [{ label: 'Archive' }],
         cancel: item.archived ? 'OK' : 'Cancel',
       });
-      return answer && archive();
+      return answer && startArchive();
+    }
+    if (hasStock) {
+      return setAsking('delete');
     }
     const answer = await ask({
       title: 'Delete this item?',
-      text: `${item.name} goes, with its stock and history. This can't be undone.`,
+      text: deleteText(item.name),
       answers: [{ label: 'Delete', tone: 'danger' }],
     });
-    if (answer && (await save(books => deleteItem(books, item.id)))) {
-      toast('Item deleted');
-      onDeleted();
-    }
+    return answer && remove();
   };
 
   return (
-    <Cells>
-      {!item.archived && <Key label="Archive" icon="archive-outline" onPress={archive} />}
-      <Key label="Delete" icon="trash-can-outline" tone="danger" onPress={remove} />
-    </Cells>
+    <>
+      <Cells>
+        {!item.archived && <Key label="Archive" icon="archive-outline" onPress={startArchive} />}
+        <Key label="Delete" icon="trash-can-outline" tone="danger" onPress={startDelete} />
+      </Cells>
+      {asking && (
+        <Sheet label={whatBecameOf(item, format)} onClose={() => setAsking(null)}>
+          <StockQuestion
+            item={item}
+            deleting={asking === 'delete'}
+            busy={saving}
+            onConfirm={asking === 'delete' ? remove : archive}
+          />
+        </Sheet>
+      )}
+    </>
   );
 }

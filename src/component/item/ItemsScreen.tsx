@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { NameCursor } from '../../api/database/fragments';
-import { listItems, type ItemFilter } from '../../api/item/findItems';
+import { listItems } from '../../api/item/findItems';
 import type { Item } from '../../api/item/item';
 import type { ScreenProps } from '../../navigation/routes';
 import { Choices } from '../ui/Choices';
@@ -13,6 +12,10 @@ import { Screen } from '../screen/Screen';
 import { Toolbar } from '../ui/Toolbar';
 import { ItemFinder } from '../scanner/ItemFinder';
 import { ItemEditor } from './ItemEditScreen';
+import { HeaderKey } from '../ui/HeaderKey';
+import { CategoryChoices } from './CategoryChoices';
+import { NoItems } from './NoItems';
+import { useNeeds } from './useNeeds';
 import { ItemListRow } from '../scanner/ItemListRow';
 
 const FILTERS = [
@@ -21,49 +24,12 @@ const FILTERS = [
   { value: 'archived', label: 'Archived' },
 ] as const;
 
-function NoItems({ term, filter }: { term: string; filter: ItemFilter }) {
-  const { navigate } = useNavigation();
-  if (term.trim()) {
-    return (
-      <EmptyState
-        icon="magnify"
-        title="No items match"
-        text="Try part of a name, SKU or barcode."
-      />
-    );
-  }
-  if (filter === 'low') {
-    return (
-      <EmptyState
-        icon="check"
-        title="Nothing is running low"
-        text="Give an item a low-stock threshold, and it shows here when it gets there."
-      />
-    );
-  }
-  if (filter === 'archived') {
-    return (
-      <EmptyState
-        icon="archive-outline"
-        title="Nothing is archived"
-        text="Archive an item that you no longer sell. Its sales are kept."
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="tag-outline"
-      title="No items yet"
-      text="Add what you sell, or bring it in from a spreadsheet or another app."
-    >
-      <Key label="Import items" icon="file-upload-outline" onPress={() => navigate('Import')} />
-    </EmptyState>
-  );
-}
-
 export function ItemsScreen({ navigation, route }: ScreenProps<'Items'>): ReactElement {
   const [term, setTerm] = useState('');
   const filter = route.params?.filter ?? 'all';
+  const [categoryId, setCategoryId] = useState<number | null>(null);
+  const query = { term, filter, categoryId };
+  const needs = useNeeds();
   return (
     <ListAndDetail<number | 'new'>
       navigate={id => navigation.navigate('ItemEdit', id === 'new' ? undefined : { id })}
@@ -79,6 +45,15 @@ export function ItemsScreen({ navigation, route }: ScreenProps<'Items'>): ReactE
         <Screen
           title="Items"
           scroll={false}
+          actions={
+            (needs.categories || needs.manyItems) && (
+              <HeaderKey
+                label="Categories"
+                icon="shape-outline"
+                onPress={() => navigation.navigate('ItemCategories')}
+              />
+            )
+          }
           footer={
             <Key
               label="Add item"
@@ -103,12 +78,26 @@ export function ItemsScreen({ navigation, route }: ScreenProps<'Items'>): ReactE
               value={filter}
               onChange={next => navigation.setParams({ filter: next })}
             />
+            <CategoryChoices
+              allLabel="All categories"
+              value={categoryId}
+              onChange={setCategoryId}
+            />
           </Toolbar>
           <PagedList<Item, NameCursor>
-            queryKey={['items', term, filter]}
-            read={(books, cursor) => listItems(books, { term, filter }, cursor)}
+            queryKey={['items', query]}
+            read={(books, cursor) => listItems(books, query, cursor)}
             row={item => <ItemListRow item={item} selected={item.id === opened} onOpen={open} />}
-            empty={<NoItems term={term} filter={filter} />}
+            empty={
+              <NoItems
+                query={query}
+                onOpen={open}
+                onList={next => {
+                  setCategoryId(null);
+                  navigation.setParams({ filter: next });
+                }}
+              />
+            }
           />
         </Screen>
       )}

@@ -7,26 +7,32 @@ import { useSettings } from '../books/business';
 import { FigureRow } from '../ui/Figure';
 import { FormNumber } from '../form/form';
 import { Cells } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Field } from '../form/Field';
 
 interface Props {
   control: Control<ItemInput, unknown, ItemFields>;
   unit: string;
 }
 
-const pricesSchema = itemSchema.pick({ salePrice: true, unitCost: true });
+const pricesSchema = itemSchema.pick({ salePrice: true, unitCost: true, taxRate: true });
 
 /** Price and cost, and what selling one would earn. */
 export function PriceFields({ control, unit }: Props): ReactElement {
-  const [salePrice, unitCost] = useWatch({ control, name: ['salePrice', 'unitCost'] });
+  const [salePrice, unitCost, ownRate, openPrice, tracked] = useWatch({
+    control,
+    name: ['salePrice', 'unitCost', 'taxRate', 'openPrice', 'tracked'],
+  });
   const settings = useSettings();
-  const typed = pricesSchema.safeParse({ salePrice, unitCost }).data;
+  const typed = pricesSchema.safeParse({ salePrice, unitCost, taxRate: ownRate }).data;
+  const taxRate = typed?.taxRate ?? settings.taxRate;
   const lines = typed
     ? [
         {
           quantity: ONE,
           unitPrice: typed.salePrice,
           unitCost: typed.unitCost,
-          taxRate: settings.taxRate,
+          taxRate,
         },
       ]
     : [];
@@ -40,19 +46,31 @@ export function PriceFields({ control, unit }: Props): ReactElement {
   const isLong = typed && Math.max(typed.salePrice, (typed.unitCost ?? 0) / MINOR_UNIT) >= 1e9;
   const per = unit ? `Per ${unit}` : 'Each';
   const tax = settings.pricesIncludeTax ? 'with tax' : 'before tax';
+  // A service may well cost nothing. Goods with no cost have no known profit.
+  const lacksCost = tracked && unitCost === null;
   return (
     <>
       <Cells min={isLong ? 200 : undefined}>
-        <FormNumber
-          control={control}
-          name="salePrice"
-          kind="money"
-          label="Sale price"
-          hint={settings.taxRate > 0 ? `${per}, ${tax}` : per}
-        />
+        {openPrice ? (
+          <Field label="Sale price" value="Not set" hint="Asked at each sale" readOnly />
+        ) : (
+          <FormNumber
+            control={control}
+            name="salePrice"
+            kind="money"
+            label="Sale price"
+            hint={taxRate > 0 ? `${per}, ${tax}` : per}
+          />
+        )}
         <FormNumber control={control} name="unitCost" kind="cost" label="Unit cost" hint={per} />
       </Cells>
-      <FigureRow label={unit ? `Profit per ${unit}` : 'Profit on each'} amount={profit} />
+      {lacksCost ? (
+        <Text color="muted">Profit needs a unit cost.</Text>
+      ) : (
+        !openPrice && (
+          <FigureRow label={unit ? `Profit per ${unit}` : 'Profit on each'} amount={profit} />
+        )
+      )}
     </>
   );
 }

@@ -6,6 +6,10 @@ export type CatalogueRoutes = {
   Items: { filter?: ItemFilter } | undefined;
   /** With no `id` it adds an item, starting from a name, a barcode or a copy of another. */
   ItemEdit: { id?: number; name?: string; barcode?: string; copyOf?: number } | undefined;
+  /** The product of the item with this `id`. An item that is in none starts one. */
+  Variants: { id: number };
+  ItemCategories: undefined;
+  ItemCategory: { id?: number } | undefined;
   MissingCosts: undefined;
 };
 
@@ -18,6 +22,24 @@ export const catalogue = {
     link: withId('item/:id?', { copyOf: Number }),
     screen: onDemand(
       async () => (await import('../../component/item/ItemEditScreen')).ItemEditScreen,
+    ),
+  },
+  Variants: {
+    link: withId('item/:id/variants'),
+    screen: onDemand(
+      async () => (await import('../../component/item/VariantsScreen')).VariantsScreen,
+    ),
+  },
+  ItemCategories: {
+    link: 'items/categories',
+    screen: onDemand(
+      async () => (await import('../../component/item/CategoriesScreen')).CategoriesScreen,
+    ),
+  },
+  ItemCategory: {
+    link: withId('items/category/:id?'),
+    screen: onDemand(
+      async () => (await import('../../component/item/CategoryEditScreen')).CategoryEditScreen,
     ),
   },
   MissingCosts: {

@@ -62,5 +62,6 @@ export const catalogue = [
   'create index itemBySku on item (sku collate nocase)',
   'create index itemByCategory on item (categoryId, archived, search) where categoryId is not null',
   'create index itemByProduct on item (productId, variantOrder) where productId is not null',
+  'create index itemByRate on item (taxRate) where taxRate is not null',
   'create index itemPinned on item (search) where archived = 0 and pinned = 1',
 ];

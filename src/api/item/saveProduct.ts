@@ -1,0 +1,141 @@
+import { write, type Books } from '../books';
+import { listOf } from '../database/fragments';
+import { flag, type Db } from '../database/tables';
+import { check, Refusal } from '../refusal';
+import { nameKey } from '../value/text';
+import { offerAlerts } from './alerts';
+import { getItem, requireItem } from './findItems';
+import { columnsOf, fieldsOf, type Item, type ItemColumns } from './item';
+import { ensureNamed } from './named';
+import { MAX_VARIANTS, productSchema, TOO_MANY, type ProductInput } from './product';
+import { checkBarcodeIsFree } from './saveItem';
+import { changeItems, insertItems, type ItemChange } from './storeItems';
+import { readProductName, readVariants, variantName, variantProblem } from './variants';
+
+export interface Product {
+  /** Null for an item that is in no product yet. */
+  id: number | null;
+  name: string;
+  items: Item[];
+}
+
+/** The product that an item is in, or else the one that it would start. */
+export async function getProductOf(books: Books, itemId: number): Promise<Product | null> {
+  const item = await getItem(books, itemId);
+  if (!item?.productId) {
+    return item && { id: null, name: item.name, items: [item] };
+  }
+  const id = item.productId;
+  return { id, name: await readProductName(books.db, id), items: await readVariants(books.db, id) };
+}
+
+async function rename(tx: Db, id: number, name: string): Promise<void> {
+  const key = nameKey(name);
+  const twin = await tx
+    .selectFrom('product')
+    .select(['id', 'name'])
+    .where('nameKey', '=', key)
+    .where('id', '!=', id)
+    .executeTakeFirst();
+  if (twin) {
+    if ((await readVariants(tx, twin.id)).length > 0) {
+      throw new Refusal(`There is already a product called ${twin.name}`, 'name');
+    }
+    await tx.deleteFrom('product').where('id', '=', twin.id).execute();
+  }
+  await tx.updateTable('product').set({ name, nameKey: key }).where('id', '=', id).execute();
+}
+
+/** Runs `work` for one variant, so that a refusal lands on that variant's field. */
+async function forVariant<T>(at: number, work: () => Promise<T>): Promise<T> {
+  try {
+    return await work();
+  } catch (error) {
+    throw error instanceof Refusal
+      ? new Refusal(error.message, `variants.${at}.${error.field ?? 'variant'}`)
+      : error;
+  }
+}
+
+/**
+ * Saves a product and its variants, in the order given, and returns its id. A variant that is left
+ * out becomes an item of its own. With a null `id`, the variants join any product of that name.
+ */
+export async function saveProduct(
+  books: Books,
+  id: number | null,
+  input: ProductInput,
+): Promise<number> {
+  const { variants, ...shared } = check(productSchema, input);
+  if (id === null && variants.length === 0) {
+    throw new Refusal('Add a size or colour', 'variants');
+  }
+  const saved = await write(books, async tx => {
+    const productId = id ?? (await ensureNamed(tx, 'product', [shared.name])).get(shared.name)!;
+    const unlisted = (await readVariants(tx, productId)).filter(
+      item => !variants.some(({ itemId }) => itemId === item.id),
+    );
+    const [staying, leaving] = id === null ? [unlisted, []] : [[], unlisted];
+    if (staying.length + variants.length > MAX_VARIANTS) {
+      throw new Refusal(TOO_MANY, 'variants');
+    }
+    const name = staying.length > 0 ? await readProductName(tx, productId) : shared.name;
+    await rename(tx, productId, name);
+    const category = await tx
+      .selectFrom('category')
+      .select('taxRate')
+      .where('id', '=', shared.categoryId)
+      .executeTakeFirst();
+
+    const added: ItemColumns[] = [];
+    const changed: ItemChange[] = [];
+    const firstPlace = (staying.at(-1)?.variantOrder ?? -1) + 1;
+    for (const [at, { itemId, quantity, salePrice, ...own }] of variants.entries()) {
+      const fields = {
+        ...own,
+        name: variantName(name, own.variant),
+        salePrice: salePrice ?? shared.salePrice,
+        categoryId: shared.categoryId,
+        productId,
+        variantOrder: firstPlace + at,
+      };
+      await forVariant(at, async () => {
+        const problem = variantProblem(name, own.variant, staying);
+        if (problem) {
+          throw new Refusal(problem);
+        }
+        if (itemId === null) {
+          const columns = columnsOf({ ...shared, ...fields, quantity });
+          added.push(columns);
+          return checkBarcodeIsFree(tx, columns);
+        }
+        const item = await requireItem(tx, itemId);
+        const joins = item.categoryId !== shared.categoryId;
+        const taxRate = (joins ? category?.taxRate : null) ?? item.taxRate;
+        const columns = columnsOf({ ...fieldsOf(item), ...fields, taxRate });
+        changed.push({ item, columns });
+        return checkBarcodeIsFree(tx, columns, item);
+      });
+    }
+
+    await changeItems(tx, changed, books.now());
+    if (added.length > 0) {
+      await insertItems(tx, added, books.now());
+    }
+    const items = tx.updateTable('item');
+    await items
+      .set({ productId: null, variant: '', variantOrder: 0 })
+      .where('id', 'in', listOf(leaving.map(item => item.id)))
+      .execute();
+    const pinned = [...staying, ...changed.map(({ item }) => item)].some(item => item.pinned);
+    await items
+      .set({ pinned: flag(pinned) })
+      .where('productId', '=', productId)
+      .execute();
+    return productId;
+  });
+  if (shared.tracked && shared.lowStockThreshold > 0) {
+    offerAlerts(books);
+  }
+  return saved;
+}

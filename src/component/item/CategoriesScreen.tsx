@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { countCategories, type CountedCategory } from '../../api/item/categories';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../books/books';
+import { useFormat } from '../books/business';
+import { ListAndDetail } from '../screen/ListAndDetail';
+import { Screen } from '../screen/Screen';
+import { useCategoryColour } from '../ui/categoryColours';
+import { EmptyState } from '../ui/EmptyState';
+import { Key } from '../ui/Key';
+import { Column } from '../ui/Layout';
+import { Loaded } from '../ui/Loaded';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { CategoryEditor } from './CategoryEditScreen';
+
+interface RowProps {
+  category: CountedCategory;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function CategoryRow({ category, selected, onPress }: RowProps) {
+  const format = useFormat();
+  const { ground, ink } = useCategoryColour()(category.colour);
+  const { name, items, taxRate } = category;
+  const detail =
+    format.count(items, 'item') + (taxRate === null ? '' : ` · ${format.rate(taxRate)}`);
+  return (
+    <Key
+      label={`${name}, ${detail}`}
+      selected={selected || undefined}
+      onPress={onPress}
+      style={[styles.row, { backgroundColor: ground }]}
+    >
+      <Text variant="strong" style={[styles.name, { color: ink }]}>
+        {name}
+      </Text>
+      <Text variant="label" style={{ color: ink }}>
+        {detail}
+      </Text>
+    </Key>
+  );
+}
+
+export function CategoriesScreen({ navigation }: ScreenProps<'ItemCategories'>): ReactElement {
+  const query = useRead(['countedCategories'], countCategories);
+  return (
+    <ListAndDetail<number | 'new'>
+      navigate={id => navigation.navigate('ItemCategory', id === 'new' ? undefined : { id })}
+      detail={id => <CategoryEditor id={id === 'new' ? null : id} />}
+      placeholder={
+        <EmptyState icon="shape-outline" title="No category open" text="Choose one, or add one." />
+      }
+      list={(open, opened) => (
+        <Screen
+          title="Categories"
+          footer={
+            <Key
+              label="Add category"
+              icon="plus"
+              tone={opened === null ? 'main' : 'plain'}
+              shape="large"
+              onPress={() => open('new')}
+            />
+          }
+        >
+          <Loaded query={query}>
+            {categories =>
+              categories.length > 0 ? (
+                <Column gap="sm">
+                  {categories.map(category => (
+                    <CategoryRow
+                      key={category.id}
+                      category={category}
+                      selected={category.id === opened}
+                      onPress={() => open(category.id)}
+                    />
+                  ))}
+                </Column>
+              ) : (
+                <EmptyState
+                  icon="shape-outline"
+                  title="No categories yet"
+                  text="Add one, such as Drinks. It gets a key on the till, and its tiles take its colour."
+                />
+              )
+            }
+          </Loaded>
+        </Screen>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 56, flexWrap: 'wrap', alignContent: 'center', rowGap: 0, columnGap: space.md },
+  name: { flexGrow: 1, flexShrink: 1 },
+});

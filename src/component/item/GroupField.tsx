@@ -1,0 +1,109 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { addNamed, listNamed, type Group } from '../../api/item/named';
+import { fold } from '../../api/value/search';
+import { nameKey } from '../../api/value/text';
+import { useRead } from '../books/books';
+import { Labelled, type LabelProps } from '../form/Field';
+import { SearchField } from '../form/SearchField';
+import { useSave } from '../form/useSave';
+import { listDefaults } from '../screen/PagedList';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { Key } from '../ui/Key';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { space, useColors } from '../ui/theme';
+import { Toolbar } from '../ui/Toolbar';
+
+interface Props extends LabelProps {
+  table: Group;
+  value: number | null;
+  onChange: (id: number | null) => void;
+}
+
+const useNamed = (table: Group) => useRead(['named', table], books => listNamed(books, table)).data;
+
+function Picker({ table, label, value, onChange }: Props) {
+  const [term, setTerm] = useState('');
+  const { save, saving } = useSave();
+  const named = useNamed(table);
+  const name = term.trim();
+  const isNew = name !== '' && named?.every(row => nameKey(row.name) !== nameKey(name));
+  const add = () => save(async books => onChange(await addNamed(books, table, name)));
+  const noun = label.toLowerCase();
+  return (
+    <Screen
+      title={label}
+      scroll={false}
+      footer={
+        isNew ? (
+          <Key label={`Add “${name}”`} tone="main" shape="large" busy={saving} onPress={add} />
+        ) : (
+          value !== null && <Key label={`No ${noun}`} onPress={() => onChange(null)} />
+        )
+      }
+    >
+      <Toolbar>
+        <SearchField
+          label={`Find or add a ${noun}`}
+          value={term}
+          onChange={setTerm}
+          onEnter={() => name && add()}
+        />
+      </Toolbar>
+      <FlashList
+        {...listDefaults}
+        data={named?.filter(row => fold(row.name).includes(fold(name)))}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            selected={item.id === value}
+            onPress={() => onChange(item.id)}
+          />
+        )}
+        ListEmptyComponent={
+          named && !name ? (
+            <EmptyState
+              icon="playlist-plus"
+              title={`No ${noun} yet`}
+              text="Type a name above to add the first."
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
+
+/** A key that shows a category or supplier, and opens a list in which to choose or add one. */
+export function GroupField(props: Props): ReactElement {
+  const { table, label, hint, value, onChange } = props;
+  const [open, setOpen] = useState(false);
+  const chosen = useNamed(table)?.find(row => row.id === value)?.name;
+  const { muted } = useColors();
+  const choose = (id: number | null) => {
+    setOpen(false);
+    onChange(id);
+  };
+  return (
+    <Labelled label={label} hint={hint}>
+      <Key label={`${label}, ${chosen ?? 'None'}`} onPress={() => setOpen(true)} style={styles.key}>
+        <Text color={chosen ? 'ink' : 'muted'} numberOfLines={2} style={styles.value}>
+          {chosen ?? 'None'}
+        </Text>
+        <Icon name="chevron-down" color={muted} />
+      </Key>
+      {open && (
+        <Sheet label={label} onClose={() => setOpen(false)}>
+          <Picker {...props} onChange={choose} />
+        </Sheet>
+      )}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({ key: { paddingHorizontal: space.md }, value: { flex: 1 } });

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import type { NameCursor } from '../../api/database/fragments';
+import { listItems } from '../../api/item/findItems';
+import type { Item } from '../../api/item/item';
+import { useFormat } from '../books/business';
+import { SearchField } from '../form/SearchField';
+import { priceText } from '../scanner/ItemListRow';
+import { useLeaveGuard } from '../screen/leaving';
+import { PagedList } from '../screen/PagedList';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
+import { EmptyState } from '../ui/EmptyState';
+import { Key } from '../ui/Key';
+import { ListRow } from '../ui/ListRow';
+import { Toolbar } from '../ui/Toolbar';
+
+interface Props {
+  /** What the search starts with. */
+  term?: string;
+  /** Whether an item is there already, and so cannot be chosen. */
+  has: (item: Item) => boolean;
+  detailOf?: (item: Item) => string | undefined;
+  /** In the order that they were tapped. */
+  onChosen: (items: Item[]) => void;
+  onClose: () => void;
+}
+
+const TITLE = 'Choose items';
+
+function Chooser({ term: firstTerm = '', has, detailOf, onChosen, onClose }: Props) {
+  const format = useFormat();
+  const [term, setTerm] = useState(firstTerm);
+  const [chosen, setChosen] = useState<Item[]>([]);
+  const leave = useLeaveGuard(chosen.length > 0);
+  const row = (item: Item) => {
+    const others = chosen.filter(one => one.id !== item.id);
+    const isChosen = others.length < chosen.length;
+    const look = { title: item.name, detail: detailOf?.(item), value: priceText(item, format) };
+    return has(item) ? (
+      <ListRow {...look} detail="Already in" />
+    ) : (
+      <ListRow
+        {...look}
+        selected={isChosen}
+        valueDetail={isChosen ? 'Chosen' : undefined}
+        onPress={() => setChosen(isChosen ? others : [...chosen, item])}
+      />
+    );
+  };
+  const done = () => {
+    onChosen(chosen);
+    leave(onClose);
+  };
+  return (
+    <Screen
+      title={TITLE}
+      scroll={false}
+      footer={
+        <Key
+          label={chosen.length > 0 ? `Add ${format.count(chosen.length, 'item')}` : 'Add'}
+          tone="main"
+          shape="large"
+          disabled={chosen.length === 0}
+          onPress={done}
+        />
+      }
+    >
+      <Toolbar>
+        <SearchField label="Search items" value={term} onChange={setTerm} />
+      </Toolbar>
+      <PagedList<Item, NameCursor>
+        queryKey={['itemsToChoose', term]}
+        read={(books, cursor) => listItems(books, { term }, cursor)}
+        row={row}
+        empty={<EmptyState icon="magnify" title="No items match" text="Try part of a name." />}
+      />
+    </Screen>
+  );
+}
+
+/** A sheet for choosing any number of items. */
+export function ItemPicker(props: Props): ReactElement {
+  return (
+    <Sheet label={TITLE} onClose={props.onClose}>
+      <Chooser {...props} />
+    </Sheet>
+  );
+}

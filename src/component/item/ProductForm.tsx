@@ -1,0 +1,220 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useFieldArray, useForm, useWatch } from 'react-hook-form';
+import type { Item } from '../../api/item/item';
+import {
+  MAX_VARIANTS,
+  newVariant,
+  productSchema,
+  TOO_MANY,
+  variantOf,
+} from '../../api/item/product';
+import type { ProductInput } from '../../api/item/product';
+import { saveProduct } from '../../api/item/saveProduct';
+import { combine, sharedName, variantIn } from '../../api/item/variantNames';
+import { nameKey } from '../../api/value/text';
+import { useFormat } from '../books/business';
+import { Field, FieldError } from '../form/Field';
+import { FormNumber, FormText } from '../form/form';
+import { useSave } from '../form/useSave';
+import { useLeaveGuard } from '../screen/leaving';
+import { Screen } from '../screen/Screen';
+import { useToast } from '../screen/toast';
+import { Key } from '../ui/Key';
+import { Cells, Column, Panel } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
+import { CategoryField } from './CategoryField';
+import { EDIT } from './formOptions';
+import { ItemPicker } from './ItemPicker';
+import { useNeeds } from './useNeeds';
+import { VariantRow } from './VariantRow';
+
+interface Props {
+  /** Null for a new product. */
+  id: number | null;
+  start: ProductInput;
+  /** The items of the rows that it starts with. */
+  items: readonly Item[];
+}
+
+const NO_LISTS = { sizes: '', colours: '' };
+
+/** One product and all its sizes or colours: new ones, and items that it gathers. */
+export function ProductForm({ id, start, items }: Props): ReactElement {
+  const format = useFormat();
+  const form = useForm({ resolver: zodResolver(productSchema), defaultValues: start });
+  const { control, getValues, setValue } = form;
+  const { isDirty, dirtyFields, errors } = form.formState;
+  const rows = useFieldArray({ control, name: 'variants' });
+  const [categoryId, taxRate] = useWatch({ control, name: ['categoryId', 'taxRate'] });
+  const [lists, setLists] = useState(NO_LISTS);
+  const [gathered, setGathered] = useState<Item[]>([]);
+  const [picking, setPicking] = useState(false);
+  const [wantsCodes, setWantsCodes] = useState(start.variants.some(row => row.sku || row.barcode));
+  const needs = useNeeds();
+  const typed = combine(lists.sizes, lists.colours);
+  // With no items, all that it starts with was typed a moment ago.
+  const leave = useLeaveGuard(isDirty || typed.length > 0 || items.length === 0);
+  const { save, saving } = useSave(form);
+  const toast = useToast();
+
+  const itemOf = (itemId: number | null) =>
+    [...items, ...gathered].find(item => item.id === itemId);
+  const hasNew = typed.length > 0 || rows.fields.some(row => row.itemId === null);
+  const hasCodeError = rows.fields.some(
+    (_, at) => errors.variants?.[at]?.barcode ?? errors.variants?.[at]?.sku,
+  );
+  const showCodes = wantsCodes || hasCodeError;
+
+  /** Turns the typed lists into rows. Returns false if they are too many. */
+  const addTyped = () => {
+    const present = getValues('variants');
+    const taken = new Set(present.map(row => nameKey(row.variant)));
+    const names = typed.filter(name => !taken.has(nameKey(name)) && taken.add(nameKey(name)));
+    if (present.length + names.length > MAX_VARIANTS) {
+      form.setError('variants', { message: TOO_MANY });
+      return false;
+    }
+    if (typed.length > 0) {
+      form.clearErrors('variants');
+      // A row that began as a single item waits for a name, and takes the first.
+      const named = present.map(row => ({ ...row, variant: row.variant || (names.shift() ?? '') }));
+      rows.replace([...named, ...names.map(newVariant)]);
+      setLists(NO_LISTS);
+    }
+    return true;
+  };
+
+  const gather = (chosen: Item[]) => {
+    const all = [...items, ...gathered, ...chosen];
+    const guess = id === null && items.length > 0 && !dirtyFields.name;
+    const name = (guess && sharedName(all.map(item => item.name))) || getValues('name');
+    setValue('name', name);
+    setValue('categoryId', categoryId ?? chosen.find(item => item.categoryId)?.categoryId ?? null);
+    const added = chosen.map(item => variantOf(item, getValues('salePrice')));
+    rows.replace(
+      [...getValues('variants'), ...added].map(row => {
+        const was = all.find(item => item.id === row.itemId)?.name ?? '';
+        return { ...row, variant: row.variant || variantIn(was, name) };
+      }),
+    );
+    setGathered([...gathered, ...chosen]);
+  };
+
+  const submit = form.handleSubmit(values =>
+    save(async books => {
+      await saveProduct(books, id, values);
+      toast(`${values.name} saved, with ${format.count(values.variants.length, 'variant')}`);
+      leave();
+    }),
+  );
+  const list = (name: keyof typeof lists, label: string, placeholder: string) => (
+    <Field
+      label={label}
+      placeholder={placeholder}
+      value={lists[name]}
+      autoCorrect={false}
+      onChangeText={text => setLists({ ...lists, [name]: text })}
+    />
+  );
+
+  return (
+    <Screen
+      title="Sizes and colours"
+      footer={
+        <Key
+          label="Save"
+          tone="main"
+          shape="large"
+          busy={saving}
+          onPress={() => addTyped() && submit()}
+        />
+      }
+    >
+      <Panel>
+        <FormText control={control} name="name" label="Product name" />
+        <Cells>
+          <FormNumber
+            control={control}
+            name="salePrice"
+            kind="money"
+            label="Product price"
+            hint="Unless it has its own"
+          />
+          {(hasNew || items.length === 0 || errors.unitCost) && (
+            <FormNumber
+              control={control}
+              name="unitCost"
+              kind="cost"
+              label="Unit cost"
+              hint="Of each new one"
+            />
+          )}
+        </Cells>
+        {needs.categories && (
+          <CategoryField
+            value={categoryId}
+            rate={taxRate}
+            firstRate={start.taxRate}
+            onChange={(next, rate) => {
+              setValue('categoryId', next, EDIT);
+              setValue('taxRate', rate, EDIT);
+            }}
+          />
+        )}
+      </Panel>
+      <Panel>
+        <Cells>
+          {list('sizes', 'Sizes', 'S, M, L')}
+          {list('colours', 'Colours', 'Red, Blue')}
+        </Cells>
+        <FieldError error={errors.variants?.message ?? errors.variants?.root?.message} />
+        <Text variant="caption" color="muted">
+          Fill in either or both, with commas between. Flavours or scents work too.
+        </Text>
+        <Cells>
+          <Key
+            label={
+              typed.length > 0 ? `Add ${format.count(typed.length, 'variant')}` : 'Add variants'
+            }
+            icon="plus"
+            shape="small"
+            disabled={typed.length === 0}
+            onPress={addTyped}
+          />
+          <Key label="Add existing items" shape="small" onPress={() => setPicking(true)} />
+        </Cells>
+      </Panel>
+      {rows.fields.length > 0 && (
+        <Column gap="sm">
+          <Toggle label="Show barcodes and SKUs" value={showCodes} onChange={setWantsCodes} />
+          {rows.fields.map((row, at) => (
+            <VariantRow
+              key={row.id}
+              form={form}
+              at={at}
+              item={itemOf(row.itemId)}
+              showCodes={showCodes}
+              onMoveUp={() => rows.move(at, at - 1)}
+              onRemove={() => rows.remove(at)}
+            />
+          ))}
+        </Column>
+      )}
+      {items.length > 0 && (
+        <Text variant="caption" color="muted">
+          An item that you remove here stays on sale by itself, with its stock.
+        </Text>
+      )}
+      {picking && (
+        <ItemPicker
+          term={getValues('name').split(' ', 1)[0]}
+          has={item => rows.fields.some(row => row.itemId === item.id)}
+          onChosen={gather}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useFormat, useSettings } from '../books/business';
+import { FormNumber, type Bound } from '../form/form';
+
+export function TaxRateField<Values extends FieldValues, Output>(
+  bound: Bound<Values, Output>,
+): ReactElement {
+  const usual = useFormat().rate(useSettings().taxRate);
+  return (
+    <FormNumber
+      {...bound}
+      kind="rate"
+      label="Tax rate"
+      placeholder="Usual"
+      hint={`Blank for your usual ${usual}`}
+    />
+  );
+}

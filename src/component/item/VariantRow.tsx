@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import type { Item } from '../../api/item/item';
+import type { ProductFields, ProductInput } from '../../api/item/product';
+import { writeUnits } from '../../api/value/decimal';
+import { useFormat } from '../books/business';
+import { Field } from '../form/Field';
+import { FormNumber, FormText } from '../form/form';
+import { ScanBarcodeKey } from '../scanner/ScanBarcodeKey';
+import { Key } from '../ui/Key';
+import { Cells, Panel } from '../ui/Layout';
+import { CODE, EDIT } from './formOptions';
+
+interface Props {
+  form: UseFormReturn<ProductInput, unknown, ProductFields>;
+  at: number;
+  /** Undefined for a variant that is not an item yet. */
+  item?: Item;
+  showCodes: boolean;
+  onMoveUp: () => void;
+  onRemove: () => void;
+}
+
+export function VariantRow({ form, at, item, showCodes, onMoveUp, onRemove }: Props): ReactElement {
+  const { control } = form;
+  const format = useFormat();
+  const row = `variants.${at}` as const;
+  const [variant, price, tracked, unit] = useWatch({
+    control,
+    name: [`${row}.variant`, 'salePrice', 'tracked', 'unit'],
+  });
+  const name = variant?.trim() || `row ${at + 1}`;
+  const usualPrice = writeUnits(typeof price === 'number' ? price : 0, format.decimals, {
+    mark: format.locale.marks.decimal,
+  });
+  const hint = item?.archived
+    ? 'Archived'
+    : item && !item.productId
+      ? `Was ${item.name}`
+      : undefined;
+  return (
+    <Panel role="group" aria-label={name}>
+      <FormText
+        control={control}
+        name={`${row}.variant`}
+        label="Size or colour"
+        hint={hint}
+        action={
+          <>
+            <Key
+              label={`Move ${name} up`}
+              icon="arrow-up"
+              shape="icon"
+              disabled={at === 0}
+              onPress={onMoveUp}
+            />
+            <Key label={`Remove ${name}`} icon="close" shape="icon" onPress={onRemove} />
+          </>
+        }
+      />
+      <Cells min={110}>
+        {item
+          ? item.tracked === 1 && (
+              <Field label="In stock" value={format.quantity(item.quantity, item.unit)} readOnly />
+            )
+          : tracked && (
+              <FormNumber
+                control={control}
+                name={`${row}.quantity`}
+                kind="quantity"
+                label="Quantity"
+                suffix={unit}
+              />
+            )}
+        <FormNumber
+          control={control}
+          name={`${row}.salePrice`}
+          kind="money"
+          label="Own price"
+          placeholder={usualPrice}
+        />
+      </Cells>
+      {showCodes && (
+        <Cells min={220}>
+          <FormText control={control} name={`${row}.sku`} label="SKU" {...CODE} />
+          <FormText
+            control={control}
+            name={`${row}.barcode`}
+            label="Barcode"
+            action={
+              <ScanBarcodeKey
+                name={`Scan barcode of ${name}`}
+                onCode={code => form.setValue(`${row}.barcode`, code, EDIT)}
+              />
+            }
+            {...CODE}
+          />
+        </Cells>
+      )}
+    </Panel>
+  );
+}
