@@ -21,3 +21,14 @@ export async function getDialect({ db, device }: Pick<Books, 'db' | 'device'>): 
 export function chooseDialect(books: Books, chosen: Dialect): Promise<void> {
   return write(books, tx => writeLocal(tx, KEY, chosen));
 }
+
+const KEEP_ZEROS = 'csvKeepsZeros';
+
+/** Whether codes are written in the form that a spreadsheet shows whole. Other programs want them plain. */
+export async function keepsZeros({ db }: Pick<Books, 'db'>): Promise<boolean> {
+  return (await readLocal(db, KEEP_ZEROS, z.boolean())) ?? false;
+}
+
+export function chooseKeepZeros(books: Books, keep: boolean): Promise<void> {
+  return write(books, tx => writeLocal(tx, KEEP_ZEROS, keep));
+}

@@ -14,3 +14,11 @@ export function guard(text: string): string {
 export function unguard(cell: string): string {
   return cell.startsWith("'") && needsGuard(cell.slice(1)) ? cell.slice(1) : cell;
 }
+
+/**
+ * A spreadsheet drops a number's leading zeros and rounds a long one, but shows `="0123"` as it is.
+ * Only digits go in the formula, so it can run nothing.
+ */
+export function guardCode(code: string): string {
+  return /^(?:0\d+|\d{12,255})$/.test(code) ? `="${code}"` : guard(code);
+}

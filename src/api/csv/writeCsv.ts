@@ -7,16 +7,17 @@ import { currencyDecimals } from '../value/currency';
 import { writeCost, writeUnits } from '../value/decimal';
 import { QUANTITY_DECIMALS, RATE_DECIMALS } from '../value/units';
 import type { Money, Quantity, Rate, UnitCost } from '../value/units';
-import { DIALECTS, getDialect } from './dialect';
-import { guard } from './guard';
+import { DIALECTS, getDialect, keepsZeros } from './dialect';
+import { guard, guardCode } from './guard';
 
 export const CSV_TYPE = 'text/csv';
 
-/** Text or a day, a count, a blank, or a figure in the books' own units. */
+/** Text or a day, a count, a blank, a code such as a barcode, or a figure in the books' own units. */
 export type Cell =
   | string
   | number
   | null
+  | { code: string }
   | { money: Money }
   | { cost: UnitCost }
   | { quantity: Quantity }
@@ -40,6 +41,7 @@ export async function writeCsv(
 ): Promise<OutboxFile> {
   const { delimiter, mark } = DIALECTS[await getDialect(books)];
   const decimals = currencyDecimals((await readSettings(books.db)).currency);
+  const writeCode = (await keepsZeros(books)) ? guardCode : guard;
   const [full, short] = [{ mark }, { mark, trim: true }];
 
   const textOf = (cell: Cell): string => {
@@ -51,6 +53,9 @@ export async function writeCsv(
     }
     if ('money' in cell) {
       return writeUnits(cell.money, decimals, full);
+    }
+    if ('code' in cell) {
+      return writeCode(cell.code);
     }
     if ('cost' in cell) {
       return writeCost(cell.cost, decimals, mark);

@@ -53,10 +53,9 @@ export async function requireCategory(tx: Db, id: number, field?: string): Promi
 async function freeName(tx: Db, input: CategoryInput, ownId = 0) {
   const { name } = check(categorySchema, input);
   const key = nameKey(name);
-  const owner = await active(tx)
-    .where('nameKey', '=', key)
-    .where('id', '!=', ownId)
-    .executeTakeFirst();
+  // Worked out afresh, since keys that an earlier release stored follow looser rules.
+  const others = await active(tx).where('id', '!=', ownId).execute();
+  const owner = others.find(other => nameKey(other.name) === key);
   if (owner) {
     throw new Refusal(`There is already a category called ${owner.name}`, 'name');
   }

@@ -1,3 +1,4 @@
+import { sql, type AliasedRawBuilder } from 'kysely';
 import type { Db } from '../database/tables';
 import type { DayRange } from '../value/day';
 import type { Cell } from '../csv/writeCsv';
@@ -44,3 +45,9 @@ export function defineDataset<Row>({ chunk, columns, ...rest }: Definition<Row>)
 }
 
 export const yesOrNo = (flag: number): string => (flag ? 'yes' : 'no');
+
+/** `cash`, `card`, `transfer`, `other`, or the name that the owner gave a method. */
+export function methodName(column: string): AliasedRawBuilder<string, 'methodName'> {
+  return sql<string>`(select coalesce(nullif(way.name, ''), way.id) from paymentMethod as way
+    where way.id = ${sql.ref(column)})`.as('methodName');
+}

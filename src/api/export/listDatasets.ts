@@ -1,10 +1,17 @@
 import { sql, type Selectable } from 'kysely';
 import { afterName, during } from '../database/fragments';
-import type { CustomerTable, ExpenseTable, Flag } from '../database/tables';
-import type { Item } from '../item/item';
+import type { CustomerTable, ExpenseTable, Flag, ItemTable } from '../database/tables';
 import { dayOf } from '../value/day';
+import type { Money } from '../value/units';
 import { countRows } from '../database/countRows';
 import { CHUNK_ROWS, defineDataset, yesOrNo } from './dataset';
+
+const GROUPS = ['category', 'product', 'supplier'] as const;
+const GROUP_NAMES = GROUPS.map(table =>
+  sql<string | null>`(select name from ${sql.table(table)} where id = ${sql.ref(`${table}Id`)})`.as(table),
+);
+
+type Item = Selectable<ItemTable> & Record<(typeof GROUPS)[number], string | null>;
 
 /** Active items first. Import reads these columns back by their names. */
 export const items = defineDataset<Item>({
@@ -17,6 +24,7 @@ export const items = defineDataset<Item>({
       db
         .selectFrom('item')
         .selectAll()
+        .select(GROUP_NAMES)
         .where('archived', '=', sql.lit(archived))
         .where('deleted', '=', sql.lit(0))
         .where(afterName(after ?? null))
@@ -30,8 +38,8 @@ export const items = defineDataset<Item>({
   },
   columns: {
     Name: item => item.name,
-    SKU: item => item.sku,
-    Barcode: item => item.barcode,
+    SKU: item => ({ code: item.sku }),
+    Barcode: item => ({ code: item.barcode }),
     'Track stock': item => yesOrNo(item.tracked),
     Unit: item => item.unit,
     Quantity: item => (item.tracked ? { quantity: item.quantity } : null),
@@ -42,10 +50,19 @@ export const items = defineDataset<Item>({
     Archived: item => yesOrNo(item.archived),
     Currency: (_, { currency }) => currency,
     ID: item => item.uuid,
+    Category: item => item.category,
+    'Tax rate (%)': ({ taxRate }) => (taxRate === null ? null : { rate: taxRate }),
+    Product: item => item.product,
+    Variant: item => item.variant,
+    'Variant order': item => (item.product === null ? null : item.variantOrder),
+    Supplier: item => item.supplier,
+    'Case size': ({ caseSize }) => (caseSize === 0 ? null : { quantity: caseSize }),
+    'Open price': item => yesOrNo(item.openPrice),
+    Pinned: item => yesOrNo(item.pinned),
   },
 });
 
-export const customers = defineDataset<Selectable<CustomerTable>>({
+export const customers = defineDataset<Selectable<CustomerTable> & { balance: Money }>({
   file: 'customers',
   dated: false,
   count: ({ db }) => countRows(db, sql`customer where deleted = 0`),
@@ -53,6 +70,7 @@ export const customers = defineDataset<Selectable<CustomerTable>>({
     db
       .selectFrom('customer')
       .selectAll()
+      .select(sql<Money>`(select balance from customerTotal where customerId = id)`.as('balance'))
       .where('deleted', '=', 0)
       .where(afterName(last ?? null))
       .orderBy('search')
@@ -67,6 +85,8 @@ export const customers = defineDataset<Selectable<CustomerTable>>({
     Notes: customer => customer.notes,
     Added: customer => dayOf(customer.createdAt),
     ID: customer => customer.uuid,
+    'Tax number': customer => ({ code: customer.taxNumber }),
+    Balance: customer => ({ money: customer.balance }),
   },
 });
 
@@ -91,8 +111,12 @@ export const expenses = defineDataset<Selectable<ExpenseTable> & { category: str
     Date: expense => expense.day,
     Category: expense => expense.category,
     Description: expense => expense.description,
-    Amount: expense => ({ money: expense.amount }),
+    // Without reclaimed tax, so that the column adds up to the report.
+    Amount: expense => ({ money: expense.amount - expense.tax }),
     Currency: (_, { currency }) => currency,
     ID: expense => expense.uuid,
+    'Tax reclaimed': expense => ({ money: expense.tax }),
+    'Total paid': expense => ({ money: expense.amount }),
+    'From drawer': expense => yesOrNo(expense.fromDrawer),
   },
 });

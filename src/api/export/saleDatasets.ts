@@ -1,13 +1,15 @@
 import { sql, type Selectable } from 'kysely';
 import { during } from '../database/fragments';
-import type { SaleLineTable } from '../database/tables';
+import type { SaleLineTable, SaleTable } from '../database/tables';
 import { customerLabel } from '../customer/label';
-import type { Sale } from '../sale/findSales';
-import { PAID_ON, STANDING } from '../sale/status';
-import { dayOf } from '../value/day';
+import { PAID_ON, STANDING, type SaleStatus } from '../sale/status';
+import { dayOf, type Day } from '../value/day';
 import type { Money, Rate } from '../value/units';
 import { countRows } from '../database/countRows';
-import { CHUNK_ROWS, defineDataset, yesOrNo, type Scope } from './dataset';
+import { CHUNK_ROWS, defineDataset, methodName, yesOrNo, type Scope } from './dataset';
+import { readSettledDays } from './settledDays';
+
+type Sale = Selectable<SaleTable> & { status: SaleStatus };
 
 type Place = Pick<Sale, 'day' | 'soldAt' | 'id'>;
 
@@ -20,41 +22,58 @@ const counted = ({ status }: Pick<Sale, 'status'>, amount: Money) => ({
   money: status === 'void' ? 0 : amount,
 });
 
-export const sales = defineDataset<
-  Omit<
-    Sale,
-    'invoiceParties' | 'invoiceGeneratedAt' | 'createdAt' | 'customerId' | 'customerName'
-  > & {
-    customer: string | null;
-    taxRate: Rate | null;
+/** The column keeps its three values. What is left on a part-paid sale is under Owed. */
+const statusOf = ({ status }: Pick<Sale, 'status'>) => (status === 'partPaid' ? 'unpaid' : status);
+
+const SALE_COLUMNS = ['sale.id', 'sale.uuid', 'kind', 'number', 'day', 'soldAt', 'subtotal', 'discount', 'tax', 'total', 'costTotal', 'profit', 'pricesIncludeTax', 'dueDay', 'note', 'voidedAt'] as const;
+
+type SaleRow = Pick<Sale, Exclude<(typeof SALE_COLUMNS)[number], `sale.${string}`> | 'id' | 'uuid' | 'status'> & {
+  owed: Money;
+  paidOn: Day | null;
+  customer: string | null;
+  methodName: string;
+  taxRate: Rate | null;
+  returned: string | null;
+};
+
+async function readSales(scope: Scope, last?: Place): Promise<SaleRow[]> {
+  const rows = await scope.db
+    .selectFrom('sale')
+    .leftJoin('customer', 'customer.id', 'customerId')
+    .select(SALE_COLUMNS)
+    .select(['name as customer', methodName('paymentMethod'), PAID_ON, ...STANDING])
+    .select([
+      sql<Rate | null>`(select iif(min(taxRate) = max(taxRate), min(taxRate), null)
+        from saleLine where saleId = sale.id)`.as('taxRate'),
+      sql<string | null>`(select number from sale as sold where sold.id = sale.returnOf)`.as('returned'),
+    ])
+    .where(sql<boolean>`(day, soldAt, sale.id) > ${placeOf(scope, last)}`)
+    .where('day', '<=', scope.range.to)
+    .orderBy('day')
+    .orderBy('soldAt')
+    .orderBy('sale.id')
+    .limit(CHUNK_ROWS)
+    .execute();
+  const undated = rows.filter(row => row.status === 'paid' && row.paidOn === null);
+  if (undated.length > 0) {
+    const days = await readSettledDays(scope.db, undated.map(row => row.id));
+    undated.forEach(row => (row.paidOn = days.get(row.id) ?? null));
   }
->({
+  return rows;
+}
+
+/** A return is a row of its own, with negative amounts. */
+export const sales = defineDataset<SaleRow>({
   file: 'sales',
   dated: true,
   count: ({ db, range }) => countRows(db, sql`sale where ${during(range)}`),
-  chunk: (scope, last) =>
-    scope.db
-      .selectFrom('sale')
-      .leftJoin('customer', 'customer.id', 'customerId')
-      .selectAll('sale')
-      .select(['name as customer', PAID_ON, ...STANDING])
-      .select(
-        sql<Rate | null>`(select iif(min(taxRate) = max(taxRate), min(taxRate), null)
-        from saleLine where saleId = sale.id)`.as('taxRate'),
-      )
-      .where(sql<boolean>`(day, soldAt, sale.id) > ${placeOf(scope, last)}`)
-      .where('day', '<=', scope.range.to)
-      .orderBy('day')
-      .orderBy('soldAt')
-      .orderBy('sale.id')
-      .limit(CHUNK_ROWS)
-      .execute(),
+  chunk: readSales,
   columns: {
     Invoice: sale => sale.number,
     Date: sale => sale.day,
     Customer: sale => customerLabel(sale.customer),
-    Status: sale => sale.status,
-    'Payment method': sale => sale.paymentMethod,
+    Status: statusOf,
+    'Payment method': sale => sale.methodName,
     Subtotal: sale => counted(sale, sale.subtotal),
     Discount: sale => counted(sale, sale.discount),
     Tax: sale => counted(sale, sale.tax),
@@ -70,24 +89,17 @@ export const sales = defineDataset<
     'Voided total': sale => (sale.status === 'void' ? { money: sale.total } : null),
     Note: sale => sale.note,
     ID: sale => sale.uuid,
+    Type: sale => sale.kind,
+    'Return of': sale => sale.returned,
+    Owed: sale => ({ money: sale.owed }),
+    'Due date': sale => sale.dueDay,
   },
 });
 
 export const saleLines = defineDataset<
-  Omit<
-    Selectable<SaleLineTable>,
-    | 'saleId'
-    | 'itemId'
-    | 'uuid'
-    | 'description'
-    | 'taxRate'
-    | 'tax'
-    | 'move'
-    | 'returnsLine'
-    | 'damaged'
-  > &
+  Omit<Selectable<SaleLineTable>, 'saleId' | 'itemId' | 'uuid' | 'move' | 'returnsLine'> &
     Place &
-    Pick<Sale, 'number' | 'status'> & { sku: string }
+    Pick<Sale, 'number' | 'kind' | 'status'> & { sku: string | null }
 >({
   file: 'sale-lines',
   dated: true,
@@ -101,7 +113,8 @@ export const saleLines = defineDataset<
       .whereRef('saleId', '=', 'sale.id')
       .select(['sale.id', 'day', 'soldAt', 'number', STANDING[0], 'position', 'itemName'])
       .select(['saleLine.unit', 'saleLine.quantity', 'unitPrice', 'saleLine.unitCost'])
-      .select(['lineTotal', 'lineCost', 'revenue', sql<string>`sku`.as('sku')])
+      .select(['lineTotal', 'lineCost', 'revenue', 'sku', 'kind', 'description', 'damaged'])
+      .select(['saleLine.taxRate', 'saleLine.tax'])
       .where(sql<boolean>`(day, soldAt, sale.id) >= ${placeOf(scope, last)}`)
       .where(sql<boolean>`(sale.id <> ${last?.id ?? 0} or position > ${last?.position ?? 0})`)
       .where('day', '<=', scope.range.to)
@@ -114,9 +127,9 @@ export const saleLines = defineDataset<
   columns: {
     Invoice: line => line.number,
     Date: line => line.day,
-    Status: line => line.status,
+    Status: statusOf,
     Item: line => line.itemName,
-    SKU: line => line.sku,
+    SKU: line => ({ code: line.sku ?? '' }),
     Quantity: line => ({ quantity: line.status === 'void' ? 0 : line.quantity }),
     Unit: line => line.unit,
     'Unit price': line => ({ money: line.unitPrice }),
@@ -127,5 +140,10 @@ export const saleLines = defineDataset<
     Profit: line => counted(line, line.revenue - line.lineCost),
     Currency: (_, { currency }) => currency,
     'Voided quantity': line => (line.status === 'void' ? { quantity: line.quantity } : null),
+    Type: line => line.kind,
+    'Tax rate (%)': line => ({ rate: line.taxRate }),
+    Tax: line => counted(line, line.tax),
+    Description: line => line.description,
+    Damaged: line => (line.kind === 'return' ? yesOrNo(line.damaged) : null),
   },
 });

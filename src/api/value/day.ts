@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { instantAt, wallTime } from './zone';
 
 /** A calendar date, `YYYY-MM-DD`. It belongs to no time zone, and sorts as text. */
 export type Day = string;
@@ -28,6 +29,7 @@ export type Preset = (typeof PRESETS)[number];
 export type Period = Preset | DayRange;
 
 const FORMAT = 'YYYY-MM-DD';
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const ALL_DAYS: DayRange = { from: '0001-01-01', to: '9999-12-31' };
 
@@ -35,9 +37,10 @@ export function isDay(text: string): boolean {
   return moment.utc(text, FORMAT, true).isValid();
 }
 
-/** The day that it is, on this device, at an instant. */
+/** The day that it is, on this device, at an instant. A calendar's Date is in the engine's own zone. */
 export function dayOf(instant: number | Date): Day {
-  return moment(instant).format(FORMAT);
+  const date = typeof instant === 'number' ? moment.utc(wallTime(instant)) : moment(instant);
+  return date.format(FORMAT);
 }
 
 /** Local noon, which exists on every day, whatever daylight saving does. */
@@ -47,10 +50,10 @@ export function noonOf(day: Day): Date {
 
 /** The instant on `day` at which the local clock reads as it does at `instant`. */
 export function sameTimeOn(day: Day, instant: number): number {
-  const date = moment(day, FORMAT);
-  const moved = new Date(instant).setFullYear(date.year(), date.month(), date.date());
+  const start = +moment.utc(day);
+  const moved = instantAt(start + (((wallTime(instant) % DAY_MS) + DAY_MS) % DAY_MS));
   // Where daylight saving skips the hour before midnight, that time would fall on the next day.
-  return dayOf(moved) === day ? moved : noonOf(day).getTime();
+  return dayOf(moved) === day ? moved : instantAt(start + DAY_MS / 2);
 }
 
 export function addDays(day: Day, count: number): Day {

@@ -1,4 +1,5 @@
 import { countDays, isDay, type Day, type DayRange } from './day';
+import { gregorianTag } from './gregorian';
 import { plainCharacters } from './text';
 
 export const FIRST_YEAR = 1900;
@@ -20,7 +21,7 @@ const SAMPLE: Record<string, Part | undefined> = { 2033: 'YYYY', 11: 'MM', 22: '
 
 /** Read off a sample date, since Hermes cannot be relied on for formatToParts. */
 export function dayPattern(tag: string): DayPattern {
-  const sample = new Intl.DateTimeFormat(tag, {
+  const sample = new Intl.DateTimeFormat(gregorianTag(tag), {
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',

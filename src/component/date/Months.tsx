@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 import { dayOf, noonOf, type Day, type DayRange } from '../../api/value/day';
+import { gregorianTag } from '../../api/value/gregorian';
 import { FIRST_YEAR, LAST_YEAR } from '../../api/value/typedDay';
 import { useFormat } from '../books/business';
 import { Column } from '../ui/Layout';
@@ -20,7 +21,8 @@ interface Props {
 
 /** A scrolling list of months. */
 export function Months({ marked, latest, onTap }: Props): ReactElement {
-  const { tag, country } = useFormat().locale;
+  const { locale } = useFormat();
+  const tag = gregorianTag(locale.tag);
   // The app speaks English, but writes dates the device's way.
   registerTranslation(tag, en);
   const base = useTheme();
@@ -41,7 +43,7 @@ export function Months({ marked, latest, onTap }: Props): ReactElement {
           locale={tag}
           startYear={FIRST_YEAR}
           endYear={LAST_YEAR}
-          startWeekOnMonday={!SUNDAY_FIRST.includes(country)}
+          startWeekOnMonday={!SUNDAY_FIRST.includes(locale.country)}
           validRange={{ endDate: latest ? noonOf(latest) : undefined }}
           startDate={moment(marked.from).toDate()}
           endDate={marked.to === marked.from ? undefined : noonOf(marked.to)}
