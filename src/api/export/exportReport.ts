@@ -1,13 +1,19 @@
 import type { Books } from '../books';
 import type { Db } from '../database/tables';
-import { requirePlan } from '../pro/limits';
+import { labelsOf, listPaymentMethods } from '../payment/methods';
+import { readTakings } from '../payment/takings';
 import { readSettings } from '../business/settings';
 import { CSV_TYPE, writeCsv, type AddRows, type Cell } from '../csv/writeCsv';
 import { advance, type Job } from '../job';
 import { inOrder, type DayRange } from '../value/day';
 import type { Money } from '../value/units';
-import { readDayRows, readItemRows, type Earnings } from '../report/breakdown';
+import { readDayRows, readItemRows, type Earnings, type ItemSales } from '../report/breakdown';
 import { profitAndLoss, type ProfitAndLoss } from '../report/profit';
+import { readGroupRows, rowName, type GroupSales } from '../report/groups';
+import { statementLines } from '../report/statement';
+import { readLossRows } from '../report/stock';
+import { readTax } from '../report/tax';
+import { withExportView } from './makeFiles';
 
 const BATCH = 1000;
 const COLUMNS = [
@@ -23,26 +29,32 @@ const COLUMNS = [
   'Cost',
   'Profit',
   'Currency',
+  'Returns',
+  'Tax rate (%)',
 ] as const;
 
 type Line = Partial<Record<(typeof COLUMNS)[number], Cell>>;
 
-function statementLines(statement: ProfitAndLoss): Line[] {
-  const line = (Section: string, Name: string, money: Money) => ({
-    Section,
-    Name,
-    Amount: { money },
-  });
-  const main = (name: string, amount: Money) => line('Profit and loss', name, amount);
+const line = (Section: string, Name: string, money: Money): Line => ({
+  Section,
+  Name,
+  Amount: { money },
+});
+
+function profitLines(statement: ProfitAndLoss): Line[] {
+  const lines = statementLines([statement]);
+  const counts: Record<string, Line | undefined> = {
+    revenue: { Sales: statement.sales },
+    returns: { Returns: statement.returns },
+  };
+  const section = (name: string, ...kinds: string[]) =>
+    lines
+      .filter(({ kind }) => kinds.includes(kind))
+      .map(({ id, label, amounts }) => ({ ...line(name, label, amounts[0]), ...counts[id] }));
   return [
-    { ...main('Revenue', statement.revenue), Sales: statement.sales },
-    main('Cost of goods', statement.cost),
-    main('Gross profit', statement.grossProfit),
-    main('Expenses', statement.expenses),
-    ...(statement.lost ? [main('Stock losses', statement.lost)] : []),
-    ...(statement.correction ? [main('Cost corrections', statement.correction)] : []),
-    main('Net profit', statement.netProfit),
-    ...statement.expensesByCategory.map(row => line('Expenses by category', row.name, row.amount)),
+    ...section('Profit and loss', 'line', 'total'),
+    ...section('Expenses by category', 'expensePart'),
+    ...section('Sales and returns', 'revenuePart'),
     line('Tax and unpaid', 'Tax collected', statement.tax),
     { ...line('Tax and unpaid', 'Unpaid', statement.unpaid), Sales: statement.unpaidSales },
   ];
@@ -52,31 +64,71 @@ function earned({ revenue, cost, profit }: Earnings): Line {
   return { Revenue: { money: revenue }, Cost: { money: cost }, Profit: { money: profit } };
 }
 
+const soldLine =
+  (Section: string) =>
+  (row: ItemSales | GroupSales): Line => ({
+    Section,
+    Name: rowName(row),
+    Quantity: row.quantity === null ? null : { quantity: row.quantity },
+    Unit: row.unit,
+    ...earned(row),
+  });
+
+/** The sections that a shop has only once it uses what they report on. */
+async function furtherLines(db: Db, range: DayRange): Promise<Line[]> {
+  const grouped = async (by: 'product' | 'category') =>
+    (await db.selectFrom(by).select('id').limit(1).execute()).length > 0
+      ? (await readGroupRows(db, range, by)).map(soldLine(`Sales by ${by}`))
+      : [];
+  const labelOf = labelsOf(await listPaymentMethods({ db }));
+  const { rates, charged, taxPaid, difference } = await readTax({ db }, range);
+  return [
+    ...(await grouped('product')),
+    ...(await grouped('category')),
+    ...(await readTakings({ db }, range)).map(({ method, taken, refunded }) =>
+      line('Takings', labelOf(method), taken - refunded),
+    ),
+    ...(charged === 0 && taxPaid === 0
+      ? []
+      : [
+          ...rates.flatMap(({ rate, net, tax }) =>
+            [line('Tax by rate', 'Net sales', net), line('Tax by rate', 'Tax charged', tax)].map(
+              row => ({ ...row, 'Tax rate (%)': { rate } }),
+            ),
+          ),
+          line('Tax report', 'Tax charged', charged),
+          line('Tax report', 'Tax paid', taxPaid),
+          line('Tax report', 'Difference', difference),
+        ]),
+    ...(await readLossRows(db, range)).map(({ name, amount, quantity, unit }) => ({
+      ...line('Stock losses by item', name, amount),
+      Quantity: { quantity },
+      Unit: unit,
+    })),
+  ];
+}
+
 async function addReport(db: Db, range: DayRange, addRows: AddRows, job: Job): Promise<void> {
   const shared = { From: range.from, To: range.to, Currency: (await readSettings(db)).currency };
   const lines: Line[] = [
-    ...statementLines(await profitAndLoss({ db }, range)),
+    ...profitLines(await profitAndLoss({ db }, range)),
     // In one read, since every page would rank all the items again.
-    ...(await readItemRows(db, range)).map(({ name, quantity, unit, ...item }) => ({
-      Section: 'Sales by item',
-      Name: name,
-      Quantity: { quantity },
-      Unit: unit,
-      ...earned(item),
-    })),
-    ...(await readDayRows(db, range)).reverse().map(({ id, sales, ...day }) => ({
+    ...(await readItemRows(db, range)).map(soldLine('Sales by item')),
+    ...(await readDayRows(db, range)).reverse().map(({ id, sales, returns, ...day }) => ({
       Section: 'Sales by day',
       Name: id,
       From: id,
       To: id,
       Sales: sales,
+      Returns: returns,
       ...earned(day),
     })),
+    ...(await furtherLines(db, range)),
   ];
   await addRows([COLUMNS]);
   for (let start = 0; start < lines.length; start += BATCH) {
-    const batch = lines.slice(start, start + BATCH).map((line): Line => ({ ...shared, ...line }));
-    await addRows(batch.map(line => COLUMNS.map(column => line[column] ?? null)));
+    const batch = lines.slice(start, start + BATCH).map((row): Line => ({ ...shared, ...row }));
+    await addRows(batch.map(row => COLUMNS.map(column => row[column] ?? null)));
     advance(job, (start + BATCH) / lines.length);
   }
 }
@@ -84,10 +136,9 @@ async function addReport(db: Db, range: DayRange, addRows: AddRows, job: Job): P
 /** Shares the report as one table, read from one state of the books. Needs Pro. */
 export async function exportReport(books: Books, anyWay: DayRange, job: Job = {}): Promise<void> {
   const range = inOrder(anyWay);
-  await requirePlan(books.db, books.now(), { limit: 'export' });
   const name = `report-${range.from}-to-${range.to}.csv`;
-  const file = await books.db
-    .transaction()
-    .execute(db => writeCsv({ ...books, db }, name, rows => addReport(db, range, rows, job)));
+  const file = await withExportView(books, view =>
+    writeCsv(view, name, rows => addReport(view.db, range, rows, job)),
+  );
   await books.device.files.share([file], CSV_TYPE);
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
+import { taxLabel } from '../../api/business/settings';
 import { getExpense, type Expense } from '../../api/expense/findExpenses';
 import { dateOf, daysDue, monthAfter } from '../../api/expense/repeats';
 import {
@@ -121,7 +122,7 @@ function ExpenseForm({ expense, fromDrawer = false, listed = {} }: Props & { exp
         <FormNumber
           control={control}
           name="tax"
-          label={`${settings.taxName || 'Tax'} to reclaim`}
+          label={`${taxLabel(settings)} to reclaim`}
           hint="The part of the amount that you claim back"
           placeholder="Optional"
           kind="money"

@@ -1,20 +1,27 @@
 import { useState, type ReactElement } from 'react';
 import { getPlan } from '../../api/pro/limits';
-import { chooseDialect, getDialect, type Dialect } from '../../api/csv/dialect';
+import {
+  chooseDialect,
+  chooseKeepZeros,
+  getDialect,
+  keepsZeros,
+  type Dialect,
+} from '../../api/csv/dialect';
 import { DATASETS, exportData, type DatasetName } from '../../api/export/exportData';
-import { rangeOf } from '../../api/value/day';
+import { exportAccounts } from '../../api/export/exportAccounts';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';
-import { useFormat, useToday } from '../books/business';
+import { useFormat } from '../books/business';
 import { Choices, type Choice } from '../ui/Choices';
-import { RangePicker, usePeriodText } from '../date/dates';
-import { Icon } from '../ui/Icon';
+import { PeriodKeys } from '../date/PeriodKeys';
+import { Icon, type IconName } from '../ui/Icon';
 import { Key } from '../ui/Key';
 import { Column, Panel, Row, Section } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
-import { usePeriod } from '../date/period';
+import { usePeriod, usePeriodText, useRange } from '../date/period';
 import { Screen } from '../screen/Screen';
 import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
 import { useColors } from '../ui/theme';
 import { useToast } from '../screen/toast';
 import { useSave } from '../form/useSave';
@@ -22,17 +29,22 @@ import { JobProgress } from '../job/JobProgress';
 import { useJob } from '../job/useJob';
 
 const CONTENTS: Record<DatasetName, { label: string; holds: string }> = {
-  sales: { label: 'Sales', holds: 'A row for each sale, with its tax and profit' },
+  sales: { label: 'Sales', holds: 'A row for each sale and return, with its tax and profit' },
   saleLines: { label: 'Sale lines', holds: 'A row for each item on each sale' },
+  payments: { label: 'Payments', holds: 'A row for each payment and refund' },
   expenses: { label: 'Expenses', holds: 'A row for each expense, with its category' },
   items: { label: 'Items', holds: 'Every item, with its stock and prices today' },
   customers: { label: 'Customers', holds: 'Every customer, with their contact details' },
+  journal: { label: 'Journal', holds: 'Debits and credits, one entry a day' },
 };
 const NAMES = Object.keys(CONTENTS) as DatasetName[];
 
-const DATA_CHOICES: Choice<DatasetName | 'all'>[] = [
+type Chosen = DatasetName | 'all' | 'accounts';
+
+const DATA_CHOICES: Choice<Chosen>[] = [
   ...NAMES.map(value => ({ value, label: CONTENTS[value].label })),
   { value: 'all', label: 'Everything' },
+  { value: 'accounts', label: 'For the accountant' },
 ];
 const DIALECT_CHOICES: Choice<Dialect>[] = [
   { value: 'comma', label: 'Commas, 12.50' },
@@ -40,28 +52,43 @@ const DIALECT_CHOICES: Choice<Dialect>[] = [
 ];
 const WORDS = {
   label: 'Exporting',
-  failure: "Couldn't export, so nothing was shared. Check your free space and try again.",
+  failure: "Couldn't export, so nothing was shared. Try again.",
 };
 
-export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
-  const [chosen, setChosen] = useState<DatasetName | 'all'>(
-    route.params?.everything ? 'all' : 'sales',
+function FileRow({ icon, name, holds }: { icon: IconName; name: string; holds: string }) {
+  return (
+    <Row gap="md">
+      <Icon name={icon} color={useColors().main} />
+      <Column fill>
+        <Text variant="label">{name}</Text>
+        <Text variant="caption" color="muted">
+          {holds}
+        </Text>
+      </Column>
+    </Row>
   );
+}
+
+export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
+  const [chosen, setChosen] = useState<Chosen>(route.params?.everything ? 'accounts' : 'sales');
   const [period, setPeriod] = usePeriod('month');
-  const today = useToday();
   const dates = usePeriodText(period);
   const format = useFormat();
-  const colors = useColors();
   const toast = useToast();
   const job = useJob();
   const { save } = useSave();
   const plan = useRead(['plan'], getPlan).data;
   const dialect = useRead(['csvDialect'], getDialect).data;
-  const datasets = chosen === 'all' ? NAMES : [chosen];
-  const range = rangeOf(period, today);
+  const zeros = useRead(['csvKeepsZeros'], keepsZeros).data ?? false;
+  const accounts = chosen === 'accounts';
+  const datasets = chosen === 'all' || chosen === 'accounts' ? NAMES : [chosen];
+  const range = useRange(period);
 
   const start = () =>
     job.run(WORDS, async (books, progress) => {
+      if (accounts) {
+        return exportAccounts(books, range, progress);
+      }
       const rows = await exportData(books, { datasets, range }, progress);
       if (rows !== null) {
         toast(`Exported ${format.count(rows, 'row')}`);
@@ -73,7 +100,13 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
       title="Export"
       footer={
         <JobProgress job={job}>
-          <Key label="Export CSV" icon="tray-arrow-up" tone="main" shape="large" onPress={start} />
+          <Key
+            label={accounts ? 'Share all files' : 'Export CSV'}
+            icon="tray-arrow-up"
+            tone="main"
+            shape="large"
+            onPress={start}
+          />
         </JobProgress>
       }
     >
@@ -88,11 +121,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
       </Section>
       {datasets.some(name => DATASETS[name].dated) && (
         <Section title="Period">
-          <RangePicker
-            presets={['today', 'week', 'thirtyDays', 'month', 'lastMonth', 'year', 'all']}
-            value={period}
-            onChange={setPeriod}
-          />
+          <PeriodKeys allTime value={period} onChange={setPeriod} />
         </Section>
       )}
       <Section title="Separator">
@@ -106,19 +135,29 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
           All in one column? Try the other separator.
         </Text>
       </Section>
+      {datasets.some(name => ['items', 'saleLines', 'customers'].includes(name)) && (
+        <Toggle
+          label="Keep leading zeros"
+          hint="So that a spreadsheet shows barcodes whole. Turn off for other programs."
+          value={zeros}
+          onChange={keep => save(books => chooseKeepZeros(books, keep))}
+        />
+      )}
       <Panel>
+        {accounts && (
+          <FileRow
+            icon="file-document-outline"
+            name={`Statement · ${dates}`}
+            holds="A PDF of profit, stock, debts and tax, beside the period before"
+          />
+        )}
         {datasets.map(name => (
-          <Row key={name} gap="md">
-            <Icon name="file-table-outline" color={colors.main} />
-            <Column fill>
-              <Text variant="label">
-                {[CONTENTS[name].label, DATASETS[name].dated && dates].filter(Boolean).join(' · ')}
-              </Text>
-              <Text variant="caption" color="muted">
-                {CONTENTS[name].holds}
-              </Text>
-            </Column>
-          </Row>
+          <FileRow
+            key={name}
+            icon="file-table-outline"
+            name={[CONTENTS[name].label, DATASETS[name].dated && dates].filter(Boolean).join(' · ')}
+            holds={CONTENTS[name].holds}
+          />
         ))}
       </Panel>
     </Screen>

@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+import { taxLabel } from '../../api/business/settings';
 import { getTaxReport } from '../../api/report/report';
 import type { DayRange } from '../../api/value/day';
 import { useRead } from '../books/books';
@@ -10,7 +11,7 @@ import { Account, Note, Part, Total } from './Account';
 export function TaxReport({ range }: { range: DayRange }): ReactElement {
   const format = useFormat();
   const settings = useSettings();
-  const name = settings.taxName || 'Tax';
+  const name = taxLabel(settings);
   const query = useRead(['tax', range], books => getTaxReport(books, range));
   return (
     <Loaded query={query}>

@@ -1,3 +1,4 @@
+import { taxLabel } from '../../api/business/settings';
 import { getSubjects, type Subject } from '../../api/report/report';
 import { useRead } from '../books/books';
 import { useSettings } from '../books/business';
@@ -11,7 +12,7 @@ export function useViews(): Choice<ReportView>[] {
   const further: Choice<Subject>[] = [
     { value: 'product', label: 'By product' },
     { value: 'category', label: 'By category' },
-    { value: 'tax', label: useSettings().taxName || 'Tax' },
+    { value: 'tax', label: taxLabel(useSettings()) },
     { value: 'stock', label: 'Stock value' },
   ];
   return [

@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import { today, type Books } from '../books';
+import type { Db } from '../database/tables';
+import type { OutboxFile } from '../device/fileTypes';
+import { advance, stage, type Job } from '../job';
+import { printable } from '../print/printable';
+import { shareWithFiles } from '../print/sharePdf';
+import { ALL_DAYS, type Day, type DayRange } from '../value/day';
+import { checkRange, DATASET_NAMES, writeDatasets } from './exportData';
+import { allOrNoFiles, withExportView } from './makeFiles';
+import { readStatementDocument } from './statementDocument';
+
+/** "All time" has no dates to print, so it becomes the days that the books cover. */
+async function datesOf(db: Db, range: DayRange, now: Day): Promise<DayRange> {
+  if (range.from !== ALL_DAYS.from) {
+    return range;
+  }
+  const firstAndLast = ['dayTotal', 'takingsDay', 'expense'].map(
+    table => sql`select min(day) as day from ${sql.table(table)}
+      union all select max(day) from ${sql.table(table)}`,
+  );
+  const { rows } = await sql<DayRange>`select min(day) as "from", max(day) as "to"
+    from (select ${now} as day union all ${sql.join(firstAndLast, sql` union all `)})`.execute(db);
+  return rows[0];
+}
+
+/** Shares the statement as a PDF, every CSV file and the journal, all from one state of the books. */
+export async function exportAccounts(books: Books, anyWay: DayRange, job: Job = {}): Promise<void> {
+  const range = checkRange(anyWay);
+  const { device } = books;
+  const files: OutboxFile[] = [];
+  const pdf = await allOrNoFiles(books, files, async () => {
+    const statement = await withExportView(books, async view => {
+      await writeDatasets(view, { datasets: DATASET_NAMES, range }, files, stage(job, 0, 0.9));
+      const dates = await datesOf(view.db, range, today(books));
+      return readStatementDocument(view.db, dates, device.locale, today(books));
+    });
+    const made = await device.pdf.make(printable(statement, device.locale));
+    if (job.signal?.aborted) {
+      await made.discard();
+    }
+    advance(job, 1);
+    return made;
+  });
+  await shareWithFiles(device, pdf, files);
+}
