@@ -94,6 +94,7 @@ export function applyMovement(
     sold,
     lost,
     correction: entered - rest,
+    turn: Number(item.quantity > 0) - Number(item.quantity - quantity > 0),
     saleId,
     documentId,
     position,
