@@ -1,6 +1,8 @@
 import { failAtEachStatement, openShop, qty } from '../../../test/shop';
 import { LimitReached } from '../pro/limits';
-import { listItems } from './findItems';
+import { listItems, listWithMatch } from './findItems';
+import { copyOf } from './item';
+import { nearMatches } from './nearMatches';
 import { isSearch, lookUp } from './lookUp';
 import { deleteItem, setItemArchived, updateItem } from './saveItem';
 
@@ -29,6 +31,8 @@ describe('saving', () => {
     expect(await item(id)).toEqual({
       ...before,
       quantity: qty(7),
+      worth: 1400,
+      moves: 2,
       notes: 'Top shelf',
       hasSales: true,
     });
@@ -81,6 +85,50 @@ describe('barcodes', () => {
     }
   });
 
+  test('case makes no difference, but older books may keep two that differ only so', async () => {
+    const { books, addItem } = await openShop();
+    const mug = await addItem({ name: 'Mug', barcode: 'MUG-042' });
+    expect(await lookUp(books, 'mug-042')).toMatchObject({ kind: 'found', item: { id: mug } });
+    await expect(addItem({ barcode: 'mug-042' })).rejects.toThrow('Already used by Mug');
+    await updateItem(books, mug, { barcode: 'Mug-042' });
+
+    const old = await addItem();
+    const twin = { barcode: 'mug-042', barcodeKey: 'mug-042' };
+    await books.db.updateTable('item').set(twin).where('id', '=', old).execute();
+    await updateItem(books, old, { notes: 'Still editable' });
+    expect((await lookUp(books, 'mug-042')).item.id).toBe(old);
+    expect((await lookUp(books, 'Mug-042')).item.id).toBe(mug);
+  });
+
+  test.each([
+    '978059323225556500',
+    '010978059323225517270331',
+    ']d2010978059323225510LOT7\x1d17270331',
+    '(01)09780593232255(17)270331',
+    'https://example.com/p/01/09780593232255/10/LOT7?17=270331',
+  ])('%j holds the code of a book', async code => {
+    const { books, addItem } = await openShop();
+    expect(await lookUp(books, code)).toEqual({ kind: 'unknown', code: '9780593232255' });
+    const id = await addItem({ barcode: '9780593232255' });
+    expect(await lookUp(books, code)).toMatchObject({ kind: 'found', item: { id } });
+    expect(await names(books, { term: code })).toEqual(['Candle']);
+  });
+
+  test('an item that has the whole of a long code wins over one that has part', async () => {
+    const { books, addItem } = await openShop();
+    await addItem({ barcode: '9780593232255' });
+    const id = await addItem({ barcode: '978059323225556500' });
+    expect((await lookUp(books, '978059323225556500')).item.id).toBe(id);
+    expect((await lookUp(books, '010978059323225617270331')).kind).toBe('unknown');
+  });
+
+  test.each(SAME_PRODUCT)('typing %s lists its item before Enter', async term => {
+    const { books, addItem } = await openShop();
+    await addItem({ barcode: '012345000065' });
+    expect(await names(books, { term })).toEqual(['Candle']);
+    expect(await names(books, { term, filter: 'archived' })).toEqual([]);
+  });
+
   test('blank is none', async () => {
     const { books, addItem } = await openShop();
     await addItem({ barcode: '' });
@@ -124,6 +172,82 @@ describe('barcodes', () => {
   });
 });
 
+test('a copy has no codes or stock of its own', async () => {
+  const { addItem, item } = await openShop();
+  const original = await item(await addItem({ sku: 'C', barcode: 'C-1', unit: 'kg', taxRate: 0 }));
+  expect(await item(await addItem(copyOf(original)))).toMatchObject({
+    name: 'Candle copy',
+    sku: '',
+    barcode: '',
+    quantity: 0,
+    unit: 'kg',
+    taxRate: 0,
+    unitCost: original.unitCost,
+    salePrice: 500,
+  });
+});
+
+describe('a forgiving search', () => {
+  let shop;
+  beforeAll(async () => {
+    shop = await openShop();
+    const all =
+      "Coca-Cola|Cocacola sweets|Coca Cola Zero|T-shirt (M)|White apron|Tom's tea|Beeswax candle|Chocolate bar|A[1]*?";
+    for (const name of all.split('|')) {
+      await shop.addItem({ name });
+    }
+    await setItemArchived(shop.books, await shop.addItem({ name: 'Lantern' }), true);
+  });
+  const COLAS = ['Coca Cola Zero', 'Coca-Cola', 'Cocacola sweets'];
+
+  test.each([
+    ['cocacola', COLAS],
+    ['coca-cola', COLAS],
+    ['coca cola', COLAS],
+    ['cocacolazero', ['Coca Cola Zero']],
+    ['tshirt', ['T-shirt (M)']],
+    ['toms', ["Tom's tea"]],
+    ['tea', ["Tom's tea"]],
+    ['[1]*?', ['A[1]*?']],
+    ['c*a', []],
+    ['-', ['Coca-Cola', 'T-shirt (M)']],
+  ])('%s finds %j', async (term, found) => {
+    expect(await names(shop.books, { term })).toEqual(found);
+  });
+
+  test.each([
+    ['beswax', ['Beeswax candle']],
+    ['candel', ['Beeswax candle']],
+    ['veeswax candel', ['Beeswax candle']],
+    ['chokolat', ['Chocolate bar']],
+    ['chokolete', ['Chocolate bar']],
+    ['tshrit', ['T-shirt (M)']],
+    ['tee', []],
+    ['lantren', []],
+    ['zebra', []],
+  ])('%s is near %j', async (term, near) => {
+    expect((await nearMatches(shop.books, term)).map(item => item.name)).toEqual(near);
+  });
+
+  test('any one slip in a word is forgiven', async () => {
+    const word = 'beeswax';
+    for (let at = 0; at < word.length; at++) {
+      const [head, tail] = [word.slice(0, at), word.slice(at + 1)];
+      const swapped = tail.slice(0, 1) + word[at] + tail.slice(1);
+      for (const rest of [tail, `q${tail}`, `q${word[at]}${tail}`, swapped]) {
+        expect(await nearMatches(shop.books, head + rest)).toMatchObject([
+          { name: 'Beeswax candle' },
+        ]);
+      }
+    }
+  });
+
+  test('says which list holds a match', async () => {
+    const lists = ['apron', 'lantern', 'zebra'].map(term => listWithMatch(shop.books, term));
+    expect(await Promise.all(lists)).toEqual(['all', 'archived', null]);
+  });
+});
+
 describe('search', () => {
   test.each([
     ['чай', ['Чай']],
@@ -145,12 +269,15 @@ describe('search', () => {
 
   test.each([
     ['cand', true],
+    ['candel', true],
+    ['old7', true],
     ['blue mug', true],
     ['MUG-042', false],
     ['96385074', false],
   ])('Enter on %j is a search: %s', async (text, expected) => {
     const { books, addItem } = await openShop();
     await addItem({ barcode: '196385074' });
+    await setItemArchived(books, await addItem({ name: 'Old7up' }), true);
     expect(await isSearch(books, text)).toBe(expected);
   });
 });

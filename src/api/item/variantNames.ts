@@ -2,11 +2,10 @@ import { nameKey, tidyName } from '../value/text';
 
 // Spares the owner typing the names of a product's variants one by one.
 
-// A comma between digits may be a decimal mark, as in "0,5 l", but "38,40" is two sizes.
-const SEPARATOR = /[;\n،、，]|,(?!\d(?!\d|,|$))/;
-
 function listed(text: string): string[] {
-  return text.split(SEPARATOR).map(tidyName).filter(Boolean);
+  // "38,40" is two sizes, but in "0,5 l, 1,5 l" a comma before a digit is a decimal mark.
+  const separator = /, |;|^0,/.test(text) ? /[;،、，]|,(?!\d)/ : /[,،、，]/;
+  return text.split(separator).map(tidyName).filter(Boolean);
 }
 
 /** Every size in every colour, from two lists with commas. Either may be blank. */

@@ -48,6 +48,7 @@ function ItemForm({ start, item, onProduct }: FormProps) {
   const navigation = useNavigation();
   const form = useForm({
     resolver: resolverFor(start, !item),
+    defaultValues: start,
     // Fields that the owner has not touched follow the books, as when stock is received.
     values: start,
     resetOptions: { keepDirtyValues: true },
@@ -84,7 +85,8 @@ function ItemForm({ start, item, onProduct }: FormProps) {
       )}
       <ItemFormFields
         form={form}
-        item={item}
+        start={start}
+        isNew={!item}
         underCost={fillOffer}
         underStock={
           <>

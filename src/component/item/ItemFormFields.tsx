@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import type { Item, ItemFields, ItemInput } from '../../api/item/item';
+import type { ItemFields, ItemInput } from '../../api/item/item';
 import type { Needs } from '../../api/item/needs';
 import { FormNumber, FormText, FormToggle } from '../form/form';
 import { ScanBarcodeKey } from '../scanner/ScanBarcodeKey';
@@ -17,7 +17,9 @@ import { useNeeds } from './useNeeds';
 
 interface Props {
   form: UseFormReturn<ItemInput, unknown, ItemFields>;
-  item?: Item;
+  /** The values that the form opens with. */
+  start: ItemInput;
+  isNew: boolean;
   /** Shown under the cost, and under the quantity. */
   underCost: ReactNode;
   underStock: ReactNode;
@@ -38,7 +40,8 @@ function inCells(one: ReactNode, other: ReactNode): ReactNode {
 
 export function ItemFormFields({
   form,
-  item,
+  start,
+  isNew,
   underCost,
   underStock,
   moreKeys,
@@ -50,21 +53,20 @@ export function ItemFormFields({
     name: ['tracked', 'unit', 'categoryId', 'supplierId', 'taxRate'],
   });
   const unit = typedUnit.trim();
-  const first = form.formState.defaultValues as ItemInput;
   // Fields stay where they were when More was opened, though using them changes what the shop needs.
   const [neededThen, openMore] = useState<Needs | null>(null);
   const needsNow = useNeeds();
   const needs = neededThen ?? needsNow;
-  const isMoreOpen = Boolean(neededThen || first.openPrice || first.supplierId || first.caseSize);
-  const isVariant = first.productId !== null;
-  const showsRate = needs.rates || first.taxRate !== null;
+  const isMoreOpen = Boolean(neededThen || start.openPrice || start.supplierId || start.caseSize);
+  const isVariant = start.productId !== null;
+  const showsRate = needs.rates || start.taxRate !== null;
 
   // A variant's category is its product's.
   const category = !isVariant && (
     <CategoryField
       value={categoryId}
       rate={taxRate}
-      firstRate={first.taxRate}
+      firstRate={start.taxRate}
       onChange={(id, rate) => {
         setValue('categoryId', id, EDIT);
         setValue('taxRate', rate, EDIT);
@@ -99,7 +101,7 @@ export function ItemFormFields({
             {variants}
           </>
         ) : (
-          <FormText control={control} name="name" label="Name" autoFocus={!item} />
+          <FormText control={control} name="name" label="Name" autoFocus={isNew} />
         )}
         <FormText
           control={control}
