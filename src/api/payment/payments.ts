@@ -153,11 +153,12 @@ export async function cancelPayment(books: Books, id: number): Promise<void> {
   });
 }
 
-/** Cancels the payments that were taken for this sale alone. */
-export async function markUnpaid(books: Books, saleId: number): Promise<void> {
-  await write(books, async tx => {
+/** Cancels the payments that were taken for this sale alone, and returns what is now left on it. */
+export async function markUnpaid(books: Books, saleId: number): Promise<Money> {
+  return write(books, async tx => {
     const { customerId } = await requireSale(tx, saleId);
     await cancelPayments(tx, { saleId }, books.now());
     await settle(tx, { saleId, customerId });
+    return (await requireSale(tx, saleId)).owed;
   });
 }

@@ -1,7 +1,9 @@
 import { Refusal } from '../refusal';
+import type { Entry } from '../value/entry';
 import { mulDiv, sum } from '../value/exact';
-import type { Money, Quantity } from '../value/units';
+import { ONE, type Money, type Quantity } from '../value/units';
 import type { SaleDetail, SaleLine } from './findSales';
+import { lineSchema } from './saleInput';
 import type { LineAmounts } from './totals';
 
 export interface Piece extends LineAmounts {
@@ -50,6 +52,28 @@ export function returnPieces(
       tax,
     };
   });
+}
+
+/** What the customer was charged for these pieces. */
+export function returnValue(...given: Parameters<typeof returnPieces>): Money {
+  return sum(returnPieces(...given).map(piece => piece.revenue + piece.tax));
+}
+
+export function leftToReturn({ quantity, returned }: SaleLine): Quantity {
+  return quantity - returned.quantity;
+}
+
+/** What one tap brings back: one of a counted thing, and all of a measured one. */
+export function firstPiece(line: SaleLine): Quantity {
+  const left = leftToReturn(line);
+  return line.unit === '' && left % ONE === 0 ? ONE : left;
+}
+
+export function pieceProblem(line: SaleLine, typed: Entry): string | undefined {
+  const { data = 0, error } = lineSchema.shape.quantity.safeParse(typed);
+  return data > leftToReturn(line)
+    ? 'That is more than is left to return'
+    : error?.issues[0].message;
 }
 
 /** What the customer has paid for a sale, on account too, and not had back. No refund is above it. */

@@ -13,7 +13,7 @@ import { useToast } from '../screen/toast';
 import { useSave } from '../form/useSave';
 
 export function CustomerActions({ customer }: { customer: CustomerDetail }): ReactElement {
-  const { id, name, unpaid } = customer;
+  const { id, name, balance } = customer;
   const { navigate } = useNavigation();
   const format = useFormat();
   const ask = useAsk();
@@ -24,9 +24,12 @@ export function CustomerActions({ customer }: { customer: CustomerDetail }): Rea
   const remove = () =>
     save(async books => {
       const paragraphs = [
+        balance > 0 &&
+          `They still owe you ${format.money(balance)}. That stays in what you are owed, with no name.`,
+        balance < 0 &&
+          `You owe them ${format.money(-balance)} in credit. Pay it back first, since it can't be used afterwards.`,
         `The name, contact details and notes of ${name} are wiped. This can't be undone.`,
         `Their sales stay, under "${customerLabel('')}". Invoices already issued keep their copy of the details.`,
-        unpaid > 0 && `They still owe you ${format.money(unpaid)}.`,
         (await isOnOpenCart(books, id)) && 'They are also taken off the sale you have open.',
       ];
       const answer = await ask({

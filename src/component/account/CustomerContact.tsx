@@ -26,11 +26,11 @@ function Detail({ label, text, children }: { label: string; text: string; childr
 }
 
 export function CustomerContact({ customer }: { customer: Customer }): ReactElement | null {
-  const { phone, email, address, notes } = customer;
+  const { phone, email, address, taxNumber, notes } = customer;
   const toast = useToast();
   const open = (url: string, failure: string) => Linking.openURL(url).catch(() => toast(failure));
   const call = callUrl(phone);
-  if (!phone && !email && !address && !notes) {
+  if (!phone && !email && !address && !taxNumber && !notes) {
     return null;
   }
   return (
@@ -49,6 +49,7 @@ export function CustomerContact({ customer }: { customer: Customer }): ReactElem
         />
       </Detail>
       <Detail label="Address" text={address} />
+      <Detail label="Tax number" text={taxNumber} />
       <Detail label="Notes" text={notes} />
     </Panel>
   );

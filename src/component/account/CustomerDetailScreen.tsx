@@ -1,90 +1,115 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Books } from '../../api/books';
 import { getCustomerDetail, type CustomerDetail } from '../../api/customer/findCustomers';
+import { listPayments, type ListedPayment } from '../../api/payment/findPayments';
 import { listSales, type SaleCursor, type SaleRow } from '../../api/sale/listSales';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';
-import { useFormat } from '../books/business';
-import { Figure } from '../ui/Figure';
-import { Key } from '../ui/Key';
-import { useLargeText } from '../ui/largeText';
-import { Column, Display, Panel } from '../ui/Layout';
+import { PaymentRow } from '../payment/PaymentRow';
+import { useMethods } from '../payment/useMethods';
+import { SaleListRow } from '../sale/SaleListRow';
+import { useProfitShown } from '../sale/useProfitShown';
 import { PagedList } from '../screen/PagedList';
 import { RecordScreen } from '../screen/RecordScreen';
 import { Screen } from '../screen/Screen';
+import { Choices } from '../ui/Choices';
+import { Key } from '../ui/Key';
+import { Column, Panel } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
-import { SaleListRow } from '../sale/SaleListRow';
 import { CustomerActions } from './CustomerActions';
 import { CustomerContact } from './CustomerContact';
+import { AccountKeys, CustomerHeadline } from './CustomerSummary';
 
-function Summary({ customer }: { customer: CustomerDetail }) {
-  const { id, name, sales, spend, lastDay, unpaidSales, unpaid } = customer;
+const HISTORIES = [
+  { value: 'sales', label: 'Purchase history' },
+  { value: 'payments', label: 'Payments' },
+] as const;
+const NOTHING_YET = {
+  sales: 'Choose this customer in New Sale, and the sale shows here.',
+  payments: 'Each payment and refund shows here. Tap one to correct it.',
+};
+
+// Both histories share one list, so that switching does not draw the page above them again.
+type Entry = { id: string } & ({ sale: SaleRow } | { payment: ListedPayment });
+
+function Account({ customer }: { customer: CustomerDetail }) {
+  const { id } = customer;
   const { navigate } = useNavigation();
-  const format = useFormat();
-  const large = useLargeText();
+  const { labelOf } = useMethods();
+  const { shown } = useProfitShown();
+  const [history, setHistory] = useState<keyof typeof NOTHING_YET>('sales');
+  const open = useCallback((sale: number) => navigate('SaleDetail', { id: sale }), [navigate]);
+  const read = async (books: Books, cursor: SaleCursor | null) => {
+    if (history === 'sales') {
+      const { rows, next } = await listSales(books, { customerId: id }, cursor);
+      return { rows: rows.map(sale => ({ id: `sale ${sale.id}`, sale })), next };
+    }
+    const { rows, next } = await listPayments(books, id, cursor);
+    return {
+      rows: rows.map(payment => ({ id: `payment ${payment.id}`, payment })),
+      next: next && { ...next, soldAt: 0 },
+    };
+  };
   return (
-    <Column gap="sm">
-      <Display gap="xs">
-        <Text
-          variant="heading"
-          color="glow"
-          role="heading"
-          aria-level={2}
-          maxFontSizeMultiplier={1.3}
-          selectable
-        >
-          {name}
-        </Text>
-        <Figure label="Lifetime spend" amount={spend} variant="hero" onDisplay />
-        <Text variant="caption" color="glowMuted">
-          {lastDay
-            ? `${format.count(sales, 'sale')} · Last purchase ${format.day(lastDay)}`
-            : 'No purchases yet'}
-        </Text>
-      </Display>
-      {unpaidSales > 0 && (
-        <Key
-          label={`${format.count(unpaidSales, 'unpaid', 'unpaid')} · ${format.money(unpaid)}`}
-          icon={large ? undefined : 'clock-outline'}
-          tone="warning"
-          shape="small"
-          onPress={() => navigate('Sales', { customerId: id, unpaid: true })}
-        />
-      )}
-      <CustomerContact customer={customer} />
-      <CustomerActions customer={customer} />
-      <Text variant="heading" role="heading" aria-level={2} style={styles.history}>
-        Purchase history
-      </Text>
-    </Column>
+    <Screen
+      title="Customer"
+      scroll={false}
+      footer={
+        customer.balance > 0 && (
+          <Key
+            label="Take payment"
+            tone="main"
+            shape="large"
+            onPress={() => navigate('TakePayment', { customerId: id })}
+          />
+        )
+      }
+    >
+      <PagedList<Entry, SaleCursor>
+        queryKey={['customerHistory', id, history]}
+        read={read}
+        row={entry =>
+          'sale' in entry ? (
+            <SaleListRow sale={entry.sale} hideCustomer hideProfit={!shown} onOpen={open} />
+          ) : (
+            <PaymentRow
+              payment={entry.payment}
+              method={labelOf(entry.payment.method)}
+              purpose={entry.payment.number ?? 'On account'}
+            />
+          )
+        }
+        header={
+          <Column gap="sm">
+            <CustomerHeadline customer={customer} />
+            <AccountKeys customer={customer} />
+            <CustomerContact customer={customer} />
+            <CustomerActions customer={customer} />
+            <Column style={styles.history}>
+              <Choices label="History" choices={HISTORIES} value={history} onChange={setHistory} />
+            </Column>
+          </Column>
+        }
+        empty={
+          <Panel>
+            <Text color="muted" align="center">
+              {NOTHING_YET[history]}
+            </Text>
+          </Panel>
+        }
+      />
+    </Screen>
   );
 }
 
 export function CustomerView({ id }: { id: number }): ReactElement {
-  const { navigate } = useNavigation();
   const query = useRead(['customerDetail', id], books => getCustomerDetail(books, id));
-  const open = useCallback((sale: number) => navigate('SaleDetail', { id: sale }), [navigate]);
   return (
     <RecordScreen noun="Customer" query={query}>
-      {customer => (
-        <Screen title="Customer" scroll={false}>
-          <PagedList<SaleRow, SaleCursor>
-            queryKey={['customerHistory', id]}
-            read={(books, cursor) => listSales(books, { customerId: id }, cursor)}
-            row={sale => <SaleListRow sale={sale} hideCustomer onOpen={open} />}
-            header={<Summary customer={customer} />}
-            empty={
-              <Panel>
-                <Text color="muted" align="center">
-                  Choose this customer in New Sale, and the sale shows here.
-                </Text>
-              </Panel>
-            }
-          />
-        </Screen>
-      )}
+      {customer => <Account key={customer.id} customer={customer} />}
     </RecordScreen>
   );
 }

@@ -1,6 +1,162 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../screen/Screen';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { customerLabel } from '../../api/customer/label';
+import { getSale, type SaleDetail, type SaleLine } from '../../api/sale/findSales';
+import {
+  firstPiece,
+  leftToReturn,
+  pieceProblem,
+  refundDue,
+  returnValue,
+} from '../../api/sale/returnTotals';
+import { orZero } from '../../api/value/entry';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../books/books';
+import { useFormat } from '../books/business';
+import { RecordScreen } from '../screen/RecordScreen';
+import { Icon } from '../ui/Icon';
+import { Key } from '../ui/Key';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { space, useColors } from '../ui/theme';
+import { lineName } from './labels';
+import { ReturnFrame } from './ReturnFrame';
+import { ReturnLine, type Back } from './ReturnLine';
+import { ReturnWithNoSale } from './ReturnWithNoSale';
 
-export function ReturnScreen(): ReactElement {
-  return <Screen title="Return">{null}</Screen>;
+function LineKey({
+  line,
+  chosen,
+  onPress,
+}: {
+  line: SaleLine;
+  chosen: boolean;
+  onPress: () => void;
+}) {
+  const format = useFormat();
+  const colors = useColors();
+  const left = leftToReturn(line);
+  const back = line.returned.quantity;
+  return (
+    <Key
+      label={lineName(line.itemName)}
+      selected={chosen}
+      disabled={left === 0}
+      onPress={onPress}
+      style={styles.key}
+    >
+      <Icon
+        name={chosen ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        color={chosen ? colors.onTint : colors.muted}
+      />
+      <Column fill>
+        <Text variant="strong" color={chosen ? 'onTint' : 'ink'}>
+          {lineName(line.itemName)}
+        </Text>
+        <Text variant="caption" color={chosen ? 'onTint' : 'muted'}>
+          {format.quantity(line.quantity, line.unit)} × {format.money(line.unitPrice)}
+          {back > 0 && ` · ${left === 0 ? 'all' : format.quantity(back, line.unit)} returned`}
+        </Text>
+      </Column>
+    </Key>
+  );
 }
+
+function ReturnFromSale({ sale }: { sale: SaleDetail }) {
+  const format = useFormat();
+  const [backs, setBacks] = useState<Partial<Record<number, Back>>>({});
+  const set = (line: SaleLine, back?: Back) => setBacks(all => ({ ...all, [line.position]: back }));
+  const rows = sale.lines.map(line => {
+    const back = backs[line.position];
+    return { line, back, error: back && pieceProblem(line, back.quantity) };
+  });
+  const pieces = rows.flatMap(({ line, back, error }) =>
+    back && !error
+      ? { position: line.position, quantity: orZero(back.quantity), damaged: back.damaged }
+      : [],
+  );
+  const value = returnValue(sale, pieces);
+  const open = sale.lines.filter(line => leftToReturn(line) > 0);
+  const everything = () =>
+    setBacks(
+      Object.fromEntries(
+        open.map(line => [
+          line.position,
+          { quantity: leftToReturn(line), damaged: backs[line.position]?.damaged ?? false },
+        ]),
+      ),
+    );
+  const paidBy = sale.payments.filter(payment => payment.cancelledAt === null).at(-1)?.method;
+  return (
+    <ReturnFrame
+      header={
+        <Row wrap>
+          <Column fill style={styles.words}>
+            <Text variant="strong">What is coming back?</Text>
+            <Text variant="caption" color="muted">
+              {[sale.number, format.day(sale.day), customerLabel(sale.customerName)]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+          </Column>
+          {open.some(line => open.length > 1 || firstPiece(line) < leftToReturn(line)) && (
+            <Key label="Everything" shape="small" onPress={everything} />
+          )}
+        </Row>
+      }
+      lines={rows}
+      keyOf={({ line }) => line.position}
+      row={({ line, back, error }) => (
+        <>
+          <LineKey
+            line={line}
+            chosen={!!back}
+            onPress={() =>
+              set(line, back ? undefined : { quantity: firstPiece(line), damaged: false })
+            }
+          />
+          {back && (
+            <ReturnLine
+              key={line.position}
+              name={lineName(line.itemName)}
+              unit={line.unit}
+              back={back}
+              error={error}
+              stocked={line.move !== null}
+              onChange={change => set(line, { ...back, ...change })}
+            />
+          )}
+        </>
+      )}
+      chosen={rows.filter(row => row.back).length}
+      faulty={rows.some(row => row.error)}
+      value={value}
+      refundable={refundDue(sale, value)}
+      method={paidBy ?? sale.paymentMethod}
+      canCredit={!!sale.customerName}
+      input={common => ({ ...common, from: 'sale', saleId: sale.id, lines: pieces })}
+    />
+  );
+}
+
+function StoredSale({ id }: { id: number }) {
+  const query = useRead(['returnableSale', id], async books => {
+    const sale = await getSale(books, id);
+    return sale?.kind === 'sale' && sale.status !== 'void' ? sale : null;
+  });
+  return (
+    <RecordScreen noun="Sale" query={query}>
+      {sale => <ReturnFromSale key={sale.id} sale={sale} />}
+    </RecordScreen>
+  );
+}
+
+export function ReturnScreen({ route }: ScreenProps<'Return'>): ReactElement {
+  const id = route.params?.saleId;
+  return id === undefined ? <ReturnWithNoSale /> : <StoredSale id={id} />;
+}
+
+const styles = StyleSheet.create({
+  key: { minHeight: 60, marginBottom: space.xs, paddingHorizontal: space.md, gap: space.md },
+  words: { minWidth: 160 },
+});

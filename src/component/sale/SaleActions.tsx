@@ -1,61 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { newRequestId, type Books } from '../../api/books';
-import { markUnpaid, takePayment } from '../../api/payment/payments';
+import { markUnpaid } from '../../api/payment/payments';
+import { readVoidEffects, voidWithCash } from '../../api/payment/voiding';
+import type { SaleDetail } from '../../api/sale/findSales';
+import { leftToReturn } from '../../api/sale/returnTotals';
 import { voidSale } from '../../api/sale/voidSale';
 import { reenterSale } from '../../api/till/reenter';
-import type { Sale } from '../../api/sale/findSales';
-import { hasOpenCart } from '../../api/till/openCart';
+import { useFormat } from '../books/business';
+import { useSave } from '../form/useSave';
+import { useMethods } from '../payment/useMethods';
 import { useAsk } from '../screen/ask';
+import { useToast } from '../screen/toast';
 import { Key } from '../ui/Key';
 import { Cells } from '../ui/Layout';
-import { useSave } from '../form/useSave';
+import { useNewSale } from './useNewSale';
+import { voidText } from './voidQuestion';
 
-interface Props {
-  sale: Sale;
-  onReenter: () => void;
-}
-
-export function SaleActions({ sale, onReenter }: Props): ReactElement {
+/** What can be done to a sale or return that is not void. */
+export function SaleActions({ sale }: { sale: SaleDetail }): ReactElement {
+  const { id, number, customerId } = sale;
+  const { navigate } = useNavigation();
+  const format = useFormat();
+  const { labelOf } = useMethods();
   const ask = useAsk();
+  const toast = useToast();
+  const newSale = useNewSale();
   const { save } = useSave();
-  const paid = sale.status === 'paid';
+  const isSale = sale.kind === 'sale';
+  const startReturn = () => navigate('Return', { saleId: id });
 
   const cancel = () =>
     save(async books => {
-      const replaces = (await hasOpenCart(books)) ? ', in place of the one you have open' : '';
+      const effects = await readVoidEffects(books, id);
+      const cash = format.money(Math.abs(effects.earlierCash));
+      const ways = [
+        effects.pastMonth && isSale && { label: 'Return', tone: 'main' as const, go: startReturn },
+        { label: 'Void', tone: 'danger' as const, go: () => voidSale(books, id) },
+        effects.earlierCash !== 0 && {
+          label: `Void and ${isSale ? 'hand' : 'take'} back ${cash}`,
+          tone: 'danger' as const,
+          go: () => voidWithCash(books, id),
+        },
+        isSale && {
+          label: 'Void and re-enter',
+          tone: 'plain' as const,
+          go: () => reenterSale(books, id).then(newSale),
+        },
+      ].filter(way => way !== false);
       const answer = await ask({
-        title: `Void ${sale.number}?`,
-        text: `Its items go back into stock, and it leaves your figures. This can't be undone.\n\nTo correct a mistake, re-enter it: a new sale opens with the same lines${replaces}.`,
-        answers: [
-          { label: 'Void', tone: 'danger' },
-          { label: 'Void and re-enter', tone: 'plain' },
-        ],
+        title: `Void ${number}?`,
+        text: voidText(sale, effects, format),
+        answers: ways,
       });
-      if (answer === 'Void') {
-        await voidSale(books, sale.id);
-      } else if (answer) {
-        await reenterSale(books, sale.id);
-        onReenter();
-      }
+      await ways.find(way => way.label === answer)?.go();
     });
 
-  const markPaid = async (books: Books) =>
-    takePayment(books, {
-      id: await newRequestId(books),
-      saleId: sale.id,
-      method: sale.paymentMethod,
-      amount: sale.owed,
+  const unpay = async () => {
+    const own = sale.payments.filter(payment => payment.cancelledAt === null);
+    if (own.length === 0) {
+      const open = await ask({
+        title: 'Nothing was paid on this sale alone',
+        text: "Money on the customer's account has paid it. To make it owed again, cancel that payment on their page.",
+        answers: [{ label: 'Open customer' }],
+      });
+      return open && customerId && navigate('CustomerDetail', { id: customerId });
+    }
+    const listed = own.map(
+      ({ amount, method, day }) =>
+        `${format.money(amount)}, ${labelOf(method)}, ${format.day(day)}`,
+    );
+    const answer = await ask({
+      title: `Mark ${number} unpaid?`,
+      text: `This cancels:\n${listed.join('\n')}\n\nA cancelled payment leaves its day's takings, and stays on record here.`,
+      answers: [{ label: 'Mark unpaid', tone: 'danger' }],
     });
+    return (
+      answer &&
+      save(async books => {
+        if ((await markUnpaid(books, id)) === 0) {
+          toast("Cancelled. The customer's credit now pays this sale");
+        }
+      })
+    );
+  };
 
+  const wasPaid = sale.fromAccount > 0 || sale.payments.some(paid => paid.cancelledAt === null);
   return (
-    <Cells>
-      <Key
-        label={paid ? 'Mark unpaid' : 'Mark paid'}
-        icon={paid ? 'clock-outline' : 'check'}
-        shape="small"
-        onPress={() => save(books => (paid ? markUnpaid(books, sale.id) : markPaid(books)))}
-      />
-      <Key label="Void" icon="cancel" tone="danger" shape="small" onPress={cancel} />
+    <Cells min={88}>
+      {isSale && sale.lines.some(line => leftToReturn(line) > 0) && (
+        <Key label="Return" shape="small" onPress={startReturn} />
+      )}
+      {isSale && sale.owed === 0 && wasPaid && (
+        <Key label="Mark unpaid" shape="small" onPress={unpay} />
+      )}
+      <Key label="Void" tone="danger" shape="small" onPress={cancel} />
     </Cells>
   );
 }

@@ -2,55 +2,92 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Books } from '../../api/books';
-import { getCustomer } from '../../api/customer/findCustomers';
-import { getSale, type SaleLine } from '../../api/sale/findSales';
+import { sendReceipt } from '../../api/invoice/receipt';
+import { getSale, type SaleDetail, type SaleLine } from '../../api/sale/findSales';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';
 import { useFormat } from '../books/business';
-import { Key } from '../ui/Key';
-import { Cells, Column } from '../ui/Layout';
-import { ListRow } from '../ui/ListRow';
+import { useSend } from '../invoice/useSend';
 import { listDefaults } from '../screen/PagedList';
 import { RecordScreen } from '../screen/RecordScreen';
 import { Screen } from '../screen/Screen';
+import { Key } from '../ui/Key';
+import { Cells, Column } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
 import { space } from '../ui/theme';
+import { lineName } from './labels';
 import { SaleActions } from './SaleActions';
-import { SaleBreakdown, SaleHeadline } from './SaleSummary';
+import { SaleBreakdown } from './SaleBreakdown';
+import { SaleHeadline } from './SaleHeadline';
 import { useNewSale } from './useNewSale';
 
 function Line({ line }: { line: SaleLine }) {
   const format = useFormat();
+  const { description, quantity, unit, unitPrice, returned, damaged } = line;
+  const priced = `${format.quantity(Math.abs(quantity), unit)} × ${format.money(unitPrice)}`;
+  const note = damaged
+    ? 'Damaged'
+    : returned.quantity > 0 && `${format.quantity(returned.quantity, unit)} returned`;
   return (
     <ListRow
-      title={line.itemName}
-      detail={`${format.quantity(line.quantity, line.unit)} × ${format.money(line.unitPrice)}`}
+      title={lineName(line.itemName)}
+      detail={description ? `${description}\n${priced}` : priced}
+      badge={note ? { label: note, tone: 'neutral' } : undefined}
       value={format.money(line.lineTotal)}
     />
   );
 }
 
-/** `customer` is null if the sale has none, or theirs has been deleted. */
-async function saleAndCustomer(books: Books, id: number) {
-  const sale = await getSale(books, id);
-  const customer = sale?.customerId ? await getCustomer(books, sale.customerId) : null;
-  return sale && { sale, customer };
+function Top({ sale }: { sale: SaleDetail }) {
+  const { id, customerId, customerName } = sale;
+  const { navigate } = useNavigation();
+  const send = useSend();
+  return (
+    <Column gap="sm" style={styles.header}>
+      <SaleHeadline key={id} sale={sale} withCustomer={!customerName} />
+      <Cells>
+        {sale.owed > 0 && (
+          <Key
+            label="Mark paid"
+            icon="check"
+            tone="warning"
+            onPress={() => navigate('TakePayment', { saleId: id })}
+          />
+        )}
+        <Key
+          label="Send receipt"
+          icon="message-text-outline"
+          onPress={() => send(books => sendReceipt(books, id))}
+        />
+      </Cells>
+      {customerId !== null && customerName ? (
+        <Key
+          label={customerName}
+          name={`Customer ${customerName}`}
+          icon="account-outline"
+          shape="small"
+          onPress={() => navigate('CustomerDetail', { id: customerId })}
+        />
+      ) : null}
+      {sale.status !== 'void' && <SaleActions sale={sale} />}
+    </Column>
+  );
 }
 
 export function SaleView({ id }: { id: number }): ReactElement {
   const onNewSale = useNewSale();
   const { navigate } = useNavigation();
-  const query = useRead(['saleAndCustomer', id], books => saleAndCustomer(books, id));
+  const query = useRead(['saleDetail', id], books => getSale(books, id));
   return (
     <RecordScreen noun="Sale" query={query}>
-      {({ sale, customer }) => (
+      {sale => (
         <Screen
           title={sale.number}
           scroll={false}
           footer={
             <Cells>
               <Key
-                label="Create PDF invoice"
+                label={sale.kind === 'sale' ? 'Create PDF invoice' : 'Credit note PDF'}
                 shape="large"
                 onPress={() => navigate('Invoice', { id })}
               />
@@ -60,24 +97,11 @@ export function SaleView({ id }: { id: number }): ReactElement {
         >
           <FlashList
             {...listDefaults}
+            key={sale.id}
             data={sale.lines}
             keyExtractor={line => String(line.position)}
             renderItem={({ item }) => <Line line={item} />}
-            ListHeaderComponent={
-              <Column gap="sm" style={styles.header}>
-                <SaleHeadline sale={sale} withCustomer={!customer} />
-                {customer && (
-                  <Key
-                    label={customer.name}
-                    name={`Customer ${customer.name}`}
-                    icon="account-outline"
-                    shape="small"
-                    onPress={() => navigate('CustomerDetail', { id: customer.id })}
-                  />
-                )}
-                {sale.status !== 'void' && <SaleActions sale={sale} onReenter={onNewSale} />}
-              </Column>
-            }
+            ListHeaderComponent={<Top sale={sale} />}
             ListFooterComponent={<SaleBreakdown sale={sale} />}
             ListFooterComponentStyle={styles.footer}
           />

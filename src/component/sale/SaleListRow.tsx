@@ -1,35 +1,59 @@
 import { memo } from 'react';
 import { customerLabel } from '../../api/customer/label';
-import type { SaleRow } from '../../api/sale/listSales';
-import { useFormat } from '../books/business';
+import { NAMED_LINES, type SaleRow } from '../../api/sale/listSales';
+import type { Format } from '../../api/value/format';
+import { ONE } from '../../api/value/units';
+import { useFormat, useToday } from '../books/business';
 import { ListRow } from '../ui/ListRow';
-import { STATUS_BADGES } from './labels';
+import { badgeOf, isOverdue, lineName } from './labels';
+
+const LONGEST_NAME = 28;
 
 interface Props {
   sale: SaleRow;
   selected?: boolean;
   /** For a list that is all one customer's. */
   hideCustomer?: boolean;
+  hideProfit?: boolean;
   onOpen: (id: number) => void;
+}
+
+function soldText({ sold }: SaleRow, format: Format): string {
+  const named = sold.slice(0, NAMED_LINES).map(([name, quantity, unit]) => {
+    const letters = [...lineName(name)];
+    const short =
+      letters.slice(0, LONGEST_NAME).join('') + (letters.length > LONGEST_NAME ? '…' : '');
+    if (unit) {
+      return `${format.quantity(quantity, unit)} ${short}`;
+    }
+    return quantity === ONE ? short : `${format.quantity(quantity)} × ${short}`;
+  });
+  return named.join(', ') + (sold.length > NAMED_LINES ? ' and more' : '');
 }
 
 export const SaleListRow = memo(function SaleListRow({
   sale,
   selected,
   hideCustomer,
+  hideProfit,
   onOpen,
 }: Props) {
   const format = useFormat();
+  const late = isOverdue(sale, useToday());
   const voided = sale.status === 'void';
+  const ordinary = sale.status === 'paid' && sale.kind === 'sale';
+  const profit = voided || hideProfit ? undefined : `Profit ${format.money(sale.profit)}`;
   return (
     <ListRow
       title={[sale.number, !hideCustomer && customerLabel(sale.customerName)]
         .filter(Boolean)
         .join(' · ')}
-      detail={`${format.day(sale.day)}, ${format.time(sale.soldAt)}`}
-      badge={sale.status === 'paid' ? undefined : STATUS_BADGES[sale.status]}
+      detail={`${soldText(sale, format)}\n${format.day(sale.day)}, ${format.time(sale.soldAt)}`}
+      badge={late ? { label: 'Overdue', tone: 'danger' } : ordinary ? undefined : badgeOf(sale)}
       value={format.money(sale.total)}
-      valueDetail={voided ? undefined : `Profit ${format.money(sale.profit)}`}
+      valueDetail={
+        sale.owed > 0 && sale.owed !== sale.total ? `${format.money(sale.owed)} left` : profit
+      }
       cancelled={voided}
       selected={selected}
       onPress={() => onOpen(sale.id)}

@@ -1,43 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { netOf } from '../../api/payment/daySummary';
+import { readTakings } from '../../api/payment/takings';
 import { listSales, sumSales, type SaleCursor, type SaleRow } from '../../api/sale/listSales';
-import { rangeOf } from '../../api/value/day';
+import type { SaleFilter } from '../../api/sale/searchSales';
+import { ALL_DAYS } from '../../api/value/day';
+import { orZero, readEntry } from '../../api/value/entry';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';
-import { useFormat, useToday } from '../books/business';
-import { RangePicker, usePeriodText } from '../date/dates';
-import { EmptyState } from '../ui/EmptyState';
-import { Figure } from '../ui/Figure';
-import { Key } from '../ui/Key';
-import { Column, Display, Row } from '../ui/Layout';
+import { useFormat } from '../books/business';
+import { usePeriod, usePeriodText, useRange } from '../date/period';
+import { PeriodKeys } from '../date/PeriodKeys';
+import { SearchField } from '../form/SearchField';
+import { useMethods } from '../payment/useMethods';
 import { ListAndDetail } from '../screen/ListAndDetail';
 import { PagedList } from '../screen/PagedList';
-import { usePeriod } from '../date/period';
 import { Screen } from '../screen/Screen';
-import { CustomerPicker } from '../customer/CustomerPicker';
+import { EmptyState } from '../ui/EmptyState';
+import { Figure } from '../ui/Figure';
+import { HeaderKey } from '../ui/HeaderKey';
+import { Key } from '../ui/Key';
+import { Column, Display } from '../ui/Layout';
+import { Toolbar } from '../ui/Toolbar';
 import { SaleView } from './SaleDetailScreen';
 import { SaleListRow } from './SaleListRow';
+import { SalesFilters } from './SalesFilters';
+import { useProfitShown } from './useProfitShown';
 
-const PICKER_WIDTH = 170;
-
-function NoSales({ unpaid, narrowed }: { unpaid: boolean; narrowed: boolean }) {
+function NoSales({ filter, narrowed }: { filter: SaleFilter; narrowed: boolean }) {
   const { navigate } = useNavigation();
-  if (narrowed) {
+  if (filter.term || narrowed) {
     return (
       <EmptyState
-        icon="filter-outline"
+        icon={filter.term ? 'magnify' : 'filter-outline'}
         title="No sales match"
-        text="Try a longer period, or fewer filters."
+        text={
+          narrowed
+            ? 'Try a longer period, or fewer filters.'
+            : "Try a sale's number, its exact total, or part of an item's or a customer's name."
+        }
       />
     );
   }
-  if (unpaid) {
+  if (filter.unpaid) {
     return (
       <EmptyState
         icon="check"
         title="Everyone has paid"
-        text="Turn off Paid in New Sale, and the sale waits here until you mark it paid."
+        text="A sale that is left to pay later waits here until it is paid."
       />
     );
   }
@@ -52,52 +62,65 @@ function NoSales({ unpaid, narrowed }: { unpaid: boolean; narrowed: boolean }) {
   );
 }
 
-export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactElement {
+function Sold({ filter, dates }: { filter: SaleFilter; dates: string }) {
   const format = useFormat();
-  const { fontScale } = useWindowDimensions();
+  const sum = useRead(['salesSum', filter], books => sumSales(books, filter)).data;
+  return sum ? (
+    <Display>
+      <Figure
+        label={filter.unpaid ? 'Unpaid' : 'Sold'}
+        detail={`· ${format.count(sum.sales, 'sale')} · ${dates}`}
+        amount={sum.total}
+        variant="hero"
+        onDisplay
+      />
+    </Display>
+  ) : null;
+}
+
+/** Part of a sale may have gone by another method, so a method's figure is its takings. */
+function Taken({
+  filter: { range = ALL_DAYS, method = '' },
+  dates,
+}: {
+  filter: SaleFilter;
+  dates: string;
+}) {
+  const { labelOf } = useMethods();
+  const takings = useRead(['salesTakings', range], books => readTakings(books, range)).data;
+  return takings ? (
+    <Display>
+      <Figure
+        label="Takings"
+        detail={`· ${labelOf(method)} · ${dates}`}
+        amount={netOf(takings.filter(taking => taking.method === method))}
+        variant="hero"
+        onDisplay
+      />
+    </Display>
+  ) : null;
+}
+
+export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactElement {
+  const { decimals, locale } = useFormat();
   const [period, setPeriod] = usePeriod('all');
   const dates = usePeriodText(period);
-  const { unpaid = false, customerId } = route.params ?? {};
-  const filter = { range: rangeOf(period, useToday()), unpaid, customerId };
-  const sum = useRead(['salesSum', filter], books => sumSales(books, filter)).data;
+  const { shown } = useProfitShown();
+  const [typed, setTyped] = useState('');
+  const term = typed.trim();
+  const { unpaid = false, customerId, method } = route.params ?? {};
+  const amount = orZero(readEntry(term, decimals, locale.marks, { mayLookLikeCode: true }));
+  const filter = { range: useRange(period), unpaid, customerId, method, term, amount };
+  const narrowed = period !== 'all' || customerId !== undefined || method !== undefined;
 
   const header = (
     <Column gap="sm">
-      <RangePicker
-        presets={['all', 'today', 'week', 'month']}
-        value={period}
-        onChange={setPeriod}
-      />
-      <Row wrap gap="xs">
-        <Key
-          label="Unpaid only"
-          style={styles.unpaid}
-          shape="small"
-          selected={unpaid}
-          onPress={() => navigation.setParams({ unpaid: unpaid ? undefined : true })}
-        />
-        <Column style={[styles.picker, { flexBasis: PICKER_WIDTH * fontScale }]}>
-          <CustomerPicker
-            none="All customers"
-            value={customerId ?? null}
-            onChange={id => navigation.setParams({ customerId: id ?? undefined })}
-          />
-        </Column>
-      </Row>
-      {sum && (
-        <Display>
-          <Figure
-            label={unpaid ? 'Unpaid' : 'Sold'}
-            detail={`· ${format.count(sum.sales, 'sale')} · ${dates}`}
-            amount={sum.total}
-            variant="hero"
-            onDisplay
-          />
-        </Display>
-      )}
+      <PeriodKeys allTime value={period} onChange={setPeriod} />
+      <SalesFilters value={filter} onChange={change => navigation.setParams(change)} />
+      {!term && !method && <Sold filter={filter} dates={dates} />}
+      {!term && method && !unpaid && !customerId && <Taken filter={filter} dates={dates} />}
     </Column>
   );
-  const narrowed = period !== 'all' || customerId !== undefined;
 
   return (
     <ListAndDetail<number>
@@ -111,21 +134,41 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactE
         />
       }
       list={(open, opened) => (
-        <Screen title="Sales" scroll={false}>
+        <Screen
+          title="Sales"
+          scroll={false}
+          actions={
+            <HeaderKey
+              label="Return with no sale"
+              icon="arrow-u-left-top"
+              onPress={() => navigation.navigate('Return')}
+            />
+          }
+        >
+          <Toolbar>
+            <SearchField
+              label="Search sales"
+              placeholder="Number, item, customer, amount"
+              value={typed}
+              onChange={setTyped}
+            />
+          </Toolbar>
           <PagedList<SaleRow, SaleCursor>
             queryKey={['sales', filter]}
             read={(books, cursor) => listSales(books, filter, cursor)}
-            row={sale => <SaleListRow sale={sale} selected={sale.id === opened} onOpen={open} />}
+            row={sale => (
+              <SaleListRow
+                sale={sale}
+                selected={sale.id === opened}
+                hideProfit={!shown}
+                onOpen={open}
+              />
+            )}
             header={header}
-            empty={<NoSales unpaid={unpaid} narrowed={narrowed} />}
+            empty={<NoSales filter={filter} narrowed={narrowed} />}
           />
         </Screen>
       )}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  unpaid: { flexGrow: 1 },
-  picker: { flexGrow: 3, flexShrink: 1 },
-});

@@ -1,17 +1,35 @@
-import type { PaymentMethod } from '../../api/database/tables';
+import type { Sale } from '../../api/sale/findSales';
 import type { SaleStatus } from '../../api/sale/status';
+import type { Day } from '../../api/value/day';
 import type { BadgeProps } from '../ui/Badge';
 
-export const STATUS_BADGES: Record<SaleStatus, BadgeProps> = {
+const STATUS_BADGES: Record<SaleStatus, BadgeProps> = {
   paid: { label: 'Paid', tone: 'good' },
   partPaid: { label: 'Part paid', tone: 'warning' },
   unpaid: { label: 'Unpaid', tone: 'warning' },
   void: { label: 'Void', tone: 'danger' },
 };
 
-export const METHOD_LABELS: Record<PaymentMethod, string> = {
+type Standing = Pick<Sale, 'kind' | 'status' | 'owed' | 'dueDay'>;
+
+export function isOverdue({ owed, dueDay }: Standing, today: Day): boolean {
+  return owed > 0 && dueDay !== null && dueDay < today;
+}
+
+export function badgeOf({ kind, status }: Standing): BadgeProps {
+  return kind === 'return' && status !== 'void'
+    ? { label: 'Return', tone: 'neutral' }
+    : STATUS_BADGES[status];
+}
+
+export const METHOD_LABELS: Record<string, string> = {
   cash: 'Cash',
   card: 'Card',
   transfer: 'Transfer',
   other: 'Other',
 };
+
+/** A custom amount may have been given no name. */
+export function lineName(name: string): string {
+  return name || 'Custom amount';
+}

@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import type { Customer } from '../../api/customer/findCustomers';
+import { openingBalanceSchema, setOpeningBalance } from '../../api/customer/openingBalances';
+import { amountRule } from '../../api/value/rules';
+import { useToday } from '../books/business';
+import { DayField } from '../date/dates';
+import { FormNumber } from '../form/form';
+import { useSave } from '../form/useSave';
+import { useLeaveGuard } from '../screen/leaving';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
+import { Choices } from '../ui/Choices';
+import { Key } from '../ui/Key';
+import { Notice } from '../ui/Notice';
+
+const TITLE = 'Opening balance';
+// A phone's number pad has no minus sign, so credit is a choice.
+const formSchema = openingBalanceSchema.extend({ amount: amountRule() });
+
+function Form({ customer: { id, openingBalance, openingDay } }: { customer: Customer }) {
+  const today = useToday();
+  const [sign, setSign] = useState(openingBalance < 0 ? -1 : 1);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { amount: Math.abs(openingBalance) || null, day: openingDay ?? today },
+  });
+  const day = useController({ control: form.control, name: 'day' });
+  const leave = useLeaveGuard(form.formState.isDirty || sign * openingBalance < 0);
+  const { save, saving } = useSave(form);
+  const submit = form.handleSubmit(values =>
+    save(async books => {
+      await setOpeningBalance(books, id, { ...values, amount: sign * values.amount });
+      leave();
+    }),
+  );
+  return (
+    <Screen
+      title={TITLE}
+      footer={<Key label="Save" tone="main" shape="large" busy={saving} onPress={submit} />}
+    >
+      <Choices
+        label="Who owes"
+        choices={[
+          { value: 1, label: 'They owed you' },
+          { value: -1, label: 'They had credit' },
+        ]}
+        value={sign}
+        onChange={setSign}
+      />
+      <FormNumber control={form.control} name="amount" label="Amount" kind="money" autoFocus />
+      <DayField
+        label="Date"
+        value={day.field.value}
+        latest={today}
+        onChange={day.field.onChange}
+        error={day.fieldState.error?.message}
+      />
+      <Notice text="This is the balance from before you used the app, as in a paper book. It is not revenue. When they pay, use Take payment and leave this as it is." />
+    </Screen>
+  );
+}
+
+export function OpeningBalanceSheet({
+  customer,
+  onClose,
+}: {
+  customer: Customer;
+  onClose: () => void;
+}): ReactElement {
+  return (
+    <Sheet label={TITLE} onClose={onClose}>
+      <Form customer={customer} />
+    </Sheet>
+  );
+}

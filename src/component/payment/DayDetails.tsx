@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { differenceText, drawerLines, netOf } from '../../api/payment/daySummary';
+import { listCounts, type Drawer } from '../../api/payment/drawer';
+import type { Day } from '../../api/value/day';
+import { useRead } from '../books/books';
+import { useFormat, useToday } from '../books/business';
+import { DayField } from '../date/dates';
+import { FigureRow } from '../ui/Figure';
+import { Column, Divider, Panel, Section } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { CashMoves } from './CashMoves';
+import { useMethods } from './useMethods';
+
+function DayTakings({ drawer: { takings, sales } }: { drawer: Drawer }) {
+  const format = useFormat();
+  const { labelOf } = useMethods();
+  return (
+    <Section title="Takings">
+      <Panel gap="sm">
+        {takings.map(({ method, taken, refunded }) => (
+          <Column key={method}>
+            <FigureRow label={labelOf(method)} amount={taken - refunded} />
+            {refunded > 0 && (
+              <Text variant="caption" color="muted">
+                {format.money(taken)} taken, {format.money(refunded)} refunded
+              </Text>
+            )}
+          </Column>
+        ))}
+        {takings.length > 0 && <Divider />}
+        <FigureRow
+          label="Takings"
+          detail={`· ${format.count(sales, 'sale')}`}
+          amount={netOf(takings)}
+          variant="strong"
+        />
+      </Panel>
+    </Section>
+  );
+}
+
+function OtherDays({ day, onDay }: { day: Day; onDay: (day: Day) => void }) {
+  const format = useFormat();
+  const counts = useRead(['cashUps'], listCounts).data?.filter(count => count.day !== day) ?? [];
+  return (
+    <Section title="Other days">
+      <DayField label="Date" value={day} latest={useToday()} onChange={onDay} />
+      <Column>
+        {counts.map(count => (
+          <ListRow
+            key={count.id}
+            title={format.day(count.day)}
+            badge={count.changed ? { label: 'Changed since', tone: 'warning' } : undefined}
+            value={format.money(count.counted)}
+            valueDetail={differenceText(count.counted - count.expected, format)}
+            onPress={() => onDay(count.day)}
+          />
+        ))}
+      </Column>
+    </Section>
+  );
+}
+
+interface Props {
+  drawer: Drawer;
+  onDay: (day: Day) => void;
+}
+
+/** What lies behind the expected cash, the day's takings, and the way to other days. */
+export function DayDetails({ drawer, onDay }: Props): ReactElement {
+  return (
+    <>
+      <Section title="The drawer">
+        <Panel gap="sm">
+          {drawerLines(drawer).map(line => (
+            <FigureRow key={line.label} {...line} />
+          ))}
+        </Panel>
+        <CashMoves drawer={drawer} />
+      </Section>
+      <DayTakings drawer={drawer} />
+      <OtherDays day={drawer.day} onDay={onDay} />
+    </>
+  );
+}

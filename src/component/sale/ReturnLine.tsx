@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Entry } from '../../api/value/entry';
+import { NumberField } from '../form/NumberField';
+import { Choices } from '../ui/Choices';
+import { Key } from '../ui/Key';
+import { Panel } from '../ui/Layout';
+import { space } from '../ui/theme';
+
+export interface Back {
+  quantity: Entry;
+  damaged: boolean;
+}
+
+interface Props {
+  name: string;
+  unit: string;
+  back: Back;
+  error?: string;
+  /** False for goods that have no stock to go back to. */
+  stocked: boolean;
+  onChange: (change: Partial<Back>) => void;
+  onRemove?: () => void;
+  /** More fields. */
+  children?: ReactNode;
+}
+
+/** How much of a line is coming back, and in what state. */
+export function ReturnLine({
+  name,
+  unit,
+  back,
+  error,
+  stocked,
+  onChange,
+  onRemove,
+  children,
+}: Props): ReactElement {
+  return (
+    <Panel gap="sm" style={styles.line}>
+      <NumberField
+        label={`Quantity of ${name}`}
+        kind="quantity"
+        suffix={unit}
+        value={back.quantity}
+        onChange={quantity => onChange({ quantity })}
+        error={error}
+        action={
+          onRemove && <Key label={`Remove ${name}`} icon="close" shape="icon" onPress={onRemove} />
+        }
+      />
+      {children}
+      {stocked && (
+        <Choices
+          label={`State of ${name}`}
+          choices={[
+            { value: 'sound', label: 'Back to stock' },
+            { value: 'damaged', label: 'Damaged' },
+          ]}
+          value={back.damaged ? 'damaged' : 'sound'}
+          onChange={state => onChange({ damaged: state === 'damaged' })}
+        />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ line: { padding: space.md, marginBottom: space.sm } });

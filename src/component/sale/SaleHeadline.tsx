@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { customerLabel } from '../../api/customer/label';
+import { cashAtTill } from '../../api/sale/change';
+import type { SaleDetail } from '../../api/sale/findSales';
+import { dayOf } from '../../api/value/day';
+import { orZero, type Entry } from '../../api/value/entry';
+import { useFormat, useToday } from '../books/business';
+import { useMethods } from '../payment/useMethods';
+import { Badge } from '../ui/Badge';
+import { Figure, FigureRow } from '../ui/Figure';
+import { Column, Display, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { CashGiven } from './CashGiven';
+import { badgeOf, isOverdue } from './labels';
+
+interface Props {
+  sale: SaleDetail;
+  /** False when a key beside it names the customer. */
+  withCustomer: boolean;
+}
+
+/** The total and how the sale stands. On the day of a cash sale, the change as well. */
+export function SaleHeadline({ sale, withCustomer }: Props): ReactElement {
+  const format = useFormat();
+  const today = useToday();
+  const { labelOf } = useMethods();
+  const [given, setGiven] = useState<Entry>(null);
+  const cash = sale.kind === 'sale' && sale.day === today ? cashAtTill(sale) : 0;
+  const change = cash > 0 && orZero(given) >= cash ? orZero(given) - cash : null;
+  const methods = sale.payments
+    .filter(payment => payment.cancelledAt === sale.voidedAt)
+    .map(payment => labelOf(payment.method));
+  const when = `${format.day(sale.day)}, ${format.time(sale.soldAt)}`;
+  const facts = [
+    [when, [...new Set(methods)].join(' and ')].filter(Boolean).join(' · '),
+    sale.paidOn && sale.paidOn !== sale.day && `Paid on ${format.day(sale.paidOn)}`,
+    sale.owed > 0 &&
+      sale.dueDay &&
+      `${isOverdue(sale, today) ? 'Overdue. It was due' : 'Due'} on ${format.day(sale.dueDay)}`,
+    sale.voidedAt && `Voided on ${format.day(dayOf(sale.voidedAt))}`,
+    sale.invoiceGeneratedAt && `PDF made on ${format.day(dayOf(sale.invoiceGeneratedAt))}`,
+  ];
+  return (
+    <>
+      <Display gap="xs">
+        <Row>
+          <Column fill>
+            <Figure
+              label="Total"
+              amount={sale.total}
+              variant={change === null ? 'hero' : 'title'}
+              onDisplay
+            />
+          </Column>
+          {change === null ? (
+            <Badge {...badgeOf(sale)} />
+          ) : (
+            <Column fill>
+              <Figure label="Change" amount={change} variant="hero" onDisplay />
+            </Column>
+          )}
+        </Row>
+        {cash !== 0 && cash !== sale.total && (
+          <FigureRow
+            label={cash > 0 ? 'In cash' : 'Cash to hand back'}
+            amount={Math.abs(cash)}
+            variant="strong"
+            onDisplay
+          />
+        )}
+        {sale.owed > 0 && sale.owed !== sale.total && (
+          <FigureRow label="Left to pay" amount={sale.owed} variant="strong" onDisplay />
+        )}
+        {withCustomer && sale.customerName !== null && (
+          <Text variant="strong" color="glow">
+            {customerLabel(sale.customerName)}
+          </Text>
+        )}
+        <Text variant="caption" color="glowMuted">
+          {facts.filter(Boolean).join('\n')}
+        </Text>
+      </Display>
+      {cash > 0 && <CashGiven due={cash} given={given} onGiven={setGiven} />}
+    </>
+  );
+}

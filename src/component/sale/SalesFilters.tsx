@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { SaleFilter } from '../../api/sale/searchSales';
+import { CustomerPicker } from '../customer/CustomerPicker';
+import { useMethods } from '../payment/useMethods';
+import { Choices } from '../ui/Choices';
+import { Key } from '../ui/Key';
+import { Column, Row } from '../ui/Layout';
+
+const PICKER_WIDTH = 140;
+const ANY = '';
+
+export type Narrowing = Pick<SaleFilter, 'unpaid' | 'method'> & { customerId?: number };
+
+interface Props {
+  value: Narrowing;
+  onChange: (change: Narrowing) => void;
+}
+
+export function SalesFilters({
+  value: { unpaid = false, method, customerId },
+  onChange,
+}: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const { all, labelOf } = useMethods();
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <>
+      <Row wrap gap="xs">
+        <Key
+          label="Unpaid only"
+          style={styles.key}
+          shape="small"
+          selected={unpaid}
+          onPress={() => onChange({ unpaid: unpaid ? undefined : true })}
+        />
+        <Key
+          label={method ? labelOf(method) : 'Method'}
+          name={method ? `Method ${labelOf(method)}` : 'Method'}
+          style={styles.key}
+          shape="small"
+          selected={choosing || method !== undefined}
+          onPress={() => setChoosing(!choosing)}
+        />
+        <Column style={[styles.picker, { flexBasis: PICKER_WIDTH * fontScale }]}>
+          <CustomerPicker
+            none="All customers"
+            value={customerId ?? null}
+            onChange={id => onChange({ customerId: id ?? undefined })}
+          />
+        </Column>
+      </Row>
+      {choosing && (
+        <Choices
+          label="Paid by"
+          choices={[
+            { value: ANY, label: 'Any' },
+            ...all.map(({ id, label }) => ({ value: id, label })),
+          ]}
+          value={method ?? ANY}
+          onChange={choice => {
+            setChoosing(false);
+            onChange({ method: choice === ANY ? undefined : choice });
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: { flexGrow: 1 },
+  picker: { flexGrow: 3, flexShrink: 1 },
+});
