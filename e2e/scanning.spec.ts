@@ -101,10 +101,10 @@ test('a Bluetooth scanner still works after a key was tapped, and in Items @both
   await app.tap('New Sale', 'Candle');
   await beam(app, SOAP);
   await expect(app.field('Quantity of Soap')).toHaveValue('1');
-  await app.tap('Card');
+  await app.tap('Tax charged');
   await beam(app, SOAP);
   await expect(app.field('Quantity of Soap')).toHaveValue('2');
-  await expect(app.field('Quantity of Candle')).toHaveValue('1');
+  await expect(app.button(/^1 × Candle/)).toBeVisible();
 
   await app.tap('Back', 'Items', 'Low stock');
   await beam(app, SOAP);

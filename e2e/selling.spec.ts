@@ -75,13 +75,15 @@ test('overselling asks first, and then shows a red badge', async ({ app }) => {
 test('the discount is checked again when lines change', async ({ app }) => {
   await app.addItem();
   await app.tap('New Sale', 'Candle', 'Candle');
+  await app.tap('Discount');
   await app.fill({ Discount: '8' });
-  await app.toggle('Charge tax').click();
-  await app.see('Total $2.00', 'Profit -$2.00');
+  await app.tap('Done', 'Tax charged');
+  await app.see('Subtotal $10.00', 'Discount -$8.00', 'Total $2.00', 'Profit -$2.00');
   await app.tap('One less Candle');
   await expect(app.text("Can't be more than the subtotal")).toBeVisible();
+  await app.see('Discount -$5.00', 'Total $0.00');
   await app.tap('Save');
-  await expect(app.text("Discount: Can't be more")).toBeVisible();
+  await expect(app.text("Discount: Can't be more")).toHaveCount(2);
 });
 
 test('"Void and re-enter" opens a filled cart', async ({ app }) => {

@@ -1,25 +1,29 @@
 import { sql } from 'kysely';
 import type { Books } from '../books';
-import { listItems } from '../item/findItems';
 import type { Item } from '../item/item';
 
 // Counted in lines rather than days, so that a stall that opens once a month keeps its tiles.
 const RECENT_LINES = 2000;
 
-/** The items rung up most often lately, then others by name to make up `count`. */
+/**
+ * The items rung up most often lately. Only what was known as today began counts, so the answer
+ * holds still through the day. One variant stands for its product.
+ */
 export async function bestSellers(books: Books, count: number): Promise<Item[]> {
-  const { rows: best } = await sql<Item>`
+  const dawn = new Date(books.now()).setHours(0, 0, 0, 0);
+  const { rows } = await sql<Item>`
     with recent as (
       select itemId from saleLine cross join sale on sale.id = saleId
-      where voidedAt is null and kind = 'sale' order by saleId desc limit ${RECENT_LINES}
-    ), ranked as (
+      where createdAt < ${dawn} and coalesce(voidedAt >= ${dawn}, true) and kind = 'sale'
+      order by saleId desc limit ${RECENT_LINES}
+    ), counted as (
       select itemId, count(*) as times from recent group by itemId
-      having (select not archived from item where id = itemId)
-      order by times desc, itemId limit ${count}
+    ), ranked as (
+      select min(itemId) as itemId, sum(times) as times
+      from counted cross join item on item.id = itemId where not archived
+      group by coalesce(-productId, itemId) order by 2 desc, 1 limit ${count}
     )
     select item.* from ranked cross join item on item.id = itemId
     order by times desc, itemId`.execute(books.db);
-  const others = best.length < count ? (await listItems(books)).rows : [];
-  const isNew = (item: Item) => !best.some(({ id }) => id === item.id);
-  return [...best, ...others.filter(isNew)].slice(0, count);
+  return rows;
 }

@@ -3,7 +3,7 @@ import type { Flag, PaymentMethod } from '../database/tables';
 import type { ReturnFields } from '../sale/saleInput';
 import type { Day } from '../value/day';
 import type { Entry } from '../value/entry';
-import type { Rate, UnitCost } from '../value/units';
+import type { Quantity, Rate, UnitCost } from '../value/units';
 import { byRate, saleTotals, type RateTotal, type Totals } from '../sale/totals';
 import { HUNDRED_PERCENT, MAX_AMOUNT, MAX_QUANTITY } from '../value/units';
 
@@ -90,6 +90,17 @@ function within(entry: Entry, most: number): number {
 
 export const amountIn = (entry: Entry): number => within(entry, MAX_AMOUNT);
 export const quantityIn = (entry: Entry): number => within(entry, MAX_QUANTITY);
+
+/** How much of each item is on the lines. */
+export function quantitiesIn(lines: readonly CartLine[]): Map<number, Quantity> {
+  const quantities = new Map<number, Quantity>();
+  for (const { itemId, quantity } of lines) {
+    if (itemId !== null) {
+      quantities.set(itemId, (quantities.get(itemId) ?? 0) + quantityIn(quantity));
+    }
+  }
+  return quantities;
+}
 
 export type CartTotals = Totals & { rates: RateTotal[] };
 

@@ -38,6 +38,12 @@ export function lineOf(item: Sellable): NewLine {
   };
 }
 
+/** Something that is not in the catalogue, with its amount still to be typed. */
+export function customLine(name: string): NewLine {
+  const blank = { unit: '', unitCost: null, taxRate: null, unitPrice: null, keeps: null };
+  return { ...blank, itemId: null, name, description: '', quantity: ONE };
+}
+
 /** What the owner must type for an item that was just added. A scan is one packet, not weighed. */
 export function askedFor(item: Sellable, scanned = false): 'quantity' | 'unitPrice' | null {
   if (item.openPrice) {

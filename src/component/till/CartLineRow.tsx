@@ -1,167 +1,198 @@
-import { memo, useEffect, useRef, type Dispatch, type Ref } from 'react';
-import { TextInput, useWindowDimensions } from 'react-native';
+import { memo, type Dispatch } from 'react';
+import { View } from 'react-native';
 import { lineSchema } from '../../api/sale/saleInput';
-import { type CartLine } from '../../api/till/cart';
-import type { CartAction } from '../../api/till/changeCart';
-import { orZero } from '../../api/value/entry';
-import { amountFor, ONE } from '../../api/value/units';
+import { amountIn, quantityIn, type CartLine } from '../../api/till/cart';
+import type { CartAction, LineChanges } from '../../api/till/changeCart';
+import type { Entry } from '../../api/value/entry';
+import { amountFor, MAX_TOTAL, ONE } from '../../api/value/units';
 import { useFormat } from '../books/business';
-import { FieldError, type InputRef } from '../form/Field';
+import { useNumberInput } from '../form/NumberField';
+import { useAnnounce } from '../ui/announce';
 import { Key } from '../ui/Key';
-import { mostScaleOf } from '../ui/largeText';
-import { Column, Row } from '../ui/Layout';
-import { useNumberInput, type NumberProps } from '../form/NumberField';
+import { Row } from '../ui/Layout';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
-import { fonts, radius, space, TARGET, themed } from '../ui/theme';
+import { radius, space, TARGET, themed } from '../ui/theme';
+import { TILL_SCALE } from './layout';
+import { LineInput } from './LineInput';
+import { lineLabel } from './lineLabel';
 
-const NAME_WIDTH = 70;
-// The room that the two halves need. With less, the price goes under the quantity.
-const STEPPERS_WIDTH = 2 * (TARGET + space.xs);
-const QUANTITY_WIDTH = 64;
-const priceWidth = (text: string) => 20 + 9 * Math.max(7, text.length);
+export type LineField = 'quantity' | 'unitPrice';
 
-// A bare input, since a long cart shows dozens and they have no label to draw.
-function LineInput({ label, ref, ...number }: NumberProps & { label: string; ref: Ref<InputRef> }) {
-  const { input } = useNumberInput(number);
-  return (
-    <TextInput
-      {...input}
-      ref={ref}
-      aria-label={label}
-      maxFontSizeMultiplier={input.value.length > 7 ? 1.3 : undefined}
-      style={useStyles().input}
-    />
-  );
+/** What a line can ask of the till. It never changes, so that rows are not drawn again. */
+export interface LineActions {
+  dispatch: Dispatch<CartAction>;
+  open: (line: CartLine) => void;
+  remove: (line: CartLine) => void;
+  describe: (line: CartLine) => void;
+  scan: (code: string) => void;
+  listen: () => void;
+  setEditing: (editing: boolean) => void;
 }
 
 interface Props {
   line: CartLine;
-  dispatch: Dispatch<CartAction>;
-  onRemove: (line: CartLine) => void;
-  /** Given when the quantity is to take the focus, and called once it has. */
-  onWeighing?: () => void;
+  actions: LineActions;
 }
 
-export const CartLineRow = memo(function CartLineRow({
-  line,
-  dispatch,
-  onRemove,
-  onWeighing,
-}: Props) {
-  const styles = useStyles();
+const SCALE = { maxFontSizeMultiplier: TILL_SCALE };
+
+function useFigures(line: CartLine) {
   const format = useFormat();
-  const { key, name, unit } = line;
-  const quantity = orZero(line.quantity);
-  const edit = (changes: Partial<CartLine>) => dispatch({ type: 'editLine', key, changes });
-  const amount = format.money(amountFor(quantity, orZero(line.unitPrice)));
-  const last = quantity <= ONE;
-  const { fontScale } = useWindowDimensions();
-  const quantityInput = useRef<InputRef>(null);
-  const priceInput = useRef<InputRef>(null);
-  // The list reuses this row for other lines, which must not get what is being typed for this one.
-  useEffect(() => {
-    const inputs = [quantityInput.current, priceInput.current];
-    return () => inputs.forEach(input => input?.blur());
-  }, [key]);
-  useEffect(() => {
-    if (onWeighing) {
-      quantityInput.current?.focus();
-      onWeighing();
-    }
-  }, [onWeighing]);
+  const quantity = quantityIn(line.quantity);
+  const total = amountFor(quantity, amountIn(line.unitPrice));
+  const tooLarge = total > MAX_TOTAL;
+  return {
+    name: lineLabel(line),
+    quantity,
+    count: format.quantity(quantity, line.unit),
+    amount: tooLarge ? '' : format.money(total),
+    problem: tooLarge ? 'That is too large' : lineSchema.safeParse(line).error?.issues[0].message,
+  };
+}
+
+/** A line in one row. A tap opens it. */
+export const ClosedLine = memo(function ClosedLine({ line, actions }: Props) {
+  const styles = useStyles();
+  const { name, count, amount, problem } = useFigures(line);
+  const under = problem ?? line.description;
   return (
-    <Column gap="xs" style={styles.line}>
-      <Row wrap style={styles.top}>
-        <Text
-          variant="strong"
-          numberOfLines={2}
-          style={[styles.name, { flexBasis: NAME_WIDTH * fontScale }]}
-        >
+    <Tappable
+      role="button"
+      aria-label={[`${count} × ${name}`, under, amount].filter(Boolean).join(', ')}
+      onPress={() => actions.open(line)}
+      style={({ pressed }) => [styles.line, styles.head, styles.closed, pressed && styles.pressed]}
+    >
+      <Text {...SCALE} variant="label" color="muted" numberOfLines={1} style={styles.count}>
+        {count} ×
+      </Text>
+      <View style={styles.words}>
+        <Text {...SCALE} variant="label" numberOfLines={under ? 1 : 2}>
           {name}
         </Text>
-        <Text variant="strong" maxFontSizeMultiplier={mostScaleOf(amount)}>
+        {under ? (
+          <Text {...SCALE} variant="caption" color={problem ? 'danger' : 'muted'} numberOfLines={1}>
+            {under}
+          </Text>
+        ) : null}
+      </View>
+      <Text {...SCALE} variant="strong">
+        {amount}
+      </Text>
+    </Tappable>
+  );
+});
+
+/** The line last added or tapped, with its quantity and price. */
+export const OpenLine = memo(function OpenLine({
+  line,
+  actions,
+  asks,
+}: Props & { asks: LineField | null }) {
+  const styles = useStyles();
+  const { name, quantity, amount, problem } = useFigures(line);
+  const edit = (changes: LineChanges) =>
+    actions.dispatch({ type: 'editLine', key: line.key, changes });
+  const inputs = {
+    quantity: useNumberInput({
+      kind: 'quantity',
+      value: line.quantity,
+      onChange: next => edit({ quantity: next }),
+    }),
+    unitPrice: useNumberInput({
+      kind: 'money',
+      value: line.unitPrice,
+      onChange: next => edit({ unitPrice: next }),
+    }),
+  };
+  const field = (which: LineField) => ({
+    input: inputs[which].input,
+    value: line[which],
+    autoFocus: asks === which,
+    onEnter: actions.listen,
+    onEditing: actions.setEditing,
+    onScan: (code: string, before: Entry) => {
+      edit({ [which]: before });
+      actions.scan(code);
+    },
+  });
+  const readAs = inputs.quantity.readAs
+    ? `${inputs.quantity.readAs} ${line.unit}`.trim()
+    : inputs.unitPrice.readAs;
+  const under = problem ?? readAs ?? line.description;
+  useAnnounce(problem);
+  const last = quantity <= ONE;
+  return (
+    <View style={[styles.line, styles.open]}>
+      <View style={styles.head}>
+        <View style={styles.words}>
+          <Text {...SCALE} variant="strong" numberOfLines={under ? 1 : 2}>
+            {name}
+          </Text>
+          {under ? (
+            <Text
+              {...SCALE}
+              variant="caption"
+              color={problem ? 'danger' : 'muted'}
+              numberOfLines={2}
+              role={problem ? 'alert' : undefined}
+            >
+              {under}
+            </Text>
+          ) : null}
+        </View>
+        <Text {...SCALE} variant="strong">
           {amount}
         </Text>
-      </Row>
-      <Row wrap gap="xs">
-        <Row
-          gap="xs"
-          style={[styles.group, { flexBasis: STEPPERS_WIDTH + QUANTITY_WIDTH * fontScale }]}
+        <Key
+          label={`Details of ${name}`}
+          icon="pencil-outline"
+          shape="icon"
+          tone="quiet"
+          onPress={() => actions.describe(line)}
+          style={styles.details}
+        />
+      </View>
+      <Row gap="xs">
+        <Key
+          label={last ? `Remove ${name}` : `One less ${name}`}
+          icon={last ? 'trash-can-outline' : 'minus'}
+          shape="icon"
+          repeats={!last}
+          onPress={() => (last ? actions.remove(line) : edit({ quantity: quantity - ONE }))}
+        />
+        <LineInput label={`Quantity of ${name}`} {...field('quantity')} />
+        <Key
+          label={`One more ${name}`}
+          icon="plus"
+          shape="icon"
+          repeats
+          onPress={() => edit({ quantity: quantity + ONE })}
+        />
+        <Text
+          variant="label"
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          aria-hidden
+          style={styles.times}
         >
-          <Key
-            label={last ? `Remove ${name}` : `One less ${name}`}
-            icon={last ? 'trash-can-outline' : 'minus'}
-            shape="icon"
-            onPress={() => (last ? onRemove(line) : edit({ quantity: quantity - ONE }))}
-          />
-          <LineInput
-            ref={quantityInput}
-            label={`Quantity of ${name}`}
-            kind="quantity"
-            value={line.quantity}
-            onChange={next => edit({ quantity: next })}
-          />
-          <Key
-            label={`One more ${name}`}
-            icon="plus"
-            shape="icon"
-            onPress={() => edit({ quantity: quantity + ONE })}
-          />
-        </Row>
-        <Row
-          gap="xs"
-          style={[
-            styles.group,
-            { flexBasis: priceWidth(unit + format.money(orZero(line.unitPrice))) * fontScale },
-          ]}
-        >
-          <Text
-            variant="label"
-            color="muted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
-            aria-hidden
-            style={styles.times}
-          >
-            {unit ? `${unit} ×` : '×'}
-          </Text>
-          <LineInput
-            ref={priceInput}
-            label={`Price of ${name}`}
-            kind="money"
-            value={line.unitPrice}
-            onChange={next => edit({ unitPrice: next })}
-          />
-        </Row>
+          {line.unit ? `${line.unit} ×` : '×'}
+        </Text>
+        <LineInput label={`Price of ${name}`} {...field('unitPrice')} />
       </Row>
-      <FieldError error={lineSchema.safeParse(line).error?.issues[0].message} />
-    </Column>
+    </View>
   );
 });
 
 const useStyles = themed(colors => ({
-  line: {
-    padding: space.md,
-    marginBottom: 2,
-    borderRadius: radius.sm,
-    backgroundColor: colors.surface,
-  },
-  top: { alignItems: 'flex-start', justifyContent: 'flex-end', rowGap: 0 },
-  name: { flexGrow: 1, flexShrink: 1 },
-  group: { flexGrow: 1, flexShrink: 1 },
-  times: { maxWidth: '60%', paddingHorizontal: space.xs },
-  input: {
-    flex: 1,
-    minWidth: TARGET,
-    minHeight: TARGET,
-    paddingHorizontal: 2,
-    borderWidth: 1,
-    borderRadius: radius.sm,
-    borderColor: colors.outline,
-    color: colors.ink,
-    fontFamily: fonts.regular,
-    fontSize: 16,
-    fontVariant: ['tabular-nums'],
-    textAlign: 'center',
-  },
+  line: { paddingHorizontal: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  closed: { paddingRight: space.md },
+  open: { paddingBottom: space.sm },
+  pressed: { backgroundColor: colors.tint, borderRadius: radius.sm },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TARGET },
+  words: { flex: 1, paddingLeft: space.xs },
+  count: { maxWidth: '35%', paddingLeft: space.xs },
+  details: { marginLeft: -space.sm, marginRight: -space.xs },
+  times: { maxWidth: '18%', paddingHorizontal: 2 },
 }));

@@ -1,59 +1,107 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { Item } from '../../api/item/item';
+import { createContext, memo, useContext, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Tile } from '../../api/till/tiles';
+import { sum } from '../../api/value/exact';
 import type { Quantity } from '../../api/value/units';
-import { Badge } from '../ui/Badge';
 import { useFormat } from '../books/business';
+import { useCategoryColour } from '../ui/categoryColours';
 import { Key } from '../ui/Key';
+import { mostScaleOf } from '../ui/largeText';
 import { Text } from '../ui/Text';
-import { space } from '../ui/theme';
+import { radius, space, themed } from '../ui/theme';
+
+/** How much of each item is in the cart. */
+export const InCart = createContext<ReadonlyMap<number, Quantity>>(new Map());
 
 interface Props {
-  item: Item;
-  inCart: Quantity;
-  onAdd: (item: Item) => void;
+  tile: Tile;
+  /** Its category's. */
+  colour: number | undefined;
+  /** Shown in place of its name, among a product's variants. */
+  title?: string;
+  onPress: (tile: Tile) => void;
 }
 
-export const ItemTile = memo(function ItemTile({ item, inCart, onAdd }: Props) {
+const Face = memo(function Face({
+  tile,
+  colour,
+  title,
+  onPress,
+  count,
+}: Props & { count: Quantity }) {
+  const styles = useStyles();
   const format = useFormat();
+  const colourOf = useCategoryColour();
+  const { name, parts, price, left } = tile;
+  const { unit, low } = tile.item;
+  const amount = price === null ? 'Any price' : format.money(price);
+  const ground = colour === undefined ? null : { backgroundColor: colourOf(colour).ground };
+  const scarce = left !== null && (left <= 0 || (low === 1 && tile.productId === null));
+  let stock = '';
+  if (left !== null) {
+    stock = left > 0 ? `${format.quantity(left)} left` : count > 0 ? '0 left' : 'None left';
+  }
   return (
-    <Key label={item.name} onPress={() => onAdd(item)} style={styles.tile}>
-      <Text variant="label" numberOfLines={2}>
-        {item.name}
+    <Key
+      label={title ?? name}
+      repeats={tile.productId === null && title === undefined}
+      onPress={() => onPress(tile)}
+      style={[styles.tile, ground]}
+    >
+      <Text variant="label" numberOfLines={parts ? 1 : 2} style={!parts && styles.name}>
+        {title ?? parts?.product ?? name}
+      </Text>
+      {parts && (
+        <Text variant="label" numberOfLines={1} style={styles.name}>
+          {parts.variant}
+        </Text>
+      )}
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={mostScaleOf(amount)}>
+        {amount + (tile.pricesDiffer ? '+' : '') + (unit && price !== null ? `/${unit}` : '')}
       </Text>
       <View style={styles.foot}>
-        <Text variant="label" color="main" style={styles.part}>
-          {format.money(item.salePrice)}
+        <Text
+          variant={scarce ? 'label' : 'caption'}
+          color={scarce ? 'ink' : 'muted'}
+          numberOfLines={1}
+          style={styles.stock}
+        >
+          {stock}
         </Text>
-        {item.unit !== '' && (
-          <Text variant="caption" color="muted" numberOfLines={1} style={styles.part}>
-            /{item.unit}
+        {count > 0 && (
+          <Text variant="label" color="onMain" numberOfLines={1} style={styles.count}>
+            {format.quantity(count)}
           </Text>
         )}
       </View>
-      {inCart > 0 && (
-        <View style={styles.count}>
-          <Badge label={format.quantity(inCart)} tone="main" />
-        </View>
-      )}
     </Key>
   );
 });
 
-const styles = StyleSheet.create({
+/** Every tile hears of a change to the cart, and only the one whose count changed is drawn again. */
+export function ItemTile(props: Props): ReactElement {
+  const inCart = useContext(InCart);
+  return <Face {...props} count={sum(props.tile.itemIds.map(id => inCart.get(id) ?? 0))} />;
+}
+
+const useStyles = themed(colors => ({
   tile: {
-    flexGrow: 1,
+    flex: 1,
     flexDirection: 'column',
     alignItems: 'stretch',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-start',
     gap: 0,
-    minHeight: 78,
-    margin: space.xs - 1,
-    paddingHorizontal: space.sm,
-    paddingTop: space.sm,
+    paddingHorizontal: space.sm - 2,
   },
-  foot: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', minHeight: 22 },
-  // Over the corner, so that the tile keeps its size and its price.
-  count: { position: 'absolute', top: -space.xs, right: -space.xs },
-  part: { maxWidth: '100%' },
-});
+  name: { flexGrow: 1 },
+  foot: { flexDirection: 'row', minHeight: 18, gap: 2 },
+  stock: { flex: 1 },
+  count: {
+    flexShrink: 0,
+    maxWidth: '100%',
+    paddingHorizontal: space.xs + 1,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.main,
+  },
+}));

@@ -1,91 +1,141 @@
-import { memo, type Dispatch } from 'react';
-import { PAYMENT_METHODS } from '../../api/ledger/money';
-import { saleSchema } from '../../api/sale/saleInput';
+import { memo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { taxLabel } from '../../api/business/settings';
+import { customerLabel } from '../../api/customer/label';
 import type { Cart } from '../../api/till/cart';
-import type { CartAction } from '../../api/till/changeCart';
 import { dayOf, sameTimeOn } from '../../api/value/day';
 import { useBooks } from '../books/books';
 import { useFormat, useSettings, useToday } from '../books/business';
-import { Choices } from '../ui/Choices';
-import { DayField } from '../date/dates';
-import { Field, Labelled } from '../form/Field';
-import { Cells, Panel } from '../ui/Layout';
-import { NumberField } from '../form/NumberField';
-import { Toggle } from '../ui/Toggle';
-import { CustomerPicker } from '../customer/CustomerPicker';
-import { METHOD_LABELS } from '../sale/labels';
+import { CalendarSheet } from '../date/CalendarSheet';
+import { useProfitShown } from '../sale/useProfitShown';
+import { Key } from '../ui/Key';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { KeyStrip } from './KeyStrip';
+import { TILL_SCALE } from './layout';
 
-const METHODS = PAYMENT_METHODS.map(value => ({ value, label: METHOD_LABELS[value] }));
+export type OptionSheet = 'customer' | 'discount' | 'note';
 
-// The cart without its lines, spread into props, so that ringing up an item redraws none of this.
-interface Props extends Omit<Cart, 'id' | 'lines'> {
-  /** Set when the discount is more than the subtotal. */
-  discountProblem: string | undefined;
-  dispatch: Dispatch<CartAction>;
+interface KeyProps {
+  /** Shown until it has a value. */
+  word: string;
+  value?: string | null;
+  name: string;
+  onPress: () => void;
 }
 
+function OptionKey({ word, value, name, onPress }: KeyProps) {
+  return (
+    <Key
+      label={name}
+      shape="small"
+      selected={value ? true : undefined}
+      onPress={onPress}
+      style={styles.key}
+    >
+      <Text
+        variant="label"
+        color={value ? 'onTint' : 'ink'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={TILL_SCALE}
+      >
+        {value || word}
+      </Text>
+    </Key>
+  );
+}
+
+// Plain values, so that ringing up an item redraws none of this.
+interface Props extends Pick<Cart, 'discount' | 'discountRate' | 'soldAt' | 'taxed' | 'note'> {
+  customerName: string | null;
+  /** False in a shop that charges none. */
+  hasTax: boolean;
+  onEdit: (changes: Partial<Cart>) => void;
+  onOpen: (sheet: OptionSheet) => void;
+}
+
+/** Customer, discount, date, tax and note, each showing its value once it is set. */
 export const SaleOptions = memo(function SaleOptions({
-  discountProblem,
-  dispatch,
+  customerName,
+  hasTax,
+  onEdit,
+  onOpen,
   ...cart
 }: Props) {
   const { now } = useBooks();
-  const { taxRate, pricesIncludeTax } = useSettings();
+  const settings = useSettings();
   const format = useFormat();
   const today = useToday();
-  const edit = (changes: Partial<Cart>) => dispatch({ type: 'edit', changes });
-  const problemWith = (field: 'discount' | 'note') =>
-    saleSchema.shape[field].safeParse(cart[field]).error?.issues[0].message;
+  const profit = useProfitShown();
+  const [dating, setDating] = useState(false);
+
+  const customer = customerName === null ? null : customerLabel(customerName);
+  const off = cart.discountRate ?? cart.discount;
+  const write = cart.discountRate === null ? format.money : format.rate;
+  const discount = off === null ? null : typeof off === 'number' ? `${write(off)} off` : off.text;
+  const day = cart.soldAt === null ? today : dayOf(cart.soldAt);
+  const date =
+    day === today
+      ? null
+      : format.day(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full');
+  const noTax = cart.taxed ? null : `No ${taxLabel(settings, 'midSentence')}`;
   return (
-    <Panel>
-      <Labelled label="Payment">
-        <Choices
-          label="Payment"
-          choices={METHODS}
-          value={cart.paymentMethod}
-          onChange={paymentMethod => edit({ paymentMethod })}
+    <>
+      <KeyStrip label="Sale options">
+        <OptionKey
+          word="Customer"
+          value={customer}
+          name={customer ? `Customer ${customer}` : 'Choose customer'}
+          onPress={() => onOpen('customer')}
         />
-      </Labelled>
-      <CustomerPicker
-        value={cart.customerId}
-        onChange={customerId => edit({ customerId })}
-        canAdd
-      />
-      <Cells min={120}>
-        <NumberField
-          label="Discount"
-          kind="money"
-          value={cart.discount}
-          onChange={discount => edit({ discount })}
-          error={problemWith('discount') ?? discountProblem}
+        <OptionKey
+          word="Discount"
+          value={discount}
+          name={discount ? `Discount, ${discount}` : 'Discount'}
+          onPress={() => onOpen('discount')}
         />
-        <DayField
-          label="Date"
-          value={cart.soldAt === null ? today : dayOf(cart.soldAt)}
+        <OptionKey
+          word="Today"
+          value={date}
+          name={`Date ${date ?? 'Today'}`}
+          onPress={() => setDating(true)}
+        />
+        {hasTax && (
+          <OptionKey
+            word={taxLabel(settings)}
+            value={noTax}
+            name={noTax ?? `${taxLabel(settings)} charged`}
+            onPress={() => onEdit({ taxed: !cart.taxed })}
+          />
+        )}
+        <OptionKey
+          word="Note"
+          value={cart.note.trim()}
+          name={cart.note.trim() ? `Note, ${cart.note}` : 'Note'}
+          onPress={() => onOpen('note')}
+        />
+        <Key
+          label={profit.shown ? 'Hide profit' : 'Show profit'}
+          icon={profit.shown ? 'eye-outline' : 'eye-off-outline'}
+          shape="icon"
+          onPress={profit.toggle}
+        />
+      </KeyStrip>
+      {dating && (
+        <CalendarSheet
+          mode="single"
+          value={{ from: day, to: day }}
           latest={today}
-          onChange={day => edit({ soldAt: day === today ? null : sameTimeOn(day, now()) })}
-        />
-      </Cells>
-      {taxRate > 0 && (
-        <Toggle
-          label="Charge tax"
-          hint={`${format.rate(taxRate)}, ${pricesIncludeTax ? 'included in prices' : 'added to prices'}`}
-          value={cart.taxed}
-          onChange={taxed => edit({ taxed })}
+          onPick={({ from }) =>
+            from !== day && onEdit({ soldAt: from === today ? null : sameTimeOn(from, now()) })
+          }
+          onClose={() => setDating(false)}
         />
       )}
-      <Toggle
-        label="Paid"
-        hint="Turn off if they will pay later."
-        value={cart.paid}
-        onChange={paid => edit({ paid })}
-      />
-      <Field
-        label="Note on invoice"
-        value={cart.note}
-        onChangeText={note => edit({ note })}
-        error={problemWith('note')}
-      />
-    </Panel>
+    </>
   );
+});
+
+const styles = StyleSheet.create({
+  key: { flexGrow: 1, maxWidth: 132, paddingHorizontal: space.xs },
 });

@@ -1,47 +1,118 @@
-import { useState, type ReactElement, type Ref } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { createContext, useContext, useState, type ReactElement, type Ref } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { Item } from '../../api/item/item';
-import type { Money, Quantity } from '../../api/value/units';
-import { useFormat } from '../books/business';
-import { Figure } from '../ui/Figure';
-import { Display } from '../ui/Layout';
+import type { NewLine } from '../../api/till/changeCart';
+import { lineOfLabel, readScaleLabel, setScaleLabels } from '../../api/till/scaleLabel';
+import type { LabelKind, ScaleLabel } from '../../api/till/scaleLabel';
+import type { Money } from '../../api/value/units';
+import { useBooks } from '../books/books';
+import { useFormat, useSettings } from '../books/business';
 import type { Listener } from '../form/scannerFocus';
-import { Text } from '../ui/Text';
-import { Toolbar } from '../ui/Toolbar';
+import { useSave } from '../form/useSave';
 import { ItemFinder } from '../scanner/ItemFinder';
+import { Figure } from '../ui/Figure';
+import { Key } from '../ui/Key';
+import { Column, Display } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { InCart } from './ItemTile';
 
-interface Props {
-  term: string;
-  inCart: ReadonlyMap<number, Quantity>;
-  total: Money;
-  onTerm: (term: string) => void;
-  onAdd: (item: Item) => void;
-  ref: Ref<Listener>;
+export interface Finder {
+  scan: (code: string) => void;
 }
 
-/** New Sale's search and Scan. Each code that is found adds one unit, and nothing here saves. */
-export function SaleSearch({ inCart, total, onAdd, ...search }: Props): ReactElement {
+/** The cart's total, for the Scanner to show. */
+export const TotalSoFar = createContext<Money>(0);
+
+function Basket({ last }: { last: Item | undefined }) {
   const format = useFormat();
-  const [last, setLast] = useState<Item>();
-  const add = (item: Item) => {
-    onAdd(item);
-    setLast(item);
-    AccessibilityInfo.announceForAccessibility(`Added ${item.name}`);
-  };
-  const quantity = last && inCart.get(last.id);
-  const basket = (
+  const quantity = useContext(InCart).get(last?.id ?? 0);
+  const added = last && quantity && `${format.quantity(quantity, last.unit)} × ${last.name}`;
+  return (
     <Display gap="xs">
-      <Figure label="Total so far" amount={total} variant="hero" onDisplay />
-      <Text role="status" variant="heading" color={quantity ? 'glow' : 'glowMuted'}>
-        {quantity
-          ? `${format.quantity(quantity, last.unit)} × ${last.name}`
+      <Figure label="Total so far" amount={useContext(TotalSoFar)} variant="hero" onDisplay />
+      <Text role="status" variant="heading" color={added ? 'glow' : 'glowMuted'}>
+        {added
+          ? added + (last.openPrice ? '. Give its price after Done' : '')
           : 'Scan an item to add it'}
       </Text>
     </Display>
   );
+}
+
+/** Not a dialog, which the Scanner would cover and a Bluetooth scanner's Enter would answer. */
+function LabelQuestion(props: { label: ScaleLabel; onAnswer: (kind: LabelKind | null) => void }) {
+  const format = useFormat();
+  const { item, value } = props.label;
+  const [weight, price] = [format.quantity(value, item.unit), format.money(value)];
   return (
-    <Toolbar>
-      <ItemFinder {...search} onItem={add} basket={basket} />
-    </Toolbar>
+    <Notice tone="warning" text={`What does this scale label for ${item.name} say?`}>
+      <Key label={`Weight, ${weight}`} shape="small" onPress={() => props.onAnswer('weight')} />
+      <Key label={`Price, ${price}`} shape="small" onPress={() => props.onAnswer('price')} />
+      <Key label="Neither" shape="small" tone="quiet" onPress={() => props.onAnswer(null)} />
+    </Notice>
   );
 }
+
+interface Props {
+  term: string;
+  placeholder: string | undefined;
+  onTerm: (term: string) => void;
+  onItem: (item: Item, scanned: boolean) => void;
+  onLine: (line: NewLine) => void;
+  finder: Ref<Finder>;
+  ref: Ref<Listener>;
+}
+
+/** New Sale's search and Scan. Each code that is found adds to the cart, and nothing here saves. */
+export function SaleSearch({ onItem, onLine, ...search }: Props): ReactElement {
+  const books = useBooks();
+  const { scaleLabels } = useSettings();
+  const { save } = useSave();
+  const [last, setLast] = useState<Item>();
+  const [waiting, setWaiting] = useState<ScaleLabel[]>([]);
+  const added = (item: Item) => {
+    setLast(item);
+    AccessibilityInfo.announceForAccessibility(`Added ${item.name}`);
+  };
+  const addLabel = (label: ScaleLabel, kind: LabelKind) => {
+    onLine(lineOfLabel(label, kind));
+    added(label.item);
+  };
+  const onUnknown = async (code: string) => {
+    const label = await readScaleLabel(books, code);
+    if (label && scaleLabels) {
+      addLabel(label, scaleLabels);
+    } else if (label) {
+      setWaiting(all => [...all, label]);
+    }
+    return label !== null;
+  };
+  const answer = (kind: LabelKind | null) => {
+    setWaiting([]);
+    if (kind) {
+      waiting.forEach(label => addLabel(label, kind));
+      save(() => setScaleLabels(books, kind));
+    }
+  };
+  const question = waiting.length > 0 && <LabelQuestion label={waiting[0]} onAnswer={answer} />;
+  return (
+    <Column gap="sm" style={styles.search}>
+      <ItemFinder
+        {...search}
+        onItem={item => {
+          onItem(item, true);
+          added(item);
+        }}
+        onUnknown={onUnknown}
+        basket={question || <Basket last={last} />}
+      />
+      {question}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

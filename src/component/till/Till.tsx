@@ -1,143 +1,146 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import type { Item } from '../../api/item/item';
-import { cartTotals, EMPTY_CART, type Cart, type CartLine } from '../../api/till/cart';
-import { totalsProblem } from '../../api/sale/totals';
-import { orZero } from '../../api/value/entry';
-import type { Quantity } from '../../api/value/units';
-import { useSettings } from '../books/business';
-import { HeaderKey } from '../ui/HeaderKey';
-import { Key } from '../ui/Key';
-import { Column, Section } from '../ui/Layout';
-import type { Listener } from '../form/scannerFocus';
-import { useWide } from '../screen/pane';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Category } from '../../api/item/categories';
+import { cartTotals, hasGoods, isBlank, quantitiesIn, type Cart } from '../../api/till/cart';
+import { NO_FUNDS, planPayment, readFunds } from '../../api/till/checkout';
+import { discountProblem } from '../../api/till/discount';
+import { useRead } from '../books/books';
+import { useFormat, useSettings } from '../books/business';
+import { AboveKeyboard } from '../screen/keyboard';
 import { Screen } from '../screen/Screen';
+import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { useToast } from '../screen/toast';
-import { CART_WIDTH, CartList } from './CartList';
-import { CartTotals } from './CartTotals';
-import { AllItems, BestSellers } from './Catalogue';
-import { SaleSearch } from './SaleSearch';
-import { useCart } from './useCart';
+import { radius, space, themed } from '../ui/theme';
+import { CartList } from './CartList';
+import { Goods } from './Goods';
+import { HeaderKeys } from './HeaderKeys';
+import { InCart } from './ItemTile';
+import { CART_WIDTH, TILL_SCALE, useTillLayout } from './layout';
+import { LineSheet } from './LineSheet';
+import { SaleOptions } from './SaleOptions';
+import { TotalSoFar } from './SaleSearch';
+import { CartKey, PayKeys } from './TillKeys';
+import { TillSheets, type SheetName } from './TillSheets';
+import { RateRows, TotalsDisplay } from './TotalsDisplay';
 import { useCheckout } from './useCheckout';
-import { useTiles } from './useTiles';
-
-function quantitiesIn(lines: readonly CartLine[]): Map<number, Quantity> {
-  const quantities = new Map<number, Quantity>();
-  for (const { itemId, quantity } of lines) {
-    if (itemId !== null) {
-      quantities.set(itemId, (quantities.get(itemId) ?? 0) + orZero(quantity));
-    }
-  }
-  return quantities;
-}
+import { usePlanWords } from './usePlanWords';
+import { useTill } from './useTill';
 
 interface Props {
   initial: Cart;
-  best: Item[];
+  categories: readonly Category[];
   onSaved: (saleId: number) => void;
 }
 
-export function Till({ initial, best, onSaved }: Props): ReactElement {
-  const [cart, dispatch] = useCart(initial);
-  const [term, setTerm] = useState('');
-  const [browsing, setBrowsing] = useState(false);
-  // The item, sold by a unit such as kg, whose tile was just tapped.
-  const [toWeigh, setToWeigh] = useState<number>();
-  const { checkout, saving } = useCheckout(cart, onSaved);
-  const toast = useToast();
-  const wide = useWide();
-  const { columns, bestColumns, bestCount } = useTiles();
+export function Till({ initial, categories, onSaved }: Props): ReactElement {
+  const { cart, opened, editing, described, closeDetails, search, finder, actions } =
+    useTill(initial);
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const [wantsCart, setWantsCart] = useState(false);
+  const { wide, tight, dockHeight } = useTillLayout();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles();
   const settings = useSettings();
+  const format = useFormat();
+
+  const { lines, customerId, replaces, exchange } = cart;
   const totals = useMemo(() => cartTotals(cart, settings), [cart, settings]);
-  const inCart = useMemo(() => quantitiesIn(cart.lines), [cart.lines]);
-  const problem = totalsProblem(totals);
-  const searching = term.trim() !== '';
-  const hasOthers = best.length > bestCount;
-  const covered = !wide && best.length > 0 && (searching || browsing);
-  const newest = cart.lines.at(-1);
-
-  const search = useRef<Listener>(null);
-  const cartList = useRef<FlashListRef<CartLine>>(null);
-  const add = useCallback(
-    (item: Item) => {
-      dispatch({ type: 'add', item });
-      setBrowsing(false);
-      setToWeigh(undefined);
-    },
-    [dispatch],
+  const inCart = useMemo(() => quantitiesIn(lines), [lines]);
+  const hasFunds = customerId !== null || exchange !== null;
+  const read = useRead(
+    ['funds', customerId, replaces?.id, exchange],
+    books => readFunds(books, cart),
+    { enabled: hasFunds },
   );
-  const addTile = useCallback(
-    (item: Item) => {
-      add(item);
-      setTerm('');
-      search.current?.listen();
-      setToWeigh(item.unit ? item.id : undefined);
-    },
-    [add],
-  );
-  const onWeighing = useCallback(() => setToWeigh(undefined), []);
-  const weighing = newest?.itemId === toWeigh ? newest : undefined;
-  // New lines go on top, which has to be in view when the cart is next seen or typed in.
-  const toTop = covered || (wide && weighing !== undefined);
-  useEffect(() => {
-    if (toTop) {
-      cartList.current?.scrollToOffset({ offset: 0, animated: false });
-    }
-  }, [toTop]);
+  const funds = (hasFunds && read.data) || NO_FUNDS;
+  const plan = planPayment(cart, totals.total, funds);
+  const { method, outcome } = usePlanWords(cart, plan, funds);
+  const discount = discountProblem(cart, totals);
+  const problem =
+    funds.problem ??
+    (discount && `Discount: ${discount}`) ??
+    (plan.excess > 0 && `Payment: ${format.money(plan.excess)} more than the total`);
+  const hasTax = settings.taxRate > 0 || !cart.taxed || lines.some(line => line.taxRate);
 
-  const clear = () => {
-    dispatch({ type: 'edit', changes: EMPTY_CART });
-    toast('Sale cleared', {
-      label: 'Undo',
-      onPress: () => dispatch({ type: 'edit', changes: cart }),
-    });
-  };
-
-  const bestTiles = useMemo(
-    () => (
-      <BestSellers
-        items={best.slice(0, bestCount)}
-        columns={bestColumns}
-        inCart={inCart}
-        onAdd={addTile}
-      />
-    ),
-    [best, bestCount, bestColumns, inCart, addTile],
+  const { checkout, saving } = useCheckout(onSaved, actions.showFault);
+  const saveCart = useRef(() => {});
+  useLayoutEffect(() => {
+    saveCart.current = () => checkout(cart);
+  });
+  const keys = useMemo(
+    () => ({
+      onSave: () => saveCart.current(),
+      onPayment: () => setSheet('payment'),
+      onHeld: () => setSheet('held'),
+    }),
+    [],
   );
-  const lines = (
-    <CartList
-      ref={cartList}
-      cart={cart}
-      dispatch={dispatch}
-      discountProblem={problem?.field === 'discount' ? problem.message : undefined}
-      header={wide ? undefined : bestTiles}
-      weighing={weighing}
-      onWeighing={onWeighing}
+  const uncover = useCallback(() => setWantsCart(false), []);
+  // The next customer finds the tiles.
+  const [cartId, setCartId] = useState(cart.id);
+  if (cartId !== cart.id) {
+    setCartId(cart.id);
+    uncover();
+  }
+  const expanded = wantsCart && !wide;
+  const docked = !wide && !expanded;
+
+  const options = (
+    <SaleOptions
+      customerName={customerId === null ? null : funds.customerName}
+      discount={cart.discount}
+      discountRate={cart.discountRate}
+      soldAt={cart.soldAt}
+      taxed={cart.taxed}
+      note={cart.note}
+      hasTax={hasTax}
+      onEdit={actions.edit}
+      onOpen={setSheet}
     />
   );
-  // With few items, the best sellers are the whole catalogue.
-  const tabletHeader = wide && !searching && hasOthers && (
-    <Column gap="lg">
-      <Section title="Best sellers">{bestTiles}</Section>
-      <Text variant="heading" role="heading" aria-level={2}>
-        All items
-      </Text>
-    </Column>
+  const included = (replaces ?? settings).pricesIncludeTax === 1;
+  const footer = (
+    <>
+      {problem || outcome ? (
+        <Text
+          role="status"
+          variant="label"
+          color={problem ? 'danger' : 'warning'}
+          maxFontSizeMultiplier={TILL_SCALE}
+          numberOfLines={3}
+          style={[styles.outcome, problem ? styles.problem : null]}
+        >
+          {problem || outcome}
+        </Text>
+      ) : null}
+      <Column gap="sm" style={wide && plain.panes}>
+        <TotalsDisplay
+          totals={totals}
+          plan={plan}
+          exchange={exchange && funds.exchange}
+          tax={hasTax ? (included ? 'included' : 'added') : 'none'}
+          fill={wide}
+          compact={tight}
+        />
+        <Row style={[plain.keys, wide && plain.wideKeys]}>
+          {!wide && (
+            <CartKey
+              lines={lines.length}
+              expanded={expanded}
+              onPress={() => setWantsCart(!expanded)}
+            />
+          )}
+          <PayKeys
+            method={method}
+            saving={saving}
+            onPayment={keys.onPayment}
+            onSave={keys.onSave}
+          />
+        </Row>
+      </Column>
+    </>
   );
-  const catalogue =
-    best.length === 0 ? (
-      bestTiles
-    ) : (
-      <AllItems
-        term={term}
-        header={tabletHeader || undefined}
-        columns={columns}
-        inCart={inCart}
-        onAdd={addTile}
-      />
-    );
 
   return (
     <Screen
@@ -145,60 +148,80 @@ export function Till({ initial, best, onSaved }: Props): ReactElement {
       scroll={false}
       full={wide}
       actions={
-        <>
-          {newest && <HeaderKey label="Clear" icon="delete-sweep-outline" onPress={clear} />}
-          {!wide && hasOthers && (
-            <Key
-              label="All items"
-              icon="view-grid-outline"
-              shape="icon"
-              selected={browsing}
-              onPress={() => setBrowsing(!browsing)}
-            />
-          )}
-        </>
-      }
-      footer={
-        <CartTotals
-          totals={totals}
-          method={cart.paymentMethod}
-          dispatch={dispatch}
-          saving={saving}
-          onSave={checkout}
+        <HeaderKeys
+          hasGoods={hasGoods(cart)}
+          isBlank={isBlank(cart)}
+          onHold={actions.hold}
+          onHeld={keys.onHeld}
+          onClear={actions.clear}
         />
       }
+      footer={footer}
     >
-      <Column fill style={styles.panes}>
-        <Column fill>
-          <SaleSearch
-            ref={search}
-            inCart={inCart}
-            total={totals.total}
-            term={term}
-            onTerm={setTerm}
-            onAdd={add}
-          />
-          {wide ? (
-            catalogue
-          ) : (
-            // Each search and each scanned code covers the cart, which is slow to build again.
-            <Column fill>
-              <Column fill aria-hidden={covered} style={covered && styles.covered}>
-                {lines}
-              </Column>
-              {covered && <Column style={StyleSheet.absoluteFill}>{catalogue}</Column>}
-            </Column>
-          )}
-        </Column>
-        {wide && <Column style={styles.cart}>{lines}</Column>}
+      <Column fill style={wide && plain.panes}>
+        <InCart value={inCart}>
+          <TotalSoFar value={totals.total}>
+            <Goods
+              categories={categories}
+              fills={wide}
+              covered={expanded}
+              onUncover={uncover}
+              onItem={actions.addItem}
+              onLine={actions.addLine}
+              search={search}
+              finder={finder}
+            />
+          </TotalSoFar>
+        </InCart>
+        {/* It rides on the keyboard only for its own fields. A search's results need that room. */}
+        <AboveKeyboard
+          spare={docked && editing ? insets.bottom : Infinity}
+          style={wide ? plain.pane : [styles.dock, { flexBasis: dockHeight }]}
+        >
+          <CartList lines={lines} opened={opened} actions={actions} docked={docked}>
+            <RateRows rates={totals.rates} />
+          </CartList>
+          {(!tight || !docked) && options}
+        </AboveKeyboard>
       </Column>
+      {described && (
+        <LineSheet
+          line={described}
+          onDone={changes => actions.dispatch({ type: 'editLine', key: described.key, changes })}
+          onClose={closeDetails}
+        />
+      )}
+      <TillSheets
+        sheet={sheet}
+        cart={cart}
+        totals={totals}
+        plan={plan}
+        funds={funds}
+        onSheet={setSheet}
+        onEdit={actions.edit}
+        onPickUp={actions.pickUp}
+        onSaved={onSaved}
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const plain = StyleSheet.create({
   panes: { flexDirection: 'row' },
-  cart: { width: CART_WIDTH },
-  // In a browser, only `visibility` also keeps Tab out.
-  covered: { opacity: 0, ...Platform.select({ web: { visibility: 'hidden' } }) },
+  // The goods' own margin is the gap between the panes.
+  pane: { width: CART_WIDTH + space.lg, marginLeft: -space.lg },
+  keys: { alignItems: 'stretch' },
+  wideKeys: { width: CART_WIDTH - space.lg, marginLeft: space.sm },
 });
+
+const useStyles = themed(colors => ({
+  dock: { flexGrow: 1, paddingTop: space.xs, backgroundColor: colors.body },
+  outcome: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.warningTint,
+  },
+  problem: { backgroundColor: colors.dangerTint },
+}));

@@ -1,4 +1,5 @@
 import { useEffect, useReducer, useRef, type Dispatch } from 'react';
+import { logError } from '../../api/log/log';
 import type { Cart } from '../../api/till/cart';
 import { changeCart, type CartAction } from '../../api/till/changeCart';
 import { keepCart } from '../../api/till/openCart';
@@ -19,7 +20,9 @@ export function useCart(initial: Cart): [Cart, Dispatch<CartAction>] {
       while (state.stored !== state.latest) {
         state.stored = state.latest;
         // The cart is still on the screen, and Save reports a full disk.
-        await keepCart(books, state.stored).catch(() => {});
+        await keepCart(books, state.stored).catch(error =>
+          logError(books, 'Keeping the cart', error),
+        );
       }
       state.storing = false;
     };

@@ -1,11 +1,13 @@
 import type { Books } from '../../api/books';
 import { Refusal } from '../../api/refusal';
-import type { Cart } from '../../api/till/cart';
-import { Oversold, recordSale, type Shortage } from '../../api/sale/recordSale';
+import type { Cart, CartLine } from '../../api/till/cart';
+import { sellCart } from '../../api/till/checkout';
+import { Oversold, type Shortage } from '../../api/sale/recordSale';
 import type { Format } from '../../api/value/format';
 import { useAsk } from '../screen/ask';
 import { useFormat } from '../books/business';
 import { useSave } from '../form/useSave';
+import { lineLabel } from './lineLabel';
 
 const LISTED = 6;
 
@@ -23,36 +25,54 @@ function describe(shortages: readonly Shortage[], format: Format): string {
   ].join('\n');
 }
 
-/** The field at fault may be scrolled out of view, so the message says which it is. */
-function located({ field = '', message }: Refusal, cart: Cart): Refusal {
+const PLACES: Record<string, string> = {
+  discount: 'Discount',
+  discountRate: 'Discount',
+  note: 'Note',
+  parts: 'Payment',
+  amount: 'Payment',
+};
+
+function lineAtFault({ field = '' }: Refusal, cart: Cart): CartLine | undefined {
   const [name, index] = field.split('.');
-  const place = index
-    ? cart.lines[Number(index)].name
-    : { discount: 'Discount', note: 'Note' }[name];
-  return new Refusal(place ? `${place}: ${message}` : message);
+  return name === 'lines' && index ? cart.lines[Number(index)] : undefined;
 }
 
-/** Saves the cart, asking first if it sells more than is in stock. */
+/** The field at fault may be out of view, so the message says which it is. */
+function located(refusal: Refusal, cart: Cart): Refusal {
+  const line = lineAtFault(refusal, cart);
+  const place = line ? lineLabel(line) : PLACES[refusal.field?.split('.')[0] ?? ''];
+  return place ? new Refusal(`${place}: ${refusal.message}`) : refusal;
+}
+
+/** Saves a cart, asking first if it sells more than is in stock. */
 export function useCheckout(
-  cart: Cart,
   onSaved: (saleId: number) => void,
-): { checkout: () => void; saving: boolean } {
+  onFault?: (line: CartLine) => void,
+): { checkout: (cart: Cart) => void; saving: boolean } {
   const ask = useAsk();
   const format = useFormat();
   const { save, saving } = useSave();
 
-  const sell = async (books: Books, sellAnyway: boolean): Promise<void> => {
+  const sell = async (books: Books, cart: Cart, sellAnyway: boolean): Promise<void> => {
     try {
-      onSaved(await recordSale(books, cart, { sellAnyway }));
+      onSaved(await sellCart(books, cart, { sellAnyway }));
     } catch (error) {
+      if (error instanceof Refusal) {
+        const line = lineAtFault(error, cart);
+        if (line) {
+          onFault?.(line);
+        }
+        throw located(error, cart);
+      }
       if (!(error instanceof Oversold)) {
-        throw error instanceof Refusal ? located(error, cart) : error;
+        throw error;
       }
       const text = describe(error.shortages, format);
       if (await ask({ title: 'Not enough stock', text, answers: [{ label: 'Sell anyway' }] })) {
-        await sell(books, true);
+        await sell(books, cart, true);
       }
     }
   };
-  return { checkout: () => save(books => sell(books, false)), saving };
+  return { checkout: cart => save(books => sell(books, cart, false)), saving };
 }

@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import type { Totals } from '../../api/sale/totals';
+import {
+  discountProblem,
+  isPercentage,
+  readDiscount,
+  type Discount,
+} from '../../api/till/discount';
+import { HUNDRED_PERCENT } from '../../api/value/units';
+import { useFormat } from '../books/business';
+import { Field } from '../form/Field';
+import { useNumberInput } from '../form/NumberField';
+import { Choices } from '../ui/Choices';
+import { FigureRow } from '../ui/Figure';
+import { Key } from '../ui/Key';
+import { Display, Panel } from '../ui/Layout';
+import { DoneSheet } from './DoneSheet';
+
+const USUAL = [5, 10, 15, 20].map(percent => (percent * HUNDRED_PERCENT) / 100);
+
+interface Props {
+  cart: Discount;
+  totals: Totals;
+  onEdit: (discount: Discount) => void;
+  onClose: () => void;
+}
+
+export function DiscountSheet({ cart, totals, onEdit, onClose }: Props): ReactElement {
+  const format = useFormat();
+  const [asRate, setAsRate] = useState(cart.discountRate !== null);
+  const { input, readAs } = useNumberInput({
+    kind: asRate ? 'rate' : 'money',
+    value: asRate ? cart.discountRate : cart.discount,
+    onChange: entry =>
+      onEdit(
+        asRate ? { discount: null, discountRate: entry } : { discount: entry, discountRate: null },
+      ),
+  });
+  const reread = (text: string, rate: boolean) => {
+    setAsRate(rate);
+    onEdit(readDiscount(text, rate, format.decimals, format.locale.marks));
+  };
+  const finish = (discountRate: number | null) => {
+    onEdit({ discount: null, discountRate });
+    onClose();
+  };
+  const problem = discountProblem(cart, totals);
+  return (
+    <DoneSheet title="Discount" onClose={onClose}>
+      <Panel>
+        <Choices
+          label="Kind of discount"
+          choices={[
+            { value: 'amount', label: 'Amount' },
+            { value: 'rate', label: 'Percentage' },
+          ]}
+          value={asRate ? 'rate' : 'amount'}
+          onChange={kind => reread(input.value, kind === 'rate')}
+        />
+        <Field
+          {...input}
+          label="Discount"
+          placeholder="0"
+          suffix={asRate ? '%' : format.currency}
+          autoFocus
+          onChangeText={text =>
+            isPercentage(text) ? reread(text, true) : input.onChangeText(text)
+          }
+          onSubmitEditing={problem ? undefined : onClose}
+          hint={readAs}
+          error={problem}
+        />
+        <Choices
+          label="Usual discounts"
+          choices={USUAL.map(rate => ({ value: rate, label: format.rate(rate) }))}
+          value={typeof cart.discountRate === 'number' ? cart.discountRate : null}
+          onChange={finish}
+        />
+      </Panel>
+      <Display>
+        <FigureRow label="New total" amount={totals.total} variant="title" onDisplay />
+      </Display>
+      {(cart.discount ?? cart.discountRate) !== null && (
+        <Key label="No discount" tone="danger" onPress={() => finish(null)} />
+      )}
+    </DoneSheet>
+  );
+}

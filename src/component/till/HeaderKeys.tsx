@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { countHeldCarts } from '../../api/till/heldCarts';
+import { useRead } from '../books/books';
+import { HeaderKey } from '../ui/HeaderKey';
+import { Key } from '../ui/Key';
+import { Row } from '../ui/Layout';
+
+/** A narrower header has room for two keys beside its title. */
+const THREE_KEYS = 375;
+
+interface Props {
+  hasGoods: boolean;
+  isBlank: boolean;
+  onHold: () => void;
+  onHeld: () => void;
+  onClear: () => void;
+}
+
+export const HeaderKeys = memo(function HeaderKeys({
+  hasGoods,
+  isBlank,
+  onHold,
+  onHeld,
+  onClear,
+}: Props) {
+  const held = useRead(['heldCount'], countHeldCarts).data ?? 0;
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <Row gap="xs">
+      {held > 0 && (!hasGoods || width / fontScale >= THREE_KEYS) && (
+        <HeaderKey label={`${held} held`} icon="tray-full" onPress={onHeld} />
+      )}
+      {hasGoods && <HeaderKey label="Hold" icon="pause" onPress={onHold} />}
+      {!isBlank && <Key label="Clear" icon="delete-sweep-outline" shape="icon" onPress={onClear} />}
+    </Row>
+  );
+});

@@ -1,0 +1,158 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { planPayment, readFunds, NO_FUNDS } from '../../api/till/checkout';
+import { deleteHeldCart, listHeldCarts, type HeldCart } from '../../api/till/heldCarts';
+import { dayOf } from '../../api/value/day';
+import { useRead } from '../books/books';
+import { useFormat, useToday } from '../books/business';
+import { useSave } from '../form/useSave';
+import { useAsk } from '../screen/ask';
+import { PagedList } from '../screen/PagedList';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
+import { Badge } from '../ui/Badge';
+import { EmptyState } from '../ui/EmptyState';
+import { Key } from '../ui/Key';
+import { Column, Panel, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { lineLabel } from './lineLabel';
+import { useCheckout } from './useCheckout';
+import { usePlanWords } from './usePlanWords';
+
+const TITLE = 'Held carts';
+const NAMED_LINES = 8;
+
+interface Props {
+  onPickUp: (id: number) => void;
+  onSaved: (saleId: number) => void;
+  onClose: () => void;
+}
+
+/** Sells a quote as it stands, and says beforehand how it will be paid. */
+function SellKey({ held, onSaved }: { held: HeldCart } & Pick<Props, 'onSaved'>) {
+  const { cart, totals } = held;
+  const funds =
+    useRead(['heldFunds', cart.customerId], books => readFunds(books, cart)).data ?? NO_FUNDS;
+  const plain = { ...cart, quote: null };
+  const { method, outcome } = usePlanWords(plain, planPayment(cart, totals.total, funds), funds);
+  const { checkout, saving } = useCheckout(onSaved);
+  return (
+    <Column gap="xs">
+      <Key
+        label="Make it a sale"
+        name={`Make ${held.quoteNumber} a sale`}
+        icon="check"
+        busy={saving}
+        onPress={() => checkout(cart)}
+      />
+      <Text variant="caption" color="muted" align="center">
+        {outcome || `Paid now: ${method}`}
+      </Text>
+    </Column>
+  );
+}
+
+function HeldRow({ held, onPickUp, onSaved }: { held: HeldCart } & Props) {
+  const format = useFormat();
+  const today = useToday();
+  const ask = useAsk();
+  const { save } = useSave();
+  const { navigate } = useNavigation();
+  const { id, cart, heldAt, quoteNumber, validUntil } = held;
+  const day = dayOf(heldAt);
+  const when = day === today ? format.time(heldAt) : format.day(day);
+  const title = [quoteNumber, held.customerName].filter(Boolean).join(' · ') || `Held ${when}`;
+  const goods = cart.lines.slice(0, NAMED_LINES).map(lineLabel).join(', ');
+  const kind = cart.replaces ? `Replaces ${cart.replaces.number}` : cart.exchange && 'Exchange';
+  const remove = async () => {
+    const text = 'Nothing was sold, so no figure changes.';
+    if (
+      await ask({
+        title: `Delete ${quoteNumber ?? 'this cart'}?`,
+        text,
+        answers: [{ label: 'Delete', tone: 'danger' }],
+      })
+    ) {
+      await save(books => deleteHeldCart(books, id));
+    }
+  };
+  const expired = validUntil !== null && validUntil < today;
+  return (
+    <Panel gap="sm" style={styles.held}>
+      <Row wrap>
+        <Text variant="strong" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="strong">{format.money(held.totals.total)}</Text>
+      </Row>
+      <Text variant="caption" color="muted" numberOfLines={2}>
+        {[held.customerName && !quoteNumber && when, kind, cart.note, goods]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+      {validUntil && (
+        <Row wrap>
+          <Badge
+            label={`${expired ? 'Expired' : 'Valid until'} ${format.day(validUntil)}`}
+            tone={expired ? 'warning' : 'good'}
+          />
+        </Row>
+      )}
+      <Row wrap>
+        <Key
+          label="Pick up"
+          name={`Pick up ${title}`}
+          shape="small"
+          onPress={() => onPickUp(id)}
+          style={styles.key}
+        />
+        {!kind && (
+          <Key
+            label={quoteNumber ? 'Open quote' : 'Share as quote'}
+            name={`${quoteNumber ? 'Open quote' : 'Share as quote'}, ${title}`}
+            shape="small"
+            onPress={() => navigate('Quote', { id })}
+            style={styles.key}
+          />
+        )}
+        <Key
+          label={`Delete ${title}`}
+          icon="trash-can-outline"
+          shape="icon"
+          tone="danger"
+          onPress={remove}
+        />
+      </Row>
+      {quoteNumber && <SellKey held={held} onSaved={onSaved} />}
+    </Panel>
+  );
+}
+
+export function HeldSheet(props: Props): ReactElement {
+  return (
+    <Sheet label={TITLE} onClose={props.onClose}>
+      <Screen title={TITLE} scroll={false}>
+        <PagedList<HeldCart, never>
+          queryKey={['heldCarts']}
+          read={async books => ({ rows: await listHeldCarts(books), next: null })}
+          row={held => <HeldRow {...props} held={held} />}
+          empty={
+            <EmptyState
+              icon="pause"
+              title="Nothing is held"
+              text="Tap Hold to put a sale aside while you serve someone else."
+            />
+          }
+        />
+      </Screen>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  held: { marginBottom: space.sm, padding: space.md },
+  title: { flexGrow: 1, flexShrink: 1 },
+  key: { flexGrow: 1 },
+});

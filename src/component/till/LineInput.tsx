@@ -1,0 +1,76 @@
+import { useRef, type ReactElement } from 'react';
+import { TextInput } from 'react-native';
+import type { Entry } from '../../api/value/entry';
+import type { InputRef } from '../form/Field';
+import type { useNumberInput } from '../form/NumberField';
+import { fonts, radius, TARGET, themed } from '../ui/theme';
+import { TILL_SCALE } from './layout';
+import { useStrayScan } from './useStrayScan';
+
+interface Props {
+  label: string;
+  input: ReturnType<typeof useNumberInput>['input'];
+  value: Entry;
+  autoFocus: boolean;
+  /** Gets a code that was scanned into it, and the value to put back. */
+  onScan: (code: string, before: Entry) => void;
+  onEnter: () => void;
+  onEditing: (editing: boolean) => void;
+}
+
+/** A bare input, since a cart line has no room to draw a label. */
+export function LineInput({
+  label,
+  input,
+  value,
+  autoFocus,
+  onScan,
+  onEnter,
+  onEditing,
+}: Props): ReactElement {
+  const field = useRef<InputRef>(null);
+  const stray = useStrayScan({ text: input.value, value, onScan });
+  return (
+    <TextInput
+      {...input}
+      ref={field}
+      aria-label={label}
+      autoFocus={autoFocus}
+      onChangeText={text => {
+        stray.typed(text);
+        input.onChangeText(text);
+      }}
+      onSubmitEditing={() => {
+        stray.enter();
+        // At once, since a scanner may already be typing its next code.
+        field.current?.blur();
+        onEnter();
+      }}
+      onFocus={() => onEditing(true)}
+      onBlur={() => {
+        stray.forget();
+        input.onBlur();
+        onEditing(false);
+      }}
+      maxFontSizeMultiplier={input.value.length > 6 ? 1 : TILL_SCALE}
+      style={useStyles().input}
+    />
+  );
+}
+
+const useStyles = themed(colors => ({
+  input: {
+    flex: 1,
+    minWidth: TARGET,
+    minHeight: TARGET,
+    paddingHorizontal: 2,
+    borderWidth: 1,
+    borderRadius: radius.sm,
+    borderColor: colors.outline,
+    color: colors.ink,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    fontVariant: ['tabular-nums'],
+    textAlign: 'center',
+  },
+}));

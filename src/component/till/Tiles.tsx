@@ -1,0 +1,135 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { NameCursor } from '../../api/database/fragments';
+import { listTiles, withoutRepeats } from '../../api/till/tiles';
+import type { Shelf, Tile, TilePage } from '../../api/till/tiles';
+import { MAX_NAME } from '../../api/value/rules';
+import { useBooks } from '../books/books';
+import { Key } from '../ui/Key';
+import { Cells, Column } from '../ui/Layout';
+import { ReadFailed } from '../ui/Loaded';
+import { Text } from '../ui/Text';
+import { space } from '../ui/theme';
+import { ItemTile } from './ItemTile';
+import { TileGrid } from './TileGrid';
+
+interface Props {
+  colours: ReadonlyMap<number | null, number>;
+  onTile: (tile: Tile) => void;
+  /** Asks for an amount to sell under this name. */
+  onCustom: (name: string) => void;
+}
+
+function NotFound({
+  term,
+  near,
+  onCustom,
+}: { term: string; near: boolean } & Pick<Props, 'onCustom'>) {
+  const { navigate } = useNavigation();
+  const name = term.trim().slice(0, MAX_NAME);
+  return (
+    <Column gap="sm" style={styles.words}>
+      <Text role="status" color="muted" numberOfLines={2}>
+        No items match “{name}”.
+      </Text>
+      <Cells min={130}>
+        <Key label="Sell it once" icon="cash-plus" shape="small" onPress={() => onCustom(name)} />
+        <Key
+          label="Add item"
+          icon="plus"
+          shape="small"
+          onPress={() => navigate('ItemEdit', { name })}
+        />
+      </Cells>
+      {near && <Text variant="label">Did you mean</Text>}
+    </Column>
+  );
+}
+
+function NothingYet() {
+  const { navigate } = useNavigation();
+  return (
+    <Column gap="sm" style={styles.words}>
+      <Text color="muted">Nothing to sell yet. Add an item, and it appears here as a key.</Text>
+      <Key label="Add item" icon="plus" onPress={() => navigate('ItemEdit')} />
+    </Column>
+  );
+}
+
+type Loaded = TilePage & { shelf: Shelf };
+
+const Grid = memo(function Grid({
+  pages,
+  onNearEnd,
+  colours,
+  onTile,
+  onCustom,
+}: Props & { pages: Loaded[]; onNearEnd: (() => void) | undefined }) {
+  const [{ shelf, near }] = pages;
+  const tiles = useMemo(() => withoutRepeats(pages.flatMap(page => page.rows)), [pages]);
+  const searching = shelf.term.trim() !== '';
+  // Custom amount has the first place on every shelf.
+  const offset = searching ? 0 : 1;
+  const custom = useMemo(
+    () => (
+      <Key
+        label="Custom amount"
+        icon="dialpad"
+        shape="stacked"
+        onPress={() => onCustom('')}
+        style={styles.custom}
+      />
+    ),
+    [onCustom],
+  );
+  const cell = (index: number) => {
+    const tile = tiles[index - offset];
+    return tile ? (
+      <ItemTile tile={tile} colour={colours.get(tile.item.categoryId)} onPress={onTile} />
+    ) : (
+      custom
+    );
+  };
+  return (
+    <TileGrid
+      count={tiles.length + offset}
+      cell={cell}
+      shelf={`${shelf.categoryId} ${shelf.term}`}
+      onNearEnd={onNearEnd}
+      header={near && <NotFound term={shelf.term} near={tiles.length > 0} onCustom={onCustom} />}
+      footer={!searching && tiles.length === 0 && <NothingYet />}
+    />
+  );
+});
+
+/** A shelf's tiles. While the next shelf is read, the last stays as it is and is not drawn again. */
+export function Tiles({ shelf, ...grid }: Props & { shelf: Shelf }): ReactElement | null {
+  const books = useBooks();
+  const { data, isError, refetch, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['tiles', shelf],
+    queryFn: async ({ pageParam }) => ({ ...(await listTiles(books, shelf, pageParam)), shelf }),
+    initialPageParam: null as NameCursor | null,
+    getNextPageParam: page => page.next,
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+    // Comparing fifty items field by field takes longer than drawing a screenful of them.
+    structuralSharing: false,
+  });
+  const next = data?.pages.at(-1)?.next;
+  const onNearEnd = useCallback(() => {
+    if (next) {
+      fetchNextPage({ cancelRefetch: false });
+    }
+  }, [next, fetchNextPage]);
+  if (isError) {
+    return <ReadFailed retry={refetch} />;
+  }
+  return data ? <Grid {...grid} pages={data.pages} onNearEnd={onNearEnd} /> : null;
+}
+
+const styles = StyleSheet.create({
+  words: { paddingBottom: space.sm },
+  custom: { flex: 1, gap: 0 },
+});

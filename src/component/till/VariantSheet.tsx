@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Item } from '../../api/item/item';
+import { listVariants } from '../../api/item/variants';
+import { tileOf, type Tile } from '../../api/till/tiles';
+import { useRead } from '../books/books';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
+import { Loaded } from '../ui/Loaded';
+import { space } from '../ui/theme';
+import { ItemTile } from './ItemTile';
+import { useTillLayout } from './layout';
+
+interface Props {
+  product: Tile;
+  colours: ReadonlyMap<number | null, number>;
+  onChoose: (item: Item) => void;
+  onClose: () => void;
+}
+
+/** A product's sizes or colours, in the owner's order, with what is left of each. */
+export function VariantSheet({ product, colours, onChoose, onClose }: Props): ReactElement {
+  const query = useRead(['tillVariants', product.productId], books =>
+    listVariants(books, product.productId!),
+  );
+  const { tileHeight } = useTillLayout();
+  const { fontScale } = useWindowDimensions();
+  const choose = ({ item }: Tile) => {
+    onClose();
+    onChoose(item);
+  };
+  const grid = (items: Item[]) => {
+    const longest = Math.max(...items.map(item => item.variant.length)) * fontScale;
+    const width = longest > 32 ? '100%' : longest > 10 || fontScale > 1.3 ? '50%' : '33.33%';
+    return (
+      <View style={styles.grid}>
+        {items.map(item => (
+          <View key={item.id} style={[styles.cell, { width, height: tileHeight }]}>
+            <ItemTile
+              tile={tileOf(item)}
+              title={item.variant || item.name}
+              colour={colours.get(item.categoryId)}
+              onPress={choose}
+            />
+          </View>
+        ))}
+      </View>
+    );
+  };
+  return (
+    <Sheet label={product.name} onClose={onClose}>
+      <Screen title={product.name}>
+        <Loaded query={query}>{grid}</Loaded>
+      </Screen>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: 1 - space.xs },
+  cell: { padding: space.xs - 1 },
+});

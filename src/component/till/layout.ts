@@ -1,0 +1,43 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '../screen/pane';
+import { COLUMN, space, TARGET } from '../ui/theme';
+
+/** Of the cart's pane on a tablet. */
+export const CART_WIDTH = 400;
+/** The most that text grows in the parts that are always in view, so that the goods keep room. */
+export const TILL_SCALE = 1.3;
+/** An open cart line: its name, and its fields. */
+const OPEN_LINE = 2 * TARGET + space.sm;
+
+const SMALLEST_TILE = { phone: 94, tablet: 124 };
+
+export interface TillLayout {
+  wide: boolean;
+  /** There is no height to pin the row of options, so it shows with the whole cart. */
+  tight: boolean;
+  /** The least that a phone keeps under its tiles, filled or not, so that no tile is ever covered. */
+  dockHeight: number;
+  columns: number;
+  tileHeight: number;
+}
+
+/** How New Sale fits the window and the size of text. */
+export function useTillLayout(): TillLayout {
+  const wide = useWide();
+  const { width, height, fontScale } = useWindowDimensions();
+  const room = (wide ? width - CART_WIDTH : Math.min(width, COLUMN)) - 2 * space.lg;
+  const smallest = SMALLEST_TILE[wide ? 'tablet' : 'phone'] * Math.min(fontScale, 1.7);
+  const { top, bottom } = useSafeAreaInsets();
+  const tall = (height - top - bottom) / Math.min(fontScale, TILL_SCALE);
+  const tight = tall < (wide ? 480 : 630);
+  const closedLines = tall >= 820 ? 1 : 0;
+  return {
+    wide,
+    tight,
+    dockHeight: OPEN_LINE + space.md + closedLines * TARGET + (tight ? 0 : TARGET + space.sm),
+    columns: Math.max(1, Math.floor(room / smallest)),
+    // Two lines of name, the price and what is left, inside the key's edges.
+    tileHeight: Math.ceil(4 * 18 * fontScale) + 19,
+  };
+}

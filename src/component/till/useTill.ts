@@ -1,0 +1,131 @@
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import type { Item } from '../../api/item/item';
+import type { Cart, CartLine } from '../../api/till/cart';
+import { askedFor, endsWithLine, type NewLine } from '../../api/till/changeCart';
+import { clearCart, holdCart, pickUpCart } from '../../api/till/heldCarts';
+import type { Listener } from '../form/scannerFocus';
+import { useSave } from '../form/useSave';
+import { useToast } from '../screen/toast';
+import type { LineActions, LineField } from './CartLineRow';
+import { lineLabel } from './lineLabel';
+import type { Finder } from './SaleSearch';
+import { useCart } from './useCart';
+
+/** Which line shows its fields. */
+export interface Opened {
+  key: number | 'newest' | null;
+  /** The field that takes the cursor, and how many times one has. */
+  asks: LineField | null;
+  asked: number;
+  /** Saving found something wrong with it. */
+  atFault: boolean;
+}
+
+function clearedText({ replaces, exchange, quote }: Cart): string {
+  if (replaces) {
+    return `${replaces.number} stays as it was`;
+  }
+  if (exchange) {
+    return 'Exchange cancelled';
+  }
+  return quote ? `${quote} is held again` : 'Sale cleared';
+}
+
+/** The cart, and all that can be done to it. `actions` keeps its identity as the cart changes. */
+export function useTill(initial: Cart) {
+  const [cart, dispatch] = useCart(initial);
+  const [opened, setOpened] = useState<Opened>({
+    key: 'newest',
+    asks: null,
+    asked: 0,
+    atFault: false,
+  });
+  const [editing, setEditing] = useState(false);
+  const [described, setDescribed] = useState<CartLine>();
+  const search = useRef<Listener>(null);
+  const finder = useRef<Finder>(null);
+  const toast = useToast();
+  const { save } = useSave();
+  const latest = useRef({ cart, save });
+  useLayoutEffect(() => {
+    latest.current = { cart, save };
+  });
+
+  const actions = useMemo(() => {
+    const open = (key: Opened['key'], asks: LineField | null = null, atFault = false) => {
+      setOpened(({ asked }) => ({ key, asks, atFault, asked: asks ? asked + 1 : asked }));
+      setEditing(asks !== null);
+    };
+    const listen = () => search.current?.listen();
+    const replace = (next: Cart) => {
+      dispatch({ type: 'replace', cart: next });
+      open('newest');
+    };
+    const clear = () =>
+      latest.current.save(async books => {
+        const old = latest.current.cart;
+        replace(await clearCart(books));
+        toast(clearedText(old), {
+          label: 'Undo',
+          onPress: () => dispatch({ type: 'restore', cart: old }),
+        });
+      });
+    const line: LineActions = {
+      dispatch,
+      listen,
+      setEditing,
+      describe: setDescribed,
+      scan: code => finder.current?.scan(code),
+      open({ key }) {
+        open(key);
+        listen();
+      },
+      remove(gone) {
+        if (endsWithLine(latest.current.cart)) {
+          clear();
+          return;
+        }
+        const index = latest.current.cart.lines.indexOf(gone);
+        dispatch({ type: 'remove', key: gone.key });
+        open(null);
+        toast(`${lineLabel(gone)} removed`, {
+          label: 'Undo',
+          onPress: () => {
+            dispatch({ type: 'putBack', line: gone, index });
+            open(index === latest.current.cart.lines.length ? 'newest' : null);
+          },
+        });
+      },
+    };
+    return {
+      ...line,
+      clear,
+      edit: (changes: Partial<Cart>) => dispatch({ type: 'edit', changes }),
+      showFault: ({ key }: CartLine) => open(key, null, true),
+      addItem(item: Item, scanned: boolean) {
+        const asks = askedFor(item, scanned);
+        dispatch({ type: 'add', item, scanned });
+        open('newest', asks);
+        if (!asks && !scanned) {
+          listen();
+        }
+      },
+      addLine(added: NewLine) {
+        dispatch({ type: 'addLine', line: added });
+        open('newest');
+      },
+      hold: () =>
+        latest.current.save(async books => {
+          replace(await holdCart(books, latest.current.cart));
+          toast('Sale held');
+        }),
+      pickUp: (id: number) =>
+        latest.current.save(async books =>
+          replace(await pickUpCart(books, id, latest.current.cart)),
+        ),
+    };
+  }, [dispatch, toast]);
+
+  const closeDetails = () => setDescribed(undefined);
+  return { cart, opened, editing, described, closeDetails, search, finder, actions };
+}
