@@ -1,3 +1,6 @@
 import type { CartLine } from '../../api/till/cart';
 
-export const lineLabel = (line: Pick<CartLine, 'name'>): string => line.name || 'Custom amount';
+/** As its receipt will name it. */
+export function lineLabel({ name, description }: Pick<CartLine, 'name' | 'description'>): string {
+  return name || description || 'Custom amount';
+}

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { Item } from '../../api/item/item';
 import type { Cart, CartLine } from '../../api/till/cart';
 import { askedFor, endsWithLine, type NewLine } from '../../api/till/changeCart';
@@ -21,6 +21,29 @@ export interface Opened {
   atFault: boolean;
 }
 
+interface TillActions extends LineActions {
+  edit: (changes: Partial<Cart>) => void;
+  addItem: (item: Item, scanned: boolean) => void;
+  addLine: (line: NewLine) => void;
+  showFault: (line: CartLine) => void;
+  clear: () => void;
+  hold: () => void;
+  pickUp: (heldId: number) => void;
+}
+
+interface TillState {
+  cart: Cart;
+  opened: Opened;
+  /** The cursor is in the open line. */
+  editing: boolean;
+  /** The line whose details are being changed. */
+  described: CartLine | undefined;
+  closeDetails: () => void;
+  search: RefObject<Listener | null>;
+  finder: RefObject<Finder | null>;
+  actions: TillActions;
+}
+
 function clearedText({ replaces, exchange, quote }: Cart): string {
   if (replaces) {
     return `${replaces.number} stays as it was`;
@@ -32,7 +55,7 @@ function clearedText({ replaces, exchange, quote }: Cart): string {
 }
 
 /** The cart, and all that can be done to it. `actions` keeps its identity as the cart changes. */
-export function useTill(initial: Cart) {
+export function useTill(initial: Cart): TillState {
   const [cart, dispatch] = useCart(initial);
   const [opened, setOpened] = useState<Opened>({
     key: 'newest',
