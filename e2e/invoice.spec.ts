@@ -1,3 +1,4 @@
+import { pngOf, sampleLogo } from '../test/samplePictures';
 import { expect, test, type App } from './app';
 import { printToPdf } from './pdf';
 
@@ -26,7 +27,7 @@ async function share(app: App) {
   return result;
 }
 
-const preview = (app: App) => app.page.getByTitle(/^Preview of invoice/).contentFrame();
+const preview = (app: App) => app.page.getByTitle(/^Preview of/).contentFrame();
 
 test.beforeEach(async ({ app }) => {
   await app.setUp();
@@ -48,8 +49,9 @@ test('check 10: two taps after a sale give a PDF with the address, customer and 
   await app.tap('Save', 'New Sale', 'Candle', 'Choose customer', 'Add customer');
   await app.fill({ Name: '<b>Tom & Co</b>' });
   await app.tap('Save customer');
+  await app.tap('Note');
   await app.fill({ 'Note on invoice': 'Gift wrapped' });
-  await app.tap('Save');
+  await app.tap('Done', 'Save');
 
   await app.tap('Create PDF invoice');
   const { html, fileName } = await share(app);
@@ -99,4 +101,36 @@ test('the fourth PDF of a month opens the Paywall, and is made after buying', as
   await expect(app.heading('Upgrade to Pro')).toBeVisible();
   await app.tap('Buy');
   expect((await share(app)).fileName).toBe('INV-0004');
+});
+
+test('a quote with a logo becomes an invoice with terms and a QR code, and then a statement', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.tap('Settings');
+  await app.choose('Add logo', 'logo.png', pngOf(40, 40, Buffer.from('no pixels')));
+  await expect(app.text('That picture is damaged')).toBeVisible();
+  await app.choose('Add logo', 'logo.png', sampleLogo(1500, 500));
+  await expect(app.button('Remove logo')).toBeVisible();
+  await app.fill({ 'Tax name': 'VAT', 'Days to pay': '14', 'Payment link': 'example.com/pay' });
+  await app.tap('Save', 'New Sale', 'Candle', 'Choose customer', 'Add customer');
+  await app.fill({ Name: 'Ana' });
+  await app.tap('Save customer', 'Hold', '1 held', /^Share as quote/);
+  const quote = await share(app);
+  expect(quote.fileName).toBe('Q-0001');
+  expect((await printToPdf(context, quote.html)).pages[0]).toMatch(/Ana.*Valid until.*\$5\.50/);
+  const logo = preview(app).locator('img');
+  await expect(logo).toHaveJSProperty('naturalWidth', 660);
+
+  await page.goto('/');
+  await app.tap('New Sale', '1 held', /^Pick up/, 'Payment Cash', 'Pay later', 'Save');
+  await app.tap('Create PDF invoice');
+  await expect(preview(app).getByRole('img', { name: 'QR code' })).toBeVisible();
+  const [invoice] = (await printToPdf(context, (await share(app)).html)).pages;
+  expect(invoice).toMatch(/Terms 14 days.*VAT \(10%\) \$0\.50.*https:\/\/example\.com\/pay/);
+
+  await page.goto('/statement/1');
+  const [statement] = (await printToPdf(context, (await share(app)).html)).pages;
+  expect(statement).toMatch(/Invoice INV-0001.*Balance due \$5\.50/);
 });

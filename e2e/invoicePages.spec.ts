@@ -92,3 +92,25 @@ test('on a narrow screen the page fits at full type size, and passes axe', async
   const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
   expect(violations).toEqual([]);
 });
+
+test('a right-to-left date reads day, month, year from the right, among English words', async ({
+  page,
+}) => {
+  for (const tag of ['ar-AE', 'he-IL']) {
+    const invoice = sampleInvoice({ payments: [100] });
+    await showInvoice(page, invoiceDocument(invoice, { tag, country: 'AE' }).html);
+    const dates = page.locator('dd, dt').filter({ hasText: '2026' });
+    const inOrder = await dates.evaluateAll(cells =>
+      cells.map(({ firstChild: text }) => {
+        const leftOf = (digits: string) => {
+          const range = document.createRange();
+          range.setStart(text!, text!.textContent!.indexOf(digits));
+          range.setEnd(text!, range.startOffset + digits.length);
+          return range.getBoundingClientRect().left;
+        };
+        return leftOf('10') - leftOf('2026') > 50;
+      }),
+    );
+    expect(inOrder, tag).toEqual([true, true]);
+  }
+});

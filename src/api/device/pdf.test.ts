@@ -1,5 +1,5 @@
 import { disk } from 'react-native-blob-util';
-import { generatePDF } from 'react-native-html-to-pdf';
+import { converter, generatePDF } from 'react-native-html-to-pdf';
 import { shareSheet } from 'react-native-share';
 import { pdf, PDF_TIMEOUT_MS } from './pdf';
 
@@ -9,6 +9,7 @@ const fileNames = () => disk.files().map(path => path.split('/').at(-1));
 beforeEach(() => {
   jest.useFakeTimers();
   disk.reset();
+  converter.reset();
   shareSheet.reset();
 });
 afterEach(() => jest.useRealTimers());
@@ -20,37 +21,41 @@ test('asks for a white sheet of the right size, with no margins of its own', asy
   );
 });
 
-test('jobs that overlap take turns, and each shares its own file under its own name', async () => {
-  const made = await Promise.all(['1', '2'].map(name => pdf.make(printable(name))));
-  await made[1].share();
-  await made[0].share();
-  expect(shareSheet.sent.map(({ name, bytes }) => [name, bytes.toString()])).toEqual([
-    ['2.pdf', '<p>2</p>'],
-    ['1.pdf', '<p>1</p>'],
-  ]);
-});
+test.each(['android', 'ios'])(
+  'on %s, jobs that overlap take turns, and each shares its own file',
+  async platform => {
+    converter.platform = platform;
+    const made = await Promise.all(['1', '2'].map(name => pdf.make(printable(name))));
+    await made[1].share();
+    await made[0].share();
+    expect(shareSheet.sent.map(({ name, bytes }) => [name, bytes.toString()])).toEqual([
+      ['2.pdf', '<p>2</p>'],
+      ['1.pdf', '<p>1</p>'],
+    ]);
+  },
+);
 
-test('a job that hangs times out, and the next one runs', async () => {
-  generatePDF.mockReturnValueOnce(new Promise(() => {}));
-  const stuck = pdf.make(printable('stuck')).catch(error => error.message);
+test.each([
+  ['android', 'noPage', 'timed out'],
+  ['android', 'noPages', 'Layout failed'],
+  ['android', 'noRoom', 'ENOSPC'],
+  ['ios', 'noPage', 'timed out'],
+  ['ios', 'noPages', 'no pages'],
+  ['ios', 'noRoom', 'ENOENT'],
+])('on %s, %s is a failure, and the next job runs', async (platform, fault, message) => {
+  Object.assign(converter, { platform, next: fault });
+  const failed = pdf.make(printable('failed')).catch(error => error.message);
   const next = pdf.make(printable('next'));
   await jest.advanceTimersByTimeAsync(PDF_TIMEOUT_MS);
-  expect(await stuck).toBe('The PDF took too long');
-  await next;
-  expect(fileNames()).toEqual(['next.pdf']);
-});
-
-test('success without a file is a failure', async () => {
-  generatePDF.mockResolvedValueOnce({ filePath: '/app/tmp/never-written.pdf' });
-  await expect(pdf.make(printable('INV-0001'))).rejects.toThrow('ENOENT');
+  expect(await failed).toContain(message);
+  await (await next).share();
+  expect(shareSheet.sent.map(({ bytes }) => bytes.toString())).toEqual(['<p>next</p>']);
+  expect(fileNames()).not.toContain('failed.pdf');
 });
 
 test('old PDFs and the remains of a failed one are cleared, and nothing else', async () => {
   await pdf.make(printable('old'));
-  generatePDF.mockImplementationOnce(async ({ fileName }) => {
-    disk.put(`/app/cache/${fileName}123.pdf`, '');
-    throw new Error('PDF_WRITE_FAILED');
-  });
+  converter.next = 'noRoom';
   await expect(pdf.make(printable('failed'))).rejects.toThrow();
   disk.put('/app/cache/other.pdf', 'not ours');
 

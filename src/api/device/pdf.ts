@@ -19,7 +19,7 @@ async function clearDrafts(): Promise<void> {
 
 function inTime<T>(work: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The PDF took too long')), PDF_TIMEOUT_MS);
+    const timer = setTimeout(() => reject(new Error('The PDF timed out')), PDF_TIMEOUT_MS);
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
@@ -28,7 +28,7 @@ async function convert({ html, name, paper }: Printable): Promise<MadePdf> {
   // Loaded late, because on iOS the module starts a web view of its own.
   const { generatePDF } = await import('react-native-html-to-pdf');
   await Promise.all([files.clearOld(), clearDrafts().catch(() => {})]);
-  const { filePath } = await inTime(
+  const { filePath, numberOfPages } = await inTime(
     generatePDF({
       html,
       ...paper,
@@ -40,7 +40,10 @@ async function convert({ html, name, paper }: Printable): Promise<MadePdf> {
       bgColor: '#FFFFFF',
     }),
   );
-  // iOS reports success even if it wrote nothing, in which case the move fails.
+  // iOS reports success even if it drew no page, or wrote nothing, in which case the move fails.
+  if (Number(numberOfPages) === 0) {
+    throw new Error('The PDF has no pages');
+  }
   const file = await moveToOutbox(filePath, `${name}.pdf`);
   return {
     file,

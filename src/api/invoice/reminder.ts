@@ -20,7 +20,7 @@ export async function sendReminder(books: Books, customerId: number): Promise<Se
       debts: await db
         .selectFrom('debt')
         .innerJoin('sale', 'sale.id', 'debt.saleId')
-        .select(['number', 'debt.day', 'dueDay', 'owed'])
+        .select(['number', 'debt.day', 'sale.dueDay', 'owed'])
         .where('debt.customerId', '=', customerId)
         .where(eb => eb('owed', '>', eb.lit(0)))
         .orderBy('debt.day')

@@ -56,18 +56,20 @@ function entryWords({ kind, number, method }: StatementEntry): string {
     : [KINDS[kind], document].filter(Boolean).join(' ');
 }
 
-function closingFact({ closing }: Statement, format: Format): Fact {
+/** The balance of an earlier period may have been paid since, so it does not ask for payment. */
+const isCurrent = (statement: AddressedStatement) => statement.range.to >= statement.today;
+const asksToPay = (statement: AddressedStatement) => statement.closing > 0 && isCurrent(statement);
+
+function closingFact(statement: AddressedStatement, format: Format): Fact {
+  const { closing, range } = statement;
+  const [now, then] = closing < 0 ? ['In credit', 'Credit'] : ['Balance due', 'Balance'];
   return {
-    label: closing < 0 ? 'In credit' : 'Balance due',
+    label: isCurrent(statement) ? now : `${then} on ${format.day(range.to)}`,
     value: format.money(Math.abs(closing)),
   };
 }
 
 const BROUGHT_FORWARD = 'Brought forward';
-
-/** The balance of an earlier period may have been paid since, so it does not ask for payment. */
-const asksToPay = (statement: AddressedStatement) =>
-  statement.closing > 0 && statement.range.to >= statement.today;
 
 export function statementDocument(statement: AddressedStatement, locale: Locale): Printable {
   const { customer, range, broughtForward, entries, parties, sender } = statement;

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Books } from '../books';
+import { today, type Books } from '../books';
 import type { Db } from '../database/tables';
+import { readDrawer } from '../payment/drawer';
 import { Refusal } from '../refusal';
 import type { Cart } from '../till/cart';
 import { resumeCart, storeCart } from '../till/openCart';
@@ -9,19 +10,22 @@ import { orZero, type Entry } from '../value/entry';
 import { mulDiv, sum } from '../value/exact';
 import { amountFor, MAX_AMOUNT, MAX_COST, MAX_TOTAL, MINOR_UNIT, ONE } from '../value/units';
 
-export const CURRENCY_LOCKED = 'Locked, because sales or expenses are recorded in it';
-
-export async function isCurrencyLocked({ db }: Pick<Books, 'db'>): Promise<boolean> {
-  const { locked } = await db
-    .selectNoFrom(
-      sql<number>`exists (select 1 from sale) or exists (select 1 from expense)
-        or exists (select 1 from payment) or exists (select 1 from cashUp)
-        or exists (select 1 from heldCart) or exists (select 1 from customer where openingBalance)`.as(
-        'locked',
-      ),
-    )
+/** Why the currency cannot be changed. Null if it can. */
+export async function currencyLock(books: Books): Promise<string | null> {
+  const any = (...tables: string[]) =>
+    sql<number>`${sql.raw(tables.map(rows => `exists (select 1 from ${rows})`).join(' or '))}`;
+  const { traded, other } = await books.db
+    .selectNoFrom([
+      any('sale', 'expense', 'repeatingExpense').as('traded'),
+      any('heldCart', 'payment', 'cashUp', 'cashMove', 'customerTotal where balance').as('other'),
+    ])
     .executeTakeFirstOrThrow();
-  return locked === 1;
+  if (traded) {
+    return 'Locked, because sales or expenses are recorded in it';
+  }
+  return other || (await readDrawer(books.db, today(books))).float !== 0
+    ? 'Locked, because held carts, debts or cash are recorded in it'
+    : null;
 }
 
 /** A stored amount is multiplied by `up` and divided by `down`. One of the two is 1. */
@@ -39,30 +43,36 @@ function misfit({ currency, down }: Scale, what: string, remedy: string): Refusa
   return new Refusal(`${what} ${problem}. ${remedy}`, 'currency');
 }
 
-// Literals, so that SQLite divides whole numbers however the driver binds a parameter.
+// Rounded. Literals, so that SQLite divides whole numbers however the driver binds a parameter.
 function scaled(column: string, { up, down }: Scale): RawBuilder<number> {
-  return sql`${sql.ref(column)} * ${sql.lit(up)} / ${sql.lit(down)}`;
+  const [amount, half] = [sql.ref(column), sql.lit(Math.floor(down / 2))];
+  return sql`((${amount} * ${sql.lit(up)} + sign(${amount}) * ${half}) / ${sql.lit(down)})`;
 }
 
-function unfit(column: string, scale: Scale, most = MAX_AMOUNT): RawBuilder<boolean> {
+function unfit(column: string, scale: Scale): RawBuilder<boolean> {
   return sql`(${sql.ref(column)} % ${sql.lit(scale.down)} <> 0
-    or ${scaled(column, scale)} > ${most})`;
+    or ${scaled(column, scale)} > ${MAX_AMOUNT})`;
 }
 
+/** A price must stay exact. A cost, which is often an average, is rounded to its four extra places. */
 async function rescaleItems(tx: Db, scale: Scale): Promise<void> {
   const item = await tx
     .selectFrom('item')
     .select(['name', 'archived'])
     .where('deleted', '=', 0)
     .where(
-      sql<boolean>`(${unfit('salePrice', scale)} or ${unfit('unitCost', scale, MAX_COST)}
+      sql<boolean>`(${unfit('salePrice', scale)} or ${scaled('unitCost', scale)} > ${MAX_COST}
         or abs(${scaled('worth', scale)}) > ${MAX_TOTAL})`,
     )
     .limit(1)
     .executeTakeFirst();
   if (item) {
     const name = item.archived ? `${item.name} (archived)` : item.name;
-    throw misfit(scale, `The price or cost of ${name}`, 'Change it first');
+    throw misfit(
+      scale,
+      `The price ${scale.down > 1 ? '' : 'or cost '}of ${name}`,
+      'Change it first',
+    );
   }
   const [unitCost, whole] = [scaled('unitCost', scale), ONE * MINOR_UNIT];
   await sql`update item set unitCost = ${unitCost}, typedCost = ${scaled('typedCost', scale)},
@@ -107,21 +117,33 @@ function rescaleCart(cart: Cart, scale: Scale): Cart {
         : line.unitCost,
   }));
   const amounts = lines.map(line => amountFor(orZero(line.quantity), orZero(line.unitPrice)));
-  if (sum(amounts) > MAX_TOTAL) {
+  if (sum(amounts) > MAX_TOTAL || cart.exchange) {
     throw refusal;
   }
   const parts = cart.parts.map(part => ({ ...part, amount: rescale(part.amount) }));
   return { ...cart, lines, parts, discount: rescale(cart.discount) };
 }
 
-/** Inside a write: makes every stored amount read the same in the new currency, 5.00 as 5. */
-export async function keepFaceValues(books: Books, from: string, to: string): Promise<void> {
-  if (await isCurrencyLocked(books)) {
-    throw new Refusal(CURRENCY_LOCKED, 'currency');
+/**
+ * Inside a write: makes every stored amount read the same in the new currency, 5.00 as 5. `receiving`
+ * says that a delivery is half entered.
+ */
+export async function keepFaceValues(
+  books: Books,
+  from: string,
+  to: string,
+  receiving: boolean,
+): Promise<void> {
+  const lock = await currencyLock(books);
+  if (lock) {
+    throw new Refusal(lock, 'currency');
   }
   const shift = currencyDecimals(to) - currencyDecimals(from);
   if (shift === 0) {
     return;
+  }
+  if (receiving) {
+    throw new Refusal(`The open delivery is in ${from}. Save or discard it first`, 'currency');
   }
   const scale = { currency: to, up: 10 ** Math.max(shift, 0), down: 10 ** Math.max(-shift, 0) };
   await rescaleItems(books.db, scale);

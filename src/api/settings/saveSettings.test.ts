@@ -1,4 +1,7 @@
+import fc from 'fast-check';
+import { recount } from '../../../test/kit/recount';
 import {
+  cost,
   dumpTables,
   failAtEachStatement,
   openEmptyBooks,
@@ -6,11 +9,18 @@ import {
   percent,
   qty,
 } from '../../../test/shop';
-import { updateItem } from '../item/saveItem';
+import { newRequestId } from '../books';
+import { BLANK_CUSTOMER, createCustomer } from '../customer/customers';
+import { deleteItem, updateItem } from '../item/saveItem';
+import { keepFloat, moveCash } from '../payment/drawer';
+import { takePayment } from '../payment/payments';
+import { Refusal } from '../refusal';
+import { addToDelivery } from '../stock/openDraft';
+import { holdCart } from '../till/heldCarts';
 import { getSale } from '../sale/findSales';
 import { voidSale } from '../sale/voidSale';
 import { keepCart, resumeCart } from '../till/openCart';
-import { isCurrencyLocked } from './currency';
+import { currencyLock } from './currency';
 import { settingsFields, updateSettings } from './saveSettings';
 import { getSettings, setUpBusiness } from '../business/settings';
 
@@ -37,6 +47,12 @@ test('every field is stored', async () => {
     invoicePrefix: 'INV/2026/',
     nextInvoiceNo: 7,
     invoiceFooter: 'Pay within 14 days',
+    taxName: 'VAT',
+    reclaimsTax: true,
+    termsDays: 0,
+    paymentLink: 'upi://pay?pa=shop@example',
+    yearStartMonth: 4,
+    scaleLabels: 'price',
     lowStockNotify: false,
   };
   await updateSettings(books, fields);
@@ -53,25 +69,40 @@ test.each([
   ['nextInvoiceNo', null, 'Enter a number'],
   ['nextInvoiceNo', 0, 'more than 0'],
   ['nextInvoiceNo', 1_000_000_000, 'at most 9 digits'],
+  ['taxName', 'x'.repeat(17), 'at most 16'],
+  ['termsDays', -1, 'negative'],
+  ['termsDays', 366, 'at most 365'],
+  ['paymentLink', 'pay me', 'Enter a link'],
+  ['paymentLink', 'https://', 'Enter a link'],
+  ['paymentLink', 'data:text/plain,pay', 'Enter a link'],
+  ['paymentLink', `example.com/${'x'.repeat(285)}`, 'at most 300'],
   ['invoiceFooter', 'x'.repeat(1001), 'at most 1000'],
 ])('a bad %s is refused at its field (%#)', async (field, value, message) => {
   await expectRefusal((await openShop()).books, { [field]: value }, field, message);
 });
 
-test('set-up can say that prices include tax', async () => {
-  const { books } = await openEmptyBooks();
-  await setUpBusiness(books, {
-    name: 'Stall',
-    currency: 'GBP',
-    taxRate: 0,
-    pricesIncludeTax: true,
+test('a payment link may be typed without its scheme, and terms may be blank again', async () => {
+  const { books } = await openShop({ termsDays: 30 });
+  await updateSettings(books, { paymentLink: ' example.com/pay ', termsDays: null });
+  expect(await getSettings(books)).toMatchObject({
+    paymentLink: 'https://example.com/pay',
+    termsDays: null,
   });
-  expect((await getSettings(books)).pricesIncludeTax).toBe(1);
+});
+
+test.each([
+  [20, 1],
+  [0, 0],
+])('set-up at %d%% with prices that include tax stores %d', async (rate, stored) => {
+  const { books } = await openEmptyBooks();
+  const business = { name: 'Stall', currency: 'GBP', pricesIncludeTax: true };
+  await setUpBusiness(books, { ...business, taxRate: percent(rate) });
+  expect((await getSettings(books)).pricesIncludeTax).toBe(stored);
 });
 
 test('a change of tax applies to new sales, and leaves earlier ones alone', async () => {
   const { books, addItem, sell } = await openShop();
-  const item = await addItem({ salePrice: 999, unitCost: 500 });
+  const item = await addItem({ salePrice: 999, unitCost: cost(500) });
   const earlier = await sell([[item, 1]]);
   await updateSettings(books, { taxRate: percent(20), pricesIncludeTax: true });
   expect(await sell([[item, 1]])).toMatchObject({ total: 999, tax: 167, profit: 332 });
@@ -93,11 +124,11 @@ describe('invoice numbers', () => {
     await expectRefusal(books, { nextInvoiceNo: 2 }, 'nextInvoiceNo', message);
   });
 
-  test('cannot start in a gap that would run into an issued one', async () => {
+  test.each(['inv-', 'INV/'])('cannot repeat INV-0001 under the prefix %s', async invoicePrefix => {
     const { books, sell } = await openSeller();
-    await updateSettings(books, { nextInvoiceNo: 500 });
     await sell();
-    await expectRefusal(books, { nextInvoiceNo: 1 }, 'nextInvoiceNo', 'INV-0500');
+    const message = `${invoicePrefix}0001 is already used. Start at 2`;
+    await expectRefusal(books, { invoicePrefix, nextInvoiceNo: 1 }, 'nextInvoiceNo', message);
   });
 
   test('can be put back after a slip, if nothing was sold meanwhile', async () => {
@@ -123,7 +154,8 @@ describe('invoice numbers', () => {
     const { books, sell } = await openSeller();
     await updateSettings(books, { invoicePrefix: 'INV-1' });
     expect((await sell()).number).toBe('INV-10001');
-    await expectRefusal(books, { invoicePrefix: 'INV-' }, 'invoicePrefix', 'Start at 10002');
+    const same = { invoicePrefix: 'INV-', nextInvoiceNo: 10_001 };
+    await expectRefusal(books, same, 'nextInvoiceNo', 'Start at 10002');
   });
 });
 
@@ -131,7 +163,7 @@ describe('the currency', () => {
   test('is locked by a sale, even a voided one', async () => {
     const { books, addItem, sell } = await openShop();
     const item = await addItem();
-    expect(await isCurrencyLocked(books)).toBe(false);
+    expect(await currencyLock(books)).toBeNull();
     await voidSale(books, (await sell([[item, 1]])).id);
     await expectRefusal(books, { currency: 'EUR' }, 'currency', 'Locked');
     await updateSettings(books, { currency: 'usd', name: 'Renamed' });
@@ -161,23 +193,22 @@ describe('the currency', () => {
     await keepCart(books, await cartOf([[candle, 2, 400]], { discount: 100 }));
     expect(await failAtEachStatement(() => updateSettings(books, { currency }))).toBeGreaterThan(3);
 
-    expect(await item(candle)).toMatchObject({ unitCost: 2 * one, salePrice: 5 * one });
+    expect(await item(candle)).toMatchObject({ unitCost: cost(2 * one), salePrice: 5 * one });
     expect(dumpTables()).toMatchObject({
       settings: [{ currency }],
-      stockMove: [{ unitCost: 2 * one }],
+      stockMove: [{ unitCost: cost(2 * one) }],
       stockTotal: [{ value: 20 * one }],
     });
     expect(await resumeCart(books)).toMatchObject({
       discount: one,
-      lines: [{ quantity: qty(2), unitPrice: 4 * one, unitCost: 2 * one }],
+      lines: [{ quantity: qty(2), unitPrice: 4 * one, unitCost: cost(2 * one) }],
     });
   });
 
   test.each([
     ['JPY', { salePrice: 550 }, 'Candle would lose decimals, as JPY has none'],
-    ['JPY', { unitCost: 1 }, 'Candle would lose decimals'],
     ['BHD', { salePrice: 10_000_000_000 }, 'Candle is too large for BHD'],
-    ['BHD', { unitCost: 100_000_000, quantity: qty(100) }, 'Candle is too large for BHD'],
+    ['BHD', { unitCost: cost(100_000_000), quantity: qty(100) }, 'Candle is too large for BHD'],
   ])('cannot change to %s with an item of %j', async (currency, fields, message) => {
     const { books, addItem } = await openShop();
     await addItem({ name: 'Soap' });
@@ -191,10 +222,77 @@ describe('the currency', () => {
     await expectRefusal(books, { currency: 'USD' }, 'currency', 'USD has only 2');
   });
 
-  test("cannot lose decimals in an item's history", async () => {
+  test('keeps a cost of 2.50 as 2.5 yen, since a cost is finer than its currency', async () => {
+    const { books, addItem, item } = await openShop();
+    const candle = await addItem({ unitCost: cost(250), quantity: qty(3) });
+    await updateSettings(books, { currency: 'JPY' });
+    expect(await item(candle)).toMatchObject({ unitCost: cost(2.5), worth: 8 });
+    expect(await recount(books.db)).toEqual([]);
+  });
+
+  test('leaves books that add up, with the same costs, whatever the stock has been through', async () => {
+    const step = fc.tuple(fc.nat(3), fc.integer({ min: 1, max: 40 }), fc.nat(999));
+    const currencies = fc.array(fc.constantFrom('JPY', 'BHD', 'EUR'), {
+      minLength: 2,
+      maxLength: 2,
+    });
+    const ONE_OF = { JPY: 1, EUR: 100, BHD: 1000 };
+    await fc.assert(
+      fc.asyncProperty(fc.array(step, { maxLength: 6 }), currencies, async (steps, changes) => {
+        const { books, addItem, item, receive } = await openShop();
+        const id = await addItem({ unitCost: null });
+        for (const [kind, count, minor] of steps) {
+          await [
+            () => receive(id, count, minor),
+            () => updateItem(books, id, { unitCost: cost(minor) }),
+            () => updateItem(books, id, { quantity: qty(count / 8) }, { reason: 'damaged' }),
+            async () => deleteItem(books, await addItem({ unitCost: cost(minor) }), 'damaged'),
+          ]
+            [kind]()
+            .catch(error => expect(error).toBeInstanceOf(Refusal));
+        }
+        const before = await item(id);
+        for (const currency of changes) {
+          await updateSettings(books, { currency });
+          expect(await recount(books.db)).toEqual([]);
+          const { quantity, salePrice, unitCost } = await item(id);
+          expect([quantity, salePrice]).toEqual([before.quantity, 5 * ONE_OF[currency]]);
+          expect(unitCost === null).toBe(before.unitCost === null);
+          expect(unitCost / cost(ONE_OF[currency])).toBeCloseTo(before.unitCost / cost(100), 3.9);
+        }
+      }),
+      { seed: 7, numRuns: 25 },
+    );
+  });
+
+  test.each([
+    ['a held cart', async (shop, id) => holdCart(shop.books, await shop.cartOf([[id, 1]]))],
+    ['a float', ({ books }) => keepFloat(books, '2026-03-10', 5000)],
+    [
+      'cash put in',
+      async ({ books }) =>
+        moveCash(books, { id: await newRequestId(books), day: '2026-03-09', way: 'in', amount: 1 }),
+    ],
+    [
+      'money on account',
+      async ({ books }) =>
+        takePayment(books, {
+          id: await newRequestId(books),
+          customerId: await createCustomer(books, { ...BLANK_CUSTOMER, name: 'Ana' }),
+          method: 'card',
+          amount: 100,
+        }),
+    ],
+  ])('is locked by %s', async (_, record) => {
+    const shop = await openShop();
+    await record(shop, await shop.addItem());
+    await expectRefusal(shop.books, { currency: 'EUR' }, 'currency', 'held carts, debts or cash');
+  });
+
+  test('cannot change its decimals under an open delivery', async () => {
     const { books, addItem } = await openShop();
-    await updateItem(books, await addItem({ unitCost: 250 }), { unitCost: 300 });
-    await expectRefusal(books, { currency: 'JPY' }, 'currency', 'stock history of Candle');
+    await addToDelivery(books, [{ itemId: await addItem(), quantity: qty(1), total: 300 }]);
+    await expectRefusal(books, { currency: 'JPY' }, 'currency', 'The open delivery is in USD');
   });
 
   test.each([

@@ -9,6 +9,7 @@ import {
   MAX_INVOICE_NO,
 } from '../business/invoiceNumber';
 import { emailRule, numberRule, orBlank, textRule } from '../value/rules';
+import { countOpenLines } from '../stock/openDraft';
 import { keepFaceValues } from './currency';
 import { businessSchema, readSettings, type Settings } from '../business/settings';
 
@@ -97,6 +98,7 @@ async function checkNumbering(
 /** Writes only the given fields, so a form that was open during a sale leaves the counter alone. */
 export async function updateSettings(books: Books, input: Partial<SettingsInput>): Promise<void> {
   const changes = check(settingsSchema.partial(), input);
+  const receiving = !!changes.currency && (await countOpenLines(books)).delivery > 0;
   await write(books, async tx => {
     const stored = await readSettings(tx);
     const next = { ...settingsFields(stored), ...changes };
@@ -106,7 +108,7 @@ export async function updateSettings(books: Books, input: Partial<SettingsInput>
       await checkNumbering(tx, stored, next, 'invoicePrefix');
     }
     if (next.currency !== stored.currency) {
-      await keepFaceValues({ ...books, db: tx }, stored.currency, next.currency);
+      await keepFaceValues({ ...books, db: tx }, stored.currency, next.currency, receiving);
     }
     await tx
       .updateTable('settings')

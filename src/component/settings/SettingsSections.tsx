@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
 import { invoiceNumber } from '../../api/business/invoiceNumber';
 import { chargesTaxOnAnItem } from '../../api/business/settings';
-import { CURRENCY_LOCKED, isCurrencyLocked } from '../../api/settings/currency';
+import { currencyLock } from '../../api/settings/currency';
 import {
   nextFreeInvoiceNo,
   type SettingsFields,
@@ -45,7 +45,7 @@ export function BusinessSection({ control }: SectionProps): ReactElement {
 }
 
 export function TaxSection({ control }: SectionProps): ReactElement {
-  const locked = useRead(['currencyLocked'], isCurrencyLocked).data;
+  const locked = useRead(['currencyLocked'], currencyLock).data;
   // A code typed before the lock came down must stay open to correction.
   const changed = useFormState({ control, name: 'currency' }).dirtyFields.currency;
   const [taxRate, taxName, reclaimsTax] = useWatch({
@@ -65,7 +65,7 @@ export function TaxSection({ control }: SectionProps): ReactElement {
           <CurrencyField
             control={control}
             name="currency"
-            locked={locked && !changed ? CURRENCY_LOCKED : undefined}
+            locked={locked && !changed ? locked : undefined}
           />
           {changed && !locked && (
             <Text variant="caption" color="muted">
