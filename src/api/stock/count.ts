@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import type { Books } from '../books';
+import type { Reason } from '../database/tables';
 import { checkReason } from '../item/reasons';
 import { adjustment, FALL_REASONS, RISE_REASONS } from '../ledger/movements';
 import { check } from '../refusal';
 import { quantityRule, requestIdRule } from '../value/rules';
+import type { Quantity } from '../value/units';
 import { linesRule, recordDocument } from './documents';
 
 export const countSchema = z.object({
@@ -23,6 +25,10 @@ export const countSchema = z.object({
 });
 
 /** Unless a line says otherwise, a shortfall is missing stock and a surplus a delivery never entered. */
+export function defaultCountReason(change: Quantity): Reason {
+  return change < 0 ? 'missing' : 'surplus';
+}
+
 export async function recordCount(
   books: Books,
   input: z.input<typeof countSchema>,
@@ -38,7 +44,7 @@ export async function recordCount(
           adjustment(
             item,
             change,
-            checkReason(change, reason ?? (change < 0 ? 'missing' : 'surplus')),
+            checkReason(change, reason ?? defaultCountReason(change)),
           ),
         );
       }

@@ -1,5 +1,8 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Books } from '../books';
+import { listOf } from '../database/fragments';
+import type { Db } from '../database/tables';
 import { ensureNamed } from '../item/named';
 import { fillCosts } from '../ledger/missingCosts';
 import { receipt, revaluation } from '../ledger/movements';
@@ -25,6 +28,9 @@ export const deliveryLineSchema = z
     quantity: quantityRule({ required: 'Enter a quantity', sign: 'positive' }),
     unitCost: costRule.default(null),
     total: orBlank(amountRule()).default(null),
+    /** Each of these, if given, is remembered on the item. */
+    caseSize: orBlank(quantityRule()).default(null),
+    salePrice: orBlank(amountRule()).default(null),
   })
   .transform((line, context) => {
     const total = line.total ?? costFor(line.quantity, line.unitCost);
@@ -50,19 +56,48 @@ export const deliverySchema = z.object({
   tax: amountRule().default(0),
   /** Whether an item's first cost also fills in its earlier lines. */
   fill: z.boolean().default(true),
+  /** The orders that it closes. What they asked for and it lacks is suggested again. */
+  orderIds: z.array(z.int()).default([]),
 });
 
 export type DeliveryInput = z.input<typeof deliverySchema>;
 
+export async function deleteOrders(tx: Db, ids: readonly number[]): Promise<void> {
+  await tx.deleteFrom('stockOrderLine').where('orderId', 'in', listOf(ids)).execute();
+  await tx.deleteFrom('stockOrder').where('id', 'in', listOf(ids)).execute();
+}
+
+/** Each item keeps its supplier, its case size and the price that was accepted for it. */
+async function rememberOnItems(
+  tx: Db,
+  lines: readonly z.output<typeof deliveryLineSchema>[],
+  supplierId: number | null,
+): Promise<void> {
+  const kept = new Map<number, (number | null)[]>();
+  for (const { itemId, caseSize, salePrice } of lines) {
+    const [, size = null, price = null] = kept.get(itemId) ?? [];
+    if ((supplierId ?? caseSize ?? salePrice) !== null) {
+      kept.set(itemId, [itemId, caseSize ?? size, salePrice ?? price]);
+    }
+  }
+  if (kept.size > 0) {
+    await sql`update item set supplierId = coalesce(${supplierId}, supplierId),
+        caseSize = coalesce(line.value ->> 1, caseSize), salePrice = coalesce(line.value ->> 2, salePrice)
+      from json_each(${JSON.stringify([...kept.values()])}) as line
+      where item.id = line.value ->> 0`.execute(tx);
+  }
+}
+
 /** Adds a delivery to stock, line by line. Each item's cost becomes the weighted average. */
 export async function receiveStock(books: Books, input: DeliveryInput): Promise<number> {
-  const { id, lines, supplier, fill, ...details } = check(deliverySchema, input);
+  const { id, lines, supplier, fill, orderIds, ...details } = check(deliverySchema, input);
+  let supplierId: number | null = null;
   const firstCosts = new Map<number, UnitCost>();
   return recordDocument(books, {
     async header(tx) {
-      const supplierId = supplier
-        ? (await ensureNamed(tx, 'supplier', [supplier])).get(supplier)
-        : null;
+      if (supplier) {
+        supplierId = (await ensureNamed(tx, 'supplier', [supplier])).get(supplier) ?? null;
+      }
       return { ...details, uuid: id, kind: 'delivery', supplierId };
     },
     lines,
@@ -78,6 +113,10 @@ export async function receiveStock(books: Books, input: DeliveryInput): Promise<
       post(receipt(item, quantity, total));
     },
     async afterwards(tx) {
+      await rememberOnItems(tx, lines, supplierId);
+      if (orderIds.length > 0) {
+        await deleteOrders(tx, orderIds);
+      }
       for (const [itemId, cost] of fill ? firstCosts : []) {
         await fillCosts(tx, itemId, cost);
       }

@@ -151,8 +151,11 @@ export function changeDraft(draft: Draft, action: DraftAction): Draft {
         ...draft,
         lines: lines.map(line => (line.key === action.key ? edit(line, action.changes) : line)),
       };
-    case 'remove':
-      return { ...draft, lines: lines.filter(line => line.key !== action.key) };
+    case 'remove': {
+      const left = lines.filter(line => line.key !== action.key);
+      // A list that has been emptied no longer stands for its orders.
+      return { ...draft, lines: left, orderIds: left.length > 0 ? draft.orderIds : [] };
+    }
     case 'putBack': {
       const listed = new Set(lines.map(line => line.item.id));
       const first = nextKey(lines);

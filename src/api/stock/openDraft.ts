@@ -94,7 +94,7 @@ async function readStored(db: Db, kind: DraftKind) {
   const saved =
     stored &&
     (await db
-      .selectFrom(kind === 'order' ? 'stockOrder' : 'stockDocument')
+      .selectFrom('stockDocument')
       .select('id')
       .where('uuid', '=', stored.id)
       .executeTakeFirst());
@@ -163,14 +163,21 @@ export function countOpenLines(books: Books): Promise<Record<DraftKind, number>>
 
 export type AddedLine = Partial<LineFields> & { itemId: number };
 
-/** Adds lines to an open list, inside a transaction. Only a delivery may have an item twice. */
+/**
+ * Adds lines to an open list, inside a transaction. Only a delivery may have an item twice.
+ * `details` gives what else changes, or null if the list has these lines already.
+ */
 export async function addToDraft(
   tx: Db,
   kind: DraftKind,
   added: readonly AddedLine[],
-  details: (draft: Draft) => Partial<DraftDetails> = () => ({}),
+  details: (draft: Draft) => Partial<DraftDetails> | null = () => ({}),
 ): Promise<void> {
   const draft = await readDraft(tx, kind);
+  const changes = details(draft);
+  if (!changes) {
+    return;
+  }
   const ids = new Set(added.map(line => line.itemId));
   const kept = draft.lines.filter(line => kind === 'delivery' || !ids.has(line.item.id));
   if (kept.length + added.length > MAX_DOCUMENT_LINES) {
@@ -183,7 +190,7 @@ export async function addToDraft(
   );
   await storeDraft(tx, {
     ...draft,
-    ...details(draft),
+    ...changes,
     revision: draft.revision + 1,
     lines: [...lines, ...kept],
   });

@@ -1,0 +1,74 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from '../database/tables';
+import { addDays, calendarRange, countDays, type Day, type DayRange } from '../value/day';
+
+// An item's pace is what it sold in the last six weeks, over the days on which it was in stock.
+// Of the spans that `npm run backtest` tries on a real shop's sales, this one errs least.
+
+export const PACE_DAYS = 42;
+/** Fewer days than this say too little. An item that sold out sooner is given this many. */
+export const FEWEST_DAYS = 7;
+
+/** The whole days that a forecast made today rests on. A young shop has fewer. */
+export interface History extends DayRange {
+  today: Day;
+  days: number;
+}
+
+export async function readHistory(db: Db, today: Day): Promise<History> {
+  const first = await db
+    .selectFrom('dayTotal')
+    .select('day')
+    .where('sales', '>', 0)
+    .orderBy('day')
+    .limit(1)
+    .executeTakeFirst();
+  const days = Math.min(PACE_DAYS, Math.max(0, countDays({ from: first?.day ?? today, to: today }) - 1));
+  return { today, days, from: addDays(today, -days), to: addDays(today, -1) };
+}
+
+const OF_ITEM = sql`itemDay.itemId = item.id and itemDay.unit = item.unit`;
+
+/** What the item sold from the start of a month to a day in it. */
+const monthUpTo = (day: Day) =>
+  sql`coalesce((select itemDay.quantity from itemDay
+    where ${OF_ITEM} and day between ${day.slice(0, 7)} and ${day} order by day desc limit 1), 0)`;
+
+/** At most four running totals an item, however much it sold. */
+function soldIn({ from, to }: DayRange): RawBuilder<number> {
+  const terms = [sql`${monthUpTo(to)}`];
+  for (let end = calendarRange('month', from).to; end < to; ) {
+    terms.push(sql`+ ${monthUpTo(end)}`);
+    end = calendarRange('month', addDays(end, 1)).to;
+  }
+  if (!from.endsWith('-01')) {
+    terms.push(sql`- ${monthUpTo(addDays(from, -1))}`);
+  }
+  return sql.join(terms, sql` `) as RawBuilder<number>;
+}
+
+/**
+ * The whole days without stock before `back`, the day it returned with the move `number`. Goods
+ * that sell are on the shelf whatever the books say, so the gap starts after the last sale.
+ */
+const daysOutBefore = (back: RawBuilder<unknown>, number: RawBuilder<unknown>, from: Day) =>
+  sql`max(0, cast(julianday(${back}) - 1 - julianday(max(${addDays(from, -1)},
+    coalesce((select max(day) from itemDay where ${OF_ITEM} and day < ${back}), ''),
+    coalesce((select day from stockMove indexed by stockMoveTurns
+      where itemId = item.id and turn <> 0 and number < ${number} order by number desc limit 1), '')
+  )) as integer))`;
+
+/** A subquery with `itemId` and `days` for the gaps in stock that have ended. */
+export function pastGaps({ from }: History): RawBuilder<unknown> {
+  return sql`(select back.itemId, sum(${daysOutBefore(sql`back.day`, sql`back.number`, from)}) as days
+    from stockMove as back indexed by stockMoveTurns cross join item on item.id = back.itemId
+    where back.turn <> 0 and back.turn > 0 and back.day > ${from} group by back.itemId)`;
+}
+
+/** For a query on `item` left joined to `pastGaps` as `gaps`: what it sold, and its days in stock. */
+export function paceColumns(history: History): RawBuilder<unknown> {
+  const { today, from, days } = history;
+  const outNow = daysOutBefore(sql`${today}`, sql`item.moves + 1`, from);
+  return sql`${days < FEWEST_DAYS ? sql`0` : sql`max(0, ${soldIn(history)})`} as sold,
+    max(${FEWEST_DAYS}, ${days} - coalesce(gaps.days, 0) - iif(item.quantity > 0, 0, ${outNow})) as days`;
+}

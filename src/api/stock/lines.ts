@@ -1,0 +1,140 @@
+import type { z } from 'zod';
+import type { Settings } from '../business/settings';
+import { Refusal } from '../refusal';
+import { orZero, type Entry } from '../value/entry';
+import { mulDiv } from '../value/exact';
+import { amountRule, costRule, orBlank, quantityRule } from '../value/rules';
+import { costFor, costOfEach, HUNDRED_PERCENT, MAX_AMOUNT, MINOR_UNIT, ONE } from '../value/units';
+import type { Money, Quantity, UnitCost } from '../value/units';
+import { deliveryLineSchema } from './delivery';
+import type { Draft, DraftKind, DraftLine } from './draft';
+
+// What a typed line stands for, and what is wrong or doubtful about it.
+
+/** A cost is questioned once it is this many times the last one, or that much smaller. */
+const FAR = 2;
+
+export function piecesOf({ quantity, inCases, caseSize }: DraftLine): Quantity {
+  return inCases ? mulDiv(orZero(quantity), orZero(caseSize), ONE) : orZero(quantity);
+}
+
+/** Null while the line has no cost, typed or remembered. */
+export function totalOf(line: DraftLine): Money | null {
+  if (line.total !== null) {
+    return orZero(line.total);
+  }
+  if (line.cost !== null) {
+    return costFor(orZero(line.quantity), orZero(line.cost));
+  }
+  return line.item.lastCost === null ? null : costFor(piecesOf(line), line.item.lastCost);
+}
+
+/** The cost of each piece or case, as its field shows it. */
+export function shownCost(line: DraftLine): Entry {
+  const { quantity, cost, total, inCases, caseSize, item } = line;
+  if (total !== null) {
+    return orZero(quantity) > 0 ? costOfEach(orZero(total), orZero(quantity)) : null;
+  }
+  const last = item.lastCost;
+  return cost ?? (last !== null && inCases ? mulDiv(last, orZero(caseSize), ONE) : last);
+}
+
+/** What one piece cost, if that has been typed. */
+export function typedCostOf(line: DraftLine): UnitCost | null {
+  const pieces = piecesOf(line);
+  if (typeof line.total === 'number') {
+    return pieces > 0 ? costOfEach(line.total, pieces) : null;
+  }
+  if (typeof line.cost !== 'number' || pieces <= 0) {
+    return null;
+  }
+  return line.inCases ? mulDiv(line.cost, ONE, orZero(line.caseSize)) : line.cost;
+}
+
+const QUANTITY = quantityRule({ required: 'Enter a quantity', sign: 'positive' });
+const COUNTED = quantityRule({ required: 'Enter a quantity' });
+const CASE_SIZE = quantityRule({ required: 'Enter how many come in a case', sign: 'positive' });
+const TOTAL = orBlank(amountRule());
+
+const failure = <Input>(rule: z.ZodType<unknown, Input>, input: Input) =>
+  rule.safeParse(input).error?.issues[0].message;
+
+export function lineProblem(kind: DraftKind, line: DraftLine): string | undefined {
+  const { quantity, item } = line;
+  const problem =
+    failure(kind === 'count' ? COUNTED : QUANTITY, quantity) ??
+    (line.inCases
+      ? (failure(CASE_SIZE, line.caseSize) ?? failure(QUANTITY, piecesOf(line)))
+      : undefined);
+  if (problem || kind !== 'delivery') {
+    return problem ?? (kind === 'labels' && orZero(quantity) % ONE ? 'Use a whole number' : problem);
+  }
+  return (
+    failure(costRule, line.cost) ??
+    failure(TOTAL, line.total) ??
+    failure(deliveryLineSchema, { itemId: item.id, quantity: piecesOf(line), total: totalOf(line) })
+  );
+}
+
+/** A line that cannot be saved. The screen opens it. */
+export class LineRefusal extends Refusal {
+  constructor(
+    readonly line: DraftLine,
+    problem: string,
+  ) {
+    super(`${line.item.name}: ${problem}`);
+  }
+}
+
+export function checkLines({ kind, lines, unknown }: Draft): void {
+  if (unknown.length > 0) {
+    throw new Refusal(`Add an item for the code ${unknown[0]}, or skip it`);
+  }
+  if (lines.length === 0) {
+    throw new Refusal('Add at least one item');
+  }
+  for (const line of lines) {
+    const problem = lineProblem(kind, line);
+    if (problem) {
+      throw new LineRefusal(line, problem);
+    }
+  }
+}
+
+export type Taxing = Pick<Settings, 'taxRate' | 'pricesIncludeTax'>;
+
+export interface Doubt {
+  kind: 'abovePrice' | 'farFromLast';
+  cost: UnitCost;
+  /** The sale price before tax, or the last cost. */
+  against: UnitCost;
+}
+
+/** A typed cost that is probably a slip, such as a crate's price typed for one bottle. */
+export function doubtAbout(line: DraftLine, settings: Taxing): Doubt | null {
+  const { lastCost, taxRate, openPrice } = line.item;
+  const cost = typedCostOf(line);
+  if (cost === null || cost === lastCost) {
+    return null;
+  }
+  const rate = settings.pricesIncludeTax ? (taxRate ?? settings.taxRate) : 0;
+  const salePrice = line.salePrice ?? line.item.salePrice;
+  const price = mulDiv(salePrice * MINOR_UNIT, HUNDRED_PERCENT, HUNDRED_PERCENT + rate);
+  if (price > 0 && !openPrice && cost > price) {
+    return { kind: 'abovePrice', cost, against: price };
+  }
+  return lastCost && (cost >= lastCost * FAR || cost * FAR <= lastCost)
+    ? { kind: 'farFromLast', cost, against: lastCost }
+    : null;
+}
+
+/** The sale price that keeps the margin of the last cost, if that is not the price already. */
+export function priceToKeepMargin(line: DraftLine): Money | null {
+  const { lastCost, salePrice, openPrice } = line.item;
+  const cost = typedCostOf(line);
+  if (!cost || !lastCost || openPrice) {
+    return null;
+  }
+  const price = mulDiv(salePrice, cost, lastCost);
+  return price === salePrice || price > MAX_AMOUNT ? null : price;
+}

@@ -1,0 +1,166 @@
+import { sql } from 'kysely';
+import { today, write, type Books } from '../books';
+import { insertRows } from '../database/bulk';
+import type { Db } from '../database/tables';
+import { ensureNamed } from '../item/named';
+import { check, Refusal } from '../refusal';
+import type { Day } from '../value/day';
+import type { Format } from '../value/format';
+import { MAX_NAME, textRule } from '../value/rules';
+import { ONE, type Quantity } from '../value/units';
+import { deleteOrders } from './delivery';
+import type { Draft, LineFields } from './draft';
+import { checkLines, piecesOf } from './lines';
+import { addToDraft, startDraft } from './openDraft';
+import { readDueFrom } from './reorder';
+
+export interface Order {
+  id: number;
+  day: Day;
+  supplier: string | null;
+  items: number;
+}
+
+/** A quantity in cases, if it comes to whole ones. */
+function asTyped(quantity: Quantity, caseSize: Quantity): Partial<LineFields> {
+  return caseSize > 0 && quantity % caseSize === 0
+    ? { quantity: (quantity / caseSize) * ONE, inCases: true }
+    : { quantity };
+}
+
+/** Opens a new order with all that is due from a supplier, in place of one that was not sent. */
+export function startOrder(books: Books, cover: number, supplierId: number | null): Promise<void> {
+  return write(books, async tx => {
+    const due = await readDueFrom(tx, today(books), cover, supplierId);
+    const supplier = await tx
+      .selectFrom('supplier')
+      .select('name')
+      .where('id', '=', supplierId)
+      .executeTakeFirst();
+    await startDraft(tx, 'order');
+    await addToDraft(
+      tx,
+      'order',
+      due.map(({ id, suggested, caseSize }) => ({ itemId: id, ...asTyped(suggested, caseSize) })),
+      () => ({ supplier: supplier?.name ?? '' }),
+    );
+  });
+}
+
+/** Records an order, once. It moves no stock, but its goods are not suggested again. */
+export async function placeOrder(books: Books, draft: Draft): Promise<number> {
+  checkLines(draft);
+  const supplier = check(textRule(MAX_NAME), draft.supplier);
+  return write(books, async tx => {
+    const placed = await tx
+      .selectFrom('stockOrder')
+      .select('id')
+      .where('uuid', '=', draft.id)
+      .executeTakeFirst();
+    if (placed) {
+      return placed.id;
+    }
+    const named = await ensureNamed(tx, 'supplier', supplier ? [supplier] : []);
+    const { id } = await tx
+      .insertInto('stockOrder')
+      .values({
+        uuid: draft.id,
+        supplierId: named.get(supplier) ?? null,
+        day: today(books),
+        createdAt: books.now(),
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await insertRows(
+      tx,
+      'stockOrderLine',
+      draft.lines.map((line, position) => ({
+        orderId: id,
+        itemId: line.item.id,
+        position,
+        quantity: piecesOf(line),
+      })),
+    );
+    // The order's row goes when it is delivered, and could not then show that this list was sent.
+    await startDraft(tx, 'order');
+    return id;
+  });
+}
+
+const orders = (db: Db) =>
+  db
+    .selectFrom('stockOrder')
+    .leftJoin('supplier', 'supplier.id', 'supplierId')
+    .select(['stockOrder.id', 'day', 'name as supplier'])
+    .select(
+      sql<number>`(select count(*) from stockOrderLine where orderId = stockOrder.id)`.as('items'),
+    );
+
+/** The orders that have not been delivered, oldest first. */
+export function listOrders(books: Books): Promise<Order[]> {
+  return orders(books.db).orderBy('stockOrder.id').execute();
+}
+
+async function readOrder(db: Db, id: number) {
+  const order = await orders(db).where('stockOrder.id', '=', id).executeTakeFirst();
+  if (!order) {
+    throw new Refusal('This order has been delivered or cancelled');
+  }
+  const lines = await db
+    .selectFrom('stockOrderLine')
+    .innerJoin('item', 'item.id', 'itemId')
+    .select(['itemId', 'stockOrderLine.quantity', 'name', 'sku', 'unit', 'caseSize'])
+    .where('orderId', '=', id)
+    .where('deleted', '=', 0)
+    .where('tracked', '=', 1)
+    .orderBy('position')
+    .execute();
+  return { ...order, lines };
+}
+
+/** A quantity as a supplier would ask for it: "2 cases of 24". */
+export function casesText(
+  { quantity, caseSize, unit }: { quantity: Quantity; caseSize: Quantity; unit: string },
+  format: Format,
+): string {
+  return asTyped(quantity, caseSize).inCases
+    ? `${format.count(quantity / caseSize, 'case')} of ${format.quantity(caseSize, unit)}`
+    : format.quantity(quantity, unit);
+}
+
+/** Offers the order as a message. It names no cost. */
+export async function shareOrder(books: Books, id: number, format: Format): Promise<void> {
+  const { supplier, day, lines } = await readOrder(books.db, id);
+  const shop = await books.db
+    .selectFrom('settings')
+    .select(['name', 'address', 'phone'])
+    .executeTakeFirstOrThrow();
+  const title = `Order from ${shop.name}`;
+  const paragraphs = [
+    [title, supplier && `To ${supplier}`, format.day(day)],
+    lines.map(line => `${casesText(line, format)} × ${line.name}${line.sku && ` (${line.sku})`}`),
+    [shop.address, shop.phone],
+  ];
+  const text = paragraphs.map(parts => parts.filter(Boolean).join('\n')).join('\n\n');
+  await books.device.shareText({ title, text: text.trim() });
+}
+
+/** Adds an order's lines to the open delivery, once. Saving that delivery closes the order. */
+export function receiveOrder(books: Books, id: number): Promise<void> {
+  return write(books, async tx => {
+    const { supplier, lines } = await readOrder(tx, id);
+    const added = lines.map(({ itemId, quantity, caseSize }) => ({
+      itemId,
+      ...asTyped(quantity, caseSize),
+    }));
+    await addToDraft(tx, 'delivery', added, draft =>
+      draft.orderIds.includes(id) && draft.lines.length > 0
+        ? null
+        : { supplier: draft.supplier || (supplier ?? ''), orderIds: [...draft.orderIds, id] },
+    );
+  });
+}
+
+export function cancelOrder(books: Books, id: number): Promise<void> {
+  return write(books, tx => deleteOrders(tx, [id]));
+}
