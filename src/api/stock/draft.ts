@@ -103,6 +103,8 @@ export type DraftAction =
   | { type: 'putBack'; lines: DraftLine[] }
   | { type: 'details'; changes: Partial<DraftDetails> }
   | { type: 'unknown'; code: string }
+  /** The code has been given an item, or skipped. */
+  | { type: 'known'; code: string }
   /** What the books hold now. */
   | { type: 'refresh'; stored: Draft };
 
@@ -121,11 +123,13 @@ function add(draft: Draft, item: ListedItem, quantity: Quantity | null): DraftLi
   return [added, ...draft.lines.filter(each => each !== line)];
 }
 
-function edit(line: DraftLine, changes: Partial<LineFields>): DraftLine {
+export function editLine(line: DraftLine, changes: Partial<LineFields>): DraftLine {
   return {
     ...line,
     // A typed quantity is what is there now.
     ...('quantity' in changes && { expected: line.item.quantity, reason: null }),
+    // The price that was accepted kept the margin of another cost.
+    ...(('caseSize' in changes || ('quantity' in changes && line.total !== null)) && { salePrice: null }),
     ...('cost' in changes && { total: null, salePrice: null }),
     ...('total' in changes && { cost: null, salePrice: null }),
     ...changes,
@@ -149,7 +153,7 @@ export function changeDraft(draft: Draft, action: DraftAction): Draft {
     case 'edit':
       return {
         ...draft,
-        lines: lines.map(line => (line.key === action.key ? edit(line, action.changes) : line)),
+        lines: lines.map(line => (line.key === action.key ? editLine(line, action.changes) : line)),
       };
     case 'remove': {
       const left = lines.filter(line => line.key !== action.key);
@@ -168,6 +172,8 @@ export function changeDraft(draft: Draft, action: DraftAction): Draft {
       return { ...draft, ...action.changes };
     case 'unknown':
       return { ...draft, unknown: [...draft.unknown, action.code] };
+    case 'known':
+      return { ...draft, unknown: draft.unknown.filter(code => code !== action.code) };
     case 'refresh':
       return refresh(draft, action.stored);
   }

@@ -15,11 +15,14 @@ export type HistoryRow = StockMoveTable & Held & { id: number; saleNumber: strin
 
 export type HistoryCursor = Held & { before: number };
 
+export function worthChange(move: StockMoveTable): Money {
+  return move.entered - move.sold - move.lost - move.correction;
+}
+
 function heldBefore({ balance, worth, ...move }: HistoryRow): Held {
-  const change = move.entered - move.sold - move.lost - move.correction;
   return {
     balance: balance - move.quantity,
-    worth: worth === null || move.kind === 'carried' ? null : worth - change,
+    worth: worth === null || move.kind === 'carried' ? null : worth - worthChange(move),
   };
 }
 

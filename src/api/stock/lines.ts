@@ -1,10 +1,11 @@
 import type { z } from 'zod';
 import type { Settings } from '../business/settings';
+import { averageCost } from '../ledger/movements';
 import { Refusal } from '../refusal';
 import { orZero, type Entry } from '../value/entry';
 import { mulDiv } from '../value/exact';
 import { amountRule, costRule, orBlank, quantityRule } from '../value/rules';
-import { costFor, costOfEach, HUNDRED_PERCENT, MAX_AMOUNT, MINOR_UNIT, ONE } from '../value/units';
+import { costFor, costOfEach, exactly, HUNDRED_PERCENT, MAX_AMOUNT, MINOR_UNIT, ONE } from '../value/units';
 import type { Money, Quantity, UnitCost } from '../value/units';
 import { deliveryLineSchema } from './delivery';
 import type { Draft, DraftKind, DraftLine } from './draft';
@@ -49,6 +50,13 @@ export function typedCostOf(line: DraftLine): UnitCost | null {
     return null;
   }
   return line.inCases ? mulDiv(line.cost, ONE, orZero(line.caseSize)) : line.cost;
+}
+
+/** The item's average once the line is in. Stock with a missing cost takes the line's. */
+export function costAfter(line: DraftLine): UnitCost {
+  const { item } = line;
+  const held = item.unitCost === null ? { ...item, quantity: 0 } : item;
+  return averageCost(held, piecesOf(line), exactly(totalOf(line) ?? 0));
 }
 
 const QUANTITY = quantityRule({ required: 'Enter a quantity', sign: 'positive' });

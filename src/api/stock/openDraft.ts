@@ -47,7 +47,7 @@ const storedDraft = z.object({
 });
 
 /** For a query on `item`: its latest standing delivery's cost, unless a cost has been typed since. */
-export const LAST_COST = sql<UnitCost | null>`iif(item.unitCost is null, null, coalesce(
+const LAST_COST = sql<UnitCost | null>`iif(item.unitCost is null, null, coalesce(
   (select move.unitCost from stockMove as move indexed by stockMoveReceived
     left join stockDocument on stockDocument.id = documentId
     where itemId = item.id and move.kind = 'received' and number > item.typedAtMove
@@ -55,7 +55,7 @@ export const LAST_COST = sql<UnitCost | null>`iif(item.unitCost is null, null, c
     order by number desc limit 1),
   item.unitCost))`;
 
-export async function readListedItems(
+async function readListedItems(
   db: Db,
   ids: readonly number[],
 ): Promise<Map<number, ListedItem>> {
@@ -69,16 +69,20 @@ export async function readListedItems(
   return new Map(items.map(item => [item.id, item]));
 }
 
+export async function readListedItem(books: Books, id: number): Promise<ListedItem | null> {
+  return (await readListedItems(books.db, [id])).get(id) ?? null;
+}
+
 /** The item as it stands now, ready for a list of this kind. */
 export async function getListedItem(
   books: Books,
   kind: DraftKind,
   id: number,
 ): Promise<ListedItem> {
-  return listable(kind, (await readListedItems(books.db, [id])).get(id));
+  return listable(kind, await readListedItem(books, id));
 }
 
-function listable(kind: DraftKind, item: ListedItem | undefined): ListedItem {
+function listable(kind: DraftKind, item?: ListedItem | null): ListedItem {
   if (!item) {
     throw new Refusal('This item has been deleted');
   }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { today, write, type Books } from '../books';
 import { insertRows } from '../database/bulk';
 import type { Db } from '../database/tables';
+import type { Device } from '../device/types';
 import { ensureNamed } from '../item/named';
 import { check, Refusal } from '../refusal';
 import type { Day } from '../value/day';
@@ -129,7 +130,7 @@ export function casesText(
 }
 
 /** Offers the order as a message. It names no cost. */
-export async function shareOrder(books: Books, id: number, format: Format): Promise<void> {
+export async function shareOrder(books: Books, id: number, format: Format): ReturnType<Device['shareText']> {
   const { supplier, day, lines } = await readOrder(books.db, id);
   const shop = await books.db
     .selectFrom('settings')
@@ -142,7 +143,7 @@ export async function shareOrder(books: Books, id: number, format: Format): Prom
     [shop.address, shop.phone],
   ];
   const text = paragraphs.map(parts => parts.filter(Boolean).join('\n')).join('\n\n');
-  await books.device.shareText({ title, text: text.trim() });
+  return books.device.shareText({ title, text: text.trim() });
 }
 
 /** Adds an order's lines to the open delivery, once. Saving that delivery closes the order. */

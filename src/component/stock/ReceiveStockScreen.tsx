@@ -1,54 +1,64 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import type { Item } from '../../api/item/item';
+import { useState, type ReactElement } from 'react';
 import { newRequestId } from '../../api/books';
-import { receipt } from '../../api/ledger/movements';
-import { deliveryLineSchema, receiveStock } from '../../api/stock/delivery';
+import { BLANK_DETAILS, editLine, newLine } from '../../api/stock/draft';
+import type { Draft, LineFields, ListedItem } from '../../api/stock/draft';
+import { costAfter, doubtAbout, lineProblem, piecesOf, shownCost, totalOf } from '../../api/stock/lines';
+import { readListedItem } from '../../api/stock/openDraft';
+import { firstCostsOf, saveDelivery } from '../../api/stock/saveDraft';
 import type { ScreenProps } from '../../navigation/routes';
-import { useFormat } from '../books/business';
+import { useBooks, useRead } from '../books/books';
+import { useFormat, useSettings } from '../books/business';
+import { NumberField } from '../form/NumberField';
+import { useSave } from '../form/useSave';
+import { FillOffer } from '../item/FillOffer';
+import { useAsk } from '../screen/ask';
+import { useLeaveGuard } from '../screen/leaving';
+import { RecordScreen } from '../screen/RecordScreen';
+import { Screen } from '../screen/Screen';
+import { useToast } from '../screen/toast';
 import { Reading } from '../ui/Figure';
-import { FormNumber } from '../form/form';
 import { Key } from '../ui/Key';
 import { Cells, Display, Panel } from '../ui/Layout';
-import { useLeaveGuard } from '../screen/leaving';
-import { Screen } from '../screen/Screen';
 import { Text } from '../ui/Text';
-import { useToast } from '../screen/toast';
-import { useSave } from '../form/useSave';
-import { quantityWidth } from '../item/quantityWidth';
-import { WithItem } from '../item/WithItem';
+import { CostAdvice } from './CostAdvice';
+import { doubtText } from './words';
 
-function DeliveryForm({ item }: { item: Item }) {
-  const format = useFormat();
-  const toast = useToast();
-  const form = useForm({
-    resolver: zodResolver(deliveryLineSchema),
-    defaultValues: { itemId: item.id, quantity: null, unitCost: item.unitCost },
-  });
-  const { control } = form;
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const { save, saving } = useSave(form);
+/** A delivery of one line, by the same rules as a long one. */
+function ReceiveForm({ item }: { item: ListedItem }) {
+  const [ask, books, format, toast] = [useAsk(), useBooks(), useFormat(), useToast()];
+  const [requestId] = useState(() => newRequestId(books));
+  const [typed, setTyped] = useState(() => newLine(1, item, {}));
+  const [fill, setFill] = useState(true);
+  const [tried, setTried] = useState(false);
+  const line = { ...typed, item };
+  const edit = (changes: Partial<LineFields>) => setTyped(editLine(line, changes));
+  const leave = useLeaveGuard((line.quantity ?? line.cost ?? line.total) !== null);
+  const { save, saving } = useSave();
+
+  const draft: Draft = { ...BLANK_DETAILS, kind: 'delivery', id: '', revision: 0, fill, lines: [line] };
+  const problem = lineProblem('delivery', line);
+  const doubt = doubtAbout(line, useSettings());
   const stock = (quantity: number) => format.quantity(quantity, item.unit);
-  const submit = form.handleSubmit(delivery =>
-    save(async books => {
-      await receiveStock(books, { id: await newRequestId(books), lines: [delivery] });
-      toast(`Received ${stock(delivery.quantity)}`);
-      leave();
-    }),
-  );
+  const submit = () =>
+    save(async () => {
+      setTried(true);
+      const question = doubt && {
+        title: 'Is this cost right?',
+        text: doubtText(doubt, format),
+        answers: [{ label: 'Save anyway' }],
+        cancel: 'Keep editing',
+      };
+      if (!problem && (!question || (await ask(question)))) {
+        await saveDelivery(books, { ...draft, id: await requestId });
+        toast(`Received ${stock(piecesOf(line))}`);
+        leave();
+      }
+    });
 
-  const typed = deliveryLineSchema.safeParse(useWatch({ control })).data;
-  const after = typed && {
-    quantity: item.quantity + typed.quantity,
-    unitCost: receipt(
-      item.unitCost === null ? { ...item, quantity: 0 } : item,
-      typed.quantity,
-      typed.total,
-    ).costAfter,
-  };
-  const cost = (unitCost?: number | null) =>
-    typeof unitCost === 'number' ? format.cost(unitCost) : 'Not set';
+  // The rules of a write-off are those of the quantity alone.
+  const quantityProblem = lineProblem('writeOff', line);
+  const costProblem = tried && !quantityProblem ? problem : undefined;
+  const cost = (unitCost: number | null) => (unitCost === null ? 'Not set' : format.cost(unitCost));
   return (
     <Screen
       title="Receive stock"
@@ -56,40 +66,62 @@ function DeliveryForm({ item }: { item: Item }) {
     >
       <Display gap="xs">
         <Reading
-          label={after ? 'New average cost' : 'Average cost'}
-          value={cost((after ?? item).unitCost)}
+          label={problem ? 'Average cost' : 'New average cost'}
+          value={cost(problem ? item.unitCost : costAfter(line))}
           variant="hero"
           onDisplay
         />
         <Text variant="label" color="glowMuted">
-          {after
-            ? `Was ${cost(item.unitCost)}. Stock goes from ${stock(item.quantity)} to ${stock(after.quantity)}.`
-            : `${stock(item.quantity)} in stock`}
+          {problem
+            ? `${stock(item.quantity)} in stock`
+            : `${item.unitCost === null ? '' : `Was ${cost(item.unitCost)}. `}Stock goes from ${stock(item.quantity)} to ${stock(item.quantity + piecesOf(line))}.`}
         </Text>
       </Display>
       <Panel>
         <Text variant="heading">{item.name}</Text>
-        <Cells min={quantityWidth(item.unit)}>
-          <FormNumber
-            control={control}
-            name="quantity"
-            kind="quantity"
-            label="Quantity received"
-            suffix={item.unit}
-            autoFocus
-          />
-          <FormNumber
-            control={control}
-            name="unitCost"
+        <NumberField
+          kind="quantity"
+          label="Quantity received"
+          suffix={item.unit}
+          autoFocus
+          value={line.quantity}
+          onChange={quantity => edit({ quantity })}
+          error={tried ? quantityProblem : undefined}
+        />
+        <Cells>
+          <NumberField
             kind="cost"
             label={item.unit ? `Cost per ${item.unit}` : 'Cost of each'}
+            value={shownCost(line)}
+            onChange={each => edit({ cost: each })}
+            error={line.total === null ? costProblem : undefined}
+          />
+          <NumberField
+            kind="money"
+            label="Total cost"
+            value={line.total ?? (line.quantity === null ? null : totalOf(line))}
+            onChange={total => edit({ total })}
+            error={line.total === null ? undefined : costProblem}
           />
         </Cells>
+        <CostAdvice line={line} edit={edit} />
+        <FillOffer
+          itemId={item.id}
+          unitCost={firstCostsOf(draft)[0]?.[1] ?? null}
+          value={fill}
+          onChange={setFill}
+        />
       </Panel>
     </Screen>
   );
 }
 
 export function ReceiveStockScreen({ route }: ScreenProps<'ReceiveStock'>): ReactElement {
-  return <WithItem id={route.params.id}>{item => <DeliveryForm item={item} />}</WithItem>;
+  const { id } = route.params;
+  const query = useRead(['listedItem', id], books => readListedItem(books, id));
+  return (
+    <RecordScreen noun="Item" query={query}>
+      {item => <ReceiveForm key={item.id} item={item} />}
+    </RecordScreen>
+  );
 }

@@ -1,69 +1,77 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { listHistory, type HistoryCursor, type HistoryRow } from '../../api/stock/history';
 import type { Item } from '../../api/item/item';
+import { listHistory, type HistoryCursor, type HistoryRow } from '../../api/stock/history';
 import { dayOf } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';
 import { useFormat } from '../books/business';
-import { EmptyState } from '../ui/EmptyState';
-import { Reading } from '../ui/Figure';
-import { Display } from '../ui/Layout';
-import { ListRow } from '../ui/ListRow';
+import { WithItem } from '../item/WithItem';
 import { PagedList } from '../screen/PagedList';
 import { Screen } from '../screen/Screen';
-import { REASON_LABELS } from '../ui/reasonLabels';
+import { EmptyState } from '../ui/EmptyState';
+import { Figure, Reading } from '../ui/Figure';
+import { Cells, Column, Display } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { WithItem } from '../item/WithItem';
+import { moveTitle, worthText } from './moveWords';
+import { ARCHIVED_NOTE, joined, signedQuantity } from './words';
 
-function ChangeRow({ row }: { row: HistoryRow }) {
+function MoveRow({ row }: { row: HistoryRow }) {
   const format = useFormat();
   const { navigate } = useNavigation();
-  const { saleId, saleNumber, quantity: change, unit, createdAt: at } = row;
-  const cost = row.unitCost === null ? 'no cost' : format.cost(row.unitCost, 'list');
-  const titles = {
-    ...REASON_LABELS,
-    carried: 'Opening balance',
-    revalued: `Cost set to ${cost}`,
-    returned: `Returned on ${saleNumber}`,
-    opened: `Opened at ${cost}`,
-    received: `Received at ${cost}`,
-    corrected: 'Corrected',
-    sold: `Sold on ${saleNumber}`,
-    voided: `Voided ${saleNumber}`,
-  };
+  const { saleId, documentId, quantity, unit, day, createdAt } = row;
+  const made = dayOf(createdAt);
+  const when = joined(
+    `${format.day(made)}, ${format.time(createdAt)}`,
+    day !== made && `counts on ${format.day(day)}`,
+  );
+  let open: (() => void) | undefined;
+  if (saleId !== null) {
+    open = () => navigate('SaleDetail', { id: saleId });
+  } else if (documentId !== null) {
+    open = () => navigate('StockDocument', { id: documentId });
+  }
   return (
     <ListRow
-      title={titles[row.kind]}
-      detail={`${format.day(dayOf(at))}, ${format.time(at)}`}
-      value={(change > 0 ? '+' : '') + format.quantity(change, unit)}
+      title={moveTitle(row, format)}
+      detail={[when, worthText(row, format)].filter(Boolean).join('\n')}
+      value={quantity === 0 ? '–' : signedQuantity(quantity, unit, format)}
       valueDetail={`${format.quantity(row.balance, unit)} in stock`}
-      onPress={saleId === null ? undefined : () => navigate('SaleDetail', { id: saleId })}
+      onPress={open}
     />
   );
 }
 
 function History({ item }: { item: Item }) {
-  const stock = useFormat().quantity(item.quantity, item.unit);
+  const format = useFormat();
+  const cost = item.unitCost === null ? 'No cost' : `Average cost ${format.cost(item.unitCost)}`;
   return (
     <Screen title="Stock history" scroll={false}>
       <PagedList<HistoryRow, HistoryCursor>
         queryKey={['history', item.id]}
         read={(books, cursor) => listHistory(books, item.id, cursor)}
         header={
-          <Display gap="xs">
-            <Reading
-              label="In stock"
-              value={stock}
-              loss={item.quantity < 0}
-              variant="hero"
-              onDisplay
-            />
-            <Text variant="label" color="glowMuted">
-              {item.name}
-            </Text>
-          </Display>
+          <Column gap="sm">
+            <Display gap="xs">
+              <Cells min={110}>
+                <Reading
+                  label="In stock"
+                  value={format.quantity(item.quantity, item.unit)}
+                  loss={item.quantity < 0}
+                  variant="hero"
+                  onDisplay
+                />
+                <Figure label="Worth" amount={item.worth} variant="hero" onDisplay />
+              </Cells>
+              <Text variant="label" color="glowMuted">
+                {joined(item.name, cost)}
+              </Text>
+            </Display>
+            {item.archived === 1 && <Notice text={ARCHIVED_NOTE} />}
+          </Column>
         }
-        row={row => <ChangeRow row={row} />}
+        row={row => <MoveRow row={row} />}
         empty={
           <EmptyState
             icon="history"

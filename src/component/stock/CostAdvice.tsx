@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import type { DraftLine, LineFields } from '../../api/stock/draft';
+import { doubtAbout, priceToKeepMargin } from '../../api/stock/lines';
+import { useFormat, useSettings } from '../books/business';
+import { Notice } from '../ui/Notice';
+import { Toggle } from '../ui/Toggle';
+import { ARCHIVED_NOTE, doubtText } from './words';
+
+interface Props {
+  line: DraftLine;
+  edit: (changes: Partial<LineFields>) => void;
+}
+
+/** Questions a doubtful cost, and offers the price that keeps the margin. */
+export function CostAdvice({ line, edit }: Props): ReactElement {
+  const format = useFormat();
+  const doubt = doubtAbout(line, useSettings());
+  const price = line.salePrice ?? priceToKeepMargin(line);
+  return (
+    <>
+      {doubt && <Notice tone="warning" text={doubtText(doubt, format)} />}
+      {price !== null && (
+        <Toggle
+          label={`Change the price to ${format.money(price)}`}
+          hint={`It sells for ${format.money(line.item.salePrice)}. This keeps your margin.`}
+          value={line.salePrice !== null}
+          onChange={on => edit({ salePrice: on ? price : null })}
+        />
+      )}
+      {line.item.archived === 1 && <Notice text={ARCHIVED_NOTE} />}
+    </>
+  );
+}

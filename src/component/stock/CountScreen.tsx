@@ -1,0 +1,78 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import type { Books } from '../../api/books';
+import { countCovered, countedIds } from '../../api/stock/countScope';
+import { checkLines } from '../../api/stock/lines';
+import { countedOnly, differencesOf, saveCount } from '../../api/stock/saveDraft';
+import { ONE } from '../../api/value/units';
+import type { ScreenProps } from '../../navigation/routes';
+import { useRead } from '../books/books';
+import { useFormat } from '../books/business';
+import { CategoryChoices } from '../item/CategoryChoices';
+import { Sheet } from '../screen/Sheet';
+import { useToast } from '../screen/toast';
+import { EmptyState } from '../ui/EmptyState';
+import { Reading } from '../ui/Figure';
+import { PINNED_SCALE } from '../ui/theme';
+import { CountReview } from './CountReview';
+import { DraftScreen } from './DraftScreen';
+import type { OpenDraft } from './useDraft';
+import { WithDraft } from './WithDraft';
+
+function Count({ open, navigation }: { open: OpenDraft } & ScreenProps<'Count'>) {
+  const { draft, dispatch } = open;
+  const { categoryId } = draft;
+  const [format, toast] = [useFormat(), useToast()];
+  const [step, setStep] = useState<'counting' | 'review'>('counting');
+  const counted = countedIds(draft);
+  const { data: covered = 0 } = useRead(['countCovered', categoryId], books =>
+    countCovered(books, categoryId),
+  );
+  const cover = useCallback(
+    (id: number | null) => dispatch({ type: 'details', changes: { categoryId: id } }),
+    [dispatch],
+  );
+  const save = async (books: Books) => {
+    const id = await saveCount(books, draft);
+    navigation.replace('StockDocument', { id });
+    toast('Count saved');
+  };
+  const run = async (books: Books) => {
+    checkLines(countedOnly(draft));
+    await (differencesOf(draft).length > 0 ? setStep('review') : save(books));
+  };
+
+  return (
+    <>
+      <DraftScreen
+        {...open}
+        scope={{ categoryId, counted }}
+        header={<CategoryChoices value={categoryId} onChange={cover} allLabel="Everything" />}
+        figure={
+          <Reading
+            label="Counted"
+            value={`${format.quantity(counted.length * ONE)} of ${format.quantity(covered * ONE)}`}
+            maxScale={PINNED_SCALE}
+            onDisplay
+          />
+        }
+        action={{ label: 'Save', run }}
+        empty={
+          <EmptyState
+            icon="clipboard-check-outline"
+            title="What is on the shelves?"
+            text="Scan each piece, or find an item and type how many. You can go on selling meanwhile, and you see the differences before they are saved."
+          />
+        }
+      />
+      {step === 'review' && (
+        <Sheet label="Review the count" onClose={() => setStep('counting')}>
+          <CountReview {...open} uncounted={covered - counted.length} onSave={save} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function CountScreen(props: ScreenProps<'Count'>): ReactElement {
+  return <WithDraft kind="count">{open => <Count {...props} open={open} />}</WithDraft>;
+}

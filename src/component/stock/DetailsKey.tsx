@@ -1,0 +1,38 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
+import type { IconName } from '../ui/Icon';
+import { Key } from '../ui/Key';
+
+interface Props {
+  title: string;
+  /** What has been set, which the key shows in place of its title. */
+  summary: string;
+  icon: IconName;
+  /** The fields. Each change counts at once, so the sheet has nothing to save. */
+  children: ReactNode;
+}
+
+/** A key that opens what holds for a whole list. */
+export function DetailsKey({ title, summary, icon, children }: Props): ReactElement {
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  return (
+    <>
+      <Key
+        label={summary || title}
+        name={summary ? `${title}, ${summary}` : title}
+        icon={icon}
+        shape="small"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet label={title} onClose={close}>
+          <Screen title={title} footer={<Key label="Done" tone="main" shape="large" onPress={close} />}>
+            {children}
+          </Screen>
+        </Sheet>
+      )}
+    </>
+  );
+}

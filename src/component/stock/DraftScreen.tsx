@@ -1,0 +1,222 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Books } from '../../api/books';
+import type { DraftLine } from '../../api/stock/draft';
+import { LineRefusal } from '../../api/stock/lines';
+import { discardDraft } from '../../api/stock/openDraft';
+import { barcodeProblem } from '../../api/value/barcode';
+import { useFormat } from '../books/business';
+import type { Listener } from '../form/scannerFocus';
+import { useSave } from '../form/useSave';
+import { ItemFinder } from '../scanner/ItemFinder';
+import { useAsk } from '../screen/ask';
+import { listDefaults } from '../screen/PagedList';
+import { useWide } from '../screen/pane';
+import { Screen } from '../screen/Screen';
+import { Choices } from '../ui/Choices';
+import { HeaderKey } from '../ui/HeaderKey';
+import { Key } from '../ui/Key';
+import { Cells, Column, Display, Row } from '../ui/Layout';
+import { space } from '../ui/theme';
+import { Toolbar } from '../ui/Toolbar';
+import { ItemChooser } from './ItemChooser';
+import { LineEditor } from './LineEditor';
+import { LineRow } from './LineRow';
+import { NewItemPanel } from './NewItemPanel';
+import type { OpenDraft } from './useDraft';
+import { useLines } from './useLines';
+import { DRAFT_TITLES } from './words';
+
+interface Props extends OpenDraft {
+  /** Above the lines: what holds for the whole list. */
+  header?: ReactNode;
+  /** The figure on the display beside the main key. */
+  figure: ReactNode;
+  empty: ReactElement;
+  /** The main key. A line that it refuses is opened. */
+  action: { label: string; run: (books: Books) => Promise<unknown> };
+  /** For a count, whose uncounted items can be listed. */
+  scope?: Parameters<typeof ItemChooser>[0]['scope'];
+}
+
+/** Tells its owner while the Scanner, which draws it, is open. */
+function WhileScanning({ set, children }: { set: (open: boolean) => void; children: ReactNode }) {
+  const tell = useEffectEvent(set);
+  useEffect(() => {
+    tell(true);
+    return () => tell(false);
+  }, []);
+  return children;
+}
+
+const keyOf = (line: DraftLine) => String(line.key);
+
+/** The one scan-and-type list, behind deliveries, counts, write-offs, orders and labels. */
+export function DraftScreen({ header, figure, empty, action, scope, ...open }: Props): ReactElement {
+  const { draft, dispatch, after } = open;
+  const { kind } = draft;
+  const [ask, format, wide, lines] = [useAsk(), useFormat(), useWide(), useLines(open)];
+  const { save, saving } = useSave();
+  const [scanning, setScanning] = useState(false);
+  const [browsing, setBrowsing] = useState(false);
+  const search = useRef<Listener>(null);
+  const finder = useRef<{ scan: (code: string) => void }>(null);
+  const list = useRef<FlashListRef<DraftLine>>(null);
+
+  const showOpenLine = useEffectEvent(() => {
+    setBrowsing(false);
+    const index = draft.lines.findIndex(line => line === lines.open);
+    if (index > 0) {
+      list.current?.scrollToIndex({ index, animated: false });
+    } else {
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  });
+  useEffect(() => showOpenLine(), [lines.shown, draft.unknown.length]);
+
+  const submit = () =>
+    save(books =>
+      action.run(books).catch(error => {
+        if (error instanceof LineRefusal) {
+          lines.showProblem(error.line.key);
+        }
+        throw error;
+      }),
+    );
+  const clear = async () => {
+    const answer = await ask({
+      title: 'Clear this list?',
+      text: `Its ${format.count(draft.lines.length, 'line')} will go. Your stock stays as it is.`,
+      answers: [{ label: 'Clear', tone: 'danger' }],
+    });
+    if (answer) {
+      await save(books => after(() => discardDraft(books, kind)));
+    }
+  };
+
+  const editor = (line: DraftLine) => (
+    <LineEditor
+      key={line.key}
+      kind={kind}
+      line={line}
+      strict={lines.strict}
+      onFocused={scanning ? undefined : lines.onFocused}
+      onRemove={() => lines.remove(line)}
+      actions={{
+        edit: changes => dispatch({ type: 'edit', key: line.key, changes }),
+        scan: code => finder.current?.scan(code),
+        done: () => search.current?.listen(),
+      }}
+    />
+  );
+  const [code] = draft.unknown;
+  const newItem = code !== undefined && (
+    <NewItemPanel
+      key={code}
+      code={code}
+      onDone={itemId => {
+        dispatch({ type: 'known', code });
+        if (itemId !== null) {
+          lines.add(itemId, draft.unknown.filter(each => each === code).length);
+        }
+      }}
+    />
+  );
+  const display = <Display style={styles.display}>{figure}</Display>;
+  const choosing = !wide && (lines.term !== '' || browsing);
+
+  return (
+    <Screen
+      title={DRAFT_TITLES[kind]}
+      scroll={false}
+      full={wide}
+      actions={draft.lines.length > 0 && <HeaderKey label="Clear" icon="broom" onPress={clear} />}
+      footer={
+        <Cells>
+          {display}
+          <Key
+            label={action.label}
+            tone="main"
+            shape="large"
+            busy={saving}
+            onPress={submit}
+            style={styles.main}
+          />
+        </Cells>
+      }
+    >
+      <Toolbar>
+        <ItemFinder
+          ref={search}
+          finder={finder}
+          term={lines.term}
+          onTerm={lines.setTerm}
+          onItem={item => lines.add(item.id, 1)}
+          onUnknown={async unknown => {
+            // Words are a mistyped search, and a list with none of its own has no use for new items.
+            const isNew = /\d{4}/.test(unknown) && !barcodeProblem(unknown) && kind !== 'writeOff';
+            if (isNew) {
+              dispatch({ type: 'unknown', code: unknown });
+            }
+            return isNew;
+          }}
+          basket={
+            <WhileScanning set={is => setScanning((lines.camera.current = is))}>
+              {newItem}
+              {lines.open && editor(lines.open)}
+              {display}
+            </WhileScanning>
+          }
+        />
+        {scope && !wide && lines.term === '' && (
+          <Choices
+            label="Show"
+            choices={[
+              { value: 'counted', label: 'Counted' },
+              { value: 'left', label: 'Left to count' },
+            ]}
+            value={browsing ? 'left' : 'counted'}
+            onChange={value => setBrowsing(value === 'left')}
+          />
+        )}
+      </Toolbar>
+      <Row fill gap="xs" style={styles.panes}>
+        {(wide || choosing) && <ItemChooser term={lines.term} scope={scope} onPick={lines.add} />}
+        {!choosing && (
+          <Column fill>
+            <FlashList
+              {...listDefaults}
+              ref={list}
+              data={draft.lines}
+              keyExtractor={keyOf}
+              getItemType={line => (line === lines.open && !scanning ? 'open' : 'closed')}
+              renderItem={({ item: line }) =>
+                line === lines.open && !scanning ? (
+                  editor(line)
+                ) : (
+                  <LineRow kind={kind} line={line} onOpen={lines.openLine} />
+                )
+              }
+              ListHeaderComponent={
+                <Column gap="sm" style={styles.header}>
+                  {header}
+                  {!scanning && newItem}
+                </Column>
+              }
+              ListEmptyComponent={newItem ? null : empty}
+            />
+          </Column>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { alignItems: 'stretch' },
+  header: { paddingBottom: space.sm },
+  display: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xs },
+  main: { flexGrow: 1 },
+});

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { NameCursor } from '../../api/database/fragments';
+import { listItems } from '../../api/item/findItems';
+import type { Item } from '../../api/item/item';
+import { listUncounted } from '../../api/stock/countScope';
+import { ItemListRow } from '../scanner/ItemListRow';
+import { PagedList } from '../screen/PagedList';
+import { EmptyState } from '../ui/EmptyState';
+import { Key } from '../ui/Key';
+
+interface Props {
+  term: string;
+  /** For a count, which lists what is left to count until something is searched for. */
+  scope?: Parameters<typeof listUncounted>[1];
+  onPick: (itemId: number) => void;
+}
+
+/** The items that can be tapped onto a list. */
+export function ItemChooser({ term, scope, onPick }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  const left = term ? undefined : scope;
+  return (
+    <PagedList<Item, NameCursor>
+      queryKey={['stockChoices', term, left]}
+      read={(books, cursor) =>
+        left ? listUncounted(books, left, cursor) : listItems(books, { term }, cursor)
+      }
+      row={item => <ItemListRow item={item} selected={false} onOpen={onPick} />}
+      empty={
+        left?.counted.length ? (
+          <EmptyState icon="check" title="Everything is counted" text="Save to finish the count." />
+        ) : (
+          <EmptyState
+            icon="magnify"
+            title={term ? 'No items match' : 'No items yet'}
+            text="Scan its barcode to add it here, or add it to your items."
+          >
+            <Key label="Add item" onPress={() => navigate('ItemEdit', { name: term || undefined })} />
+          </EmptyState>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { firstLabelProblem, type LabelOptions } from '../../api/stock/labels';
+import { LABEL_SHEETS, labelsOn, SHEET_IDS, type SheetId } from '../../api/stock/labelSheets';
+import { orZero } from '../../api/value/entry';
+import { NumberField } from '../form/NumberField';
+import { Column, Panel, Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { themed } from '../ui/theme';
+
+export function sheetName(id: SheetId): string {
+  return `${LABEL_SHEETS[id].paperName}, ${labelsOn(LABEL_SHEETS[id])} labels`;
+}
+
+/** The sheet in small, with the labels that are passed over left blank. */
+function SheetPicture({ sheet, first }: LabelOptions) {
+  const styles = useStyles();
+  const { columns, rows } = LABEL_SHEETS[sheet];
+  return (
+    <View aria-hidden style={styles.paper}>
+      {Array.from({ length: rows }, (_, row) => (
+        <View key={row} style={styles.row}>
+          {Array.from({ length: columns }, (__, column) => (
+            <View
+              key={column}
+              style={[styles.label, row * columns + column + 1 >= orZero(first) && styles.printed]}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  options: LabelOptions;
+  onChange: (changes: Partial<LabelOptions>) => void;
+}
+
+export function LabelSheetFields({ options, onChange }: Props): ReactElement {
+  return (
+    <>
+      <Panel>
+        <Row gap="lg">
+          <SheetPicture {...options} />
+          <Column fill>
+            <NumberField
+              kind="count"
+              label="First label"
+              hint="Count along the rows. Print at 100%, not to fit the page."
+              value={options.first}
+              onChange={first => onChange({ first })}
+              error={firstLabelProblem(options)}
+            />
+          </Column>
+        </Row>
+      </Panel>
+      <Column role="group" aria-label="Sheet">
+        {SHEET_IDS.map(id => {
+          const { width, height } = LABEL_SHEETS[id];
+          return (
+            <ListRow
+              key={id}
+              title={sheetName(id)}
+              detail={`${Math.round(width)} × ${Math.round(height)} mm, as Avery ${id.replace('US', '')}`}
+              selected={id === options.sheet}
+              onPress={() => onChange({ sheet: id })}
+            />
+          );
+        })}
+      </Column>
+    </>
+  );
+}
+
+const useStyles = themed(colors => ({
+  paper: { width: 88, height: 120, padding: 4, gap: 2, borderWidth: 1, borderColor: colors.outline },
+  row: { flex: 1, flexDirection: 'row', gap: 2 },
+  label: { flex: 1, borderRadius: 2, backgroundColor: colors.line },
+  printed: { backgroundColor: colors.main },
+}));

@@ -1,0 +1,104 @@
+import { useRef, type ReactElement, type Ref } from 'react';
+import { TextInput } from 'react-native';
+import type { DraftLine, LineFields } from '../../api/stock/draft';
+import type { Entry } from '../../api/value/entry';
+import { Labelled, type InputRef } from '../form/Field';
+import { useNumberInput, type NumberProps } from '../form/NumberField';
+import { useStrayScan } from '../till/useStrayScan';
+import { radius, space, TARGET, themed, typography, useColors } from '../ui/theme';
+
+/** What an open line's fields can do. */
+export interface LineActions {
+  edit: (changes: Partial<LineFields>) => void;
+  /** Looks up a code that a Bluetooth scanner typed into one of them. */
+  scan: (code: string) => void;
+  /** Goes back to the search field. */
+  done: () => void;
+}
+
+interface Props {
+  line: DraftLine;
+  field: 'quantity' | 'caseSize' | 'cost' | 'total';
+  kind: NumberProps['kind'];
+  value: Entry;
+  label: string;
+  /** The accessible name, which says which item it is for. */
+  name: string;
+  actions: LineActions;
+  /** Where Enter leads, if not back to the search field. */
+  onNext?: () => void;
+  ref?: Ref<InputRef>;
+}
+
+/** Text this long is more likely a scan, whose next code may be on its way already. */
+const CODE_LENGTH = 7;
+
+/** A number on the open line. A scan that lands in it adds its item, and leaves the line as it was. */
+export function LineField(props: Props): ReactElement {
+  const { line, field, kind, value, label, name, actions, onNext, ref } = props;
+  const typing = useRef<{ line: DraftLine; value: Entry; text: string; read: Entry }>(null);
+  const ended = useRef(typing.current);
+  const { input, readAs } = useNumberInput({
+    kind,
+    value,
+    onChange(read) {
+      typing.current &&= { ...typing.current, read };
+      actions.edit({ [field]: read });
+    },
+  });
+  const stray = useStrayScan({
+    text: input.value,
+    value,
+    onEnter() {
+      [ended.current, typing.current] = [typing.current, null];
+      (onNext && (ended.current?.text.length ?? 0) < CODE_LENGTH ? onNext : actions.done)();
+    },
+    onScan(code, before) {
+      if (ended.current) {
+        actions.edit(ended.current.line);
+      }
+      if (before !== ended.current?.value) {
+        actions.edit({ [field]: before });
+      }
+      actions.scan(code);
+    },
+  });
+  return (
+    <Labelled label={label} hint={readAs}>
+      <TextInput
+        {...input}
+        ref={ref}
+        aria-label={name}
+        placeholder={field === 'quantity' || field === 'caseSize' ? '' : 'Not set'}
+        placeholderTextColor={useColors().hint}
+        submitBehavior="submit"
+        onChangeText={text => {
+          typing.current = { line, value, read: value, ...typing.current, text };
+          input.onChangeText(text);
+          stray.typed(text, typing.current.read);
+        }}
+        onSubmitEditing={stray.enter}
+        onBlur={() => {
+          typing.current = null;
+          stray.forget();
+          input.onBlur();
+        }}
+        style={useStyles().input}
+      />
+    </Labelled>
+  );
+}
+
+const useStyles = themed(colors => ({
+  input: {
+    ...typography.body,
+    width: '100%',
+    minHeight: TARGET,
+    paddingHorizontal: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.sm,
+    borderColor: colors.outline,
+    outlineColor: colors.main,
+    color: colors.ink,
+  },
+}));

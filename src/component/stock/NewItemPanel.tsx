@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { BLANK_ITEM, itemSchema } from '../../api/item/item';
+import { findByCode } from '../../api/item/lookUp';
+import { createItem } from '../../api/item/saveItem';
+import { FormNumber, FormText } from '../form/form';
+import { useSave } from '../form/useSave';
+import { Key } from '../ui/Key';
+import { Cells, Panel } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { space } from '../ui/theme';
+
+const schema = itemSchema.pick({ name: true, salePrice: true });
+
+interface Props {
+  code: string;
+  /** Null if the code is skipped. */
+  onDone: (itemId: number | null) => void;
+}
+
+/** Makes an unknown code into an item. It has no stock, since its line is about to bring that. */
+export function NewItemPanel({ code, onDone }: Props): ReactElement {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { name: '', salePrice: null },
+  });
+  const { save, saving } = useSave();
+  const submit = handleSubmit(fields =>
+    save(async books => {
+      // The code may have been given to an item while this list waited.
+      const [known] = await findByCode(books, code);
+      onDone(known?.id ?? (await createItem(books, { ...BLANK_ITEM, ...fields, barcode: code })));
+    }),
+  );
+  return (
+    <Panel gap="sm" style={styles.panel}>
+      <Notice tone="warning" text={`No item has the code ${code}`} />
+      <Cells>
+        <FormText control={control} name="name" label="Name" />
+        <FormNumber control={control} name="salePrice" kind="money" label="Sale price" />
+      </Cells>
+      <Cells min={100}>
+        <Key label="Skip" onPress={() => onDone(null)} />
+        <Key label="Add item" busy={saving} onPress={submit} />
+      </Cells>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ panel: { padding: space.md } });

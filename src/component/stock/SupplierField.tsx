@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { suggestSuppliers } from '../../api/stock/findDocuments';
+import { MAX_NAME, textRule } from '../../api/value/rules';
+import { useRead } from '../books/books';
+import { Field } from '../form/Field';
+import { Key } from '../ui/Key';
+import { Column, Row } from '../ui/Layout';
+
+interface Props {
+  value: string;
+  onChange: (supplier: string) => void;
+}
+
+export function nameProblem(text: string): string | undefined {
+  return textRule(MAX_NAME).safeParse(text).error?.issues[0].message;
+}
+
+/** A supplier's name, with keys for those already known. */
+export function SupplierField({ value, onChange }: Props): ReactElement {
+  const { data = [] } = useRead(['suppliers', value], books => suggestSuppliers(books, value));
+  return (
+    <Column gap="sm">
+      <Field
+        label="Supplier"
+        autoCapitalize="words"
+        value={value}
+        onChangeText={onChange}
+        error={nameProblem(value)}
+      />
+      {data.length > 0 && (
+        <Row wrap gap="xs">
+          {data.map(name => (
+            <Key key={name} label={name} shape="small" onPress={() => onChange(name)} />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}

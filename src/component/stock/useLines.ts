@@ -1,0 +1,108 @@
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { scanned, type DraftLine } from '../../api/stock/draft';
+import { getListedItem } from '../../api/stock/openDraft';
+import type { Quantity } from '../../api/value/units';
+import { useBooks } from '../books/books';
+import { useFailure } from '../books/useFailure';
+import { useToast } from '../screen/toast';
+import type { OpenDraft } from './useDraft';
+
+/** After a scan, the quantity takes the focus unless the next code has begun to arrive. */
+const SCAN_PAUSE_MS = 250;
+
+export interface Lines {
+  term: string;
+  setTerm: (term: string) => void;
+  /** The line that is open for typing. */
+  open: DraftLine | undefined;
+  /** Grows with each line that is brought into view, so that the list can scroll to it. */
+  shown: number;
+  /** Set after Save has been refused. */
+  strict: boolean;
+  /** Set while the open line's quantity is to take the focus. */
+  onFocused: (() => void) | undefined;
+  openLine: (key: number) => void;
+  showProblem: (key: number) => void;
+  /** Adds what `scans` scans of an item add. With none, it was chosen by hand. */
+  add: (itemId: number, scans?: number) => Promise<void>;
+  remove: (line: DraftLine) => void;
+  /** Whether the camera is open, which keeps the focus. */
+  camera: RefObject<boolean>;
+}
+
+/** Adding lines to a list, and which of them is open. */
+export function useLines({ draft, dispatch }: OpenDraft): Lines {
+  const books = useBooks();
+  const toast = useToast();
+  const explain = useFailure();
+  const { kind, lines } = draft;
+  const [term, setText] = useState('');
+  // Null is the top line, which is the one last added.
+  const [key, setKey] = useState<number | null>(null);
+  const [shown, setShown] = useState(0);
+  const [strict, setStrict] = useState(false);
+  const [focusing, setFocusing] = useState(false);
+  const camera = useRef(false);
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(pause.current), []);
+  const onFocused = useCallback(() => setFocusing(false), []);
+  const openLine = useCallback((next: number) => {
+    setKey(next);
+    setFocusing(true);
+  }, []);
+
+  const add = async (itemId: number, scans = 0) => {
+    try {
+      const item = await getListedItem(books, kind, itemId);
+      const each = scans > 0 || kind !== 'count' ? scanned(kind, item) : null;
+      const quantity: Quantity | null = each && each * Math.max(scans, 1);
+      dispatch({ type: 'add', item, quantity });
+      setKey(null);
+      setStrict(false);
+      setShown(count => count + 1);
+      AccessibilityInfo.announceForAccessibility(`Added ${item.name}`);
+      clearTimeout(pause.current);
+      if (scans === 0) {
+        setText('');
+        setFocusing(true);
+      } else if (!camera.current) {
+        pause.current = setTimeout(() => setFocusing(true), SCAN_PAUSE_MS);
+      }
+    } catch (error) {
+      toast(explain(error, "Couldn't add that item"));
+    }
+  };
+
+  return {
+    term,
+    setTerm(text) {
+      clearTimeout(pause.current);
+      setText(text);
+    },
+    open: key === null ? lines[0] : lines.find(line => line.key === key),
+    shown,
+    strict,
+    onFocused: focusing && term === '' ? onFocused : undefined,
+    openLine,
+    showProblem(next) {
+      setText('');
+      setKey(next);
+      setStrict(true);
+      setShown(count => count + 1);
+    },
+    add,
+    remove(line) {
+      dispatch({ type: 'remove', key: line.key });
+      setKey(line.key);
+      toast(`${line.item.name} removed`, {
+        label: 'Undo',
+        onPress() {
+          dispatch({ type: 'putBack', lines: [line] });
+          setKey(null);
+        },
+      });
+    },
+    camera,
+  };
+}
