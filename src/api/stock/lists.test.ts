@@ -1,0 +1,238 @@
+import { cost, dumpTables, failAtEachStatement, openShop, percent, qty } from '../../../test/shop';
+import { getSettings } from '../business/settings';
+import { deleteItem, updateItem } from '../item/saveItem';
+import { countCovered, countedIds, listUncounted } from './countScope';
+import { reverseDocument } from './documents';
+import { changeDraft, scanned, type DraftKind, type LineFields } from './draft';
+import { getDocument, listDocumentLines, listDocuments, suggestSuppliers } from './findDocuments';
+import { listHistory } from './history';
+import { costAfter, doubtAbout, lineProblem, priceToKeepMargin, shownCost } from './lines';
+import { addToDelivery, countOpenLines, getListedItem, keepDraft, resumeDraft } from './openDraft';
+import { deliveryTotals, differencesOf, firstCostsOf, previewFirstCosts } from './saveDraft';
+import { saveCount, saveDelivery, saveWriteOff } from './saveDraft';
+
+async function openList(kind: DraftKind, settings = {}) {
+  const shop = await openShop(settings);
+  const { books } = shop;
+  const list = {
+    ...shop,
+    draft: await resumeDraft(books, kind),
+    async scan(id: number) {
+      const item = await getListedItem(books, kind, id);
+      list.draft = changeDraft(list.draft, { type: 'add', item, quantity: scanned(kind, item) });
+    },
+    /** Types into the top line. */
+    type(changes: Partial<LineFields>) {
+      list.draft = changeDraft(list.draft, { type: 'edit', key: list.line().key, changes });
+    },
+    line: () => list.draft.lines[0],
+    async restart() {
+      await keepDraft(books, list.draft);
+      list.draft = await resumeDraft(books, kind);
+    },
+    lost: async () =>
+      (await books.db.selectFrom('dayTotal').select('lost').execute()).reduce(
+        (all, day) => all + day.lost,
+        0,
+      ),
+  };
+  return list;
+}
+
+describe('a delivery', () => {
+  test('survives a restart, and saves once with its supplier, cases and new price', async () => {
+    const list = await openList('delivery', { reclaimsTax: 1 });
+    const { books } = list;
+    const soda = await list.addItem({ name: 'Soda', quantity: 0, unitCost: cost(40), salePrice: 100 });
+    const candle = await list.addItem();
+    await list.scan(candle);
+    await list.scan(soda);
+    list.type({ inCases: true, caseSize: qty(24), quantity: qty(2) });
+    expect(shownCost(list.line())).toBe(cost(960));
+    list.type({ cost: cost(1200) });
+    expect(priceToKeepMargin(list.line())).toBe(125);
+    list.type({ salePrice: 125 });
+    await list.scan(candle);
+    Object.assign(list.draft, { supplier: 'Acme', reference: 'A-7', tax: 280, invoiceTotal: 3000 });
+    await list.restart();
+    expect(await countOpenLines(books)).toMatchObject({ delivery: 2, count: 0 });
+    expect(deliveryTotals(list.draft)).toEqual({ goods: 2800, total: 3080, over: 80 });
+
+    const id = await saveDelivery(books, list.draft);
+    expect(await saveDelivery(books, list.draft)).toBe(id);
+    expect(await list.item(soda)).toMatchObject({
+      quantity: qty(48),
+      unitCost: cost(50),
+      caseSize: qty(24),
+      salePrice: 125,
+      supplierId: 1,
+    });
+    expect(await list.item(candle)).toMatchObject({ quantity: qty(12), salePrice: 500 });
+    expect(await getDocument(books, id)).toMatchObject({ supplier: 'Acme', total: 2800, tax: 280 });
+    expect((await listDocumentLines(books, id)).rows.map(line => line.amount)).toEqual([2400, 400]);
+    expect(await suggestSuppliers(books, 'ac')).toEqual(['Acme']);
+    // As if the app had died just after the commit.
+    await list.restart();
+    expect(list.draft.lines).toEqual([]);
+  });
+
+  test('changes nothing if any statement fails', async () => {
+    const list = await openList('delivery');
+    await list.scan(await list.addItem());
+    list.type({ total: 300, salePrice: 600 });
+    list.draft.supplier = 'Acme';
+    expect(await failAtEachStatement(() => saveDelivery(list.books, list.draft))).toBeGreaterThan(5);
+  });
+
+  test("questions a crate's price typed for one bottle, and a cost far from the last", async () => {
+    const list = await openList('delivery', { pricesIncludeTax: 1, taxRate: percent(25) });
+    const settings = (await getSettings(list.books))!;
+    await list.scan(await list.addItem({ unitCost: cost(40), salePrice: 125 }));
+    const doubt = (changes: Partial<LineFields>) => {
+      list.type(changes);
+      return doubtAbout(list.line(), settings);
+    };
+    expect(doubt({ quantity: qty(24) })).toBeNull();
+    expect(doubt({ cost: cost(1000) })).toEqual({ kind: 'abovePrice', cost: cost(1000), against: cost(100) });
+    expect(doubt({ total: 1000 })).toBeNull();
+    expect(doubt({ cost: cost(110) })?.kind).toBe('abovePrice');
+    expect(doubt({ cost: cost(80) })?.kind).toBe('farFromLast');
+    expect(doubt({ total: 40 })?.kind).toBe('farFromLast');
+    expect(doubt({ inCases: true, caseSize: qty(24), quantity: qty(1), cost: cost(1000) })).toBeNull();
+  });
+
+  test('starts from the last cost paid, unless that was reversed or a cost was typed since', async () => {
+    const { books, addItem, receive } = await openShop();
+    const id = await addItem();
+    const lastCost = async () => (await getListedItem(books, 'delivery', id)).lastCost;
+    await receive(id, 10, 300);
+    const wrong = await receive(id, 10, 3000);
+    expect(await lastCost()).toBe(cost(3000));
+    await reverseDocument(books, wrong);
+    expect(await lastCost()).toBe(cost(300));
+    expect((await listDocuments(books, 'delivery')).rows.map(row => row.reversedAt !== null)).toEqual([true, false]);
+    expect((await listDocuments(books, 'count')).rows).toEqual([]);
+    await updateItem(books, id, { unitCost: cost(210) });
+    expect(await lastCost()).toBe(cost(210));
+  });
+
+  test('previews a first cost as it is then saved', async () => {
+    const list = await openList('delivery');
+    const id = await list.addItem({ unitCost: null });
+    await list.sell([[id, 3]]);
+    await list.scan(id);
+    expect(lineProblem('delivery', list.line())).toBe('Enter a cost');
+    list.type({ quantity: qty(3), total: 100 });
+    expect(costAfter(list.line())).toBe(333_333);
+    expect(await previewFirstCosts(list.books, firstCostsOf(list.draft))).toEqual({
+      lines: 1,
+      profitChange: -100,
+    });
+    await saveDelivery(list.books, list.draft);
+    expect(await list.item(id)).toMatchObject({ unitCost: 333_333, worth: 333 });
+  });
+
+  test.each([
+    [{ quantity: 0 }, 'Candle: Must be more than 0'],
+    [{ inCases: true }, 'Candle: Enter how many come in a case'],
+    [{ inCases: true, caseSize: qty(5000), quantity: qty(5000) }, 'Must be under a million'],
+    [{ total: -1 }, "Candle: Can't be negative"],
+    [{ cost: { text: 'x', problem: 'Enter a number' } }, 'Candle: Enter a number'],
+  ])('refuses a line with %j', async (changes, message) => {
+    const list = await openList('delivery');
+    await list.scan(await list.addItem());
+    list.type(changes);
+    const before = dumpTables();
+    await expect(saveDelivery(list.books, list.draft)).rejects.toThrow(message);
+    expect(dumpTables()).toEqual(before);
+  });
+
+  test('takes lines from outside, drops a deleted item, and refuses an untracked one', async () => {
+    const list = await openList('delivery');
+    const { books } = list;
+    const [candle, gone] = [await list.addItem(), await list.addItem({ name: 'Gone' })];
+    await list.scan(gone);
+    await list.restart();
+    await addToDelivery(books, [{ itemId: candle, quantity: qty(4), total: 900 }]);
+    await deleteItem(books, gone, 'mistake');
+    const stored = await resumeDraft(books, 'delivery');
+    expect(deliveryTotals(changeDraft(list.draft, { type: 'refresh', stored })).goods).toBe(900);
+    const repair = await list.addItem({ name: 'Repair', tracked: false });
+    await expect(list.scan(repair)).rejects.toThrow("The stock of Repair isn't tracked");
+  });
+});
+
+describe('a count', () => {
+  test('of 100 of 100, with 30 sold before it is saved, leaves 70 and loses nothing', async () => {
+    const list = await openList('count');
+    const id = await list.addItem({ quantity: qty(100) });
+    await list.scan(id);
+    list.type({ quantity: qty(100) });
+    await list.sell([[id, 30]]);
+    await list.restart();
+    expect(differencesOf(list.draft)).toEqual([]);
+    await saveCount(list.books, list.draft);
+    expect([(await list.item(id))?.quantity, await list.lost()]).toEqual([qty(70), 0]);
+  });
+
+  test('typed again after sales is taken against the stock then; a further scan is not', async () => {
+    const list = await openList('count');
+    const id = await list.addItem({ quantity: qty(100) });
+    await list.scan(id);
+    list.type({ quantity: qty(98) });
+    await list.sell([[id, 30]]);
+    await list.scan(id);
+    expect(differencesOf(list.draft)[0].change).toBe(qty(-1));
+    list.type({ quantity: qty(70) });
+    expect(differencesOf(list.draft)).toEqual([]);
+  });
+
+  test('books what its review shows, and leaves uncounted items alone', async () => {
+    const list = await openList('count');
+    const { books } = list;
+    const ids = [];
+    for (const [name, counted] of [['Short', 7], ['Over', 11], ['Found', 12], ['Blank', null]] as const) {
+      ids.push(await list.addItem({ name }));
+      await list.scan(ids.at(-1)!);
+      list.type({ quantity: counted && qty(counted) });
+      list.type({ reason: name === 'Found' ? 'found' : null });
+    }
+    ids.push(await list.addItem({ name: 'Unseen' }));
+    await list.addItem({ name: 'Repair', tracked: false });
+    const counted = countedIds(list.draft);
+    expect([counted.length, await countCovered(books, null)]).toEqual([3, 5]);
+    const left = await listUncounted(books, { categoryId: null, counted });
+    expect(left.rows.map(item => item.name)).toEqual(['Blank', 'Unseen']);
+    expect(differencesOf(list.draft).map(each => [each.amount, each.profitChange])).toEqual([
+      [-600, -600],
+      [400, 400],
+      [200, 0],
+    ]);
+    await saveCount(books, list.draft);
+    const items = await Promise.all(ids.map(list.item));
+    expect(items.map(item => item!.quantity / 1000)).toEqual([7, 11, 12, 10, 10]);
+    expect(await list.lost()).toBe(200);
+  });
+});
+
+test('a write-off is a loss until it is reversed, and the history explains each worth', async () => {
+  const list = await openList('writeOff');
+  const { books } = list;
+  const id = await list.addItem({ quantity: qty(1) });
+  await list.sell([[id, 2]]);
+  await list.receive(id, 11, 300);
+  await list.scan(id);
+  list.type({ quantity: qty(6) });
+  const writeOff = await saveWriteOff(books, list.draft);
+  expect(await list.lost()).toBe(1800);
+  await reverseDocument(books, writeOff);
+  expect(await list.lost()).toBe(0);
+  const { rows } = await listHistory(books, id);
+  expect(rows.map(row => [row.kind, row.reversal, row.balance / 1000, row.worth, row.correction])).toEqual([
+    ['damaged', 1, 10, 3000, 0],
+    ['damaged', 0, 4, 1200, 0],
+    ['received', 0, 10, 3000, 100],
+    ['sold', 0, -1, -200, 0],
+    ['opened', 0, 1, 200, 0],
+  ]);
+});
