@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { Books } from '../../api/books';
 import type { DraftLine } from '../../api/stock/draft';
 import { LineRefusal } from '../../api/stock/lines';
@@ -54,7 +54,14 @@ function WhileScanning({ set, children }: { set: (open: boolean) => void; childr
 const keyOf = (line: DraftLine) => String(line.key);
 
 /** The one scan-and-type list, behind deliveries, counts, write-offs, orders and labels. */
-export function DraftScreen({ header, figure, empty, action, scope, ...open }: Props): ReactElement {
+export function DraftScreen({
+  header,
+  figure,
+  empty,
+  action,
+  scope,
+  ...open
+}: Props): ReactElement {
   const { draft, dispatch, after } = open;
   const { kind } = draft;
   const [ask, format, wide, lines] = [useAsk(), useFormat(), useWide(), useLines(open)];
@@ -107,7 +114,10 @@ export function DraftScreen({ header, figure, empty, action, scope, ...open }: P
       actions={{
         edit: changes => dispatch({ type: 'edit', key: line.key, changes }),
         scan: code => finder.current?.scan(code),
-        done: () => search.current?.listen(),
+        done() {
+          Keyboard.dismiss();
+          search.current?.listen();
+        },
       }}
     />
   );
@@ -155,7 +165,7 @@ export function DraftScreen({ header, figure, empty, action, scope, ...open }: P
           onTerm={lines.setTerm}
           onItem={item => lines.add(item.id, 1)}
           onUnknown={async unknown => {
-            // Words are a mistyped search, and a list with none of its own has no use for new items.
+            // Words are a mistyped search, and a new item has no stock to write off.
             const isNew = /\d{4}/.test(unknown) && !barcodeProblem(unknown) && kind !== 'writeOff';
             if (isNew) {
               dispatch({ type: 'unknown', code: unknown });

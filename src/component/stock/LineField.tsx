@@ -36,29 +36,20 @@ const CODE_LENGTH = 7;
 /** A number on the open line. A scan that lands in it adds its item, and leaves the line as it was. */
 export function LineField(props: Props): ReactElement {
   const { line, field, kind, value, label, name, actions, onNext, ref } = props;
-  const typing = useRef<{ line: DraftLine; value: Entry; text: string; read: Entry }>(null);
-  const ended = useRef(typing.current);
-  const { input, readAs } = useNumberInput({
-    kind,
-    value,
-    onChange(read) {
-      typing.current &&= { ...typing.current, read };
-      actions.edit({ [field]: read });
-    },
-  });
+  const change = (read: Entry) => actions.edit({ [field]: read });
+  const { input, readAs } = useNumberInput({ kind, value, onChange: change });
+  // Typing a quantity or a cost changes more of the line than its own field.
+  const untyped = useRef<{ line: DraftLine; value: Entry }>(null);
+  const entered = useRef(untyped.current);
   const stray = useStrayScan({
     text: input.value,
     value,
-    onEnter() {
-      [ended.current, typing.current] = [typing.current, null];
-      (onNext && (ended.current?.text.length ?? 0) < CODE_LENGTH ? onNext : actions.done)();
-    },
     onScan(code, before) {
-      if (ended.current) {
-        actions.edit(ended.current.line);
+      if (entered.current) {
+        actions.edit(entered.current.line);
       }
-      if (before !== ended.current?.value) {
-        actions.edit({ [field]: before });
+      if (before !== entered.current?.value) {
+        change(before);
       }
       actions.scan(code);
     },
@@ -73,13 +64,21 @@ export function LineField(props: Props): ReactElement {
         placeholderTextColor={useColors().hint}
         submitBehavior="submit"
         onChangeText={text => {
-          typing.current = { line, value, read: value, ...typing.current, text };
+          untyped.current ??= { line, value };
+          stray.typed(text);
           input.onChangeText(text);
-          stray.typed(text, typing.current.read);
         }}
-        onSubmitEditing={stray.enter}
+        onSubmitEditing={({ nativeEvent }) => {
+          [entered.current, untyped.current] = [untyped.current, null];
+          stray.enter();
+          if (onNext && nativeEvent.text.length < CODE_LENGTH) {
+            onNext();
+          } else {
+            actions.done();
+          }
+        }}
         onBlur={() => {
-          typing.current = null;
+          untyped.current = null;
           stray.forget();
           input.onBlur();
         }}

@@ -78,6 +78,7 @@ export function useLines({ draft, dispatch }: OpenDraft): Lines {
     term,
     setTerm(text) {
       clearTimeout(pause.current);
+      setFocusing(false);
       setText(text);
     },
     open: key === null ? lines[0] : lines.find(line => line.key === key),
