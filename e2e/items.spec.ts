@@ -63,10 +63,17 @@ test('a sold item is archived in place of deleted, and can come back @both', asy
 
   await app.tap('Clear search', /^Candle/, 'Delete');
   await app.answer('Archive');
+  await expect(app.text('What became of the 7 in stock?')).toBeVisible();
+  await app.answer('Archive');
   await expect(app.button('Unarchive')).toBeVisible();
   await app.home();
   await app.see('Inventory value $0.00');
-  await app.tap('Items', 'Archived', /^Candle/, 'Unarchive');
+  await app.tap('Items');
+  await app.fill({ 'Search items': 'cand' });
+  await app.tap('Show archived');
+  await app.field('Search items').press('Enter');
+  await expect(app.field('Search items')).toHaveValue('cand');
+  await app.tap(/^Candle/, 'Unarchive');
   await expect(app.button('Archive')).toBeVisible();
 });
 
@@ -79,4 +86,131 @@ test('splitting the screen keeps what was typed @tablet', async ({ app, page }) 
   await page.setViewportSize({ width: 1024, height: 768 });
   await app.tap('Save');
   await expect(app.button(/^Soap/)).toBeVisible();
+});
+
+test('a first cost, a changed quantity and an archive each say what they do to profit', async ({
+  app,
+  page,
+}) => {
+  await app.addItem({ 'Unit cost': '' });
+  await app.sell();
+  await page.goto('/item/1');
+  await expect(app.field('Unit cost')).toHaveValue('');
+  await app.fill({ 'Unit cost': '0.3333', Quantity: '1' });
+  await app.tap('Entered by mistake');
+  await expect(app.text('Profit stays the same.')).toBeVisible();
+  await app.tap('Damaged');
+  await expect(app.text('Profit falls by $2.00.')).toBeVisible();
+  await expect(app.text('has no cost. Profit falls by $1.00.')).toBeVisible();
+  await app.toggle('Fill in earlier costs').click();
+  await app.tap('Save');
+  await expect(app.text('Item saved')).toBeVisible();
+
+  await page.goto('/missing-costs');
+  await app.tap(/^Candle.*\$0\.3333/, 'Fill in');
+  await expect(app.text('No costs are missing')).toBeVisible();
+  await page.goto('/item/1');
+  await app.toggle('Track stock').click();
+  await expect(app.text('What became of the 1 in stock?')).toBeVisible();
+  await app.tap('Own use', 'Save');
+  await expect(app.text('Item saved')).toBeVisible();
+  await app.home();
+  await app.see('Net profit $11.67');
+});
+
+test('a hidden quantity outlasts a failed save, and Archive can be undone', async ({ app }) => {
+  await app.tap('Items', 'Add item');
+  await app.fill({ Quantity: '12' });
+  await app.toggle('Track stock').click();
+  await app.tap('Save');
+  await expect(app.text('Enter a name')).toBeVisible();
+  await app.toggle('Track stock').click();
+  await expect(app.field('Quantity')).toHaveValue('12');
+  await app.toggle('Track stock').click();
+  await app.fill({ Name: 'Repair' });
+  await app.tap('More options');
+  await app.toggle('No set price').click();
+  await app.tap('Save', 'Repair, Not tracked, No set price', 'Archive', 'Undo');
+  await expect(app.button('Archive')).toBeVisible();
+});
+
+test('a mistyped name offers its item, and an unknown code is forgotten once an item has it', async ({
+  app,
+}) => {
+  await app.addItem();
+  await app.tap('Items');
+  const enter = async (text: string) => {
+    await app.fill({ 'Search items': text });
+    await app.field('Search items').press('Enter');
+  };
+  await enter('MUG-042');
+  await expect(app.text('No item has the code MUG-042')).toBeVisible();
+  await enter('candel');
+  await expect(app.text('Did you mean')).toBeVisible();
+  await app.tap(/^Candle/);
+  await app.fill({ Barcode: 'mug-042' });
+  await app.tap('Save');
+  await expect(app.field('Search items')).toHaveValue('candel');
+  await expect(app.text('No item has the code')).toBeHidden();
+});
+
+test('sizes are made in one form, and items are gathered into a product @both', async ({
+  app,
+  page,
+}) => {
+  const size = (name: string, field: string) =>
+    app.figure(name).getByRole('textbox', { name: field, exact: true });
+  const rows = app.button(/ in stock/);
+  await app.tap('Items', 'Add item');
+  await app.fill({ Name: 'Shirt', 'Sale price': '20' });
+  await app.tap('More options', 'Sizes or colours', 'Save');
+  await expect(app.text('Add a size or colour')).toBeVisible();
+  await app.fill({ Sizes: 'M, S, L' });
+  await app.tap('Add 3 variants');
+  await size('S', 'Quantity').fill('4');
+  await size('L', 'Own price').fill('22');
+  await app.tap('Move S up', 'Save');
+  await expect(rows).toHaveText([/\(S\)4 in stock\$20/, /\(M\)0 in stock\$20/, /\(L\).*\$22/]);
+
+  await app.home();
+  await app.addItem({ Name: 'Red hat' });
+  await app.tap('Items', /^Red hat/, 'Duplicate item');
+  await expect(app.field('Name')).toHaveValue('Red hat copy');
+  await app.fill({ Name: 'Blue hat' });
+  await app.tap('Save');
+  await expect(app.field('Name')).toHaveValue('Red hat');
+  await app.tap('More options', 'Sizes or colours', 'Add existing items', 'Clear search');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Blue hat/ })
+    .click();
+  await app.tap('Add 1 item');
+  await expect(app.field('Product name')).toHaveValue('hat');
+  await app.fill({ 'Product name': 'Hat' });
+  await app.tap('Save');
+  await expect(app.heading('Hat (Red)')).toBeVisible();
+  await app.fill({ 'Size or colour': 'Ruby' });
+  await app.tap('Save');
+  await expect(app.button(/^Hat/)).toHaveText([/\(Ruby\)10 in stock/, /\(Blue\)0 in stock/]);
+});
+
+test('a category narrows the list and gives its items a rate', async ({ app }) => {
+  await app.addItem({ Name: 'Loaf' });
+  await app.addItem({ Name: 'Bun' });
+  await app.addItem();
+  await app.tap('Items');
+  await expect(app.button('Categories')).toBeHidden();
+  await app.tap(/^Loaf/);
+  await expect(app.field('Tax rate')).toBeHidden();
+  await app.tap('More options', 'Category, None');
+  await app.fill({ 'Find or add a category': 'Bread' });
+  await app.tap('Add “Bread”', 'Save', 'Categories', 'Bread, 1 item');
+  await app.fill({ 'Tax rate': '0' });
+  await app.tap('Green', 'Save', 'Back', /^Bun/, 'Category, None', 'Bread');
+  await expect(app.field('Tax rate')).toHaveValue('0');
+  await app.tap('Save', 'Bread');
+  await expect(app.button(/ in stock/)).toHaveText([/^Bun/, /^Loaf/]);
+  await app.home();
+  await app.sell('Loaf');
+  await app.see('Total $15.00');
 });

@@ -2,7 +2,6 @@ import notifee from 'react-native-notify-kit';
 import { openShop, qty, settle } from '../../../test/shop';
 import { voidSale } from '../sale/voidSale';
 import { listItems } from './findItems';
-import { receiveStock } from '../stock/receiveStock';
 import { setItemArchived, updateItem } from './saveItem';
 
 const LOW_AT_8 = { lowStockThreshold: qty(8) };
@@ -31,23 +30,23 @@ test('one alert goes out on the way into low, and none further down', async () =
 });
 
 test.each([
-  ['a delivery', (books, id) => receiveStock(books, id, { quantity: qty(3), unitCost: 200 })],
+  ['a delivery', (_books, id, _sale, receive) => receive(id, 3, 200)],
   ['a correction', (books, id) => updateItem(books, id, { quantity: qty(10) })],
   ['a void', (books, _, sale) => voidSale(books, sale.id)],
   ['a lower threshold', (books, id) => updateItem(books, id, { lowStockThreshold: qty(6) })],
 ])('%s that ends the shortage arms the alert again', async (_, restock) => {
-  const { books, addItem, sell } = await openShop();
+  const { books, addItem, sell, receive } = await openShop();
   const id = await addItem(LOW_AT_8);
-  await restock(books, id, await sell([[id, 3]]));
+  await restock(books, id, await sell([[id, 3]]), receive);
   await sell([[id, 10]]);
   expect(await alerts()).toEqual(['Low stock: Candle. 7 left', 'Low stock: Candle. None left']);
 });
 
 test('a delivery up to the threshold does not arm it', async () => {
-  const { books, addItem, sell } = await openShop();
+  const { addItem, sell, receive } = await openShop();
   const id = await addItem(LOW_AT_8);
   await sell([[id, 3]]);
-  await receiveStock(books, id, { quantity: qty(1), unitCost: 200 });
+  await receive(id, 1, 200);
   await sell([[id, 1]]);
   expect(await alerts()).toHaveLength(1);
 });

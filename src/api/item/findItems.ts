@@ -75,6 +75,20 @@ export async function readItems(db: Db, ids: readonly number[]): Promise<Item[]>
   return ids.length === 0 ? [] : items.orderBy('search').orderBy('id').execute();
 }
 
+/** A product's variants are neighbours by name. Among themselves they take the owner's order. */
+function inVariantOrder(items: readonly Item[]): Item[] {
+  const runs: Item[][] = [];
+  for (const item of items) {
+    const run = runs.at(-1);
+    if (item.productId !== null && run?.[0].productId === item.productId) {
+      run.push(item);
+    } else {
+      runs.push([item]);
+    }
+  }
+  return runs.flatMap(run => run.sort((one, other) => one.variantOrder - other.variantOrder));
+}
+
 /** Items in name order whose name, SKU or barcode holds every word of `term`. */
 export async function listItems(
   books: Books,
@@ -88,7 +102,7 @@ export async function listItems(
   const key = barcodeKey(isProductCode(term) ? term : (productCodeIn(term) ?? ''));
   const coded = key && !cursor && !next ? await names.where('barcodeKey', '=', key).execute() : [];
   const ids = [...rows, ...coded].map(row => row.id);
-  return { rows: await readItems(books.db, ids), next };
+  return { rows: inVariantOrder(await readItems(books.db, ids)), next };
 }
 
 /** The first list in which a search for `term` finds something. */

@@ -1,6 +1,7 @@
 import { cost, dumpTables, failAtEachStatement, openShop, percent, qty } from '../../../test/shop';
 import { LimitReached } from '../pro/limits';
 import { saveCategory } from './categories';
+import { listItems } from './findItems';
 import { BLANK_ITEM } from './item';
 import { newVariant, productOf, variantOf } from './product';
 import { setItemArchived, setPinned, updateItem } from './saveItem';
@@ -40,6 +41,7 @@ test("each variant is an item with its own stock, price and barcode, in the owne
     { name: 'Shirt (M)', quantity: 0, salePrice: 0 },
     { name: 'Shirt (L)', quantity: qty(5), worth: 4000, salePrice: 2200 },
   ]);
+  expect((await listItems(books)).rows.map(item => item.variant)).toEqual(['S', 'M', 'L']);
 });
 
 test('renaming, repricing and reordering leave stock and costs alone', async () => {

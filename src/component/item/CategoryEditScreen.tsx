@@ -100,9 +100,8 @@ function CategoryForm({ id, category }: { id: number | null; category: CategoryD
       </Panel>
       <Panel>
         <Text>
-          {format.count(category.items, 'item')}
-          {itemIds.length > 0 &&
-            `, and ${format.count(itemIds.length, 'more', 'more')} once you save`}
+          {format.count(category.items + itemIds.length, 'item')}
+          {itemIds.length > 0 && ', once you save'}
         </Text>
         <Key label="Add items" icon="plus" onPress={() => setPicking(true)} />
       </Panel>

@@ -17,7 +17,11 @@ export function useFillingText(itemId: number, unitCost: UnitCost | null): strin
   if (unitCost === null || !data?.lines) {
     return null;
   }
-  const lines = format.count(data.lines, 'earlier line has', 'earlier lines have');
+  const lines = format.count(
+    data.lines,
+    'earlier sale or loss has',
+    'earlier sales or losses have',
+  );
   return `${lines} no cost. ${profitChangeText(data.profitChange, format)}`;
 }
 
@@ -35,6 +39,6 @@ interface Props {
 export function FillOffer({ itemId, unitCost, name, ...toggle }: Props): ReactElement | null {
   const text = useFillingText(itemId, unitCost);
   const label = `Fill in earlier costs${name ? ` of ${name}` : ''}`;
-  const declined = 'Earlier lines keep no cost, and their profit stays too high.';
+  const declined = 'Earlier sales keep no cost, and their profit stays too high.';
   return text ? <Toggle {...toggle} label={label} hint={toggle.value ? text : declined} /> : null;
 }

@@ -15,6 +15,8 @@ import { Screen } from '../screen/Screen';
 import { useToast } from '../screen/toast';
 import { Key } from '../ui/Key';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { PINNED_SCALE } from '../ui/theme';
 import { ItemFormFields } from './ItemFormFields';
 import { ItemRemoval } from './ItemRemoval';
 import { ProductForm } from './ProductForm';
@@ -25,13 +27,14 @@ import { WithItem } from './WithItem';
 /** A field that is out of sight keeps what was typed in it, but is neither checked nor saved. */
 function resolverFor(start: ItemInput, isNew: boolean): Resolver<ItemInput, unknown, ItemFields> {
   const resolve = zodResolver(isNew ? newItemSchema : itemSchema);
-  const { quantity, lowStockThreshold, salePrice } = start;
+  const { quantity, lowStockThreshold, salePrice, name, categoryId } = start;
   return (values, ...rest) =>
     resolve(
       {
         ...values,
         ...(!values.tracked && { quantity, lowStockThreshold }),
         ...(values.openPrice && { salePrice }),
+        ...(start.productId !== null && { name, categoryId }),
       },
       ...rest,
     );
@@ -57,7 +60,7 @@ function ItemForm({ start, item, onProduct }: FormProps) {
   const leave = useLeaveGuard(Object.keys(dirtyFields).length > 0);
   const { save, saving } = useSave(form);
   const toast = useToast();
-  const { choices, reasons, fillOffer } = useStockChoices(item, form.control);
+  const { choices, reasons, summary, fillOffer } = useStockChoices(item, form.control);
   const submit = form.handleSubmit(values =>
     save(async books => {
       await (item
@@ -73,7 +76,16 @@ function ItemForm({ start, item, onProduct }: FormProps) {
   return (
     <Screen
       title={item?.name ?? 'New item'}
-      footer={<Key label="Save" tone="main" shape="large" busy={saving} onPress={submit} />}
+      footer={
+        <>
+          {summary && (
+            <Text variant="label" align="center" maxFontSizeMultiplier={PINNED_SCALE}>
+              {summary}
+            </Text>
+          )}
+          <Key label="Save" tone="main" shape="large" busy={saving} onPress={submit} />
+        </>
+      }
     >
       {item?.archived === 1 && (
         <Notice tone="neutral" icon="archive-outline" text="This item is archived.">

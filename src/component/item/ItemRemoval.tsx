@@ -19,12 +19,11 @@ const deleteText = (name: string) => `${name} goes for good. This can't be undon
 interface QuestionProps {
   item: ItemDetail;
   deleting: boolean;
-  busy: boolean;
   /** With no reason, the stock is kept. */
   onConfirm: (reason?: Reason) => void;
 }
 
-function StockQuestion({ item, deleting, busy, onConfirm }: QuestionProps) {
+function StockQuestion({ item, deleting, onConfirm }: QuestionProps) {
   const format = useFormat();
   const today = useToday();
   const [reason, setReason] = useState(
@@ -39,7 +38,6 @@ function StockQuestion({ item, deleting, busy, onConfirm }: QuestionProps) {
           label={verb}
           tone={deleting ? 'danger' : 'main'}
           shape="large"
-          busy={busy}
           onPress={() => onConfirm(reason ?? undefined)}
         />
       }
@@ -73,14 +71,13 @@ export function ItemRemoval({ item, onDeleted }: Props): ReactElement {
   const ask = useAsk();
   const toast = useToast();
   const format = useFormat();
-  const { save, saving } = useSave();
+  const { save } = useSave();
   const [asking, setAsking] = useState<'archive' | 'delete' | null>(null);
   const hasStock = item.quantity !== 0;
 
   const archive = (reason?: Reason) =>
     save(async books => {
       await setItemArchived(books, item.id, true, reason);
-      setAsking(null);
       const undo = () => save(() => setItemArchived(books, item.id, false));
       // An item with stock was asked about instead.
       toast('Item archived', hasStock ? undefined : { label: 'Undo', onPress: undo });
@@ -88,7 +85,6 @@ export function ItemRemoval({ item, onDeleted }: Props): ReactElement {
   const remove = (reason?: Reason) =>
     save(async books => {
       await deleteItem(books, item.id, reason);
-      setAsking(null);
       toast('Item deleted');
       onDeleted();
     });
@@ -126,8 +122,11 @@ export function ItemRemoval({ item, onDeleted }: Props): ReactElement {
           <StockQuestion
             item={item}
             deleting={asking === 'delete'}
-            busy={saving}
-            onConfirm={asking === 'delete' ? remove : archive}
+            onConfirm={reason => {
+              // First, since an open sheet would take the browser's Back for itself.
+              setAsking(null);
+              (asking === 'delete' ? remove : archive)(reason);
+            }}
           />
         </Sheet>
       )}

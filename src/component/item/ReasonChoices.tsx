@@ -7,11 +7,10 @@ import type { Quantity } from '../../api/value/units';
 import { useFormat, useToday } from '../books/business';
 import { Labelled } from '../form/Field';
 import { Choices } from '../ui/Choices';
+import { Key } from '../ui/Key';
 import { REASON_LABELS } from '../ui/reasonLabels';
 import { Text } from '../ui/Text';
 import { profitChangeText } from './profitChangeText';
-
-const KEEP = { value: 'keep', label: 'Keep the stock' } as const;
 
 interface Props {
   label: string;
@@ -45,12 +44,8 @@ export function ReasonChoices({
   }
   return (
     <Labelled label={label}>
-      <Choices<Reason | 'keep'>
-        label={label}
-        choices={onKeep ? [KEEP, ...reasons] : reasons}
-        value={value ?? KEEP.value}
-        onChange={next => (next === KEEP.value ? onKeep?.() : onChange(next))}
-      />
+      {onKeep && <Key label="Keep the stock" shape="small" selected={!value} onPress={onKeep} />}
+      <Choices label={label} choices={reasons} value={value} onChange={onChange} />
       <Text variant="label" aria-live="polite">
         {effect}
       </Text>

@@ -6,6 +6,7 @@ import { itemSchema, type ItemFields, type ItemInput } from '../../api/item/item
 import { defaultReason, reasonsFor } from '../../api/item/reasons';
 import type { StockChoices } from '../../api/item/storeItems';
 import { useFormat, useToday } from '../books/business';
+import { REASON_LABELS } from '../ui/reasonLabels';
 import { FillOffer } from './FillOffer';
 import { ReasonChoices, whatBecameOf } from './ReasonChoices';
 
@@ -13,6 +14,8 @@ interface Asked {
   /** The answers so far. Each starts at its default, so none costs a tap. */
   choices: StockChoices;
   reasons?: ReactElement | false;
+  /** For beside Save, since the keyboard may hide the reasons. */
+  summary?: string | false;
   fillOffer?: ReactElement | false;
 }
 
@@ -38,18 +41,19 @@ export function useStockChoices(
   const reason =
     reasonsFor(change).find(one => one === chosen) ?? defaultReason(item, change, today);
   const amount = format.quantity(Math.abs(change), item.unit);
-  const why = `${change < 0 ? 'Down' : 'Up'} by ${amount}. Why?`;
+  const moved = `${change < 0 ? 'down' : 'up'} by ${amount}`;
   return {
     choices: { reason: change === 0 ? undefined : reason, fill },
     reasons: change !== 0 && (
       <ReasonChoices
-        label={tracked ? why : whatBecameOf(item, format)}
+        label={tracked ? `Why is it ${moved}?` : whatBecameOf(item, format)}
         item={{ ...item, unitCost }}
         change={change}
         value={reason}
         onChange={setChosen}
       />
     ),
+    summary: change !== 0 && `Stock goes ${moved}: ${REASON_LABELS[reason]}`,
     fillOffer: item.unitCost === null && (
       <FillOffer itemId={item.id} unitCost={unitCost} value={fill} onChange={setFill} />
     ),
