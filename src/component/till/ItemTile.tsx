@@ -9,6 +9,7 @@ import { Key } from '../ui/Key';
 import { mostScaleOf } from '../ui/largeText';
 import { Text } from '../ui/Text';
 import { radius, space, themed } from '../ui/theme';
+import { cutInTheMiddle } from './tileName';
 
 /** How much of each item is in the cart. */
 export const InCart = createContext<ReadonlyMap<number, Quantity>>(new Map());
@@ -19,6 +20,8 @@ interface Props {
   colour: number | undefined;
   /** Shown in place of its name, among a product's variants. */
   title?: string;
+  /** How many fit on a line. Without it, a long name is cut at its end. */
+  letters?: number;
   onPress: (tile: Tile) => void;
 }
 
@@ -26,21 +29,26 @@ const Face = memo(function Face({
   tile,
   colour,
   title,
+  letters = Infinity,
   onPress,
   count,
 }: Props & { count: Quantity }) {
   const styles = useStyles();
   const format = useFormat();
   const colourOf = useCategoryColour();
-  const { name, parts, price, left } = tile;
+  const { name, price, left } = tile;
+  const parts = tile.parts
+    ? [tile.parts.product, tile.parts.variant]
+    : cutInTheMiddle(name, letters);
   const { unit, low } = tile.item;
   const amount = price === null ? 'Any price' : format.money(price);
   const ground = colour === undefined ? null : { backgroundColor: colourOf(colour).ground };
   const scarce = left !== null && (left <= 0 || (low === 1 && tile.productId === null));
   let stock = '';
   if (left !== null) {
-    stock = left > 0 ? `${format.quantity(left)} left` : count > 0 ? '0 left' : 'None left';
+    stock = left > 0 ? `${format.quantity(left)} left` : 'None left';
   }
+  const counted = count > 0 ? format.quantity(count) : '';
   return (
     <Key
       label={title ?? name}
@@ -48,12 +56,16 @@ const Face = memo(function Face({
       onPress={() => onPress(tile)}
       style={[styles.tile, ground]}
     >
-      <Text variant="label" numberOfLines={parts ? 1 : 2} style={!parts && styles.name}>
-        {title ?? parts?.product ?? name}
+      <Text
+        variant={title && title.length <= 4 ? 'title' : 'label'}
+        numberOfLines={parts ? 1 : 2}
+        style={!parts && styles.name}
+      >
+        {title ?? parts?.[0] ?? name}
       </Text>
       {parts && (
         <Text variant="label" numberOfLines={1} style={styles.name}>
-          {parts.variant}
+          {parts[1]}
         </Text>
       )}
       <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={mostScaleOf(amount)}>
@@ -66,11 +78,12 @@ const Face = memo(function Face({
           numberOfLines={1}
           style={styles.stock}
         >
-          {stock}
+          {/* Half a figure would mislead, so a long count takes its whole place. */}
+          {counted && stock.length + counted.length > letters ? '' : stock}
         </Text>
         {count > 0 && (
           <Text variant="label" color="onMain" numberOfLines={1} style={styles.count}>
-            {format.quantity(count)}
+            {counted}
           </Text>
         )}
       </View>
@@ -92,6 +105,8 @@ const useStyles = themed(colors => ({
     justifyContent: 'flex-start',
     gap: 0,
     paddingHorizontal: space.sm - 2,
+    paddingTop: space.xs + 1,
+    paddingBottom: space.xs - 1,
   },
   name: { flexGrow: 1 },
   foot: { flexDirection: 'row', minHeight: 18, gap: 2 },

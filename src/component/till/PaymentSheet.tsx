@@ -9,6 +9,7 @@ import { useFormat, useSettings, useToday } from '../books/business';
 import { CalendarSheet } from '../date/CalendarSheet';
 import { NumberField } from '../form/NumberField';
 import { useMethods } from '../payment/useMethods';
+import { useWide } from '../screen/pane';
 import { Choices } from '../ui/Choices';
 import { Figure } from '../ui/Figure';
 import { Key } from '../ui/Key';
@@ -110,6 +111,7 @@ export function PaymentSheet({
 }: Props): ReactElement {
   const format = useFormat();
   const choices = useChoices(cart.paymentMethod);
+  const wide = useWide();
   const { parts } = cart;
   const refunding = plan.refund > 0;
   const isRest = parts.length > 0 || plan.credit > 0;
@@ -159,7 +161,7 @@ export function PaymentSheet({
         />
       ))}
       <Section title={refunding ? 'Refund by' : isRest ? 'The rest by' : 'Paid by'}>
-        <Cells min={130}>
+        <Cells min={wide ? 110 : 130}>
           {choices.map(({ value, label }) => (
             <Key
               key={value}

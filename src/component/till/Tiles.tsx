@@ -13,6 +13,7 @@ import { ReadFailed } from '../ui/Loaded';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
 import { ItemTile } from './ItemTile';
+import { useTillLayout } from './layout';
 import { TileGrid } from './TileGrid';
 
 interface Props {
@@ -67,6 +68,7 @@ const Grid = memo(function Grid({
   onTile,
   onCustom,
 }: Props & { pages: Loaded[]; onNearEnd: (() => void) | undefined }) {
+  const { letters } = useTillLayout();
   const [{ shelf, near }] = pages;
   const tiles = useMemo(() => withoutRepeats(pages.flatMap(page => page.rows)), [pages]);
   const searching = shelf.term.trim() !== '';
@@ -87,7 +89,12 @@ const Grid = memo(function Grid({
   const cell = (index: number) => {
     const tile = tiles[index - offset];
     return tile ? (
-      <ItemTile tile={tile} colour={colours.get(tile.item.categoryId)} onPress={onTile} />
+      <ItemTile
+        tile={tile}
+        colour={colours.get(tile.item.categoryId)}
+        letters={letters}
+        onPress={onTile}
+      />
     ) : (
       custom
     );

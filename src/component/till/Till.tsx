@@ -176,7 +176,11 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
         {/* It rides on the keyboard only for its own fields. A search's results need that room. */}
         <AboveKeyboard
           spare={docked && editing ? insets.bottom : Infinity}
-          style={wide ? plain.pane : [styles.dock, { flexBasis: dockHeight }]}
+          style={
+            wide
+              ? plain.pane
+              : [styles.dock, docked && styles.underTiles, { flexBasis: dockHeight }]
+          }
         >
           <CartList lines={lines} opened={opened} actions={actions} docked={docked}>
             <RateRows rates={totals.rates} />
@@ -215,7 +219,8 @@ const plain = StyleSheet.create({
 });
 
 const useStyles = themed(colors => ({
-  dock: { flexGrow: 1, paddingTop: space.xs, backgroundColor: colors.body },
+  dock: { flexGrow: 1, backgroundColor: colors.body },
+  underTiles: { paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.edge },
   outcome: {
     paddingHorizontal: space.md,
     paddingVertical: space.xs,

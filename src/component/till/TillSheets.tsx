@@ -22,7 +22,7 @@ interface Props {
   funds: Funds;
   onSheet: (sheet: SheetName | null) => void;
   onEdit: (changes: Partial<Cart>) => void;
-  onPickUp: (id: number) => void;
+  onPickUp: (id: number) => Promise<unknown>;
   onSaved: (saleId: number) => void;
 }
 
@@ -70,10 +70,7 @@ export function TillSheets({ sheet, onSheet, onPickUp, onSaved, ...sale }: Props
     case 'held':
       return (
         <HeldSheet
-          onPickUp={id => {
-            onClose();
-            onPickUp(id);
-          }}
+          onPickUp={id => onPickUp(id).then(onClose)}
           onSaved={onSaved}
           onClose={onClose}
         />

@@ -20,6 +20,8 @@ export interface TillLayout {
   dockHeight: number;
   columns: number;
   tileHeight: number;
+  /** About how many letters fit across a tile. */
+  letters: number;
 }
 
 /** How New Sale fits the window and the size of text. */
@@ -28,6 +30,7 @@ export function useTillLayout(): TillLayout {
   const { width, height, fontScale } = useWindowDimensions();
   const room = (wide ? width - CART_WIDTH : Math.min(width, COLUMN)) - 2 * space.lg;
   const smallest = SMALLEST_TILE[wide ? 'tablet' : 'phone'] * Math.min(fontScale, 1.7);
+  const columns = Math.max(1, Math.floor(room / smallest));
   const { top, bottom } = useSafeAreaInsets();
   const tall = (height - top - bottom) / Math.min(fontScale, TILL_SCALE);
   const tight = tall < (wide ? 480 : 630);
@@ -35,8 +38,13 @@ export function useTillLayout(): TillLayout {
   return {
     wide,
     tight,
-    dockHeight: OPEN_LINE + space.md + closedLines * TARGET + (tight ? 0 : TARGET + space.sm),
-    columns: Math.max(1, Math.floor(room / smallest)),
+    dockHeight:
+      OPEN_LINE +
+      (fontScale > 1 ? space.xl : space.lg + 1) +
+      closedLines * TARGET +
+      (tight ? 0 : TARGET + space.sm),
+    columns,
+    letters: Math.floor((room / columns - 18) / (7.2 * fontScale)),
     // Two lines of name, the price and what is left, inside the key's edges.
     tileHeight: Math.ceil(4 * 18 * fontScale) + 19,
   };

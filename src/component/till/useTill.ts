@@ -1,4 +1,6 @@
 import { useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import type { Books } from '../../api/books';
 import type { Item } from '../../api/item/item';
 import type { Cart, CartLine } from '../../api/till/cart';
 import { askedFor, endsWithLine, type NewLine } from '../../api/till/changeCart';
@@ -28,7 +30,7 @@ interface TillActions extends LineActions {
   showFault: (line: CartLine) => void;
   clear: () => void;
   hold: () => void;
-  pickUp: (heldId: number) => void;
+  pickUp: (heldId: number) => Promise<unknown>;
 }
 
 interface TillState {
@@ -80,23 +82,34 @@ export function useTill(initial: Cart): TillState {
       setEditing(asks !== null);
     };
     const listen = () => search.current?.listen();
-    const replace = (next: Cart) => {
-      dispatch({ type: 'replace', cart: next });
-      open('newest');
+    let swapping: Promise<unknown> | null = null;
+    /** Puts another cart in the till. */
+    const swap = (next: (books: Books, old: Cart) => Promise<Cart>, then?: (old: Cart) => void) => {
+      const { cart: old, save: run } = latest.current;
+      swapping ??= run(async books => {
+        dispatch({ type: 'replace', cart: await next(books, old) });
+        open('newest');
+        then?.(old);
+      }).finally(() => (swapping = null));
+      return swapping;
     };
+    // What is rung up meanwhile belongs to the next cart.
+    const inTurn = (work: () => void) => (swapping ? swapping.then(work) : work());
     const clear = () =>
-      latest.current.save(async books => {
-        const old = latest.current.cart;
-        replace(await clearCart(books));
+      swap(clearCart, old =>
         toast(clearedText(old), {
           label: 'Undo',
           onPress: () => dispatch({ type: 'restore', cart: old }),
-        });
-      });
+        }),
+      );
     const line: LineActions = {
       dispatch,
       listen,
-      setEditing,
+      setEditing(has) {
+        setEditing(has);
+        // Asked once: a row that is drawn again, as after turning the tablet, must not ask again.
+        setOpened(now => (has && now.asks ? { ...now, asks: null } : now));
+      },
       describe: setDescribed,
       scan: code => finder.current?.scan(code),
       open({ key }) {
@@ -125,27 +138,23 @@ export function useTill(initial: Cart): TillState {
       clear,
       edit: (changes: Partial<Cart>) => dispatch({ type: 'edit', changes }),
       showFault: ({ key }: CartLine) => open(key, null, true),
-      addItem(item: Item, scanned: boolean) {
-        const asks = askedFor(item, scanned);
-        dispatch({ type: 'add', item, scanned });
-        open('newest', asks);
-        if (!asks && !scanned) {
-          listen();
-        }
-      },
-      addLine(added: NewLine) {
-        dispatch({ type: 'addLine', line: added });
-        open('newest');
-      },
-      hold: () =>
-        latest.current.save(async books => {
-          replace(await holdCart(books, latest.current.cart));
-          toast('Sale held');
+      addItem: (item: Item, scanned: boolean) =>
+        inTurn(() => {
+          const asks = askedFor(item, scanned);
+          dispatch({ type: 'add', item, scanned });
+          open('newest', asks);
+          if (!asks && !scanned) {
+            listen();
+          }
         }),
-      pickUp: (id: number) =>
-        latest.current.save(async books =>
-          replace(await pickUpCart(books, id, latest.current.cart)),
-        ),
+      addLine: (added: NewLine) =>
+        inTurn(() => {
+          dispatch({ type: 'addLine', line: added });
+          open('newest');
+        }),
+      // No toast, which would take room from the next customer. The header counts what is held.
+      hold: () => swap(holdCart, () => AccessibilityInfo.announceForAccessibility('Sale held')),
+      pickUp: (id: number) => swap((books, old) => pickUpCart(books, id, old)),
     };
   }, [dispatch, toast]);
 
