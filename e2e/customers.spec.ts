@@ -14,9 +14,9 @@ async function sellOnCredit(app: App) {
   await app.fill({ Phone: '(555) 010-0199', Email: 'zoe@example.com' });
   await app.tap('Save customer');
   await expect(app.button('Customer Zoë Hart')).toBeVisible();
-  await app.toggle('Paid').click();
+  await app.tap('Payment Cash', 'Pay later', 'Note');
   await app.fill({ 'Note on invoice': 'Order 77' });
-  await app.tap('Save');
+  await app.tap('Done', 'Save');
   await expect(app.button('Mark paid')).toBeVisible();
   await expect(app.text('Order 77')).toBeVisible();
   await app.tap('Back');
@@ -37,7 +37,7 @@ test('a customer added in New Sale builds a history, and pays up @both', async (
   await app.fill({ 'Search customers': 'zoe 5550100199' });
   await app.tap(/^Zoë Hart/);
   await app.see('Lifetime spend $5.50');
-  await app.tap('1 unpaid · $5.50', /^INV-0001 · Zoë Hart/, 'Mark paid');
+  await app.tap('1 unpaid · $5.50', /^INV-0001 · Zoë Hart/, 'Mark paid', 'Save');
   await expect(app.button('Mark unpaid')).toBeVisible();
   await app.home();
   await app.tap('Sales', 'Unpaid only');

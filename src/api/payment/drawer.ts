@@ -86,6 +86,12 @@ export async function readDrawer(db: Db, day: Day): Promise<Drawer> {
   return { day, sales, takings, float, cashTaken, moves, expenses, added, closed };
 }
 
+/** Whether the shop has ever closed a day, or set a float in order to. */
+export async function countsDrawer(db: Db): Promise<boolean> {
+  const count = await db.selectFrom('cashUp').select('id').limit(1).executeTakeFirst();
+  return (count ?? (await readLocal(db, FLOAT_KEY, keptFloat))) !== undefined;
+}
+
 export function getDrawer(books: Books, day: Day): Promise<Drawer> {
   return read(books, db => readDrawer(db, check(dayRule, day)));
 }

@@ -7,6 +7,7 @@ import { checkVoidable, storeVoid } from '../sale/voidSale';
 import { dayOf, type Day } from '../value/day';
 import { sum } from '../value/exact';
 import type { Money } from '../value/units';
+import { countsDrawer } from './drawer';
 
 /** What voiding a sale or a return would do, so that the owner is asked a true question. */
 export interface VoidEffects {
@@ -19,7 +20,7 @@ export interface VoidEffects {
   paid: Money;
   /** What money on the customer's account has paid of it. That stays theirs. */
   fromAccount: Money;
-  /** The part of `paid` that was cash, on a day before today. */
+  /** The part of `paid` that was cash, on a day before today. 0 in a shop that counts no drawer. */
   earlierCash: Money;
   /** The days that were counted with its cash in the drawer. */
   closedDays: Day[];
@@ -58,7 +59,9 @@ export function readVoidEffects(books: Books, id: number): Promise<VoidEffects> 
       pastMonth: sale.day.slice(0, 7) < today.slice(0, 7),
       paid: totalOf(standing(sale)),
       fromAccount: sale.fromAccount,
-      earlierCash: totalOf(cashOf(sale).filter(paid => paid.day < today)),
+      earlierCash: (await countsDrawer(db))
+        ? totalOf(cashOf(sale).filter(paid => paid.day < today))
+        : 0,
       closedDays: closed.map(count => count.day),
     };
   });

@@ -29,7 +29,7 @@ const DEBTS = sql`(select saleId as id, customerId, day, soldAt, owed from debt 
 
 function matching({ range = ALL_DAYS, customerId, unpaid }: SaleFilter) {
   return sql`${unpaid ? DEBTS : sql`sale`} where ${during(range)}
-    ${customerId ? sql`and customerId = ${customerId}` : sql``}`;
+    ${typeof customerId === 'number' ? sql`and customerId = ${customerId}` : sql``}`;
 }
 
 const NEWEST_FIRST = sql`day desc, soldAt desc, id desc`;
@@ -86,7 +86,7 @@ async function sumCustomersSales(db: Db, filter: SaleFilter): Promise<SalesSum> 
  * The filter's term and method play no part.
  */
 export async function sumSales({ db }: Books, filter: SaleFilter = {}): Promise<SalesSum> {
-  if (filter.customerId) {
+  if (typeof filter.customerId === 'number') {
     return sumCustomersSales(db, filter);
   }
   const days = await db

@@ -9,8 +9,11 @@ import type { Money } from '../value/units';
 // Found sales are in the order they were entered, which every index ends in. So each way of
 // matching reads only its own newest page, however many sales it could match.
 
+export const NO_CUSTOMER = 0;
+
 export interface SaleFilter {
   range?: DayRange;
+  /** With `unpaid`, it may be NO_CUSTOMER. */
   customerId?: number | null;
   /** Only those with something left to pay. */
   unpaid?: boolean;
@@ -71,7 +74,7 @@ const paidBy = (method: PaymentMethod) => sql`method = ${method} and (cancelledA
 function narrowing({ range, customerId, unpaid, method }: SaleFilter): Sql[] {
   return [
     range && during(range),
-    customerId ? sql`customerId = ${customerId}` : undefined,
+    typeof customerId === 'number' ? sql`customerId is ${customerId || null}` : undefined,
     unpaid ? sql`(select owed from debt where saleId = sale.id) > 0` : undefined,
     method
       ? sql`exists (select 1 from payment indexed by paymentBySale

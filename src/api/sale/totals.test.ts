@@ -1,13 +1,18 @@
-import { percent, qty } from '../../../test/shop';
+import { cost, percent, qty } from '../../../test/shop';
 import { saleTotals } from './totals';
 
 const line = (quantity, unitPrice, unitCost = 0) => ({
   quantity: qty(quantity),
   unitPrice,
-  unitCost,
+  unitCost: cost(unitCost),
 });
 const totals = (lines, rate, more = {}) =>
-  saleTotals({ lines, discount: 0, taxRate: percent(rate), pricesIncludeTax: false, ...more });
+  saleTotals({
+    lines: lines.map(each => ({ ...each, taxRate: percent(rate) })),
+    discount: 0,
+    pricesIncludeTax: false,
+    ...more,
+  });
 
 test('cost is rounded on each line', () => {
   expect(totals([line(0.25, 0, 1250), line(0.25, 0, 1250)], 0).costTotal).toBe(626);

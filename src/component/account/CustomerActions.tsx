@@ -6,8 +6,8 @@ import { isOnOpenCart } from '../../api/till/openCart';
 import type { CustomerDetail } from '../../api/customer/findCustomers';
 import { useAsk } from '../screen/ask';
 import { useFormat } from '../books/business';
+import { HeaderKey } from '../ui/HeaderKey';
 import { Key } from '../ui/Key';
-import { Cells } from '../ui/Layout';
 import { useClose } from '../screen/pane';
 import { useToast } from '../screen/toast';
 import { useSave } from '../form/useSave';
@@ -45,14 +45,13 @@ export function CustomerActions({ customer }: { customer: CustomerDetail }): Rea
     });
 
   return (
-    <Cells min={100}>
-      <Key
+    <>
+      <HeaderKey
         label="Edit"
         icon="pencil-outline"
-        shape="small"
         onPress={() => navigate('CustomerEdit', { id })}
       />
-      <Key label="Delete" icon="trash-can-outline" tone="danger" shape="small" onPress={remove} />
-    </Cells>
+      <Key label="Delete" icon="trash-can-outline" tone="danger" shape="icon" onPress={remove} />
+    </>
   );
 }

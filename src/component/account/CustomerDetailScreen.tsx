@@ -57,6 +57,7 @@ function Account({ customer }: { customer: CustomerDetail }) {
     <Screen
       title="Customer"
       scroll={false}
+      actions={<CustomerActions customer={customer} />}
       footer={
         customer.balance > 0 && (
           <Key
@@ -87,7 +88,6 @@ function Account({ customer }: { customer: CustomerDetail }) {
             <CustomerHeadline customer={customer} />
             <AccountKeys customer={customer} />
             <CustomerContact customer={customer} />
-            <CustomerActions customer={customer} />
             <Column style={styles.history}>
               <Choices label="History" choices={HISTORIES} value={history} onChange={setHistory} />
             </Column>

@@ -8,7 +8,6 @@ import { useFormat, useToday } from '../books/business';
 import { useSend } from '../invoice/useSend';
 import { Figure, FigureRow } from '../ui/Figure';
 import { Key } from '../ui/Key';
-import { useLargeText } from '../ui/largeText';
 import { Cells, Display } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { OpeningBalanceSheet } from './OpeningBalanceSheet';
@@ -72,7 +71,6 @@ export function AccountKeys({ customer }: Props): ReactElement {
   const { navigate } = useNavigation();
   const format = useFormat();
   const send = useSend();
-  const large = useLargeText();
   const [opening, setOpening] = useState(false);
   return (
     <>
@@ -80,7 +78,6 @@ export function AccountKeys({ customer }: Props): ReactElement {
         {unpaidSales > 0 && (
           <Key
             label={`${format.count(unpaidSales, 'unpaid', 'unpaid')} · ${format.money(unpaid)}`}
-            icon={large ? undefined : 'clock-outline'}
             tone="warning"
             shape="small"
             onPress={() => navigate('Sales', { customerId: id, unpaid: true })}

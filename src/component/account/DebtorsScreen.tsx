@@ -8,6 +8,7 @@ import {
   type DebtorCursor,
   type DebtorOrder,
 } from '../../api/payment/debtors';
+import { NO_CUSTOMER } from '../../api/sale/searchSales';
 import { countDays } from '../../api/value/day';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';
@@ -98,7 +99,7 @@ export function DebtorsScreen({ navigation, route }: ScreenProps<'Debtors'>): Re
           title="No customer"
           detail={format.count(unnamed.sales, 'unpaid sale')}
           value={format.money(unnamed.amount)}
-          onPress={() => navigation.navigate('Sales', { unpaid: true })}
+          onPress={() => navigation.navigate('Sales', { unpaid: true, customerId: NO_CUSTOMER })}
         />
       )}
     </Column>

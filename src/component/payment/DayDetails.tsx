@@ -44,7 +44,7 @@ function OtherDays({ day, onDay }: { day: Day; onDay: (day: Day) => void }) {
   const format = useFormat();
   const counts = useRead(['cashUps'], listCounts).data?.filter(count => count.day !== day) ?? [];
   return (
-    <Section title="Other days">
+    <Section title="Another day">
       <DayField label="Date" value={day} latest={useToday()} onChange={onDay} />
       <Column>
         {counts.map(count => (
@@ -62,17 +62,22 @@ function OtherDays({ day, onDay }: { day: Day; onDay: (day: Day) => void }) {
   );
 }
 
-interface Props {
+export interface DayProps {
   drawer: Drawer;
   onDay: (day: Day) => void;
 }
 
 /** What lies behind the expected cash, the day's takings, and the way to other days. */
-export function DayDetails({ drawer, onDay }: Props): ReactElement {
+export function DayDetails({
+  drawer,
+  onDay,
+  withFloat,
+}: DayProps & { withFloat?: boolean }): ReactElement {
   return (
     <>
       <Section title="The drawer">
         <Panel gap="sm">
+          {withFloat && <FigureRow label="Opening float" amount={drawer.float} />}
           {drawerLines(drawer).map(line => (
             <FigureRow key={line.label} {...line} />
           ))}

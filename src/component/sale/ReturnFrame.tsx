@@ -54,7 +54,8 @@ export function ReturnFrame<Line>(props: Props<Line>): ReactElement {
   const { labelOf } = useMethods();
   const newSale = useNewSale();
   const requestId = useRequestId();
-  const [method, setMethod] = useState<PaymentMethod | null>(props.method);
+  // Null is credit.
+  const [method = props.method, setMethod] = useState<PaymentMethod | null>();
   const by = method ?? (canCredit ? null : props.method);
   const refund = by === null ? 0 : refundable;
   const leave = useLeaveGuard(chosen > 0);

@@ -8,7 +8,6 @@ import { useFormat, useSettings } from '../books/business';
 import { PaymentRow } from '../payment/PaymentRow';
 import { useMethods } from '../payment/useMethods';
 import { FigureRow } from '../ui/Figure';
-import { Key } from '../ui/Key';
 import { Column, Divider, Panel, Section } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -44,7 +43,7 @@ function Taxes({ sale }: Props) {
 }
 
 function Totals({ sale }: Props) {
-  const { shown, toggle } = useProfitShown();
+  const { shown } = useProfitShown();
   return (
     <Panel gap="sm">
       <FigureRow label="Subtotal" amount={sale.subtotal} />
@@ -55,9 +54,9 @@ function Totals({ sale }: Props) {
         amount={sale.total}
         variant="strong"
       />
-      <Divider />
       {shown && (
         <>
+          <Divider />
           <FigureRow label="Cost of goods" amount={sale.costTotal} />
           <FigureRow label="Profit" amount={sale.profit} variant="strong" />
           {sale.uncosted > 0 && (
@@ -67,13 +66,6 @@ function Totals({ sale }: Props) {
           )}
         </>
       )}
-      <Key
-        label={shown ? 'Hide profit' : 'Show profit'}
-        icon={shown ? 'eye-off-outline' : 'eye-outline'}
-        tone="quiet"
-        shape="small"
-        onPress={toggle}
-      />
       {sale.status === 'void' && (
         <Text variant="caption" color="muted">
           A voided {sale.kind} is left out of your figures.

@@ -20,6 +20,7 @@ import { SaleActions } from './SaleActions';
 import { SaleBreakdown } from './SaleBreakdown';
 import { SaleHeadline } from './SaleHeadline';
 import { useNewSale } from './useNewSale';
+import { useProfitShown } from './useProfitShown';
 
 function Line({ line }: { line: SaleLine }) {
   const format = useFormat();
@@ -75,6 +76,7 @@ function Top({ sale }: { sale: SaleDetail }) {
 }
 
 export function SaleView({ id }: { id: number }): ReactElement {
+  const { shown, toggle } = useProfitShown();
   const onNewSale = useNewSale();
   const { navigate } = useNavigation();
   const query = useRead(['saleDetail', id], books => getSale(books, id));
@@ -84,6 +86,15 @@ export function SaleView({ id }: { id: number }): ReactElement {
         <Screen
           title={sale.number}
           scroll={false}
+          actions={
+            <Key
+              label={shown ? 'Hide profit' : 'Show profit'}
+              icon={shown ? 'eye-off-outline' : 'eye-outline'}
+              shape="icon"
+              tone="quiet"
+              onPress={toggle}
+            />
+          }
           footer={
             <Cells>
               <Key

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import type { SaleFilter } from '../../api/sale/searchSales';
+import { NO_CUSTOMER, type SaleFilter } from '../../api/sale/searchSales';
 import { CustomerPicker } from '../customer/CustomerPicker';
 import { useMethods } from '../payment/useMethods';
 import { Choices } from '../ui/Choices';
@@ -32,7 +32,9 @@ export function SalesFilters({
           style={styles.key}
           shape="small"
           selected={unpaid}
-          onPress={() => onChange({ unpaid: unpaid ? undefined : true })}
+          onPress={() =>
+            onChange({ unpaid: unpaid ? undefined : true, customerId: customerId || undefined })
+          }
         />
         <Key
           label={method ? labelOf(method) : 'Method'}
@@ -43,11 +45,20 @@ export function SalesFilters({
           onPress={() => setChoosing(!choosing)}
         />
         <Column style={[styles.picker, { flexBasis: PICKER_WIDTH * fontScale }]}>
-          <CustomerPicker
-            none="All customers"
-            value={customerId ?? null}
-            onChange={id => onChange({ customerId: id ?? undefined })}
-          />
+          {customerId === NO_CUSTOMER ? (
+            <Key
+              label="No customer"
+              shape="small"
+              selected
+              onPress={() => onChange({ customerId: undefined })}
+            />
+          ) : (
+            <CustomerPicker
+              none="All customers"
+              value={customerId ?? null}
+              onChange={id => onChange({ customerId: id ?? undefined })}
+            />
+          )}
         </Column>
       </Row>
       {choosing && (

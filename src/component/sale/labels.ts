@@ -22,13 +22,6 @@ export function badgeOf({ kind, status }: Standing): BadgeProps {
     : STATUS_BADGES[status];
 }
 
-export const METHOD_LABELS: Record<string, string> = {
-  cash: 'Cash',
-  card: 'Card',
-  transfer: 'Transfer',
-  other: 'Other',
-};
-
 /** A custom amount may have been given no name. */
 export function lineName(name: string): string {
   return name || 'Custom amount';
