@@ -4,6 +4,7 @@ import type { Fact, Table } from '../print/document';
 import { byRate } from '../sale/totals';
 import { isolate, type Format } from '../value/format';
 import type { Money, Quantity, Rate } from '../value/units';
+import type { Parties } from './parties';
 
 export interface PricedLine {
   itemName: string;
@@ -63,7 +64,8 @@ export function goodsTable(goods: Goods, taxName: string, format: Format): Table
   };
 }
 
-export function totalsFacts(goods: Goods, taxName: string, format: Format): Fact[] {
+export function totalsFacts(goods: Goods, parties: Parties, format: Format): Fact[] {
+  const { taxName } = parties.business;
   const isReturn = goods.kind === 'return';
   const money = (amount: Money) => format.money(isReturn ? 0 - amount : amount);
   const fact = (label: string, amount: Money): Fact => ({ label, value: money(amount) });
@@ -73,7 +75,9 @@ export function totalsFacts(goods: Goods, taxName: string, format: Format): Fact
   const taxes = (label: string) =>
     rates.map(({ rate, net, tax }) => {
       // With one rate, the net already has a line: the subtotal, or the total without tax.
-      const shown = rates.length === 1 && (goods.pricesIncludeTax || goods.discount === 0);
+      const shown =
+        rates.length === 1 &&
+        (goods.pricesIncludeTax || goods.discount === 0 || parties.oneTaxLine);
       return fact(
         `${label} (${format.rate(rate)}${shown ? '' : ` on ${isolate(money(net))}`})`,
         tax,
@@ -84,10 +88,10 @@ export function totalsFacts(goods: Goods, taxName: string, format: Format): Fact
   const discount = goods.discount === 0 ? [] : [fact(`Discount${percent}`, -goods.discount)];
   const above = [fact('Subtotal', goods.subtotal), ...discount];
   const total: Fact = { ...fact(isReturn ? 'Total credit' : 'Total', goods.total), style: 'total' };
-  if (!hasTax) {
+  if (!hasTax && !parties.oneTaxLine) {
     return [...above, total];
   }
-  if (!goods.pricesIncludeTax) {
+  if (!hasTax || !goods.pricesIncludeTax) {
     return [...above, ...taxes(isolate(taxLabel({ taxName }))), total];
   }
   const tax = isolate(taxLabel({ taxName }, 'midSentence'));

@@ -24,6 +24,8 @@ export interface Invoice {
   corrected: Parties | null;
 }
 
+const detailsOf = ({ business, customer }: Parties) => JSON.stringify([business, customer]);
+
 async function readInvoice(db: Db, saleId: number, day: Day): Promise<Invoice | null> {
   const sale = await readSale(db, saleId);
   if (!sale) {
@@ -40,7 +42,6 @@ async function readInvoice(db: Db, saleId: number, day: Day): Promise<Invoice | 
           .executeTakeFirst();
   const frozen = frozenParties(sale.invoiceParties);
   const current = await currentParties(db, settings, sale.customerId);
-  current.correctedOn = frozen?.correctedOn ?? null;
   // A customer who has been deleted lives on in the invoice that was issued to them.
   if (sale.customerId !== null) {
     current.customer ??= (frozen ?? frozenParties(original?.invoiceParties))?.customer ?? null;
@@ -55,7 +56,7 @@ async function readInvoice(db: Db, saleId: number, day: Day): Promise<Invoice | 
     currency: settings.currency,
     today: day,
     issued: frozen !== null,
-    corrected: JSON.stringify(parties) === JSON.stringify(current) ? null : current,
+    corrected: detailsOf(parties) === detailsOf(current) ? null : current,
   };
 }
 

@@ -3,7 +3,7 @@ import { readLogo } from '../business/sender';
 import type { Settings } from '../business/settings';
 import { findCustomer } from '../customer/findCustomers';
 import type { Db } from '../database/tables';
-import type { Part, Sender } from '../print/document';
+import type { Sender } from '../print/document';
 
 const blank = z.string().default('');
 
@@ -27,6 +27,8 @@ const partiesSchema = z.object({
     logoId: z.number().nullable().default(null),
   }),
   customer: partySchema.nullable(),
+  /** 1.0.0 gave an invoice one line of tax, even at 0%, and no net beside it. A reprint still does. */
+  oneTaxLine: z.boolean().default(true),
   /** The day that it was last reissued. */
   correctedOn: z.string().nullable().default(null),
 });
@@ -46,17 +48,10 @@ export async function currentParties(
   return partiesSchema.parse({
     business: { ...settings, footer: settings.invoiceFooter },
     customer: (customerId !== null && (await findCustomer(db, customerId))) || null,
+    oneTaxLine: false,
   });
 }
 
 export async function senderOf(db: Db, { business }: Parties): Promise<Sender> {
   return { ...business, logo: await readLogo(db, business.logoId) };
-}
-
-/** How a document ends: the payment link while something is `owed`, and the owner's footer. */
-export function closingParts({ business }: Parties, owed: boolean): Part[] {
-  const footer: Part = { kind: 'text', text: business.footer };
-  return owed && business.paymentLink
-    ? [{ kind: 'link', heading: 'Scan to pay', link: business.paymentLink }, footer]
-    : [footer];
 }

@@ -16,7 +16,7 @@ import { orZero } from '../value/entry';
 import { createFormat, type Locale } from '../value/format';
 import { dayRule } from '../value/rules';
 import { goodsTable, totalsFacts, type Goods } from './goods';
-import { closingParts, currentParties, senderOf, type Parties } from './parties';
+import { currentParties, senderOf, type Parties } from './parties';
 
 const VALID_DAYS = 30;
 
@@ -107,9 +107,9 @@ export function quoteDocument(quote: Quote, locale: Locale): Printable {
       ],
       parts: [
         goodsTable(goods, sender.taxName, format),
-        { kind: 'totals', facts: totalsFacts(goods, sender.taxName, format) },
+        { kind: 'totals', facts: totalsFacts(goods, parties, format) },
         { kind: 'text', heading: 'Note', text: quote.note },
-        ...closingParts(parties, false),
+        { kind: 'text', text: parties.business.footer },
       ],
     },
     locale,

@@ -35,7 +35,7 @@ export async function sendReceipt(books: Books, saleId: number): Promise<Sent> {
       format.day(sale.day),
     ],
     goods,
-    totalsFacts(sale, sender.taxName, format).map(factLine),
+    totalsFacts(sale, parties, format).map(factLine),
     isPaidAtOnce(sale, settlements) ? [settlementWords(settlements[0])] : steps,
     [
       unpaid && steps.length === 0 && `Balance due: ${isolate(format.money(sale.owed))}`,

@@ -2,6 +2,7 @@ import { disk } from 'react-native-blob-util';
 import { converter, generatePDF } from 'react-native-html-to-pdf';
 import Share, { shareSheet } from 'react-native-share';
 import { grantPro } from '../../../test/kit/grantPro';
+import { wordsOn } from '../../../test/sampleInvoices';
 import { cost, failAtEachStatement, openShop } from '../../../test/shop';
 import { BLANK_CUSTOMER, createCustomer, deleteCustomer } from '../customer/customers';
 import { getPlan, LimitReached } from '../pro/limits';
@@ -178,7 +179,7 @@ describe('a reissue', () => {
   test('is the only way that a later logo, tax name or link reaches an invoice of 1.0.0', async () => {
     const { books, sell, change } = await openFreeShop();
     const customerId = await createCustomer(books, { ...BLANK_CUSTOMER, name: 'Ana' });
-    const id = await sell({ customerId, paid: false });
+    const id = await sell({ customerId, paid: false, discount: 100 });
     const contact = { address: '12 Market Street', phone: '', email: '' };
     const invoiceParties = JSON.stringify({
       business: { name: 'Corner Crafts', ...contact, taxNumber: '', footer: '' },
@@ -188,6 +189,9 @@ describe('a reissue', () => {
     expect((await getInvoice(books, id)).corrected).toBeNull();
     await shareInvoice(books, id);
     const original = lastSent();
+    expect(wordsOn(original)).toContain(
+      'Subtotal $5.00 Discount -$1.00 Tax (10%) $0.40 Total $4.40',
+    );
 
     const logo = { id: 1, source: 'data:image/png;base64,AAAA', width: 3, height: 1 };
     await books.db.insertInto('logo').values(logo).execute();
@@ -197,7 +201,7 @@ describe('a reissue', () => {
     expect(lastSent()).toBe(original);
     await reissueInvoice(books, id);
     await shareInvoice(books, id);
-    expect(lastSent()).toMatch(/<img.*VAT number: GB99.*VAT \(10%\).*QR code/s);
+    expect(lastSent()).toMatch(/<img.*VAT number: GB99.*VAT \(10% on \$4\.00\).*QR code/s);
   });
 });
 

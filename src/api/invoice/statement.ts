@@ -7,7 +7,7 @@ import { printable } from '../print/printable';
 import { ALL_DAYS, type Day, type DayRange } from '../value/day';
 import { createFormat, isolate, type Format, type Locale } from '../value/format';
 import { closingLines, factLine, sendMessage, type Sent } from './message';
-import { closingParts, currentParties, senderOf, type Parties } from './parties';
+import { currentParties, senderOf, type Parties } from './parties';
 
 /** A customer's statement, with all that it prints. */
 export interface AddressedStatement extends Statement {
@@ -105,8 +105,12 @@ export function statementDocument(statement: AddressedStatement, locale: Locale)
           main: 1,
           rows: broughtForward !== 0 || rows.length === 0 ? [opening, ...rows] : rows,
         },
-        { kind: 'totals', facts: [{ ...closing, style: 'total' }] },
-        ...closingParts(parties, asksToPay(statement)),
+        {
+          kind: 'totals',
+          facts: [{ ...closing, style: 'total' }],
+          link: asksToPay(statement) ? parties.business.paymentLink : '',
+        },
+        { kind: 'text', text: parties.business.footer },
       ],
     },
     locale,

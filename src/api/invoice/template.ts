@@ -6,7 +6,6 @@ import { sum } from '../value/exact';
 import { createFormat, type Format, type Locale } from '../value/format';
 import { goodsTable, totalsFacts } from './goods';
 import type { Invoice } from './invoice';
-import { closingParts } from './parties';
 import { isPaidAtOnce, settlementFacts, settlementWords } from './settlements';
 
 export function titleOf({ sale }: Invoice): string {
@@ -77,10 +76,11 @@ function factsOf(invoice: Invoice, format: Format): Fact[] {
 export function invoiceDocument(invoice: Invoice, locale: Locale): Printable {
   const { sale, parties, sender, settlements } = invoice;
   const format = createFormat(locale, invoice.currency);
+  const { paymentLink, footer } = parties.business;
   const isReturn = sale.kind === 'return';
   const steps = isPaidAtOnce(sale, settlements) ? [] : settlementFacts(sale, settlements, format);
   // Of two totals, the balance is the one that must catch the eye.
-  const totals = totalsFacts(sale, sender.taxName, format).map((fact): Fact =>
+  const totals = totalsFacts(sale, parties, format).map((fact): Fact =>
     fact.style && steps.at(-1)?.style ? { ...fact, style: 'strong' } : fact,
   );
   const status = [statusOf(invoice)?.value, parties.correctedOn && 'Corrected'];
@@ -99,10 +99,10 @@ export function invoiceDocument(invoice: Invoice, locale: Locale): Printable {
       facts: factsOf(invoice, format),
       parts: [
         goodsTable(sale, sender.taxName, format),
-        { kind: 'totals', facts: [...totals, ...steps] },
+        { kind: 'totals', facts: [...totals, ...steps], link: sale.owed > 0 ? paymentLink : '' },
         { kind: 'text', heading: 'Note', text: sale.note },
         // The footer says how to pay, which a credit note does not ask for.
-        ...(isReturn ? [] : closingParts(parties, sale.owed > 0)),
+        { kind: 'text', text: isReturn ? '' : footer },
       ],
     },
     locale,

@@ -1,9 +1,9 @@
 import { encode } from 'uqr';
 import { sum } from '../value/exact';
 import { markup, type Markup } from '../value/markup';
-import type { Fact, Part, Party, Picture, PrintedDocument } from './document';
+import type { Fact, Part, Party, Picture, PrintedDocument, Totals } from './document';
 import { countLines, textWidth } from './measure';
-import type { Block, Frame } from './paginate';
+import type { Block } from './paginate';
 import { SIZE } from './style';
 import { tableRows } from './table';
 
@@ -47,7 +47,7 @@ function logoBlock({ source, width, height }: Picture): Block {
   const scale = Math.min(SIZE.logoWidth / width, SIZE.logoHeight / height);
   const [across, down] = [width, height].map(side => Math.max(1, Math.round(side * scale)));
   return {
-    content: markup`<img class="logo" alt="" src="${source}" width="${across}" height="${down}">`,
+    content: markup`<div class="logo"><img alt="" src="${source}" width="${across}" height="${down}"></div>`,
     height: down + SIZE.cellGap,
   };
 }
@@ -57,16 +57,15 @@ export function letterhead({ sender, title, reference }: PrintedDocument, width:
   const details = contactLines(sender, sender.taxName);
   const logo = sender.logo && logoBlock(sender.logo);
   const left =
-    (logo?.height ?? 0) +
-    countLines(sender.name, SIZE.title, column) * SIZE.titleLine +
-    heightOf(details, column);
+    countLines(sender.name, SIZE.title, column) * SIZE.titleLine + heightOf(details, column);
   const right =
+    (logo?.height ?? 0) +
     countLines(title.toUpperCase(), SIZE.title + 2, SIZE.side) * SIZE.titleLine +
     heightOf([reference], SIZE.side);
   return {
     content: markup`<div class="split letterhead">
-<div class="main">${logo && logo.content}<h1 dir="auto">${sender.name}</h1>${details.map(muted)}</div>
-<div class="side"><h2>${title}</h2><p dir="auto"><b>${reference}</b></p></div></div>`,
+<div class="main"><h1 dir="auto">${sender.name}</h1>${details.map(muted)}</div>
+<div class="side">${logo && logo.content}<h2>${title}</h2><p dir="auto"><b>${reference}</b></p></div></div>`,
     height: Math.max(left, right) + SIZE.underTitle + 2 * SIZE.gap,
   };
 }
@@ -93,18 +92,6 @@ export function recipientAndFacts(
   ];
 }
 
-function totals(facts: readonly Fact[]): Block[] {
-  const frame: Frame = {
-    height: SIZE.aboveTotals,
-    around: some => markup`<dl class="totals">${some}</dl>`,
-  };
-  return facts.map((fact, at) => ({
-    ...factBlock(fact),
-    frame,
-    keepWithNext: at < Math.min(facts.length, TOTALS_KEPT_WHOLE) - 1,
-  }));
-}
-
 const opening = (heading: string | undefined): Block => ({
   content: markup`<div class="passage">${heading ? markup`<h3>${heading}</h3>` : markup`<hr>`}</div>`,
   height: SIZE.gap + SIZE.line,
@@ -118,13 +105,24 @@ function qrCode(text: string): Markup {
   return markup`<svg role="img" aria-label="QR code" viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges"><path d="${path}"/></svg>`;
 }
 
-function linkBlock(heading: string, link: string, width: number): Block {
+function linkBlock(link: string, column: number): Block {
   const words = /^https?:/i.test(link) ? markup`<a href="${link}" tabindex="-1">${link}</a>` : link;
-  const beside = SIZE.line + heightOf([link], width - SIZE.qrCode - SIZE.gap);
+  const beside = SIZE.line + heightOf([link], column - SIZE.qrCode - SIZE.cellGap);
   return {
-    content: markup`<div class="passage link">${qrCode(link)}<div><h3>${heading}</h3><p>${words}</p></div></div>`,
-    height: SIZE.gap + Math.max(SIZE.qrCode, beside),
+    content: markup`<div class="main link">${qrCode(link)}<div><h3>Scan to pay</h3><p>${words}</p></div></div>`,
+    height: SIZE.cellGap + Math.max(SIZE.qrCode, beside),
   };
+}
+
+function totals({ facts, link }: Totals, width: number): Block[] {
+  const lines = facts.map(factBlock);
+  const last = lines.splice(-TOTALS_KEPT_WHOLE);
+  const pay = link ? linkBlock(link, mainColumn(width)) : null;
+  const column = (some: Block[], beside: Block | null): Block => ({
+    content: markup`<div class="totals"><dl class="side">${some.map(line => line.content)}</dl>${beside && beside.content}</div>`,
+    height: SIZE.aboveTotals + Math.max(sum(some.map(line => line.height)), beside?.height ?? 0),
+  });
+  return [...lines.map(line => column([line], null)), column(last, pay)];
 }
 
 export function blocksOf(part: Part, next: Part | undefined, width: number): Block[] {
@@ -144,9 +142,7 @@ export function blocksOf(part: Part, next: Part | undefined, width: number): Blo
       return heading ? [heading, ...rows] : rows;
     }
     case 'totals':
-      return totals(part.facts);
-    case 'link':
-      return [linkBlock(part.heading, part.link, width)];
+      return totals(part, width);
     case 'text':
       return part.text === ''
         ? []

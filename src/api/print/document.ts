@@ -45,14 +45,22 @@ export interface Table {
   rows: readonly TableRow[];
 }
 
-export type Part =
-  | Table
-  /** A column at the right, on the same page as the last row of a table before it. */
-  | { kind: 'totals'; facts: readonly Fact[] }
-  /** Under a heading, or else under a rule. Blank text prints nothing. */
-  | { kind: 'text'; heading?: string; text: string }
-  /** A link, with its QR code. */
-  | { kind: 'link'; heading: string; link: string };
+/** A column at the right, on the same page as the last row of a table before it. */
+export interface Totals {
+  kind: 'totals';
+  facts: readonly Fact[];
+  /** A link to pay by, printed beside them with its QR code. */
+  link?: string;
+}
+
+/** Under a heading, or else under a rule. Blank text prints nothing. */
+export interface Passage {
+  kind: 'text';
+  heading?: string;
+  text: string;
+}
+
+export type Part = Table | Totals | Passage;
 
 export interface PrintedDocument {
   /** What it is, such as "Invoice". */

@@ -78,7 +78,8 @@ h2 { font-weight: normal; letter-spacing: 3px; margin-right: -3px; text-transfor
 h3, th { font-size: 11px; letter-spacing: 0.6px; text-transform: uppercase; color: var(--teal) }
 h4 { font-size: 16px; line-height: ${SIZE.titleLine}px; padding-top: ${SIZE.gap}px }
 .split + h4, header + h4 { padding-top: 0 }
-.logo { display: block; margin-bottom: ${SIZE.cellGap}px }
+.logo { padding-bottom: ${SIZE.cellGap}px }
+.logo img { vertical-align: top }
 .muted, dt, .edge { color: var(--muted) }
 .paragraph { min-height: ${SIZE.line}px }
 
@@ -101,15 +102,17 @@ th { white-space: nowrap }
 .indented .words { padding-left: ${SIZE.cellGap}px }
 .total td { color: var(--teal); padding-bottom: 6px; border-bottom: 2px solid var(--teal) }
 
-.totals { width: ${SIZE.side}px; margin-left: auto; padding-top: ${SIZE.aboveTotals}px }
+.totals { display: flex; flex-direction: row-reverse }
+.lines + .totals { padding-top: ${SIZE.aboveTotals}px }
 .totals .total {
   margin-top: 6px; padding: 10px 0 9px; border-top: 2px solid var(--teal);
   font-size: ${SIZE.totalText}px; font-weight: bold;
 }
+.totals .total:first-child { border-top-color: transparent }
 .total dt, .total dd { color: var(--teal) }
 .passage { padding-top: ${SIZE.gap}px }
-.link { display: flex; align-items: center }
-.link svg { flex: none; width: ${SIZE.qrCode}px; height: ${SIZE.qrCode}px; margin-right: ${SIZE.gap}px }
+.link { display: flex; align-self: flex-end; align-items: center; padding-top: ${SIZE.cellGap}px }
+.link svg { flex: none; width: ${SIZE.qrCode}px; height: ${SIZE.qrCode}px; margin-right: ${SIZE.cellGap}px }
 .link div { min-width: 0 }
 a { color: inherit }
 hr { border: 0; border-top: 1px solid var(--rule); height: ${SIZE.line}px }
@@ -135,12 +138,15 @@ footer.edge { position: absolute; left: ${SIZE.margin}px; right: ${SIZE.margin}p
   .split { display: block; padding-bottom: 16px }
   .main { padding: 0 0 16px }
   .main:empty { display: none }
-  .side, .totals { width: auto }
-  .letterhead { padding-top: 14px }
-  .letterhead .side { display: flex; justify-content: space-between; align-items: baseline }
-  .letterhead .side p { min-width: 0; padding-left: 16px }
+  .side { width: auto }
+  .totals { display: block }
+  .link { padding: 16px 0 0 }
+  .letterhead { display: flex; flex-direction: column-reverse; padding: 14px 0 0 }
+  .logo { flex: 100%; text-align: left }
+  .letterhead .side { display: flex; flex-wrap: wrap; padding-bottom: 12px; justify-content: space-between; align-items: baseline }
+  .letterhead .side p { min-width: 0 }
   h1, h2 { font-size: 20px; line-height: 26px }
-  h2 { flex: none; padding: 0 }
+  h2 { flex: none; padding: 0 16px 0 0 }
   table { table-layout: auto }
   col { width: auto !important }
   th { letter-spacing: 0 }

@@ -30,7 +30,7 @@ function QuoteView({ id, quote }: { id: number; quote: Quote }) {
       }
       notice={problem && <Notice tone="warning" text={problem} />}
       preview={problem ? null : { html, label: `Preview of quote ${number ?? ''}`.trim() }}
-      terms={`${number ? 'It waits among your held carts' : 'It gets its number when shared'}, and counts as no sale.`}
+      terms="A quote changes no figure until you make it a sale."
       share={problem ? null : (books, job) => shareQuote(books, id, validUntil, job)}
     />
   );

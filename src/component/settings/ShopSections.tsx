@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../books/business';
 import { Labelled } from '../form/Field';
 import { Choices } from '../ui/Choices';
 import { Key } from '../ui/Key';
-import { Cells, Column, Panel, Section } from '../ui/Layout';
+import { Column, Panel, Row, Section } from '../ui/Layout';
 import type { SectionProps } from './SettingsSections';
 
 const QUARTERS = [1, 4, 7, 10].map(first => [first, first + 1, first + 2]);
@@ -22,7 +23,7 @@ export function YearSection({ control }: SectionProps): ReactElement {
           {choosing ? (
             <Column gap="xs" role="group" aria-label="Year starts in">
               {QUARTERS.map(months => (
-                <Cells key={months[0]}>
+                <Row key={months[0]} gap="xs">
                   {months.map(month => (
                     <Key
                       key={month}
@@ -30,9 +31,10 @@ export function YearSection({ control }: SectionProps): ReactElement {
                       shape="small"
                       selected={month === field.value}
                       onPress={() => field.onChange(month)}
+                      style={styles.month}
                     />
                   ))}
-                </Cells>
+                </Row>
               ))}
             </Column>
           ) : (
@@ -72,3 +74,5 @@ export function ScaleSection({ control }: SectionProps): ReactElement | null {
     )
   );
 }
+
+const styles = StyleSheet.create({ month: { flex: 1 } });
