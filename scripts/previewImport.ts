@@ -1,15 +1,19 @@
 import { readFileSync, statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { normalizeEncoding } from '@exodus/bytes/encoding.js';
+import { DEFAULT_ENCODING } from '../src/api/import/encodings';
+import { KINDS } from '../src/api/import/kinds';
+import type { Mark } from '../src/api/import/numbers';
+import { readRows } from '../src/api/import/readRows';
+import { isTracked } from '../src/api/import/row';
+import { chooseSheet, readContents } from '../src/api/import/sheet';
 import { Refusal } from '../src/api/refusal';
-import { NUMBER_FIELDS, type Mark } from '../src/api/import/numbers';
-import { readItems } from '../src/api/import/readItems';
-import { checkSize, readSheet } from '../src/api/import/sheet';
-import { ONE } from '../src/api/value/units';
+import { HUNDRED_PERCENT, MINOR_UNIT, ONE } from '../src/api/value/units';
 import { runCommand, typedPath } from './lib/command';
 
 const USAGE =
-  'Usage: npm run --silent preview-import -- FILE [--encoding NAME] [--decimal point|comma]';
+  'Usage: npm run --silent preview-import -- FILE [--encoding NAME] [--decimal point|comma] ' +
+  '[--sheet NAME] [--location NAME]';
 const MARKS = new Map<string, Mark>([
   ['point', '.'],
   ['comma', ','],
@@ -18,12 +22,26 @@ const ADVICE = {
   encoding: ' Name it with --encoding, such as windows-1252 or utf-16le.',
   answer: ' Name the decimal mark with --decimal point or --decimal comma.',
   columns: '',
-  items: '',
+  rows: '',
+  currency: '',
 };
+
+function checkChoice(what: string, chosen: string | undefined, all: readonly string[]): void {
+  if (chosen !== undefined && !all.includes(chosen)) {
+    throw new Error(
+      `There is no ${what} called ${chosen}. The file has: ${all.join(', ') || 'only one'}`,
+    );
+  }
+}
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
-    options: { encoding: { type: 'string' }, decimal: { type: 'string' } },
+    options: {
+      encoding: { type: 'string' },
+      decimal: { type: 'string' },
+      sheet: { type: 'string' },
+      location: { type: 'string' },
+    },
     allowPositionals: true,
   });
   const mark = MARKS.get(values.decimal ?? '');
@@ -34,29 +52,59 @@ runCommand(async () => {
     throw new Error(`Unknown encoding: ${values.encoding}`);
   }
   const path = typedPath(positionals[0]);
-  checkSize(statSync(path).size);
-  const sheet = await readSheet(readFileSync(path), values.encoding).catch((error: unknown) => {
-    throw error instanceof Refusal && error.field
-      ? new Error(error.message + ADVICE.encoding)
-      : error;
+  const file = { name: path, size: statSync(path).size, read: async () => readFileSync(path) };
+  const kind = KINDS.items;
+  const contents = await readContents(file, kind, values.encoding ?? DEFAULT_ENCODING).catch(
+    (error: unknown) => {
+      throw error instanceof Refusal && error.field
+        ? new Error(error.message + ADVICE.encoding)
+        : error;
+    },
+  );
+  const sheets = contents.tables.map(table => table.name);
+  checkChoice('sheet', values.sheet, sheets);
+  const sheet = chooseSheet(contents, kind, values.sheet);
+  const { rows, remarks, hold, foreign, locations, location } = await readRows(sheet, kind, 'USD', {
+    marks: mark && Object.fromEntries(kind.fields.map(field => [field, mark])),
+    location: values.location,
+    anyCurrency: true,
   });
-  const marks = mark && Object.fromEntries(NUMBER_FIELDS.map(field => [field, mark]));
-  const { rows, remarks, hold } = await readItems(sheet, 'USD', { marks });
+  checkChoice('location', values.location, locations);
   if (hold) {
     throw new Error(hold.message + ADVICE[hold.needs]);
   }
+
   const items = rows
-    .flatMap(row => row.item ?? [])
-    .map(({ name, sku, barcode, tracked, quantity, unitCost, salePrice }) => ({
-      name,
-      sku: sku || null,
-      barcode: barcode || null,
-      quantity: tracked ? quantity / ONE : null,
-      unitCost,
-      salePrice,
-    }));
+    .filter(row => !row.leftOut)
+    .map(row => {
+      const {
+        name,
+        sku,
+        barcode,
+        quantity = 0,
+        unitCost,
+        salePrice = 0,
+        category,
+        taxRate,
+      } = row.given;
+      return {
+        name,
+        sku: sku ?? null,
+        barcode: barcode ?? null,
+        quantity: isTracked(row) ? quantity / ONE : null,
+        unitCost: (unitCost ?? 0) / MINOR_UNIT,
+        salePrice,
+        category: category ?? null,
+        taxRate: typeof taxRate === 'number' ? taxRate / (HUNDRED_PERCENT / 100) : null,
+      };
+    });
   const problems = rows.flatMap(row =>
     row.problems.map(({ message }) => ({ row: row.row, message })),
   );
-  console.log(JSON.stringify({ items, problems: [...remarks, ...problems] }));
+  const ofFile = [
+    sheets.length > 1 && `The sheet “${sheet.name}” is read. Name another with --sheet.`,
+    locations.length > 0 && `Stock is read for “${location}”. Name another with --location.`,
+    !problems.some(({ message }) => message === foreign) && foreign,
+  ].flatMap(message => (message ? { row: sheet.lines[sheet.headingAt].row, message } : []));
+  console.log(JSON.stringify({ items, problems: [...remarks, ...ofFile, ...problems] }));
 });

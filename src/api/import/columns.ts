@@ -1,7 +1,9 @@
 import { fold } from '../value/search';
-import { COMMON_HEADINGS, FIELDS, type Field } from './headings';
+import { ALL_FIELDS, FIELDS, type Field } from './fields';
+import type { Kind } from './kinds';
 import { splitHeading } from './money';
-import { SOURCES, TYPED_SHEET, type Source } from './sources';
+import { TYPED_SHEET, type Source } from './sources';
+import { rateInHeading } from './tax';
 
 /** The columns that each field is read from, counted from 0. */
 export type Mapping = Record<Field, readonly number[]>;
@@ -9,23 +11,26 @@ export type Mapping = Record<Field, readonly number[]>;
 export interface Match {
   source: Source;
   mapping: Mapping;
-  /** Unused columns that could as well have been taken, such as another location's stock. */
+  /** Unused columns that could as well have been taken, such as a second price. */
   rivals: Partial<Mapping>;
+  /** The places that each have a column of stock, if there are several. */
+  locations: string[];
 }
+
+/** The choice of location that adds up the stock of them all. */
+export const EVERYWHERE = '*';
 
 const MAX_HEADING = 120;
-/** A variant is all its options, and a barcode is whichever kind the row has. */
-const SEVERAL: readonly Field[] = ['variant', 'barcode'];
+const RIVALLED: readonly Field[] = ['quantity', 'unitCost', 'salePrice', 'openingBalance'];
+// "(cents)" is no remark, as it changes the figures.
+const REMARK = /\[(.*)\]|\((?!.*(?:cents|pence))(.*)\)/i;
 
-const keyOf = (text: string) => fold(text).replace(/[^\p{L}\p{N}]/gu, '');
+const keyOf = (text: string) =>
+  fold(text)
+    .replaceAll('#', 'no')
+    .replace(/[^\p{L}\p{N}]/gu, '');
 
-/** A heading without its store, currency or remark. "(cents)" stays, as it changes the figures. */
-function headingKey(heading: string): string {
-  const { label } = splitHeading(heading.slice(0, MAX_HEADING));
-  return keyOf(label.replace(/\[.*\]|\((?!.*(cents|pence)).*\)/gi, ''));
-}
-
-const patterns = new Map<string, { key: string; open: boolean }[]>();
+const patterns = new Map<string, { key: string; openAfter: number }[]>();
 
 function patternsOf(list: string) {
   const known =
@@ -33,38 +38,74 @@ function patternsOf(list: string) {
     list
       .split(',')
       .filter(Boolean)
-      .map(text => ({ key: keyOf(text), open: text.endsWith('*') }));
+      .map(text => ({ key: keyOf(text), openAfter: text.trim().indexOf('*') }));
   patterns.set(list, known);
   return known;
 }
 
-/** Finds each field's column by its heading. */
-export function matchColumns(headings: readonly string[]): Match {
+/** Makes a search that gives, for each heading of a list, its columns and the places they name. */
+function finder(headings: readonly string[]) {
   const columns = headings
-    .map((heading, index) => ({ key: headingKey(heading), index }))
+    .map((heading, index) => {
+      const label = splitHeading(heading.slice(0, MAX_HEADING)).label.trim();
+      return { index, label, key: keyOf(label.replace(REMARK, '')) };
+    })
     .filter(column => column.key);
-  const find = (list: string) =>
-    patternsOf(list).map(({ key, open }) =>
-      columns.filter(c => (open ? c.key.startsWith(key) : c.key === key)).map(c => c.index),
+  return (list: string) =>
+    patternsOf(list).map(({ key, openAfter }) =>
+      columns
+        .filter(column => (openAfter < 0 ? column.key === key : column.key.startsWith(key)))
+        .map(({ index, label }) => ({
+          index,
+          place: (openAfter < 0
+            ? (REMARK.exec(label)?.slice(1).join('') ?? '')
+            : label.slice(openAfter)
+          ).trim(),
+        })),
     );
+}
+
+/** Finds each field's column by its heading. Of several locations, it takes the first by default. */
+export function matchColumns(headings: readonly string[], kind: Kind, location?: string): Match {
+  const find = finder(headings);
   const source =
-    SOURCES.find(({ signs }) => signs.some(sign => find(sign).every(found => found.length > 0))) ??
+    kind.sources.find(({ signs }) => signs.some(sign => find(sign).every(f => f.length > 0))) ??
     TYPED_SHEET;
+  const columnsFor = (field: Field) => find(source.headings[field] ?? kind.headings[field] ?? '');
+
+  const stock = kind.name === 'items' ? columnsFor('quantity').find(f => f.length > 0) : undefined;
+  const places = [...new Set(stock?.map(column => column.place).filter(Boolean))];
+  const locations = places.length > 1 ? places : [];
+  const here = locations.find(place => place === location) ?? locations[0];
+  const taxes = headings.flatMap((heading, index) =>
+    rateInHeading(heading, source !== TYPED_SHEET) === null ? [] : index,
+  );
 
   const taken = new Set<number>();
   const mapping = {} as Mapping;
+  ALL_FIELDS.forEach(field => (mapping[field] = []));
   const rivals: Partial<Mapping> = {};
-  for (const field of FIELDS) {
-    const found = find(source.headings[field] ?? COMMON_HEADINGS[field] ?? '')
+  for (const field of kind.fields) {
+    const found = columnsFor(field)
       .flat()
-      .filter(index => !taken.has(index));
-    mapping[field] = SEVERAL.includes(field) ? found : found.slice(0, 1);
+      .filter(
+        ({ index, place }) => !taken.has(index) && (place === here || !locations.includes(place)),
+      )
+      .map(column => column.index);
+    if (field === 'taxRate') {
+      mapping[field] = taxes.length > 0 ? taxes : found.slice(0, 1);
+    } else if (field === 'quantity' && location === EVERYWHERE && here) {
+      mapping[field] = (stock ?? []).filter(column => column.place).map(column => column.index);
+    } else {
+      mapping[field] = FIELDS[field].join === undefined ? found.slice(0, 1) : found;
+    }
     mapping[field].forEach(index => taken.add(index));
-    if (['quantity', 'unitCost', 'salePrice'].includes(field) && found.length > 1) {
-      rivals[field] = found.slice(1);
+    const others = found.filter(index => !taken.has(index));
+    if (RIVALLED.includes(field) && others.length > 0) {
+      rivals[field] = others;
     }
   }
-  return { source, mapping, rivals };
+  return { source, mapping, rivals, locations };
 }
 
 /** A column's name for the owner: its heading, or its letter as a spreadsheet shows it. */

@@ -1,57 +1,19 @@
-/** What a column can hold. A column goes to the first of these that knows its heading. */
-export const FIELDS = [
-  'name',
-  'variant',
-  'sku',
-  'barcode',
-  'quantity',
-  'unitCost',
-  'salePrice',
-  'lowStockThreshold',
-  'unit',
-  'tracked',
-  'notes',
-  'archived',
-  'currency',
-  // These three describe a source's layout, so the owner has no say in them.
-  'id',
-  'product',
-  'kind',
-] as const;
-
-export type Field = (typeof FIELDS)[number];
-
-export const FIELD_LABELS = {
-  name: 'Name',
-  variant: 'Variant',
-  sku: 'SKU',
-  barcode: 'Barcode',
-  quantity: 'Quantity',
-  unitCost: 'Unit cost',
-  salePrice: 'Sale price',
-  lowStockThreshold: 'Low-stock threshold',
-  unit: 'Unit',
-  tracked: 'Track stock',
-  notes: 'Notes',
-  archived: 'Archived',
-  currency: 'Currency',
-} as const satisfies Partial<Record<Field, string>>;
-
-export type ShownField = keyof typeof FIELD_LABELS;
-
-export const SHOWN_FIELDS = Object.keys(FIELD_LABELS) as ShownField[];
+import type { Field } from './fields';
 
 /** Headings for each field, best first and separated by commas. A final `*` stands for a location. */
 export type Headings = Partial<Record<Field, string>>;
 
-export const COMMON_HEADINGS: Headings = {
+export const ITEM_HEADINGS: Headings = {
   name: `name, item name, product name, title, product title, product, item, article, nombre,
     producto, nom, produit, designation, bezeichnung, artikelname, produkt, artikel, nome, produto,
     prodotto, naam, nama, nazwa, название, наименование, товар, 商品名, 商品名称, 名称, الاسم,
     description, item description, product description`,
   variant: `variant, variation, variant name, variation name, variante, option 1 value,
-    option 2 value, option 3 value, opcion 1 valor, opcion 2 valor, opcion 3 valor`,
+    option 2 value, option 3 value, opcion 1 valor, opcion 2 valor, opcion 3 valor, size, colour,
+    color, flavour, flavor, scent, talla, taille, couleur, grosse, farbe, tamanho, cor, taglia,
+    colore, maat, kleur, размер, цвет`,
   sku: `sku, item code, product code, stock code, item number, item no, part number, part no, ref,
+    product no, product number, article no, art no, sku no, sku code, item id, item ref,
     reference, referencia, code, codigo, artikelnummer, ugs, артикул, 商品コード`,
   barcode: `barcode, barcode number, gtin, ean, ean 13, upc, upc code, isbn, upc ean, ean upc,
     gtin upc ean or isbn, codigo de barras, code barres, code barre, strichcode, codice a barre,
@@ -64,11 +26,20 @@ export const COMMON_HEADINGS: Headings = {
   unitCost: `unit cost, cost, cost price, cost per item, cost per unit, item cost, cost each,
     purchase price, purchase cost, buy price, buying price, cost of goods, coste, costo, cout,
     prix d'achat, einkaufspreis, kosten, custo, inkoopprijs, себестоимость, 原価, 成本, التكلفة,
-    cost of goods sold, cogs, price paid, paid`,
+    cost of goods sold, cogs, price paid, paid, wholesale price, wholesale, trade price, net cost`,
   salePrice: `regular price, sale price, selling price, sales price, sell price, retail price, price,
     unit price, price each, retail, default price, precio, precio de venta, precio por defecto,
     prix, prix de vente, preis, verkaufspreis, preco, preco de venda, prezzo, prijs, verkoopprijs,
-    harga, cena, цена, 価格, 价格, 售价, السعر, list price, listing price, listed price, asking price`,
+    harga, cena, цена, 価格, 价格, 售价, السعر, list price, listing price, listed price, asking price,
+    rrp, srp, msrp, pvp, uvp, recommended retail price, suggested retail price`,
+  taxRate: `tax rate, vat rate, gst rate, tax percentage, tax percent, sales tax, tax, vat, gst,
+    iva, tva, mwst, ust, btw, moms, ндс, 税率, taxable`,
+  category: `category, category name, product category, item category, categories, department,
+    group, product group, section, categoria, categorie, kategorie, warengruppe, категория, カテゴリ,
+    分类`,
+  supplier: `supplier, supplier name, vendor, vendor name, preferred vendor, proveedor, fournisseur,
+    lieferant, fornecedor, fornitore, leverancier, поставщик`,
+  caseSize: 'case size, case qty, case quantity, units per case',
   lowStockThreshold: `low-stock threshold, low stock, low stock amount, low stock alert,
     reorder level, reorder point, minimum stock, min stock, threshold, existencias bajas,
     mindestbestand`,
@@ -78,4 +49,41 @@ export const COMMON_HEADINGS: Headings = {
     descripcion, beschreibung, descricao`,
   archived: 'archived',
   currency: 'currency, currency code',
+};
+
+/** On a supplier's sheet, a plain price is what the shop pays. */
+export const DELIVERY_HEADINGS: Headings = {
+  ...ITEM_HEADINGS,
+  quantity: `received, qty received, quantity received, delivered, qty delivered,
+    quantity delivered, shipped, qty shipped, quantity shipped, supplied, ${ITEM_HEADINGS.quantity},
+    units, ordered, qty ordered, order qty`,
+  unitCost: `${ITEM_HEADINGS.unitCost}, net price, unit price, price each, price, each, rate,
+    precio, prix unitaire, prix, einzelpreis, preis, preco, prezzo, prijs, цена, 単価`,
+  total: `line total, net amount, net total, net, total, amount, total cost, total price, extended,
+    extended price, ext price, subtotal, importe, montant, gesamt, betrag, сумма, 金額`,
+  salePrice: `rrp, srp, msrp, pvp, uvp, recommended retail price, suggested retail price,
+    retail price, retail, sale price, selling price`,
+};
+
+export const CUSTOMER_HEADINGS: Headings = {
+  name: `name, customer name, full name, display name, customer, client, client name, contact name,
+    account name, nombre, cliente, nom, kunde, nome, naam, имя, клиент, 氏名, 姓名, الاسم`,
+  firstName: 'first name, given name, forename, vorname, prenom',
+  lastName: 'last name, surname, family name, nachname, apellidos',
+  company: 'company, company name, default address company, business name, firma, empresa',
+  phone: `phone, phone number, phone no, mobile, mobile phone, mobile number, cell, telephone, tel,
+    whatsapp, default address phone, telefono, telefon, telefone, телефон, 電話番号`,
+  email: 'email, email address, email id, correo, courriel',
+  address: `address, full address, billing address, street, street address, address 1,
+    address line 1, street address 1, default address address 1, address 2, address line 2,
+    street address 2, default address address 2, direccion, adresse, endereco, адрес, city, town,
+    billing city, default address city, state, region, county, province, billing state,
+    default address province code, postal code, postcode, zip, zip code, billing code,
+    default address zip, country, billing country, default address country code`,
+  taxNumber: 'tax number, tax no, tax id, vat number, vat no, vat id, gstin, abn, nif, cif, ust id',
+  openingBalance: `opening balance, balance, open balance, balance due, owes, owed, owing,
+    amount owed, amount due, outstanding, debt, receivables, saldo, solde, долг`,
+  notes: `${ITEM_HEADINGS.notes}, memo`,
+  currency: ITEM_HEADINGS.currency,
+  id: 'id',
 };

@@ -1,8 +1,9 @@
 import type { Job } from '../job';
-import type { Mapping } from './columns';
-import { NUMBER_FIELDS, readNumber, type Mark, type NumberField } from './numbers';
-import { inSlices } from './pace';
-import { cellOf, type Line } from './sheet';
+import { openLine, type Layout } from './entry';
+import { isNumberField, type NumberField } from './fields';
+import type { Line } from './lines';
+import { readNumber, type Mark } from './numbers';
+import { inTurn } from './pace';
 
 export type ColumnMarks = Partial<Record<NumberField, Mark>>;
 
@@ -37,15 +38,17 @@ const only = (marks: Set<Mark>) => (marks.size === 1 ? [...marks][0] : undefined
  */
 export async function settleMarks(
   lines: readonly Line[],
-  mapping: Mapping,
+  layout: Layout,
   { answers, ungrouped }: { answers: ColumnMarks; ungrouped: Mark | null },
   job: Job,
 ): Promise<{ marks: ColumnMarks; questions: NumberQuestion[] }> {
-  const surveys = NUMBER_FIELDS.map((field): Survey => ({ field, proven: new Set(), doubt: null }));
-  await inSlices(lines, job, slice => {
+  const surveys = layout.kind.fields
+    .filter(isNumberField)
+    .map((field): Survey => ({ field, proven: new Set(), doubt: null }));
+  await inTurn(lines, job, line => {
+    const entry = openLine(line, layout);
     for (const survey of surveys) {
-      for (const line of slice) {
-        const text = cellOf(line, mapping[survey.field]);
+      for (const text of entry.texts(survey.field)) {
         const cell = /^\d*$/.test(text) ? null : readNumber(text, survey.field, '.');
         if (cell?.proves) {
           survey.proven.add(cell.proves);

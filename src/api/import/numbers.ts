@@ -1,14 +1,9 @@
 import { readDecimal, toUnits, type Decimal } from '../value/decimal';
 import { plainCharacters } from '../value/text';
+import { isAmount, type NumberField } from './fields';
 import { isCurrency } from './money';
 
 export type Mark = '.' | ',';
-
-export const NUMBER_FIELDS = ['quantity', 'unitCost', 'salePrice', 'lowStockThreshold'] as const;
-export type NumberField = (typeof NUMBER_FIELDS)[number];
-
-export const isAmount = (field: NumberField): boolean =>
-  field === 'unitCost' || field === 'salePrice';
 
 export interface NumberCell {
   decimal: Decimal;

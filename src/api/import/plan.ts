@@ -1,123 +1,142 @@
 import type { Db } from '../database/tables';
-import { fieldsOf, type Item, type ItemFields } from '../item/item';
-import { readPlan } from '../pro/limits';
-import { barcodeKey } from '../value/barcode';
 import { stage, type Job } from '../job';
-import { matchItems, readAllItems } from './matchItems';
+import { readPlan } from '../pro/limits';
+import { customers } from './customers';
+import { delivery } from './delivery';
+import { keysOf, type Values } from './fields';
+import { items } from './items';
+import type { KindName } from './kinds';
+import type { Known } from './match';
 import { inTurn } from './pace';
-import { leaveOut, stockValueProblem, type ImportRow } from './row';
+import type { Reading } from './readRows';
+import { sameKey, type ImportRow } from './row';
+import { readKnown, type Action, type ImportChoices, type Findings } from './step';
+import type { Step, Target } from './step';
 import { fitNotes, withWholeName } from './text';
 
-export interface ImportChoices {
-  /** What happens to a row that matches an item in the books. */
-  existing: 'skip' | 'update';
-  /** Whether an update also sets the quantity, and whether stock is tracked. */
-  updateStock: boolean;
-}
+export const TARGETS: Record<KindName, Target> = { items, delivery, customers };
 
-export const DEFAULT_CHOICES: ImportChoices = { existing: 'skip', updateStock: false };
-
-export type Action = 'add' | 'update' | 'unchanged' | 'skip' | 'overLimit' | 'leftOut';
 export type Counts = Record<Action, number>;
 
-/** What the import does with one row. */
-export interface Step {
-  row: ImportRow;
-  action: Action;
-  /** The item as it will be afterwards. Null if the row is left out. */
-  fields: ItemFields | null;
-  existing?: Item;
-  problems: string[];
-}
-
-export interface ImportPlan {
+export interface ImportPlan extends Findings {
   steps: Step[];
-  /** The steps that have problems. */
+  /** The steps that have problems or a question. */
   toCheck: Step[];
   counts: Counts;
+  /** The books hold something that a row could stand for. */
+  canMatch: boolean;
 }
 
-type Holders = Map<string | null, Item>;
+/** The books keep one spelling of these, whatever a file has. */
+const NAMED: readonly (keyof Values)[] = ['category', 'supplier', 'product'];
+const NONE: readonly string[] = [];
 
-const messagesOf = (row: ImportRow) => row.problems.map(problem => problem.message);
-const withoutZeros = (code: string) => code.replace(/^0+/, '');
-
-function leftOut(row: ImportRow, reason?: string): Step {
-  const problems = messagesOf(reason ? leaveOut(row, reason) : row);
-  return { row, action: 'leftOut', fields: null, problems };
+function problemsOf(row: ImportRow, updating: boolean): readonly string[] {
+  const messages = row.problems.flatMap(({ general, message, onUpdate = message }) =>
+    general ? [] : ((updating ? onUpdate : message) ?? []),
+  );
+  return messages.length > 0 ? messages : NONE;
 }
 
-function planUpdate(row: ImportRow, existing: Item, stock: boolean, holders: Holders): Step {
-  const before = fieldsOf(existing);
-  const { quantity, tracked, ...details } = row.given;
-  const fields = { ...before, ...details };
-  const problems = row.problems.flatMap(({ message, onUpdate = message }) => onUpdate ?? []);
-
-  if (stock) {
-    fields.tracked = tracked ?? (before.tracked || Boolean(quantity));
-    fields.quantity = fields.tracked ? (quantity ?? before.quantity) : 0;
+function differences({ given, wholeName }: ImportRow, existing: Known): Values {
+  const wanted = { ...given };
+  if (wholeName) {
+    // The owner's own notes are never cut to make room.
+    const notes = withWholeName(given.notes ?? existing.notes ?? '', wholeName);
+    Object.assign(wanted, fitNotes(notes) === notes && { notes });
   }
-  // A spreadsheet drops the leading zeros of a code, which is no reason to change it.
-  for (const code of ['sku', 'barcode'] as const) {
-    fields[code] = fields[code] === withoutZeros(before[code]) ? before[code] : fields[code];
-  }
-  const holder = holders.get(barcodeKey(fields.barcode));
-  if (holder && holder !== existing) {
-    problems.push(
-      `Barcode ${fields.barcode} is already used by ${holder.name}, so it is not used.`,
-    );
-    fields.barcode = before.barcode;
-  }
-  // The owner's own notes are never cut to make room.
-  const notes = withWholeName(fields.notes, row.wholeName);
-  fields.notes = fitNotes(notes) === notes ? notes : fields.notes;
-
-  const refused = stockValueProblem(fields);
-  if (refused) {
-    return leftOut(row, refused);
-  }
-  const changed = (Object.keys(before) as (keyof ItemFields)[]).some(k => fields[k] !== before[k]);
-  return { row, action: changed ? 'update' : 'unchanged', fields, existing, problems };
+  const differs = (field: keyof Values) =>
+    NAMED.includes(field)
+      ? sameKey(String(wanted[field])) !== sameKey(String(existing[field] ?? ''))
+      : wanted[field] !== existing[field];
+  return Object.fromEntries(
+    keysOf(wanted)
+      .filter(differs)
+      .map(field => [field, wanted[field]]),
+  );
 }
 
 /** Decides each row against the books as they are. The preview and the import both use it. */
 export async function planImport(
   db: Db,
   now: number,
-  rows: readonly ImportRow[],
+  { kind, rows, source }: Pick<Reading, 'kind' | 'rows' | 'source'>,
   choices: ImportChoices,
   job: Job,
 ): Promise<ImportPlan> {
-  let room = (await readPlan(db, now)).itemsLeft;
-  const items = await readAllItems(db, job);
-  const matches = await matchItems(rows, items, stage(job, 0.2, 0.7));
-  const holders: Holders = new Map();
-  items.forEach(item => item.barcodeKey !== null && holders.set(item.barcodeKey, item));
+  const target = TARGETS[kind.name];
+  const known = await readKnown(db, target, job);
+  const { found, doubts } = await target.match(rows, known, choices.answers, stage(job, 0.2, 0.7));
 
   const decide = (row: ImportRow): Step => {
-    const existing = matches.get(row);
-    if (!row.item) {
-      return leftOut(row);
+    const [existing, doubt] = [found.get(row), doubts.get(row)];
+    const step = (action: Action, values: Values, problems: readonly string[]): Step => ({
+      row,
+      action,
+      existing,
+      doubt,
+      values,
+      problems,
+    });
+    if (choices.answers[row.row] === 'leaveOut') {
+      return step('leftOut', {}, NONE);
     }
-    if (existing) {
-      return choices.existing === 'update'
-        ? planUpdate(row, existing, choices.updateStock, holders)
-        : { row, action: 'skip', fields: fieldsOf(existing), existing, problems: [] };
+    if (row.leftOut || !existing) {
+      return step(
+        row.leftOut ? 'leftOut' : doubt ? 'ask' : 'add',
+        row.given,
+        problemsOf(row, false),
+      );
     }
-    const holder = holders.get(barcodeKey(row.item.barcode));
-    if (holder) {
-      return leftOut(row, `its barcode is already used by ${holder.name}.`);
+    if (kind.name === 'delivery') {
+      return step('receive', row.given, problemsOf(row, true));
     }
-    const action = row.archived || room-- > 0 ? 'add' : 'overLimit';
-    return { row, action, fields: row.item, problems: messagesOf(row) };
+    return choices.existing === 'update'
+      ? step('update', differences(row, existing), problemsOf(row, true))
+      : step('skip', {}, NONE);
   };
-
   const steps: Step[] = [];
-  const counts = { add: 0, update: 0, unchanged: 0, skip: 0, overLimit: 0, leftOut: 0 };
-  await inTurn(rows, stage(job, 0.7, 1), row => {
-    const step = decide(row);
-    steps.push(step);
-    counts[step.action] += 1;
+  await inTurn(rows, stage(job, 0.7, 0.9), row => steps.push(decide(row)));
+  const findings = await target.refine(db, steps, known, {
+    ...choices,
+    exact: source.own === true,
   });
-  return { steps, toCheck: steps.filter(step => step.problems.length > 0), counts };
+
+  let room = kind.name === 'customers' ? Infinity : (await readPlan(db, now)).itemsLeft;
+  const counts: Counts = {
+    add: 0,
+    update: 0,
+    receive: 0,
+    unchanged: 0,
+    skip: 0,
+    ask: 0,
+    overLimit: 0,
+    leftOut: 0,
+  };
+  for (const step of steps) {
+    if (step.action === 'update' && keysOf(step.values).length === 0) {
+      step.action = 'unchanged';
+    } else if (step.action === 'add' && !step.values.archived && room-- <= 0) {
+      step.action = 'overLimit';
+    }
+    counts[step.action] += 1;
+  }
+  const toCheck = steps.filter(step => step.problems.length > 0 || step.action === 'ask');
+  return { ...findings, steps, toCheck, counts, canMatch: known.length > 0 };
+}
+
+/** Answers every open question at once. `same` settles only the rows that have a likely match. */
+export function answerAll(
+  { steps }: ImportPlan,
+  choices: ImportChoices,
+  answer: 'same' | 'new' | 'leaveOut',
+): ImportChoices {
+  const answers = { ...choices.answers };
+  for (const { row, action, doubt } of steps) {
+    const one = answer === 'same' ? doubt?.likely?.id : answer;
+    if (action === 'ask' && one !== undefined) {
+      answers[row.row] = one;
+    }
+  }
+  return { ...choices, answers };
 }

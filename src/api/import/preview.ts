@@ -1,29 +1,37 @@
 import type { Books } from '../books';
-import type { ReadableFile } from '../device/fileTypes';
-import { Refusal } from '../refusal';
 import { readSettings } from '../business/settings';
+import type { ReadableFile } from '../device/fileTypes';
 import { stage, type Job } from '../job';
+import { Refusal } from '../refusal';
 import { DEFAULT_ENCODING } from './encodings';
+import { openLine, type Entry, type Mend } from './entry';
+import { KINDS, type KindName } from './kinds';
+import type { Corrections } from './layout';
+import type { Answer } from './match';
 import { breathe } from './pace';
-import { DEFAULT_CHOICES, planImport, type ImportChoices, type ImportPlan } from './plan';
-import { readItems, type Corrections, type ItemFile } from './readItems';
-import { checkSize, readSheet, type Sheet } from './sheet';
+import { planImport, type ImportPlan } from './plan';
+import { readRows, type Reading } from './readRows';
+import { chooseSheet, readContents, type Sheet } from './sheet';
+import { DEFAULT_CHOICES, type ImportChoices } from './step';
 
 /** Everything that the owner can change before importing. */
 export interface Decisions {
   encoding: string;
+  /** A workbook's sheet. Without one, the reader chooses. */
+  sheetName?: string;
   corrections: Corrections;
   choices: ImportChoices;
 }
 
+/** The bytes are not kept. They are read again if another encoding is chosen. */
 interface Opened extends Decisions {
-  fileName: string;
-  bytes: Uint8Array;
+  kind: KindName;
+  file: ReadableFile;
 }
 
 export interface Readable extends Opened {
   sheet: Sheet;
-  reading: ItemFile;
+  reading: Reading;
   plan: ImportPlan;
 }
 
@@ -35,16 +43,19 @@ export interface Unreadable extends Opened {
 
 export type Preview = Readable | Unreadable;
 
+const UNDECIDED = { corrections: {}, choices: DEFAULT_CHOICES };
+
 /** Redoes only the stages that differ from `last`. The books may have changed, so it always plans. */
 async function build(books: Books, next: Opened, last: Preview | null, job: Job): Promise<Preview> {
-  const { fileName, bytes, encoding, corrections, choices } = next;
-  const opened = { fileName, bytes, encoding, corrections, choices };
+  const { kind, file, encoding, sheetName, corrections, choices } = next;
+  const opened = { kind, file, encoding, sheetName, corrections, choices };
   const kept = last?.sheet && last.encoding === encoding ? last : null;
-  const reread = kept?.corrections !== corrections;
   await breathe(job, 0);
   let sheet: Sheet;
   try {
-    sheet = kept?.sheet ?? (await readSheet(bytes, encoding, stage(job, 0, 0.15)));
+    const contents =
+      kept?.sheet ?? (await readContents(file, KINDS[kind], encoding, stage(job, 0, 0.3)));
+    sheet = chooseSheet(contents, KINDS[kind], sheetName);
   } catch (error) {
     if (error instanceof Refusal && error.field === 'encoding') {
       return { ...opened, sheet: null, reason: error.message };
@@ -52,24 +63,28 @@ async function build(books: Books, next: Opened, last: Preview | null, job: Job)
     throw error;
   }
   const { currency } = await readSettings(books.db);
-  const reading =
-    kept && !reread
-      ? kept.reading
-      : await readItems(sheet, currency, corrections, stage(job, 0.15, 0.8));
-  const planning = stage(job, reread ? 0.8 : 0, 1);
-  const plan = await planImport(books.db, books.now(), reading.rows, choices, planning);
+  const same = kept?.corrections === corrections && kept.sheet.lines === sheet.lines;
+  const reading = same
+    ? kept.reading
+    : await readRows(sheet, KINDS[kind], currency, corrections, stage(job, 0.3, 0.8));
+  const plan = await planImport(
+    books.db,
+    books.now(),
+    reading,
+    choices,
+    stage(job, same ? 0 : 0.8, 1),
+  );
   return { ...opened, sheet, reading, plan };
 }
 
 /** What importing this file would do. It writes nothing. */
-export async function openPreview(
+export function openPreview(
   books: Books,
   file: ReadableFile,
+  kind: KindName = 'items',
   job: Job = {},
 ): Promise<Preview> {
-  checkSize(file.size);
-  const decisions = { encoding: DEFAULT_ENCODING, corrections: {}, choices: DEFAULT_CHOICES };
-  return build(books, { fileName: file.name, bytes: await file.read(), ...decisions }, null, job);
+  return build(books, { kind, file, encoding: DEFAULT_ENCODING, ...UNDECIDED }, null, job);
 }
 
 export function revisePreview(
@@ -78,5 +93,33 @@ export function revisePreview(
   changes: Partial<Decisions>,
   job: Job = {},
 ): Promise<Preview> {
-  return build(books, { ...preview, ...changes }, preview, job);
+  // What was said about one sheet's rows and columns does not hold for another's.
+  const forgotten = changes.sheetName !== undefined && UNDECIDED;
+  return build(books, { ...preview, ...forgotten, ...changes }, preview, job);
+}
+
+/** A row's cells as the file has them, or as the owner has mended them. */
+export function entryOf({ sheet, reading }: Readable, row: number): Entry {
+  return openLine(sheet.lines.find(line => line.row === row) ?? { row, packed: '' }, reading);
+}
+
+/** The decisions once the owner has dealt with a row. An answer of null takes back the last one. */
+export function decideRow(
+  { corrections, choices }: Decisions,
+  row: number,
+  { answer, keep, cells = {} }: Mend & { answer?: Answer | null },
+): Partial<Decisions> {
+  const answers = { ...choices.answers, ...(answer && { [row]: answer }) };
+  if (answer === null) {
+    delete answers[row];
+  }
+  const before = corrections.mends?.[row];
+  const mend = { keep: keep ?? before?.keep, cells: { ...before?.cells, ...cells } };
+  const mended = keep !== undefined || Object.keys(cells).length > 0;
+  return {
+    choices: { ...choices, answers },
+    corrections: mended
+      ? { ...corrections, mends: { ...corrections.mends, [row]: mend } }
+      : corrections,
+  };
 }

@@ -1,5 +1,4 @@
-import { barcodeKey } from '../value/barcode';
-import { leaveOut, sameKey, type ImportRow } from './row';
+import { leaveOut, sameBarcode, sameKey, type ImportRow } from './row';
 
 /** Makes a memory that gives the first row with a value, once another row has it too. */
 function firstWith(): (row: ImportRow, value?: string | null) => ImportRow | undefined {
@@ -13,42 +12,41 @@ function firstWith(): (row: ImportRow, value?: string | null) => ImportRow | und
   };
 }
 
-const nameOf = (row: ImportRow) => sameKey(row.wholeName ?? row.given.name ?? '');
+const nameOf = (row: ImportRow) => sameKey(row.wholeName ?? row.given.name);
 
 /** Makes a check for the rows of one file, in order, that names what repeats an earlier row. */
-export function repeatChecker(): (row: ImportRow) => ImportRow {
-  const [withId, withCells, withBarcode, withSku, withName] = Array.from({ length: 5 }, firstWith);
+export function repeatChecker(): (row: ImportRow, keep?: boolean) => ImportRow {
+  const [withCells, withBarcode, withSku, withName] = Array.from({ length: 4 }, firstWith);
 
-  return row => {
-    const { item, given, problems } = row;
-    if (!item) {
+  return (row, keep) => {
+    const { given, problems } = row;
+    if (row.leftOut) {
       return row;
     }
-    if (withId(row, row.uuid)) {
-      // A row that was copied in a spreadsheet to make a new item.
-      delete row.uuid;
-    }
     const name = nameOf(row);
-    const holder = withBarcode(row, barcodeKey(item.barcode));
-    if (holder && nameOf(holder) === name) {
-      return leaveOut(row, `it is a duplicate of row ${holder.row}.`);
+    const holder = withBarcode(row, sameBarcode(given.barcode));
+    if (holder && nameOf(holder) === name && !keep) {
+      return leaveOut(row, `it is a duplicate of row ${holder.row}.`, true);
     }
     if (holder) {
       problems.push({
-        message: `Barcode ${item.barcode} is a duplicate of row ${holder.row}'s, so it is not used.`,
+        message: `Barcode ${given.barcode} is a duplicate of row ${holder.row}'s, so it is not used.`,
       });
-      item.barcode = '';
       delete given.barcode;
     }
-    // A row with a barcode is known by that.
-    const copy = withCells(row, item.barcode ? null : JSON.stringify([name, row.archived, given]));
-    if (copy && !row.uuid) {
-      return leaveOut(row, `it is a duplicate of row ${copy.row}.`);
-    }
-    const sameSku = withSku(row, sameKey(item.sku));
     const sameName = withName(row, name);
-    const twin = sameSku ?? (item.sku || item.barcode ? undefined : sameName);
-    // Rows with IDs of their own are known to be different items.
+    if (sameName) {
+      // Only rows that share a name can be copies, so only theirs are written out and remembered.
+      const [, copy] = [sameName, row].map(one =>
+        withCells(one, JSON.stringify([name, one.uuid, { ...one.given, name: '' }])),
+      );
+      if (copy && !keep) {
+        return leaveOut(row, `it is a duplicate of row ${copy.row}.`, true);
+      }
+    }
+    const sameSku = withSku(row, sameKey(given.sku));
+    const twin = sameSku ?? (given.sku || given.barcode ? undefined : sameName);
+    // Rows with IDs of their own are known to be different.
     if (twin && !row.uuid) {
       problems.push({
         message: `Its ${sameSku ? 'SKU' : 'name'} is a duplicate of row ${twin.row}'s. Both are kept.`,

@@ -1,24 +1,29 @@
-import { isWorthTooMuch, type ItemFields } from '../item/item';
+import { barcodeKey } from '../value/barcode';
+import { nameKey } from '../value/text';
+import type { Values } from './fields';
 import { cut } from './text';
 
 export interface Problem {
   message: string;
-  /** What to say instead when the row updates an item, where a bad cell changes nothing. */
+  /** What to say instead when the row updates something, where a bad cell changes nothing. */
   onUpdate?: string | null;
+  /** It holds for much of the file, so the preview says it once and not under each row. */
+  general?: true;
 }
 
 /** One row of a file, read. */
 export interface ImportRow {
   row: number;
-  /** The item that it would add, or null if the row is left out. */
-  item: ItemFields | null;
   /** What the file itself says. Absent, blank and rejected cells are not here. */
-  given: Partial<ItemFields>;
+  given: Values & { name: string };
   /** The name before it was cut, if it was. */
   wholeName?: string;
-  /** The item's identity, in this app's own export. */
+  /** Its identity, in this app's own export. */
   uuid?: string;
-  archived: boolean;
+  /** Its app leaves a cell blank to say that stock is not counted. That changes no item. */
+  uncounted?: true;
+  /** Why nothing comes of it. With `mayKeep`, that is only how it looks, and the owner may differ. */
+  leftOut?: { reason: string; mayKeep?: true };
   problems: Problem[];
 }
 
@@ -28,17 +33,14 @@ export function quote(text: string): string {
   return `“${start}${start === text ? '' : '…'}”`;
 }
 
-export function leaveOut(row: ImportRow, reason: string): ImportRow {
-  return { ...row, item: null, problems: [{ message: `Left out: ${reason}` }] };
+export function leaveOut(row: ImportRow, reason: string, mayKeep?: true): ImportRow {
+  return { ...row, leftOut: { reason, mayKeep }, problems: [{ message: `Left out: ${reason}` }] };
 }
 
-/** Case is ignored, but accents are not: Rosé is not Rose. */
-export const sameKey = (text: string): string =>
-  text
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/\u00a0/g, ' ');
+/** Case and spacing are ignored, but accents are not: Rosé is not Rose. */
+export const sameKey = (text = ''): string => text && nameKey(text);
 
-export function stockValueProblem(item: ItemFields): string | null {
-  return isWorthTooMuch(item) ? 'quantity times cost is too large.' : null;
-}
+/** Empty for no barcode. */
+export const sameBarcode = (code = ''): string => code && (barcodeKey(code)?.toLowerCase() ?? '');
+
+export const isTracked = (row: ImportRow): boolean => row.given.tracked ?? !row.uncounted;

@@ -1,174 +1,88 @@
-import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
-import Papa from 'papaparse';
-import { Refusal } from '../refusal';
+import type { ReadableFile } from '../device/fileTypes';
 import type { Job } from '../job';
-import { matchColumns } from './columns';
-import { DEFAULT_ENCODING } from './encodings';
-import { breathe } from './pace';
+import { Refusal } from '../refusal';
+import { readCsv } from './csv';
+import type { Kind } from './kinds';
+import { cellsOf, findHeadings, HEAD_ROWS, MAX_COLUMNS, MAX_ROWS, TOO_LONG } from './lines';
+import type { Table } from './lines';
+import { readWorkbook } from './workbook';
 
-const MAX_BYTES = 50 * 1024 * 1024;
-const MAX_ROWS = 100_000;
-const TOO_LONG = 'This file has over 100,000 rows. Split it, and import each part.';
-/** A spreadsheet may pad a file with empty rows, but has only about a million. */
-const MAX_WITH_EMPTY = 2_000_000;
-const MAX_COLUMNS = 2000;
-const MAX_ROW_LENGTH = 1_000_000;
-/** The headings must be among this many rows. */
-const HEAD_ROWS = 30;
-const CHUNK = 128 * 1024;
-const DELIMITERS = [',', ';', '\t', '|'];
-/** How .xlsx, .ods and .numbers files start, and then .xls. */
-const WORKBOOKS = [
-  [0x50, 0x4b, 0x03, 0x04],
-  [0xd0, 0xcf, 0x11, 0xe0],
+export const MAX_BYTES = 20 * 1024 * 1024;
+const ZIP = 'PK\x03\x04';
+const A_BACKUP = 'This is a backup. To bring it back, open Settings and choose Restore.';
+/** How other files start that an owner may pick, and what to say to each. */
+const STRANGERS = [
+  ['Small Business Inventory backup', A_BACKUP],
+  [
+    '\xd0\xcf\x11\xe0',
+    'This is an old .xls workbook, or one with a password. Save it as .xlsx with no password, or as CSV.',
+  ],
+  ['%PDF-', 'This is a PDF. Ask for the list as a spreadsheet, in .xlsx or CSV.'],
+  ['\xff\xd8\xff', 'This is a picture. Choose a spreadsheet, in .xlsx or CSV.'],
+  ['\x89PNG', 'This is a picture. Choose a spreadsheet, in .xlsx or CSV.'],
 ];
 
-/** A row that is not empty, numbered as a spreadsheet would. */
-export interface Line {
-  row: number;
-  cells: string[];
-}
-
-export interface Sheet {
-  lines: Line[];
-  /** Which of the lines holds the headings. */
-  headingAt: number;
-  delimiter: string;
-  /** The file has a byte-order mark, so no choice of encoding changes it. */
+/** A file, split into cells. */
+export interface Contents {
+  /** None is empty. */
+  tables: Table[];
+  /** Null for a workbook. */
+  delimiter: string | null;
+  /** The file says how it is encoded, so no choice of encoding changes it. */
   marked: boolean;
 }
 
-/** The first of these cells that holds anything. */
-export function cellOf({ cells }: Line, columns: readonly number[]): string {
-  for (const column of columns) {
-    const text = cells[column]?.trim();
-    if (text) {
-      return text;
-    }
-  }
-  return '';
+/** The table that is being imported. */
+export interface Sheet extends Table, Contents {
+  /** Which of the lines holds the headings. */
+  headingAt: number;
 }
 
-const isFilled = (cell: string) => cell.trim() !== '';
-export const filledCount = (cells: readonly string[]): number => cells.filter(isFilled).length;
-
-type Dialect = { delimiter: string; newline: '\n' | '\r' };
-
-/** The row that names the most fields. Where none does, the first that is as wide as the data. */
-function findHeadings(rows: readonly string[][]) {
-  const head = rows.slice(0, HEAD_ROWS).map(cells => cells.slice(0, MAX_COLUMNS));
-  const widths = head.map(filledCount);
-  const width = [...widths].sort((a, b) => a - b)[Math.floor(widths.length / 2)] ?? 0;
-  const scores = head.map(cells => Object.values(matchColumns(cells).mapping).flat().length);
-  const score = Math.max(0, ...scores);
-  // One known word is too little to go by: it may be a title, or an item's name.
-  const at =
-    score > 1
-      ? scores.indexOf(score)
-      : widths.findIndex((filled, index) => filled >= width || (scores[index] && filled > 1));
-  return { at, score: scores[at] ?? 0, width };
-}
-
-function findDialect(text: string, declared: string | undefined): Dialect {
-  const start = text.slice(0, CHUNK);
-  // With "\n", the "\r" of a Windows line end is trimmed with its cell, so mixed ends work too.
-  const newline = /\r*\n|\r/.exec(start)?.[0] === '\r' ? '\r' : '\n';
-  const [{ delimiter }] = (declared ? [declared] : DELIMITERS)
-    .map(candidate => {
-      const { data } = Papa.parse<string[]>(start, { delimiter: candidate, newline });
-      return { delimiter: candidate, ...findHeadings(data.filter(cells => cells.some(isFilled))) };
-    })
-    .sort((a, b) => b.score - a.score || b.width - a.width);
-  return { delimiter, newline };
-}
-
-function splitLines(text: string, dialect: Dialect, job: Job): Promise<Line[]> {
-  const lines: Line[] = [];
-  let row = 0;
-  let fed = 0;
-  const take = async ({ data, errors, meta }: Papa.ParseResult<string[]>) => {
-    fed = Math.min(fed + CHUNK, text.length);
-    // An error in a chunk's unfinished last row may be only where the chunk was cut.
-    const broken = errors.find(error => (error.row ?? 0) < data.length);
-    if (broken) {
-      throw new Refusal(
-        `Row ${row + (broken.row ?? 0) + 1} has a quotation mark (") that is not closed properly. ` +
-          'Correct it, or save the file again from a spreadsheet.',
-      );
-    }
-    for (const cells of data) {
-      row += 1;
-      if (cells.some(isFilled)) {
-        lines.push({ row, cells });
-      }
-    }
-    if (lines.length > MAX_ROWS + HEAD_ROWS || row > MAX_WITH_EMPTY) {
-      throw new Refusal(TOO_LONG);
-    }
-    if (fed - meta.cursor > MAX_ROW_LENGTH) {
-      throw new Refusal(
-        `Row ${row + 1} is over a million characters long. A quotation mark (") may be left open.`,
-      );
-    }
-    await breathe(job, fed / text.length);
-  };
-  return new Promise((resolve, reject) => {
-    const config = {
-      ...dialect,
-      chunkSize: CHUNK,
-      chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
-        parser.pause();
-        take(results)
-          .then(() => parser.resume())
-          .catch(reject);
-      },
-      complete: () => resolve(lines),
-    };
-    Papa.parse<string[]>(text, config);
-  });
-}
-
-export function checkSize(bytes: number): void {
-  if (bytes > MAX_BYTES) {
-    throw new Refusal('This file is over 50 MB. Split it, and import each part.');
-  }
-}
-
-/** Splits a file into cells. A Refusal with the field `encoding` may be cured by choosing another. */
-export async function readSheet(
-  bytes: Uint8Array,
-  encoding = DEFAULT_ENCODING,
+/** A Refusal with the field `encoding` may be cured by choosing another. */
+export async function readContents(
+  file: ReadableFile,
+  kind: Kind,
+  encoding: string,
   job: Job = {},
-): Promise<Sheet> {
-  checkSize(bytes.length);
-  if (WORKBOOKS.some(start => start.every((byte, index) => bytes[index] === byte))) {
-    throw new Refusal('This is a workbook or a zip file. Save it as CSV first.');
+): Promise<Contents> {
+  if (file.size > MAX_BYTES) {
+    throw new Refusal(
+      file.name.endsWith('.backup')
+        ? A_BACKUP
+        : 'This file is over 20 MB. Delete the columns that you do not need, or split it.',
+    );
   }
-  const whole = legacyHookDecode(bytes, encoding);
-  const marked = getBOMEncoding(bytes) !== null;
-  if (/^[^\n]{0,200}\0/.test(whole)) {
-    throw marked
-      ? new Refusal("This file can't be read as text. Save it as CSV in UTF-8.")
-      : new Refusal(
-          "This file can't be read as text. If it is a CSV file, its encoding may be UTF-16.",
-          'encoding',
-        );
+  const bytes = await file.read();
+  const start = String.fromCharCode(...bytes.subarray(0, 40));
+  const stranger = STRANGERS.find(([sign]) => start.startsWith(sign));
+  if (stranger) {
+    throw new Refusal(stranger[1]);
   }
-  // Excel hides this line, so it is not counted as a row.
-  const declared = /^"?sep=([,;\t|:^~])"?[,;\t ]*(\r*\n|\r)/i.exec(whole);
-  // No field of the books takes a NUL.
-  const text = whole.slice(declared?.[0].length).replaceAll('\0', '');
-  const dialect = findDialect(text, declared?.[1]);
-  const lines = /[^\s,;]/.test(text) ? await splitLines(text, dialect, job) : [];
-  if (lines.length === 0) {
+  let contents: Contents;
+  if (start.startsWith(ZIP)) {
+    contents = { tables: await readWorkbook(bytes, job), delimiter: null, marked: true };
+  } else {
+    const { lines, ...dialect } = await readCsv(bytes, encoding, kind, job);
+    contents = { tables: [{ name: '', lines }], ...dialect };
+  }
+  const tables = contents.tables.filter(table => table.lines.length > 0);
+  if (tables.length === 0) {
     throw new Refusal('This file is empty.');
   }
-  const headingAt = findHeadings(lines.slice(0, HEAD_ROWS).map(line => line.cells)).at;
-  if (lines.length - headingAt - 1 > MAX_ROWS) {
+  return { ...contents, tables };
+}
+
+/** The table of this name, or else the one whose headings suit the kind best. */
+export function chooseSheet(contents: Contents, kind: Kind, name?: string): Sheet {
+  const named = contents.tables.filter(table => table.name === name);
+  const [{ table, at }] = (named.length > 0 ? named : contents.tables)
+    .map(one => ({ table: one, ...findHeadings(one.lines.slice(0, HEAD_ROWS).map(cellsOf), kind) }))
+    .sort((a, b) => b.score - a.score);
+  if (table.lines.length - at - 1 > MAX_ROWS) {
     throw new Refusal(TOO_LONG);
   }
-  if (lines[headingAt].cells.length > MAX_COLUMNS) {
+  if (cellsOf(table.lines[at]).length > MAX_COLUMNS) {
     throw new Refusal('This file has over 2,000 columns. Delete those that you do not need.');
   }
-  return { lines, headingAt, delimiter: dialect.delimiter, marked };
+  return { ...contents, ...table, headingAt: at };
 }

@@ -45,9 +45,15 @@ export function mendBarcode(code: string): string {
   return whole !== code && isProductCode(whole) ? whole : code;
 }
 
-const YES = /^(y|yes|true|1|x|s[ií]m?|oui|ja|да|archived|inactive)$/i;
-const NO = /^(n|no|false|0|n[aã]o|non|nein|нет|active|draft|unlisted)$/i;
+const YES = /^(y|yes|true|1|x|s[ií]m?|oui|ja|да|archived|inactive|taxable|standard)$/i;
+const NO = /^(n|no|false|0|n[aã]o|non|nein|нет|active|draft|unlisted|none|exempt|zero)$/i;
 
 export function readFlag(cell: string): boolean | undefined {
   return YES.test(cell) ? true : NO.test(cell) ? false : undefined;
+}
+
+/** "Lamps", from "Home > Lamps, Sale". WooCommerce puts a backslash before a name's own comma. */
+export function firstLeaf(paths: string): string {
+  const [path] = paths.split(/(?<!\\), /);
+  return path.slice(path.lastIndexOf('>') + 1).replaceAll('\\,', ',');
 }

@@ -6,12 +6,14 @@ import { useFormat } from '../books/business';
 import { Key } from '../ui/Key';
 import { Cells } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { WORDS } from './words';
 
 const HELD = {
   encoding: 'Choose the encoding first',
   columns: 'Choose the columns first',
   answer: 'Answer the question first',
-  items: 'Nothing to import',
+  currency: 'Check the currency first',
+  rows: 'Nothing to import',
 };
 
 interface Props {
@@ -19,20 +21,22 @@ interface Props {
   onImport: () => void;
 }
 
-export function ImportKeys({ preview: { reading, plan }, onImport }: Props): ReactElement {
+export function ImportKeys({ preview: { kind, reading, plan }, onImport }: Props): ReactElement {
   const { navigate } = useNavigation();
   const format = useFormat();
-  const { add, update, overLimit } = plan.counts;
-  const count = add + update;
+  const { add, update, receive, ask, overLimit } = plan.counts;
+  const count = add + update + receive;
+  const { verb, row } = WORDS[kind];
+  const held = reading.hold ? HELD[reading.hold.needs] : ask > 0 ? HELD.answer : null;
 
-  if (reading.hold || overLimit === 0) {
-    const ready = count > 0 ? `Import ${format.count(count, 'item')}` : 'Nothing to import';
+  if (held || overLimit === 0) {
+    const ready = count > 0 ? `${verb} ${format.count(count, row)}` : 'Nothing to import';
     return (
       <Key
-        label={reading.hold ? HELD[reading.hold.needs] : ready}
+        label={held ?? ready}
         tone="main"
         shape="large"
-        disabled={reading.hold !== null || count === 0}
+        disabled={held !== null || count === 0}
         onPress={onImport}
       />
     );
@@ -45,7 +49,7 @@ export function ImportKeys({ preview: { reading, plan }, onImport }: Props): Rea
       <Cells>
         {count > 0 && (
           <Key
-            label={`Import the ${format.count(count, 'that fits', 'that fit')}`}
+            label={`${verb} the ${format.count(count, 'that fits', 'that fit')}`}
             shape="large"
             onPress={onImport}
           />

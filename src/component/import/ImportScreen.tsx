@@ -1,5 +1,8 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { KINDS, type KindName } from '../../api/import/kinds';
+import type { Routes } from '../../navigation/routes';
 import { EmptyState } from '../ui/EmptyState';
 import { HeaderKey } from '../ui/HeaderKey';
 import { Key } from '../ui/Key';
@@ -13,29 +16,19 @@ import { ColumnsSheet } from './ColumnsSheet';
 import { EncodingKey } from './EncodingKey';
 import { ImportKeys } from './ImportKeys';
 import { Review } from './Review';
+import { RowSheet } from './RowSheet';
 import { StepList } from './StepList';
 import { useImport } from './useImport';
+import { WORDS } from './words';
 import { JobProgress } from '../job/JobProgress';
 
-const TITLE = 'Import items';
-const HINTS = [
-  ['From a spreadsheet', 'Save it as CSV, with headings such as Name, Quantity, Cost and Price.'],
-  [
-    'From another app',
-    'Export your items as CSV from Square, Shopify, Loyverse, WooCommerce, Zoho or Etsy.',
-  ],
-];
-
-function Welcome() {
+function Welcome({ kind }: { kind: KindName }) {
+  const { welcome, promise, hints } = WORDS[kind];
   return (
     <>
-      <EmptyState
-        icon="file-upload-outline"
-        title="Bring your items in"
-        text="You see every row first, and nothing changes until you import."
-      />
+      <EmptyState icon="file-upload-outline" title={welcome} text={promise} />
       <Panel>
-        {HINTS.map(([title, text]) => (
+        {hints.map(([title, text]) => (
           <Column key={title} gap="xs">
             <Text variant="strong">{title}</Text>
             <Text color="muted">{text}</Text>
@@ -46,15 +39,17 @@ function Welcome() {
   );
 }
 
-export function ImportScreen(): ReactElement {
+function Importer({ kind }: { kind: KindName }) {
+  const { title } = WORDS[kind];
   const wide = useWide();
-  const { preview, picks, job, pick, revise, start } = useImport();
+  const { preview, picks, job, pick, revise, start } = useImport(kind);
   const [mapping, setMapping] = useState(false);
+  const [openRow, setOpenRow] = useState<number | null>(null);
 
   if (!preview?.sheet) {
     return (
       <Screen
-        title={TITLE}
+        title={title}
         footer={
           <JobProgress job={job}>
             <Key label="Choose file" icon="file-outline" tone="main" shape="large" onPress={pick} />
@@ -62,20 +57,24 @@ export function ImportScreen(): ReactElement {
         }
       >
         {preview ? (
-          <EmptyState icon="alert-outline" title={preview.fileName} text={preview.reason}>
+          <EmptyState icon="alert-outline" title={preview.file.name} text={preview.reason}>
             <EncodingKey encoding={preview.encoding} onChange={encoding => revise({ encoding })} />
           </EmptyState>
         ) : (
-          <Welcome />
+          <Welcome kind={kind} />
         )}
       </Screen>
     );
   }
 
-  const review = <Review preview={preview} revise={revise} onColumns={() => setMapping(true)} />;
+  const open = (row: number) => job.label === null && setOpenRow(row);
+  const step = openRow !== null && preview.plan.steps.find(({ row }) => row.row === openRow);
+  const review = (
+    <Review preview={preview} revise={revise} onColumns={() => setMapping(true)} onOpen={open} />
+  );
   return (
     <Screen
-      title={TITLE}
+      title={title}
       scroll={false}
       full={wide}
       actions={<HeaderKey label="Change file" icon="folder-open-outline" onPress={pick} />}
@@ -91,8 +90,13 @@ export function ImportScreen(): ReactElement {
             <Scroll contentContainerStyle={styles.review}>{review}</Scroll>
           </Column>
         )}
-        <StepList plan={preview.plan}>{!wide && review}</StepList>
+        <StepList preview={preview} onOpen={open}>
+          {!wide && review}
+        </StepList>
       </Column>
+      {step && (
+        <RowSheet preview={preview} step={step} revise={revise} onClose={() => setOpenRow(null)} />
+      )}
       {mapping && (
         <ColumnsSheet
           preview={preview}
@@ -103,6 +107,13 @@ export function ImportScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+export function ImportScreen(): ReactElement {
+  const asked = useRoute<RouteProp<Routes, 'Import'>>().params?.kind;
+  // A typed address can hold anything.
+  const kind = asked && Object.hasOwn(KINDS, asked) ? asked : 'items';
+  return <Importer key={kind} kind={kind} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { FIELD_LABELS, SHOWN_FIELDS, type ShownField } from '../../api/import/headings';
+import { columnName, EVERYWHERE } from '../../api/import/columns';
+import { FIELDS } from '../../api/import/fields';
 import type { NumberQuestion } from '../../api/import/marks';
 import type { Readable } from '../../api/import/preview';
 import { useFormat } from '../books/business';
+import { Labelled } from '../form/Field';
 import { Choices } from '../ui/Choices';
 import { Key } from '../ui/Key';
 import { Cells, Column, Display, Panel, Row } from '../ui/Layout';
@@ -10,36 +12,37 @@ import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { EncodingKey } from './EncodingKey';
+import { Doubts, Existing } from './Matches';
 import type { Revise } from './useImport';
-import { columnsText, planText } from './words';
+import { columnsText, fieldsInUse, planText, WORDS } from './words';
 
-const EXISTING = [
-  { value: 'skip', label: 'Skip them' },
-  { value: 'update', label: 'Update them' },
+const LACKS = [
+  ['unitCost', 'have no cost until you give one'],
+  ['salePrice', 'get a price of 0'],
 ] as const;
-
-const PRICE_FIELDS = ['unitCost', 'salePrice'] as const;
-/** Listed even when the file has no column for them. */
-const MAIN_FIELDS: readonly ShownField[] = ['name', 'quantity', ...PRICE_FIELDS];
+const MOST_UNUSED = 12;
 
 interface Props {
   preview: Readable;
   revise: Revise;
 }
 
-function Summary({ preview: { fileName, reading, plan } }: Pick<Props, 'preview'>) {
+function Summary({ preview: { file, kind, reading, plan } }: Pick<Props, 'preview'>) {
   const format = useFormat();
-  const { steps, counts } = plan;
+  const { steps, counts, total } = plan;
+  const figure = format.count(steps.length - counts.leftOut, WORDS[kind].row);
   return (
     <Display gap="xs">
       <Text variant="label" color="glowMuted">
-        {[reading.source.name, fileName].filter(Boolean).join(' · ')}
+        {[reading.source.name, file.name].filter(Boolean).join(' · ')}
       </Text>
       <Text variant="title" color="glow">
-        {format.count(steps.length - counts.leftOut, 'item')}
+        {total
+          ? `${figure}, ${kind === 'customers' ? 'owing ' : ''}${format.money(total)}`
+          : figure}
       </Text>
       <Text variant="label" color="glowMuted">
-        {planText(plan, format)}
+        {planText(plan, kind, format)}
       </Text>
     </Display>
   );
@@ -48,7 +51,7 @@ function Summary({ preview: { fileName, reading, plan } }: Pick<Props, 'preview'
 function Question({ preview, revise, question }: Props & { question: NumberQuestion }) {
   const { corrections } = preview;
   const { field, row, text, readings, answer } = question;
-  const label = FIELD_LABELS[field];
+  const label = FIELDS[field].label;
   const { marks } = useFormat().locale;
   return (
     <Notice
@@ -72,58 +75,65 @@ function Question({ preview, revise, question }: Props & { question: NumberQuest
   );
 }
 
-function Existing({ preview: { plan, choices }, revise }: Props) {
-  const format = useFormat();
-  const count = plan.counts.skip + plan.counts.update + plan.counts.unchanged;
-  if (count === 0 && choices.existing === 'skip') {
-    return null;
-  }
+/** Which part of the file is read, where it has several. */
+function Parts({ preview: { sheet, reading, corrections }, revise }: Props) {
+  const { locations, location } = reading;
   return (
-    <Panel>
-      <Text variant="strong">
-        {`${format.count(count, 'row matches an item', 'rows match items')} that you have`}
-      </Text>
-      <Choices
-        label="Items that you have"
-        choices={EXISTING}
-        value={choices.existing}
-        onChange={existing => revise({ choices: { ...choices, existing } })}
-      />
-      {choices.existing === 'update' && (
-        <Toggle
-          label="Update stock too"
-          hint="Replaces your counts with the file's. A blank cell never changes anything."
-          value={choices.updateStock}
-          onChange={updateStock => revise({ choices: { ...choices, updateStock } })}
-        />
+    <>
+      {sheet.tables.length > 1 && (
+        <Labelled label="Sheet">
+          <Choices
+            label="Sheet"
+            choices={sheet.tables.map(({ name }) => ({ value: name, label: name }))}
+            value={sheet.name}
+            onChange={sheetName => sheetName !== sheet.name && revise({ sheetName })}
+          />
+        </Labelled>
       )}
-    </Panel>
+      {locations.length > 0 && (
+        <Labelled label="Stock at">
+          <Choices
+            label="Stock at"
+            choices={locations.map(value => ({
+              value,
+              label: value === EVERYWHERE ? 'All, added up' : value,
+            }))}
+            value={location}
+            onChange={next => revise({ corrections: { ...corrections, location: next } })}
+          />
+        </Labelled>
+      )}
+    </>
   );
 }
 
 /** A file without prices imports without fault, but makes every profit figure wrong. */
 function MissingPrices({ preview, onColumns }: Pick<Props, 'preview'> & { onColumns: () => void }) {
-  const { reading, plan } = preview;
-  const missing = PRICE_FIELDS.filter(field => reading.mapping[field].length === 0);
-  if (reading.hold || missing.length === 0 || plan.counts.add + plan.counts.overLimit === 0) {
+  const { kind, reading, plan } = preview;
+  const missing = LACKS.filter(([field]) => reading.mapping[field].length === 0);
+  const adds = plan.counts.add + plan.counts.overLimit;
+  if (kind !== 'items' || reading.hold || missing.length === 0 || adds === 0) {
     return null;
   }
-  const names = missing.map(field => FIELD_LABELS[field].toLowerCase()).join(' or ');
+  const names = missing.map(([field]) => FIELDS[field].label.toLowerCase()).join(' or ');
+  const result = missing.map(([, lack]) => lack).join(', and ');
   return (
-    <Notice tone="warning" text={`No column was found for ${names}, so new items get 0.`}>
+    <Notice tone="warning" text={`No column was found for ${names}, so new items ${result}.`}>
       <Key label="Choose the columns" shape="small" onPress={onColumns} />
     </Notice>
   );
 }
 
 function MatchedColumns({ reading }: Pick<Readable, 'reading'>) {
-  const fields = SHOWN_FIELDS.filter(f => MAIN_FIELDS.includes(f) || columnsText(reading, f));
+  const { unused, headings } = reading;
+  const names = unused.slice(0, MOST_UNUSED).map(column => columnName(headings, column));
+  const more = unused.length - names.length;
   return (
     <Column gap="xs">
-      {fields.map(field => (
+      {fieldsInUse(reading).map(field => (
         <Row key={field} accessible>
           <Text variant="caption" color="muted">
-            {FIELD_LABELS[field]}
+            {FIELDS[field].label}
           </Text>
           <Column fill>
             <Text
@@ -136,6 +146,11 @@ function MatchedColumns({ reading }: Pick<Readable, 'reading'>) {
           </Column>
         </Row>
       ))}
+      {names.length > 0 && (
+        <Text variant="caption" color="warning">
+          {`Not used: ${names.join(' · ')}${more > 0 ? `, and ${more} more under Columns` : ''}`}
+        </Text>
+      )}
     </Column>
   );
 }
@@ -145,24 +160,38 @@ export function Review({
   preview,
   revise,
   onColumns,
-}: Props & { onColumns: () => void }): ReactElement {
-  const { sheet, reading, encoding } = preview;
-  const { hold, questions, remarks } = reading;
+  onOpen,
+}: Props & { onColumns: () => void; onOpen: (row: number) => void }): ReactElement {
+  const { sheet, reading, encoding, corrections } = preview;
+  const { hold, questions, remarks, foreign } = reading;
+  const { currency } = useFormat();
   const encodingKey = (
     <EncodingKey encoding={encoding} onChange={next => revise({ encoding: next })} />
   );
   return (
     <Column gap="md">
       <Summary preview={preview} />
+      <Parts preview={preview} revise={revise} />
       {hold?.needs === 'encoding' && (
         <Notice tone="warning" text={`${hold.message} Choose the one that makes it read well.`}>
           <Column fill>{encodingKey}</Column>
         </Notice>
       )}
       {hold?.needs === 'columns' && (
-        <Notice tone="warning" text={`${hold.message} Choose the column that holds the names.`} />
+        <Notice tone="warning" text={`${hold.message} Choose which column that is.`} />
       )}
-      {hold?.needs === 'items' && <Notice tone="warning" text={hold.message} />}
+      {hold?.needs === 'rows' && <Notice tone="warning" text={hold.message} />}
+      {foreign && (
+        <Notice tone={corrections.anyCurrency ? 'good' : 'warning'} text={foreign}>
+          <Column fill>
+            <Toggle
+              label={`Take them as ${currency}`}
+              value={corrections.anyCurrency ?? false}
+              onChange={anyCurrency => revise({ corrections: { ...corrections, anyCurrency } })}
+            />
+          </Column>
+        </Notice>
+      )}
       <MissingPrices preview={preview} onColumns={onColumns} />
       {questions.map(question => (
         <Question key={question.field} preview={preview} revise={revise} question={question} />
@@ -170,6 +199,7 @@ export function Review({
       {remarks.map(({ row, message }) => (
         <Notice key={`${row} ${message}`} tone="warning" text={`Row ${row}: ${message}`} />
       ))}
+      <Doubts preview={preview} revise={revise} onOpen={onOpen} />
       <Existing preview={preview} revise={revise} />
       <Panel>
         <MatchedColumns reading={reading} />

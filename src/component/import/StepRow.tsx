@@ -1,35 +1,56 @@
 import { memo, type ReactElement } from 'react';
-import type { Action, Step } from '../../api/import/plan';
+import { lineTotalOf } from '../../api/import/delivery';
+import { FIELDS, keysOf } from '../../api/import/fields';
+import type { KindName } from '../../api/import/kinds';
+import { isTracked } from '../../api/import/row';
+import type { Action, Step } from '../../api/import/step';
 import type { Format } from '../../api/value/format';
-import type { BadgeProps } from '../ui/Badge';
 import { useFormat } from '../books/business';
+import type { BadgeProps } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { radius, space, themed, useColors } from '../ui/theme';
+import { factsOf, figuresOf, valueText } from './words';
 
-const BADGES: Record<Action, BadgeProps | undefined> = {
-  add: undefined,
+const BADGES: Partial<Record<Action, BadgeProps>> = {
   update: { label: 'Update', tone: 'good' },
   unchanged: { label: 'Unchanged', tone: 'neutral' },
   skip: { label: 'Skipped', tone: 'neutral' },
+  ask: { label: 'Same or new?', tone: 'warning' },
   overLimit: { label: 'Needs Pro', tone: 'warning' },
   leftOut: { label: 'Left out', tone: 'danger' },
 };
+const NEW_ITEM: BadgeProps = { label: 'New item', tone: 'good' };
 
-function detailOf({ row, fields, existing }: Step, format: Format): string {
-  const stock = fields?.tracked
-    ? `${format.quantity(fields.quantity, fields.unit)} in stock`
-    : fields && 'Not tracked';
-  const archived = (existing ? existing.archived : row.archived) && 'Archived';
-  const was = existing && existing.name !== fields?.name && `Was ${existing.name}`;
-  return [`Row ${row.row}`, was, archived, stock, fields?.sku, fields?.barcode]
-    .filter(Boolean)
-    .join(' · ');
+function faceOf(step: Step, kind: KindName, format: Format) {
+  const { row, action, existing, values } = step;
+  const { given } = row;
+  const number = `Row ${row.row}`;
+  const title = given.name || given.sku || given.barcode || 'No name';
+  if (action === 'leftOut') {
+    return { title, detail: number };
+  }
+  if (kind === 'delivery') {
+    const total = lineTotalOf(given);
+    const listed = existing && existing.name !== title && `Listed as ${title}`;
+    return {
+      title: existing?.name ?? title,
+      detail: [number, listed, given.sku].filter(Boolean).join(' · '),
+      value: `+${format.quantity(given.quantity ?? 0, existing?.unit ?? given.unit)}`,
+      valueDetail: total === null ? 'No cost' : format.money(total),
+    };
+  }
+  const after = { ...(existing ?? (kind === 'items' && { tracked: isTracked(row) })), ...values };
+  return {
+    title: after.name ?? title,
+    detail: [number, ...factsOf(after, format)].join(' · '),
+    ...figuresOf(after, kind, format),
+  };
 }
 
-function ProblemLine({ text }: { text: string }): ReactElement {
+export function ProblemLine({ text }: { text: string }): ReactElement {
   const styles = useStyles();
   return (
     <Row style={styles.problem}>
@@ -43,34 +64,71 @@ function ProblemLine({ text }: { text: string }): ReactElement {
   );
 }
 
-/** A row of the file, as its item will be after the import. */
-export const StepRow = memo(function StepRow({ step }: { step: Step }) {
+/** Each value that an update changes, old beside new. */
+function Changes({ step: { existing, values } }: { step: Step }) {
   const styles = useStyles();
   const format = useFormat();
-  const { row, fields, action, problems } = step;
+  return keysOf(values).map(field => {
+    const [label, old, next] = [
+      FIELDS[field].label,
+      valueText(existing ?? {}, field, format),
+      valueText(values, field, format),
+    ];
+    return (
+      <Row
+        key={field}
+        accessible
+        role="group"
+        aria-label={`${label} from ${old} to ${next}`}
+        style={styles.change}
+      >
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+        <Column fill>
+          <Text variant="caption" color="muted" align="right">
+            {`${old}  ›  `}
+            <Text variant="label">{next}</Text>
+          </Text>
+        </Column>
+      </Row>
+    );
+  });
+}
+
+interface Props {
+  step: Step;
+  kind: KindName;
+  onOpen: (row: number) => void;
+}
+
+/** A row of the file, as it will be after the import. */
+export const StepRow = memo(function StepRow({ step, kind, onOpen }: Props) {
+  const styles = useStyles();
+  const { row, action, problems } = step;
+  const changed = action === 'update';
   return (
     <Column style={styles.step}>
       <ListRow
-        title={fields?.name ?? (row.given.name || 'No name')}
-        detail={detailOf(step, format)}
-        badge={BADGES[action]}
-        value={fields ? format.money(fields.salePrice) : undefined}
-        valueDetail={
-          fields
-            ? fields.unitCost === null
-              ? 'No cost'
-              : `Cost ${format.cost(fields.unitCost, 'list')}`
-            : undefined
-        }
+        {...faceOf(step, kind, useFormat())}
+        badge={kind === 'delivery' && action === 'add' ? NEW_ITEM : BADGES[action]}
+        onPress={() => onOpen(row.row)}
       />
-      {problems.map((text, index) => (
-        <ProblemLine key={index} text={text} />
-      ))}
+      {(changed || problems.length > 0) && (
+        <Column gap="xs" style={styles.under}>
+          {changed && <Changes step={step} />}
+          {problems.map((text, index) => (
+            <ProblemLine key={index} text={text} />
+          ))}
+        </Column>
+      )}
     </Column>
   );
 });
 
 const useStyles = themed(colors => ({
   step: { marginBottom: 2, borderRadius: radius.sm, backgroundColor: colors.surface },
-  problem: { alignItems: 'flex-start', paddingHorizontal: space.md, paddingBottom: space.sm },
+  under: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  change: { alignItems: 'baseline' },
+  problem: { alignItems: 'flex-start' },
 }));

@@ -1,7 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { importItems } from '../../api/import/importItems';
+import { importRows } from '../../api/import/importRows';
+import type { KindName } from '../../api/import/kinds';
 import { openPreview, revisePreview, type Decisions, type Preview } from '../../api/import/preview';
 import type { Routes } from '../../navigation/routes';
 import { useFormat } from '../books/business';
@@ -22,6 +23,7 @@ interface Importer {
   start: () => void;
 }
 
+const AFTERWARDS = { items: 'Items', delivery: 'Delivery', customers: 'Customers' } as const;
 const READING = { label: 'Reading the file', failure: "Couldn't read the file; try again" };
 const IMPORTING = {
   label: 'Importing',
@@ -29,20 +31,22 @@ const IMPORTING = {
 };
 
 /** A change shows only once its preview is ready, so what is imported is always what is shown. */
-export function useImport(): Importer {
+export function useImport(kind: KindName): Importer {
   const navigation = useNavigation<NativeStackNavigationProp<Routes>>();
   const format = useFormat();
   const toast = useToast();
   const job = useJob();
   const [preview, setPreview] = useState<Preview | null>(null);
   const [picks, setPicks] = useState(0);
-  const leave = useLeaveGuard(preview?.corrections.columns !== undefined);
+  const { columns, mends } = preview?.corrections ?? {};
+  const answered = Object.keys(preview?.choices.answers ?? {}).length > 0;
+  const leave = useLeaveGuard(columns !== undefined || mends !== undefined || answered);
 
   const pick = () =>
     job.run(READING, async (books, progress) => {
       const file = await books.device.files.pick();
       if (file) {
-        setPreview(await openPreview(books, file, progress));
+        setPreview(await openPreview(books, file, kind, progress));
         setPicks(count => count + 1);
       }
     });
@@ -58,9 +62,9 @@ export function useImport(): Importer {
     job.run(IMPORTING, async (books, progress) => {
       const { reading, choices, plan } = preview;
       const onlyWhatFits = plan.counts.overLimit > 0;
-      const counts = await importItems(books, reading, { ...choices, onlyWhatFits }, progress);
-      toast(doneText(counts, format));
-      leave(() => navigation.popTo('Items'));
+      const counts = await importRows(books, reading, { ...choices, onlyWhatFits }, progress);
+      toast(doneText(counts, kind, format));
+      leave(() => navigation.popTo(AFTERWARDS[kind]));
     });
 
   // Back from the Paywall, more rows may fit.

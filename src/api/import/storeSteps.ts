@@ -1,0 +1,139 @@
+import { updateRows } from '../database/bulk';
+import { listOf } from '../database/fragments';
+import { flag, type Db } from '../database/tables';
+import { readItems } from '../item/findItems';
+import { columnsOf, DEFAULT_FIELDS, fieldsOf, type ItemFields } from '../item/item';
+import { ensureNamed } from '../item/named';
+import { changeItems, insertItems } from '../item/storeItems';
+import type { Job } from '../job';
+import { Refusal } from '../refusal';
+import { MAX_FIGURE } from '../value/units';
+import { inSlices } from './pace';
+import { isTracked } from './row';
+import type { ImportChoices, Step } from './step';
+import { fitNotes, withWholeName } from './text';
+
+const GROUPS = ['category', 'supplier', 'product'] as const;
+
+/** Makes what lays a step's values over an item's, adding the categories and so on that they name. */
+async function overlay(tx: Db, steps: readonly Step[]) {
+  const ids = new Map<string, Map<string, number>>();
+  for (const group of GROUPS) {
+    const names = new Set(steps.flatMap(({ values }) => values[group] || []));
+    ids.set(group, await ensureNamed(tx, group, [...names]));
+  }
+  const lastPlaces = await tx
+    .selectFrom('item')
+    .select(eb => ['productId', eb.fn.max('variantOrder').as('place')])
+    .where('productId', 'in', listOf([...ids.get('product')!.values()]))
+    .groupBy('productId')
+    .execute();
+  const places = new Map(lastPlaces.map(({ productId, place }) => [productId, place]));
+
+  return (before: ItemFields, { values }: Step): ItemFields => {
+    const fields = { ...before };
+    for (const [field, value] of Object.entries(values)) {
+      const [key, stored] = ids.has(field)
+        ? [`${field}Id`, ids.get(field)!.get(String(value))]
+        : [field, value];
+      if (key in before && stored !== undefined) {
+        Object.assign(fields, { [key]: stored });
+      }
+    }
+    // A variant joins its product after those that it has.
+    if (values.product && values.variantOrder === undefined) {
+      fields.variantOrder = (places.get(fields.productId) ?? -1) + 1;
+      places.set(fields.productId, fields.variantOrder);
+    }
+    return fields;
+  };
+}
+
+/** Each item has its own limit, but a file can hold enough of them to pass any. */
+async function checkInventoryValue(tx: Db): Promise<void> {
+  const { value } = await tx.selectFrom('stockTotal').select('value').executeTakeFirstOrThrow();
+  if (value > MAX_FIGURE) {
+    throw new Refusal(
+      'This stock is worth too much to add up. Check the quantity and cost columns.',
+    );
+  }
+}
+
+/** An ID goes to one item: not to a copy of its row, nor again once its item has been deleted. */
+async function freeUuids(tx: Db, steps: readonly Step[]) {
+  const uuids = new Set(steps.flatMap(step => step.row.uuid ?? []));
+  const used = tx
+    .selectFrom('item')
+    .select('uuid')
+    .where('uuid', 'in', listOf([...uuids]));
+  (await used.execute()).forEach(({ uuid }) => uuids.delete(uuid));
+  return ({ row: { uuid } }: Step): string | undefined =>
+    uuid && uuids.delete(uuid) ? uuid : undefined;
+}
+
+/** Adds and updates the items of these steps. Returns the id of each one that was added. */
+export async function storeSteps(
+  tx: Db,
+  steps: readonly Step[],
+  { fill }: ImportChoices,
+  now: number,
+  job: Job,
+): Promise<Map<Step, number>> {
+  const layOver = await overlay(tx, steps);
+  const ids = new Map<Step, number>();
+  // Items may be trading barcodes, and no two can hold one even for a moment.
+  const recoded = steps.flatMap(({ existing, values }) => (values.barcode && existing?.id) || []);
+  await tx
+    .updateTable('item')
+    .set({ barcodeKey: null })
+    .where('id', 'in', listOf(recoded))
+    .execute();
+
+  await inSlices(steps, job, async slice => {
+    const updates = new Map(
+      slice.flatMap(step => (step.existing ? [[step.existing.id, step]] : [])),
+    );
+    const changes = (await readItems(tx, [...updates.keys()])).map(item => ({
+      item,
+      columns: columnsOf(layOver(fieldsOf(item), updates.get(item.id)!)),
+      fill,
+    }));
+    if (changes.length > 0) {
+      await changeItems(tx, changes, now);
+    }
+
+    const adds = slice.filter(step => !step.existing);
+    const uuidFor = await freeUuids(tx, adds);
+    const added = adds.map(step => {
+      const { row, values } = step;
+      const notes = fitNotes(withWholeName(values.notes ?? '', row.wholeName));
+      const blank = { ...DEFAULT_FIELDS, name: '', tracked: isTracked(row), notes };
+      const uuid = uuidFor(step);
+      const columns = columnsOf(layOver(blank, step));
+      return {
+        step,
+        uuid,
+        item: { ...columns, archived: flag(values.archived ?? false), ...(uuid && { uuid }) },
+      };
+    });
+    for (const some of [added.filter(one => one.uuid), added.filter(one => !one.uuid)]) {
+      if (some.length > 0) {
+        const made = await insertItems(
+          tx,
+          some.map(one => one.item),
+          now,
+        );
+        some.forEach(({ step }, at) => ids.set(step, made[at]));
+      }
+    }
+    const pins = slice
+      .filter(({ values, existing }) => (existing ? values.pinned !== undefined : values.pinned))
+      .map(step => ({
+        id: step.existing?.id ?? ids.get(step)!,
+        pinned: flag(step.values.pinned!),
+      }));
+    await updateRows(tx, 'item', pins, ['id'], ['pinned']);
+  });
+  await checkInventoryValue(tx);
+  return ids;
+}

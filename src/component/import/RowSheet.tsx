@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import type { Mend } from '../../api/import/entry';
+import { FIELDS, isNumberField } from '../../api/import/fields';
+import type { Answer } from '../../api/import/match';
+import { decideRow, entryOf, type Readable } from '../../api/import/preview';
+import type { Step } from '../../api/import/step';
+import { Field } from '../form/Field';
+import { useLeaveGuard } from '../screen/leaving';
+import { Screen } from '../screen/Screen';
+import { Sheet } from '../screen/Sheet';
+import { Key } from '../ui/Key';
+import { Cells, Column, Section } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { MatchChoice } from './MatchChoice';
+import { ProblemLine } from './StepRow';
+import type { Revise } from './useImport';
+import { fieldsInUse } from './words';
+
+interface Props {
+  preview: Readable;
+  step: Step;
+  revise: Revise;
+  onClose: () => void;
+}
+
+function RowForm({ preview, step, revise }: Props) {
+  const { reading, choices, kind } = preview;
+  const { row, leftOut } = step.row;
+  const [entry] = useState(() => entryOf(preview, row));
+  const [cells, setCells] = useState<NonNullable<Mend['cells']>>({});
+  const leave = useLeaveGuard(Object.keys(cells).length > 0);
+  const finish = (decision: { answer?: Answer | null; keep?: boolean } = {}) => {
+    revise(decideRow(preview, row, { ...decision, cells }));
+    leave();
+  };
+  const chosenOut = choices.answers[row] === 'leaveOut';
+  // Several yes-or-no tax columns make one rate, which is what can be typed over.
+  const hasTaxFlags = reading.mapping.taxRate.length > 0 && !/\d/.test(entry.text('taxRate'));
+
+  return (
+    <Screen
+      title={`Row ${row}`}
+      footer={
+        <Cells>
+          {step.action !== 'leftOut' && (
+            <Key label="Leave out" shape="large" onPress={() => finish({ answer: 'leaveOut' })} />
+          )}
+          {(chosenOut || leftOut?.mayKeep) && (
+            <Key
+              label="Bring in"
+              shape="large"
+              onPress={() => finish(chosenOut ? { answer: null } : { keep: true })}
+            />
+          )}
+          <Key label="Done" tone="main" shape="large" onPress={() => finish()} />
+        </Cells>
+      }
+    >
+      {step.problems.length > 0 && (
+        <Column gap="xs">
+          {step.problems.map((text, index) => (
+            <ProblemLine key={index} text={text} />
+          ))}
+        </Column>
+      )}
+      {preview.plan.canMatch && !leftOut && !chosenOut && (
+        <MatchChoice step={step} kind={kind} onAnswer={answer => finish({ answer })} />
+      )}
+      <Section title="What the file says">
+        <Text variant="caption" color="muted">
+          What you type here is imported instead. The file itself is not changed.
+        </Text>
+        {fieldsInUse(reading).map(field => (
+          <Field
+            key={field}
+            label={FIELDS[field].label}
+            value={cells[field] ?? (field === 'taxRate' && hasTaxFlags ? '' : entry.text(field))}
+            hint={field === 'taxRate' ? 'A percentage, such as 20' : undefined}
+            inputMode={
+              field !== 'openingBalance' && (isNumberField(field) || field === 'taxRate')
+                ? 'decimal'
+                : undefined
+            }
+            multiline={field === 'notes' || field === 'address'}
+            autoCorrect={false}
+            onChangeText={text => setCells({ ...cells, [field]: text })}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}
+
+/** One row of the file: to mend, to leave out, or to match by hand. */
+export function RowSheet(props: Props): ReactElement {
+  return (
+    <Sheet label={`Row ${props.step.row.row}`} onClose={props.onClose}>
+      <RowForm {...props} />
+    </Sheet>
+  );
+}
