@@ -1,3 +1,4 @@
+import { makeWorkbook } from '../test/workbook';
 import { expect, test, type App } from './app';
 
 const choose = (app: App, content: string | Buffer) =>
@@ -31,7 +32,9 @@ test('a European sheet is corrected, imported, and then updates its items @both'
   await choose(app, sheet('9,50', '8'));
   await correct();
   await expect(app.button('Nothing to import')).toBeDisabled();
-  await app.tap('Update them', 'Import 1 item');
+  await app.tap('Update them');
+  await app.see('Sale price from $1,250.00 to $9.50');
+  await app.tap('Import 1 item');
   await expect(app.button(/^Crêpe pan, 3 in stock, \$9\.50/)).toBeVisible();
 });
 
@@ -40,7 +43,7 @@ test('past the free limit, the rows that fit come in, and the rest after Upgrade
 }) => {
   const sheet = `Name,Qty,Cost,Price\n${Array.from({ length: 60 }, (_, n) => `Peg ${n},1,1,2`).join('\n')}`;
   await choose(app, 'PK\x03\x04');
-  await expect(app.text('Save it as CSV first')).toBeVisible();
+  await expect(app.text('Save it as .xlsx or CSV')).toBeVisible();
   await choose(app, sheet);
   await app.tap('Import the 50 that fit');
   await expect(app.text('50 items added, 10 rows left out')).toBeVisible();
@@ -62,4 +65,62 @@ test('a sheet whose prices were not found says so before it is imported', async 
   await expect(app.text('No column was found')).toBeHidden();
   await app.tap('Import 1 item');
   await expect(app.button(/^Jacket, 1 in stock, \$30\.00/)).toBeVisible();
+});
+
+test('a workbook is mended in the preview, and a changed code is a question', async ({ app }) => {
+  const workbook = (sku: string) =>
+    Buffer.from(
+      makeWorkbook([
+        {
+          name: 'Stock',
+          rows: [
+            ['Name', 'SKU', 'Qty', 'Cost', 'Price (€)', 'Shelf'],
+            ['JAMS'],
+            ['Plum jam', sku, 4, 1.5, 'ask', 'B2'],
+            ['Sample', 'S', 1, 0, 0],
+          ],
+        },
+        { name: 'Van', rows: [['Name'], ['Crate']] },
+      ]),
+    );
+  await choose(app, workbook('P-1'));
+  await expect(app.text('Not used: Shelf')).toBeVisible();
+  await app.tap('Van');
+  await expect(app.button(/^Crate/)).toBeVisible();
+  await app.tap('Stock');
+  await expect(app.button('Check the currency first')).toBeDisabled();
+  await app.toggle('Take them as USD').click();
+  await app.tap(/^Plum jam, Row 3 · 4 in stock · P-1 · JAMS/);
+  await app.fill({ 'Sale price': '3.20' });
+  await app.tap('Done', /^Sample/, 'Leave out', 'Import 1 item');
+  await expect(app.button(/^Plum jam, .*\$3\.20/)).toBeVisible();
+
+  await app.page.goto('/import');
+  await choose(app, 'Name,SKU,Price\nPlum jam,P-2,3.50');
+  await expect(app.button('Answer the question first')).toBeDisabled();
+  await app.tap('Same item', 'Update them');
+  await app.see('SKU from P-1 to P-2');
+  await app.tap('Import 1 item');
+  await expect(app.button(/^Plum jam/)).toHaveCount(1);
+  await expect(app.button(/^Plum jam, .*\$3\.50/)).toBeVisible();
+});
+
+test("a supplier's sheet becomes a delivery, and customers bring their debts", async ({ app }) => {
+  await choose(app, 'Name,Qty,Cost,Price\nCandle,10,2,5');
+  await app.tap('Import 1 item');
+  await expect(app.text('1 item added')).toBeVisible();
+
+  await app.page.goto('/import?kind=delivery');
+  await choose(app, 'Description,Qty,Unit price\nWAX LIGHT 20CM,10,2.20');
+  await app.tap(/^WAX LIGHT/, 'Choose one that you have', /^Candle/, 'Add 1 line');
+  await expect(app.text('1 line added')).toBeVisible();
+  await app.tap('Save');
+  await expect(app.button('Save')).toBeHidden();
+  await app.home();
+  await app.see('Inventory value $42.00');
+
+  await app.page.goto('/import?kind=customers');
+  await choose(app, 'Name,Phone,Balance\nAda Brook,555 0100,12.50');
+  await app.tap('Import 1 customer');
+  await expect(app.button(/^Ada Brook.*\$12\.50/)).toBeVisible();
 });

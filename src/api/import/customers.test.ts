@@ -22,10 +22,15 @@ test('customers come in with their opening balances, which are no revenue, and o
   expect(plan.toCheck[0].problems[0]).toContain('Email “not an address” is not allowed');
   expect((await load(books, SHEET, UPDATE)).counts).toMatchObject({ add: 0, unchanged: 2 });
   expect(dumpTables().customer).toMatchObject([
-    { name: 'Ada Brook', phone: '+44 7700 900123', address: '1 Mill Lane\nHexham', openingBalance: 125_050 },
+    {
+      name: 'Ada Brook',
+      phone: '+44 7700 900123',
+      address: '1 Mill Lane\nHexham',
+      openingBalance: 125_050,
+    },
     { name: 'Corner Café', email: '', taxNumber: 'GB123', openingBalance: -2000 },
   ]);
-  expect((await profitAndLoss(books.db, ALL_DAYS)).revenue).toBe(0);
+  expect((await profitAndLoss(books, ALL_DAYS)).revenue).toBe(0);
 });
 
 test('a mended balance is taken, unless the customer has traded since', async () => {
@@ -33,7 +38,9 @@ test('a mended balance is taken, unless the customer has traded since', async ()
   await load(books, 'Name,Owes\nAda,10\nBo,10');
   await sell([[await addItem(), 1]], { customerId: 2 });
   const plan = await load(books, 'Name,Phone,Owes\nBo,555 0100,15.50\nAda,,12', UPDATE);
-  expect(plan.toCheck).toMatchObject([{ problems: [expect.stringContaining('sales or payments')] }]);
+  expect(plan.toCheck).toMatchObject([
+    { problems: [expect.stringContaining('sales or payments')] },
+  ]);
   expect(dumpTables().customer).toMatchObject([
     { name: 'Ada', openingBalance: 1200 },
     { name: 'Bo', phone: '555 0100', openingBalance: 1000 },

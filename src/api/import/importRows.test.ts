@@ -2,7 +2,15 @@ import fc from 'fast-check';
 import notifee from 'react-native-notify-kit';
 import { shareSheet } from 'react-native-share';
 import { load, preview, SKIP, UPDATE, WITH_STOCK } from '../../../test/importing';
-import { cost, percent, dumpTables, failAtEachStatement, openShop, qty, settle } from '../../../test/shop';
+import {
+  cost,
+  percent,
+  dumpTables,
+  failAtEachStatement,
+  openShop,
+  qty,
+  settle,
+} from '../../../test/shop';
 import { write } from '../books';
 import { flag } from '../database/tables';
 import { columnsOf, itemSchema } from '../item/item';
@@ -83,7 +91,9 @@ describe('a row that matches an item', () => {
     await load(books, file, WITH_STOCK);
     expect(await item(candle)).toMatchObject({ quantity: qty(12) });
     expect(await item(soap)).toMatchObject({ tracked: 0, quantity: 0 });
-    expect(dumpTables().stockMove.filter(move => !['opened', 'sold'].includes(move.kind))).toMatchObject([
+    expect(
+      dumpTables().stockMove.filter(move => !['opened', 'sold'].includes(move.kind)),
+    ).toMatchObject([
       { itemId: candle, kind: 'surplus', quantity: qty(5) },
       { itemId: soap, kind: 'mistake', quantity: qty(-10) },
     ]);
@@ -105,7 +115,10 @@ describe('a row that matches an item', () => {
     const { books, addItem, item } = await openShop();
     const [small, large] = [await addItem(), await addItem({ quantity: qty(3), salePrice: 900 })];
     await load(books, 'Name,Qty,Cost,Price\nCandle,3,4,9', UPDATE);
-    expect([(await item(small)).unitCost, (await item(large)).unitCost]).toEqual([cost(200), cost(400)]);
+    expect([(await item(small)).unitCost, (await item(large)).unitCost]).toEqual([
+      cost(200),
+      cost(400),
+    ]);
   });
 
   test("never takes another item's barcode", async () => {
@@ -149,8 +162,13 @@ test('importing twice doubles nothing, however names and codes are shared', asyn
     fc.asyncProperty(file, file, fc.constantFrom(SKIP, UPDATE), async (held, content, choices) => {
       const { books } = await openShop();
       await load(books, held);
-      const { plan } = await preview(books, content, choices);
-      await load(books, content, answerAll(plan, choices, 'new'));
+      let shown = await preview(books, content, choices);
+      while (shown.plan.counts.ask > 0) {
+        shown = await revisePreview(books, shown, {
+          choices: answerAll(shown.plan, shown.choices, 'new'),
+        });
+      }
+      await importRows(books, shown.reading, shown.choices);
       expect((await preview(books, content, choices)).plan.counts).toMatchObject({ add: 0 });
     }),
     { numRuns: 80 },
@@ -245,7 +263,10 @@ test('any items come back from our own export unchanged, in both dialects', asyn
       notes: fc.oneof(text(30), fc.constant('n'.repeat(2000))),
       archived: fc.boolean(),
     })
-    .filter(i => itemSchema.safeParse(i).success && costFor(i.quantity, i.unitCost) <= MAX_TOTAL)
+    .filter(
+      i =>
+        itemSchema.safeParse(i).success && costFor(Math.abs(i.quantity), i.unitCost) <= MAX_TOTAL,
+    )
     .map(i => (i.productId ? i : { ...i, variant: '', variantOrder: 0 }))
     .map(i => ({ ...columnsOf(itemSchema.parse(i)), archived: flag(i.archived) }));
   const items = fc
@@ -255,7 +276,10 @@ test('any items come back from our own export unchanged, in both dialects', asyn
   const stored = () => {
     const tables = dumpTables();
     const names = row =>
-      groups.map(group => [`${group}Id`, tables[group].find(({ id }) => id === row[`${group}Id`])?.name]);
+      groups.map(group => [
+        `${group}Id`,
+        tables[group].find(({ id }) => id === row[`${group}Id`])?.name,
+      ]);
     return tables.item
       .map(row => ({ ...row, ...Object.fromEntries(names(row)), id: 0 }))
       .sort((a, b) => a.uuid.localeCompare(b.uuid));
@@ -307,10 +331,21 @@ test('categories, suppliers, rates and variants are stored', async () => {
   await load(books, `${head}Sock,S,Wool,Mill,10,4\nSock,L,wool,Mill,5,4\nHoney,500g,Food,,,6`);
   await load(books, `${head}Sock,XL,Wool,,,4\nSock,L,WOOL,,,4`, UPDATE);
   const { item, category, supplier, product } = dumpTables();
-  expect([category, supplier, product].map(all => all.map(one => one.name))).toEqual([['Wool', 'Food'], ['Mill'], ['Sock']]);
+  expect([category, supplier, product].map(all => all.map(one => one.name))).toEqual([
+    ['Wool', 'Food'],
+    ['Mill'],
+    ['Sock'],
+  ]);
   expect(item).toMatchObject([
     // At the business's own rate, it follows that.
-    { name: 'Sock (S)', productId: 1, variantOrder: 0, categoryId: 1, supplierId: 1, taxRate: null },
+    {
+      name: 'Sock (S)',
+      productId: 1,
+      variantOrder: 0,
+      categoryId: 1,
+      supplierId: 1,
+      taxRate: null,
+    },
     { name: 'Sock (L)', productId: 1, variantOrder: 1, categoryId: 1, taxRate: percent(5) },
     { name: 'Honey (500g)', productId: null, variant: '', categoryId: 2, unitCost: null },
     { name: 'Sock (XL)', productId: 1, variant: 'XL', variantOrder: 2 },
@@ -327,7 +362,9 @@ describe('costs', () => {
     const { plan } = await preview(books, file, UPDATE);
     expect(plan.deliveredCosts).toBe(1);
     expect(plan.steps[0].values).toEqual({ salePrice: 600 });
-    expect(plan.steps[0].problems).toEqual(["Its cost comes from deliveries, so the file's is not used."]);
+    expect(plan.steps[0].problems).toEqual([
+      "Its cost comes from deliveries, so the file's is not used.",
+    ]);
     await load(books, file, UPDATE);
     expect(await item(id)).toMatchObject({ unitCost: cost(300), salePrice: 600 });
     await load(books, file, { ...UPDATE, replaceCosts: true });
@@ -349,9 +386,12 @@ describe('costs', () => {
   ])('a first one says what it does to earlier sales; filling in: %s', async (fill, profit) => {
     const { books, addItem, sell } = await openShop();
     await sell([[await addItem({ unitCost: null }), 3]]);
-    expect((await preview(books, file, UPDATE)).plan.fill).toEqual({ items: 1, profitChange: -600 });
+    expect((await preview(books, file, UPDATE)).plan.fill).toEqual({
+      items: 1,
+      profitChange: -600,
+    });
     await load(books, file, { ...UPDATE, fill });
-    expect((await profitAndLoss(books.db, ALL_DAYS)).grossProfit).toBe(profit);
+    expect((await profitAndLoss(books, ALL_DAYS)).grossProfit).toBe(profit);
   });
 });
 

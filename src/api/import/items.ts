@@ -155,7 +155,12 @@ function loneVariants(steps: readonly Step[], known: readonly Known[]): (step: S
   return step => counts.get(sameKey(step.row.given.product)) === 1;
 }
 
-async function refine(db: Db, steps: Step[], known: readonly Known[], terms: Terms): Promise<Findings> {
+async function refine(
+  db: Db,
+  steps: Step[],
+  known: readonly Known[],
+  terms: Terms,
+): Promise<Findings> {
   const { taxRate: shopRate } = await readSettings(db);
   const categories = await db.selectFrom('category').select(['nameKey', 'taxRate']).execute();
   const categoryRates = new Map(categories.map(({ nameKey, taxRate }) => [nameKey, taxRate]));
@@ -178,7 +183,7 @@ async function refine(db: Db, steps: Step[], known: readonly Known[], terms: Ter
   const findings = await guardCosts(db, steps, terms);
   for (const step of steps.filter(({ action }) => action === 'add' || action === 'update')) {
     const { values, existing, row } = step;
-    const quantity = values.quantity ?? existing?.quantity ?? 0;
+    const quantity = Math.abs(values.quantity ?? existing?.quantity ?? 0);
     const unitCost = values.unitCost ?? existing?.unitCost ?? null;
     if ((existing || isTracked(row)) && isWorthTooMuch({ quantity, unitCost })) {
       dropStep(step, 'quantity times cost is too large.');

@@ -55,9 +55,9 @@ describe('an ordinary sheet gives the same items as a clean one', () => {
 
   test('wherever a long file is cut into chunks', async () => {
     const names = Array.from({ length: 9000 }, (_, n) => `Jar "${n}",\r\n${'x'.repeat(n % 37)}.`);
-    const rows = names.map(name => `1,"${name.replaceAll('"', '""')}"`);
-    const { items, rows: parsed } = await read(['Price,Name', ...rows].join('\r\n'));
-    expect(items.map(item => item.name)).toEqual(names);
+    const rows = names.map((name, n) => `P${n},"${name.replaceAll('"', '""')}"`);
+    const { items, rows: parsed } = await read(['Name,Notes', ...rows].join('\r\n'));
+    expect(items.map(item => item.notes)).toEqual(names);
     expect(parsed.at(-1).row).toBe(9001);
   });
 });
@@ -180,7 +180,9 @@ describe('more of the file', () => {
   const pick = (items, ...fields) => items.map(item => fields.map(field => item[field]));
 
   test('several variant columns make one item each, of one product', async () => {
-    const { items, problems } = await read('Product,Size,Colour,Cost,Price\nSock,S,Grey,1,4\nSock,S,Teal,1,4\n,L,Grey,1,4');
+    const { items, problems } = await read(
+      'Product,Size,Colour,Cost,Price\nSock,S,Grey,1,4\nSock,S,Teal,1,4\n,L,Grey,1,4',
+    );
     expect(pick(items, 'name', 'product', 'variant')).toEqual([
       ['Sock (S / Grey)', 'Sock', 'S / Grey'],
       ['Sock (S / Teal)', 'Sock', 'S / Teal'],
@@ -189,12 +191,17 @@ describe('more of the file', () => {
     expect(problems).toEqual([]);
   });
 
-  test.each(['Item #', 'Item No.', 'Item'])('a supplier list with %s and a description', async head => {
-    const { items } = await read(`${head},Description,Cost,MSRP,Vendor\n7001,Twine,0.083333,2.5,Ropery`);
-    expect(items).toEqual([
-      { name: 'Twine', sku: '7001', unitCost: cost(8.3333), salePrice: 250, supplier: 'Ropery' },
-    ]);
-  });
+  test.each(['Item #', 'Item No.', 'Item'])(
+    'a supplier list with %s and a description',
+    async head => {
+      const { items } = await read(
+        `${head},Description,Cost,MSRP,Vendor\n7001,Twine,0.083333,2.5,Ropery`,
+      );
+      expect(items).toEqual([
+        { name: 'Twine', sku: '7001', unitCost: cost(8.3333), salePrice: 250, supplier: 'Ropery' },
+      ]);
+    },
+  );
 
   test('section headings become categories, and totals and notes are left out', async () => {
     const file = `Name,Qty,Cost,Price
@@ -228,7 +235,12 @@ Counted on Friday,,,`;
 
   test('a name alone among items is an item', async () => {
     const { items } = await read('Name,Price\nAwl,3\nGift box,\nLinen,2\nRibbon,');
-    expect(pick(items, 'name', 'category').flat().filter(Boolean)).toEqual(['Awl', 'Gift box', 'Linen', 'Ribbon']);
+    expect(pick(items, 'name', 'category').flat().filter(Boolean)).toEqual([
+      'Awl',
+      'Gift box',
+      'Linen',
+      'Ribbon',
+    ]);
   });
 
   test.each([
@@ -245,7 +257,8 @@ Counted on Friday,,,`;
   });
 
   test('yes-or-no tax columns add up, and later variants share them and the category', async () => {
-    const { items, problems } = await read(`Handle,Name,Category,Option 1 value,Price,Tax - State (6.25%),Tax - City (2%)
+    const { items, problems } =
+      await read(`Handle,Name,Category,Option 1 value,Price,Tax - State (6.25%),Tax - City (2%)
 tea,Tea,Drinks,Green,3,Y,Y
 tea,,,Black,3,,
 bun,Bun,Food,,2,N,N`);
@@ -261,7 +274,9 @@ bun,Bun,Food,,2,N,N`);
     const { items } = await read(`Type,Name,Published,Regular price,Categories
 variable,Cap,1,,"Clothes > Hats, Sale"
 variation,Cap - Small,1,19,`);
-    expect(items).toMatchObject([{ name: 'Cap - Small', product: 'Cap', variant: 'Small', category: 'Hats' }]);
+    expect(items).toMatchObject([
+      { name: 'Cap - Small', product: 'Cap', variant: 'Small', category: 'Hats' },
+    ]);
   });
 
   test('a blank or unreadable cost is missing, and a typed 0 is a cost', async () => {
@@ -278,7 +293,8 @@ variation,Cap - Small,1,19,`);
     ['Handle,Name,Price [Pier],In stock [Pier],Price [Van],In stock [Van]\npeg,Peg,2,5,3,1.5', 300],
     ['Token,Item Name,Price,Current Quantity Pier,Current Quantity Van\nT,Peg,2,5,1.5', 200],
   ])('a location is chosen, or all are added up %#', async (file, vanPrice) => {
-    const at = async location => pick((await read(file, { location })).items, 'quantity', 'salePrice');
+    const at = async location =>
+      pick((await read(file, { location })).items, 'quantity', 'salePrice');
     expect((await read(file)).locations).toEqual(['Pier', 'Van', EVERYWHERE]);
     expect(await at(undefined)).toEqual([[5000, 200]]);
     expect(await at('Van')).toEqual([[1500, vanPrice]]);
@@ -297,7 +313,10 @@ variation,Cap - Small,1,19,`);
     'another currency holds the import until the owner agrees %#',
     async file => {
       expect((await read(file)).hold.needs).toBe('currency');
-      expect(await read(file, { anyCurrency: true })).toMatchObject({ hold: null, items: [{ salePrice: 300 }] });
+      expect(await read(file, { anyCurrency: true })).toMatchObject({
+        hold: null,
+        items: [{ salePrice: 300 }],
+      });
       expect((await read(file, { currency: 'EUR' })).hold).toBeNull();
     },
   );
@@ -483,8 +502,11 @@ describe('encodings', () => {
 describe('a file that cannot be read', () => {
   test.each([
     ['a zip file or another kind of workbook', Buffer.from('504b030414000600', 'hex')],
-['open Settings and choose Restore', 'Small Business Inventory backup, format 2\n1a2b3c4d 2 {"a":"b"}'],
-['This is a PDF', '%PDF-1.7'],
+    [
+      'open Settings and choose Restore',
+      'Small Business Inventory backup, format 2\n1a2b3c4d 2 {"a":"b"}',
+    ],
+    ['This is a PDF', '%PDF-1.7'],
     ['old .xls workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     ['This file is empty', ''],
     ['This file is empty', ',,\n \n'],
@@ -524,8 +546,11 @@ test('any bytes give valid items or a refusal', async () => {
         if (result instanceof Error) {
           expect(result).toBeInstanceOf(Refusal);
         } else {
-          const stored = result.items.map(item => ({ ...item, ...itemSchema.parse({ ...BLANK_ITEM, ...item }) }));
-expect(stored).toMatchObject(result.items);
+          const stored = result.items.map(item => ({
+            ...item,
+            ...itemSchema.parse({ ...BLANK_ITEM, ...item }),
+          }));
+          expect(stored).toMatchObject(result.items);
           expect(result.rows.length > 0 || result.hold !== null).toBe(true);
         }
       },

@@ -42,7 +42,7 @@ function Welcome({ kind }: { kind: KindName }) {
 function Importer({ kind }: { kind: KindName }) {
   const { title } = WORDS[kind];
   const wide = useWide();
-  const { preview, picks, job, pick, revise, start } = useImport(kind);
+  const { preview, picks, job, writing, pick, revise, start } = useImport(kind);
   const [mapping, setMapping] = useState(false);
   const [openRow, setOpenRow] = useState<number | null>(null);
 
@@ -67,7 +67,7 @@ function Importer({ kind }: { kind: KindName }) {
     );
   }
 
-  const open = (row: number) => job.label === null && setOpenRow(row);
+  const open = (row: number) => !writing && setOpenRow(row);
   const step = openRow !== null && preview.plan.steps.find(({ row }) => row.row === openRow);
   const review = (
     <Review preview={preview} revise={revise} onColumns={() => setMapping(true)} onOpen={open} />
@@ -95,7 +95,13 @@ function Importer({ kind }: { kind: KindName }) {
         </StepList>
       </Column>
       {step && (
-        <RowSheet preview={preview} step={step} revise={revise} onClose={() => setOpenRow(null)} />
+        <RowSheet
+          preview={preview}
+          step={step}
+          job={job}
+          revise={revise}
+          onClose={() => setOpenRow(null)}
+        />
       )}
       {mapping && (
         <ColumnsSheet

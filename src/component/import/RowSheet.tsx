@@ -5,6 +5,8 @@ import type { Answer } from '../../api/import/match';
 import { decideRow, entryOf, type Readable } from '../../api/import/preview';
 import type { Step } from '../../api/import/step';
 import { Field } from '../form/Field';
+import { JobProgress } from '../job/JobProgress';
+import type { JobState } from '../job/useJob';
 import { useLeaveGuard } from '../screen/leaving';
 import { Screen } from '../screen/Screen';
 import { Sheet } from '../screen/Sheet';
@@ -19,19 +21,23 @@ import { fieldsInUse } from './words';
 interface Props {
   preview: Readable;
   step: Step;
+  job: JobState;
   revise: Revise;
   onClose: () => void;
 }
 
-function RowForm({ preview, step, revise }: Props) {
+function RowForm({ preview, step, job, revise }: Props) {
   const { reading, choices, kind } = preview;
   const { row, leftOut } = step.row;
   const [entry] = useState(() => entryOf(preview, row));
   const [cells, setCells] = useState<NonNullable<Mend['cells']>>({});
   const leave = useLeaveGuard(Object.keys(cells).length > 0);
   const finish = (decision: { answer?: Answer | null; keep?: boolean } = {}) => {
-    revise(decideRow(preview, row, { ...decision, cells }));
-    leave();
+    // One job runs at a time, so this would be lost behind another.
+    if (job.label === null) {
+      revise(decideRow(preview, row, { ...decision, cells }));
+      leave();
+    }
   };
   const chosenOut = choices.answers[row] === 'leaveOut';
   // Several yes-or-no tax columns make one rate, which is what can be typed over.
@@ -41,19 +47,21 @@ function RowForm({ preview, step, revise }: Props) {
     <Screen
       title={`Row ${row}`}
       footer={
-        <Cells>
-          {step.action !== 'leftOut' && (
-            <Key label="Leave out" shape="large" onPress={() => finish({ answer: 'leaveOut' })} />
-          )}
-          {(chosenOut || leftOut?.mayKeep) && (
-            <Key
-              label="Bring in"
-              shape="large"
-              onPress={() => finish(chosenOut ? { answer: null } : { keep: true })}
-            />
-          )}
-          <Key label="Done" tone="main" shape="large" onPress={() => finish()} />
-        </Cells>
+        <JobProgress job={job}>
+          <Cells>
+            {step.action !== 'leftOut' && (
+              <Key label="Leave out" shape="large" onPress={() => finish({ answer: 'leaveOut' })} />
+            )}
+            {(chosenOut || leftOut?.mayKeep) && (
+              <Key
+                label="Bring in"
+                shape="large"
+                onPress={() => finish(chosenOut ? { answer: null } : { keep: true })}
+              />
+            )}
+            <Key label="Done" tone="main" shape="large" onPress={() => finish()} />
+          </Cells>
+        </JobProgress>
       }
     >
       {step.problems.length > 0 && (

@@ -18,6 +18,8 @@ interface Importer {
   /** How many files have been opened, so that each starts at its top. */
   picks: number;
   job: JobState;
+  /** The running job is the import itself, and no longer a preview. */
+  writing: boolean;
   pick: () => void;
   revise: Revise;
   start: () => void;
@@ -37,6 +39,7 @@ export function useImport(kind: KindName): Importer {
   const toast = useToast();
   const job = useJob();
   const [preview, setPreview] = useState<Preview | null>(null);
+  const [writing, setWriting] = useState(false);
   const [picks, setPicks] = useState(0);
   const { columns, mends } = preview?.corrections ?? {};
   const answered = Object.keys(preview?.choices.answers ?? {}).length > 0;
@@ -62,7 +65,13 @@ export function useImport(kind: KindName): Importer {
     job.run(IMPORTING, async (books, progress) => {
       const { reading, choices, plan } = preview;
       const onlyWhatFits = plan.counts.overLimit > 0;
-      const counts = await importRows(books, reading, { ...choices, onlyWhatFits }, progress);
+      setWriting(true);
+      const counts = await importRows(
+        books,
+        reading,
+        { ...choices, onlyWhatFits },
+        progress,
+      ).finally(() => setWriting(false));
       toast(doneText(counts, kind, format));
       leave(() => navigation.popTo(AFTERWARDS[kind]));
     });
@@ -78,5 +87,5 @@ export function useImport(kind: KindName): Importer {
     }, []),
   );
 
-  return { preview, picks, job, pick, revise, start };
+  return { preview, picks, job, writing, pick, revise, start };
 }
