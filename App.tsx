@@ -1,12 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { openBooks } from './src/api/backup/openBooks';
-import type { Books } from './src/api/books';
-import { connect } from './src/api/database/connect';
-import { createDevice } from './src/api/device';
-import type { Job } from './src/api/job';
-import { tidyFiles } from './src/api/backup/tidyFiles';
 import { AppBoundary } from './src/component/app/AppBoundary';
 import { AskProvider } from './src/component/screen/ask';
 import { BooksProvider } from './src/component/app/BooksProvider';
@@ -18,13 +12,6 @@ import { ToastProvider } from './src/component/screen/toast';
 import { BillingProvider } from './src/component/pro/BillingProvider';
 import { Navigator } from './src/navigation/Navigator';
 
-async function open(onChange: () => void, upgrade: Job): Promise<Books> {
-  const books = await openBooks(await connect(), createDevice(), { onChange, upgrade });
-  // Shared files can hold customers' details, so they do not stay in the cache.
-  tidyFiles(books);
-  return books;
-}
-
 export default function App(): ReactElement {
   return (
     <View style={useStyles().app} onStartShouldSetResponderCapture={isStrayTouch}>
@@ -32,7 +19,7 @@ export default function App(): ReactElement {
         <KeyboardProvider>
           <ThemeProvider>
             <AppBoundary>
-              <BooksProvider open={open}>
+              <BooksProvider>
                 <BillingProvider>
                   <ToastProvider>
                     <AskProvider>

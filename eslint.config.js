@@ -157,6 +157,12 @@ module.exports = [
       ...banImports(
         { regex: '^(kysely|@op-engineering)', message: 'SQL belongs in src/api.' },
         {
+          regex: '^react-native$',
+          importNamePattern: '^(Pressable$|Touchable)',
+          allowTypeImports: true,
+          message: 'Use Tappable, which ignores the second half of a double tap.',
+        },
+        {
           regex: 'navigation/routes$',
           allowTypeImports: true,
           message: 'Take only types from routes.',
@@ -169,6 +175,7 @@ module.exports = [
       ],
     },
   },
+  { files: ['src/component/ui/Tappable.tsx'], rules: banImports() },
   {
     files: TESTS,
     languageOptions: {

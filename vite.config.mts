@@ -1,39 +1,43 @@
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
-/** By default SQLite deletes its browser storage if opening it fails, and op-sqlite has no option. */
-function keepBooksWhenOpeningFails(): Plugin {
-  const call = 'installOpfsSAHPoolVfs({';
-  return {
-    name: 'keep-books-when-opening-fails',
-    transform(code, id) {
-      if (!id.includes('opsqlite-web.worker')) {
-        return null;
-      }
-      if (!code.includes(call)) {
-        this.error('op-sqlite opens its storage in a new way: set preserveOnInitFailure there');
-      }
-      return code.replace(call, `${call} preserveOnInitFailure: true,`);
-    },
-  };
-}
-
 export default defineConfig({
   root: here('web'),
-  plugins: [react()],
+  plugins: [
+    react(),
+    VitePWA({
+      // An update waits until web/updates.ts finds a quiet moment.
+      registerType: 'prompt',
+      injectRegister: false,
+      manifest: {
+        name: 'Small Business Inventory',
+        short_name: 'Inventory',
+        theme_color: '#E9E5DD',
+        background_color: '#E9E5DD',
+        icons: [{ src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' }],
+      },
+      workbox: {
+        globPatterns: ['**/*.{html,js,css,wasm,ttf,svg,png}'],
+        maximumFileSizeToCacheInBytes: 5e6,
+        navigateFallback: 'index.html',
+        navigateFallbackDenylist: [/^\/licenses/],
+        clientsClaim: true,
+      },
+    }),
+  ],
   define: { __DEV__: false, global: 'globalThis' },
   resolve: {
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
       { find: 'react-native-linear-gradient', replacement: here('web/shims/linearGradient.ts') },
-      { find: './opsqlite-web-wasm-asset', replacement: here('web/shims/empty.ts') },
     ],
     extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],
   },
-  worker: { format: 'es', plugins: () => [keepBooksWhenOpeningFails()] },
+  worker: { format: 'es' },
   build: {
     outDir: here('dist'),
     emptyOutDir: true,

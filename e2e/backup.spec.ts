@@ -54,14 +54,14 @@ test('a bad file is refused, and a restore can be undone after a restart', async
   await app.see('Revenue $15.00');
 
   await app.home();
-  await app.tap('Settings', 'Restore a backup', /^Go back to this/, 'Restore this backup');
+  await app.tap('Settings', 'Restore a backup', /^Go back to this: before a restore/, 'Restore this backup');
   await app.see('Revenue $20.00');
 });
 
-test('Home reminds when a month of sales has no backup', async ({ app }) => {
+test('Home reminds when changes have gone a week without a backup', async ({ app }) => {
   await app.page.clock.setFixedTime('2026-03-01T12:00:00Z');
   await shopWithOneSale(app);
-  await app.page.clock.setFixedTime('2026-04-01T12:00:00Z');
+  await app.page.clock.setFixedTime('2026-03-09T12:00:00Z');
   await app.home();
   await expect(app.text('Time for a backup')).toBeVisible();
   await backUp(app);

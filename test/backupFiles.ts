@@ -10,13 +10,13 @@ export async function backUp(books) {
   return shareSheet.sent.pop().bytes;
 }
 
-export async function pickAndCheck(books, bytes, job = {}) {
+export async function pickAndCheck(books, bytes, job = {}, newest = undefined) {
   willPick('shop.backup', bytes);
-  return checkBackup(books, await books.device.files.pick(), job);
+  return checkBackup(books, await books.device.files.pick(), job, newest);
 }
 
-export async function restore(books, bytes, ...options) {
-  await restoreBackup(books, await pickAndCheck(books, bytes), ...options);
+export async function restore(books, bytes, job = {}, migrations = undefined) {
+  await restoreBackup(books, await pickAndCheck(books, bytes, {}, migrations?.length), job, migrations);
 }
 
 /** Changes the parsed lines after the title, and gives them right checksums again. */
@@ -30,13 +30,12 @@ export function rewrite(bytes, change) {
     return { at, columns, rows: records[at + 1], set };
   };
   change({ records, table });
+  let checksum = '00000000';
   const signed = records.map((record, index) => {
     const text = ` ${index + 2} ${JSON.stringify(record)}`;
-    return (
-      crc32(new Uint8Array(Buffer.from(text)))
-        .toString(16)
-        .padStart(8, '0') + text
-    );
+    const covered = title.endsWith(' 1') ? text : checksum + text;
+    checksum = crc32(new Uint8Array(Buffer.from(covered))).toString(16).padStart(8, '0');
+    return checksum + text;
   });
   return Buffer.from([title, ...signed, ''].join('\n'));
 }

@@ -103,13 +103,13 @@ export function dumpTables() {
 }
 
 /**
- * Makes each statement of `action` fail in turn, the commit included, and expects the books to be
+ * Makes each statement of `action`, or one in `stride`, fail in turn, the commit included, and expects the books to be
  * unchanged each time. Ends with a run that succeeds, and returns how many failures it injected.
  */
-export async function failAtEachStatement(action) {
+export async function failAtEachStatement(action, stride = 1) {
   const before = dumpTables();
   for (let failures = 0; ; failures++) {
-    let left = failures;
+    let left = failures * stride;
     sqlite.beforeStatement = () => {
       if (left-- === 0) {
         throw new Error('disk I/O error');
@@ -130,3 +130,9 @@ export async function failAtEachStatement(action) {
 
 /** Lets work that a use case starts after its commit, such as an alert, run to its end. */
 export const settle = () => new Promise(resolve => setTimeout(resolve, 20));
+
+/** Overwrites the first page of a table in the books' file. Open the books again afterwards. */
+export function damagePage(table) {
+  const [{ rootpage, size }] = sqlite.file.run('select rootpage, page_size as size from sqlite_schema, pragma_page_size where name = ?', [table]);
+  sqlite.replace(sqlite.file.bytes().fill(0xff, (rootpage - 1) * size, rootpage * size));
+}

@@ -1,4 +1,7 @@
+import { disk } from 'react-native-blob-util';
 import { openMemoryDatabase } from './kit/memoryDatabase';
+
+export const DATABASES = '/app/databases/';
 
 /** Stands where op-sqlite's native module does, over real SQLite. Its own JavaScript still runs. */
 export const sqlite = {
@@ -6,21 +9,40 @@ export const sqlite = {
   file: null,
   /** Called before each statement. Throw from it to make the statement fail. */
   beforeStatement: null,
+  /** How many connections are open. */
+  connections: 0,
 
-  /** Starts over with no file, as on a new phone. */
-  reset() {
-    sqlite.file = openMemoryDatabase(global.sqlite3);
-    sqlite.beforeStatement = null;
+  /** Puts these bytes, or nothing, in the file's place. */
+  replace(bytes) {
+    const file = (sqlite.file = openMemoryDatabase(global.sqlite3, bytes));
+    disk.elsewhere.set(`${DATABASES}books.sqlite`, () => {
+      sqlite.replace();
+      // SQLite will not hand over a file that it cannot read.
+      return bytes ?? file.bytes();
+    });
   },
 
-  open() {
-    const { run } = sqlite.file;
+  /** Starts over, as on a new phone. */
+  reset(bytes) {
+    sqlite.replace(bytes);
+    sqlite.beforeStatement = null;
+    sqlite.connections = 0;
+    [...disk.entries.keys()].forEach(path => path.includes('/kept/') && disk.entries.delete(path));
+  },
+
+  /** A reader gets the file as it is now, which is what a write-ahead log would show it. */
+  open({ readOnly }) {
+    const file = readOnly ? openMemoryDatabase(global.sqlite3, sqlite.file.bytes()) : sqlite.file;
+    sqlite.connections += 1;
     return {
       async execute(sql, parameters) {
         sqlite.beforeStatement?.(sql);
-        return { rows: run(sql, parameters) };
+        return { rows: file.run(sql, parameters) };
       },
-      close() {},
+      close() {
+        sqlite.connections -= 1;
+        return readOnly && file.close();
+      },
     };
   },
 };

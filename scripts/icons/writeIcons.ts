@@ -19,7 +19,7 @@ const drawings = {
   [`${RES}/drawable/ic_launcher_monochrome.xml`]: vectorDrawable(silhouette, GRID, 108),
   [`${RES}/drawable/ic_notification.xml`]: vectorDrawable(silhouette, GLYPH, 24),
   [`${RES}/drawable/launch_logo.xml`]: vectorDrawable(rounded, ICON, LAUNCH_POINTS),
-  'web/icon.svg': svg(rounded, ICON),
+  'web/public/icon.svg': svg(rounded, ICON),
 };
 
 type Picture = [path: string, shapes: Shape[], pixels: number];

@@ -1,4 +1,5 @@
 import type { Transaction } from 'kysely';
+import type { Snapshot } from './database/snapshot';
 import type { Db, Tables } from './database/tables';
 import { newUuid } from './database/uuid';
 import type { Device } from './device/types';
@@ -7,6 +8,7 @@ import { dayOf, type Day } from './value/day';
 /** The one context that every use case takes. */
 export interface Books {
   db: Db;
+  snapshot: Snapshot;
   device: Device;
   /** The time, in milliseconds since 1970. */
   now: () => number;
@@ -37,4 +39,10 @@ export function today(books: Books): Day {
 /** An id for a form to save under, so that saving it twice records it once. */
 export function newRequestId(books: Books): Promise<string> {
   return newUuid(books.db);
+}
+
+export async function closeBooks({ db }: Books): Promise<void> {
+  // In its turn, so that a write under way finishes first.
+  await db.connection().execute(async () => {});
+  await db.destroy();
 }

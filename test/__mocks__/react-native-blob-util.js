@@ -7,6 +7,8 @@ const FOLDER = null;
 export const disk = {
   /** A Buffer for each file's path, and null for each folder's. */
   entries: new Map(),
+  /** Files that another fake holds. Each gives up its bytes when it is moved. */
+  elsewhere: new Map(),
   /** Called before each write. Throw from it to make the write fail. */
   beforeWrite: null,
   reset() {
@@ -41,7 +43,7 @@ function write(path, ...parts) {
 
 const fs = {
   dirs: { CacheDir: '/app/cache', DocumentDir: '/app/files' },
-  exists: async path => disk.entries.has(path),
+  exists: async path => disk.entries.has(path) || disk.elsewhere.has(path),
   mkdir: async path => (disk.entries.has(path) ? fail('EEXIST', path) : makeFolders(path)),
   async ls(path) {
     need(path);
@@ -65,7 +67,7 @@ const fs = {
     if (disk.entries.has(target)) {
       fail('EUNSPECIFIED', target);
     }
-    disk.put(target, disk.read(source));
+    disk.put(target, disk.elsewhere.get(source)?.() ?? disk.read(source));
     disk.entries.delete(source);
   },
   async unlink(path) {

@@ -7,7 +7,10 @@ export const shareSheet = {
   sent: [],
   /** Whether the owner closes the sheet without sending. */
   dismissed: false,
+  /** Whether the chosen app sends the file and reports nothing, as Gmail does on Android. */
+  silent: false,
   reset() {
+    shareSheet.silent = false;
     shareSheet.sent = [];
     shareSheet.dismissed = false;
   },
@@ -24,6 +27,8 @@ export default {
     });
     if (!shareSheet.dismissed) {
       shareSheet.sent.push(...files);
+    }
+    if (!shareSheet.dismissed && !shareSheet.silent) {
       return { success: true, message: '' };
     }
     if (failOnCancel) {

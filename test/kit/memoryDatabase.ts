@@ -3,12 +3,23 @@ import type { SqlValue } from '../../src/api/database/dialect';
 
 export interface MemoryDatabase {
   run: (sql: string, parameters?: SqlValue[]) => unknown[];
+  /** The file as it would be on disk. */
+  bytes: () => Uint8Array;
   close: () => void;
 }
 
 /** The phones' version of SQLite, in memory, binding and reading values as op-sqlite does. */
-export function openMemoryDatabase(sqlite3: Sqlite3Static): MemoryDatabase {
+export function openMemoryDatabase(sqlite3: Sqlite3Static, file?: Uint8Array): MemoryDatabase {
+  const { capi, wasm } = sqlite3;
   const db = new sqlite3.oo1.DB();
+  if (file?.length) {
+    const at = wasm.alloc(file.length);
+    wasm.heap8u().set(file, Number(at));
+    // A file in memory can have no write-ahead log, which these two bytes would ask for.
+    wasm.heap8u().fill(1, Number(at) + 18, Number(at) + 20);
+    const owned = capi.SQLITE_DESERIALIZE_FREEONCLOSE + capi.SQLITE_DESERIALIZE_RESIZEABLE;
+    db.checkRc(capi.sqlite3_deserialize(db, 'main', at, file.length, file.length, owned));
+  }
   return {
     run(sql, parameters = []) {
       const statement = db.prepare(sql);
@@ -18,7 +29,7 @@ export function openMemoryDatabase(sqlite3: Sqlite3Static): MemoryDatabase {
             typeof value === 'number' &&
             (!Number.isInteger(value) || Math.abs(value) >= 2 ** 31)
           ) {
-            sqlite3.capi.sqlite3_bind_double(statement, index + 1, value);
+            capi.sqlite3_bind_double(statement, index + 1, value);
           } else {
             statement.bind(index + 1, value);
           }
@@ -34,6 +45,7 @@ export function openMemoryDatabase(sqlite3: Sqlite3Static): MemoryDatabase {
         statement.finalize();
       }
     },
+    bytes: () => capi.sqlite3_js_db_export(db),
     close: () => db.close(),
   };
 }

@@ -1,14 +1,21 @@
-import loadSqlite from '@sqlite.org/sqlite-wasm';
+import loadSqlite, { type Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import { openBooks } from '../../src/api/backup/openBooks';
 import type { Books } from '../../src/api/books';
+import type { Connection } from '../../src/api/database/dialect';
 import { openMemoryDatabase } from './memoryDatabase';
 import { nodeDevice } from './nodeDevice';
 
+function connectMemory(sqlite3: Sqlite3Static, file?: Uint8Array): Connection {
+  const { run, bytes, close } = openMemoryDatabase(sqlite3, file);
+  return {
+    execute: async (...args) => run(...args),
+    openAgain: async () => connectMemory(sqlite3, bytes()),
+    close: async () => close(),
+  };
+}
+
+let loading: Promise<Sqlite3Static> | undefined;
+
 export async function openMemoryBooks(now?: () => number): Promise<Books> {
-  const { run, close } = openMemoryDatabase(await loadSqlite());
-  return openBooks(
-    { execute: async (...args) => run(...args), close: async () => close() },
-    nodeDevice(),
-    { now },
-  );
+  return openBooks(connectMemory(await (loading ??= loadSqlite())), nodeDevice(), { now });
 }

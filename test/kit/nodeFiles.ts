@@ -1,5 +1,5 @@
 import { existsSync, mkdtempSync, rmSync } from 'node:fs';
-import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, dirname, join } from 'node:path';
 import { filesOn } from '../../src/api/device/filesOn';
@@ -49,9 +49,11 @@ export function nodeFiles(): Files {
       },
       open: async path => (existsSync(onDisk(path)) ? openFileOnDisk(onDisk(path)) : null),
       list: async folder => (existsSync(onDisk(folder)) ? readdir(onDisk(folder)) : []),
+      rename: (from, to) => rename(onDisk(from), onDisk(to)),
       remove: path => rm(onDisk(path), { recursive: true, force: true }),
     }),
     share: async () => true,
+    save: async () => true,
     pick: async () => null,
   };
 }

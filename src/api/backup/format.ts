@@ -19,7 +19,17 @@ export const CUT_OFF = 'That backup is cut off. Copy or download the whole file 
 export const DAMAGED = "That backup is damaged and can't be restored. Try another copy.";
 export const TOO_LARGE = 'A backup can be at most 4 GB.';
 
+const FIRST_CHECKSUM = '0'.repeat(CHECKSUM_LENGTH);
 const checksumOf = (bytes: Uint8Array) => crc32(bytes).toString(16).padStart(CHECKSUM_LENGTH, '0');
+
+/**
+ * Each line's checksum covers the one before it, so the last covers the whole file, and two backups
+ * cannot be joined. In format 1 it covered its own line alone.
+ */
+function checksumAfter(previous: string, line: Uint8Array, format: number): string {
+  line.set(utf8fromStringLoose(previous));
+  return checksumOf(format === 1 ? line.subarray(CHECKSUM_LENGTH) : line);
+}
 
 /** Writes the title, and returns how to add each further line of JSON. */
 export async function startLines(
@@ -30,9 +40,11 @@ export async function startLines(
   await append(title);
   let size = title.length;
   let number = 1;
+  let checksum = FIRST_CHECKSUM;
   return async json => {
-    const line = utf8fromStringLoose(`${' '.repeat(CHECKSUM_LENGTH)} ${++number} ${json}\n`);
-    line.set(utf8fromStringLoose(checksumOf(line.subarray(CHECKSUM_LENGTH, -1))));
+    const line = utf8fromStringLoose(`${checksum} ${++number} ${json}\n`);
+    checksum = checksumAfter(checksum, line.subarray(0, -1), format);
+    line.set(utf8fromStringLoose(checksum));
     size += line.length;
     // Better no backup than one that would be refused on the day it is needed.
     if (size > MAX_BACKUP_BYTES || line.length > MAX_LINE_BYTES) {
@@ -68,6 +80,7 @@ export async function openLines(file: ReadableFile, newest: number, job: Job): P
   }
   unread = unread.subarray(title[0].length);
   let number = 1;
+  let checksum = FIRST_CHECKSUM;
 
   async function readMore(): Promise<void> {
     if (unread.length > MAX_LINE_BYTES) {
@@ -91,10 +104,14 @@ export async function openLines(file: ReadableFile, newest: number, job: Job): P
     while ((end = unread.indexOf(NEWLINE)) < 0) {
       await readMore();
     }
-    const line = unread.subarray(0, end);
+    if (end < CHECKSUM_LENGTH) {
+      throw new Refusal(DAMAGED);
+    }
+    const line = new Uint8Array(unread.subarray(0, end));
     unread = unread.subarray(end + 1);
     const text = utf8toStringLoose(line);
-    const expected = `${checksumOf(line.subarray(CHECKSUM_LENGTH))} ${++number} `;
+    checksum = checksumAfter(checksum, line, format);
+    const expected = `${checksum} ${++number} `;
     if (!text.startsWith(expected)) {
       throw new Refusal(DAMAGED);
     }

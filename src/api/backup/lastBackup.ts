@@ -1,54 +1,50 @@
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { write, type Books } from '../books';
+import { readSettings } from '../business/settings';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db, Instant } from '../database/tables';
+import type { Storage } from '../device/storageTypes';
+import { sizeOfBooks } from './checks';
 
-const KEY = 'lastBackup';
-const SNOOZE_KEY = 'backupReminderSnoozedAt';
-const DAY_MS = 24 * 60 * 60 * 1000;
-const REMIND_AFTER_MS = 30 * DAY_MS;
-const SNOOZE_MS = 7 * DAY_MS;
+const DAY_MS = 86_400_000;
+const REMIND_AFTER_DAYS = { usually: 7, atRisk: 2 };
 
-export const lastBackupSchema = z.object({ madeAt: z.number(), newestSale: z.number() }).nullable();
+/** Release 1.0.0 kept no revision, so its record reads as one that the books have moved past. */
+export const markSchema = z.object({ madeAt: z.number(), revision: z.number().default(-1) });
+
+/** Which state of the books a file holds, and when it was made. */
+export type Mark = z.output<typeof markSchema>;
+
+export async function readMark(db: Db, madeAt: Instant): Promise<Mark> {
+  return { madeAt, revision: (await readLocal(db, 'revision', z.number())) ?? 0 };
+}
 
 /** The latest backup of these books that has left the app. Null if there has been none. */
-export type LastBackup = z.output<typeof lastBackupSchema>;
-
-export async function getLastBackup({ db }: Pick<Books, 'db'>): Promise<LastBackup> {
-  return (await readLocal(db, KEY, lastBackupSchema)) ?? null;
+export async function getLastBackup({ db }: Pick<Books, 'db'>): Promise<Mark | null> {
+  return (await readLocal(db, 'lastBackup', markSchema.nullable())) ?? null;
 }
 
-export function setLastBackup(tx: Db, backup: LastBackup): Promise<void> {
-  return writeLocal(tx, KEY, backup);
+async function holdsAnything(db: Db): Promise<boolean> {
+  const each = ['item', 'sale', 'expense', 'customer'].map(table => sql`exists (select 1 from ${sql.id(table)})`);
+  return (await sql`select 1 where ${sql.join(each, sql` or `)}`.execute(db)).rows.length > 0;
 }
 
-/** The record of a backup that holds the books as they are now. */
-export async function backupUpToNow(tx: Db, madeAt: Instant): Promise<LastBackup> {
-  const newest = await tx
-    .selectFrom('sale')
-    .select('id')
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return { madeAt, newestSale: newest?.id ?? 0 };
-}
-
-/** Whether the oldest sale that is in no backup was saved a month ago or more. */
-export async function isBackupDue(books: Books): Promise<boolean> {
-  const oldest = await books.db
-    .selectFrom('sale')
-    .select('createdAt')
-    .where('id', '>', (await getLastBackup(books))?.newestSale ?? 0)
-    .orderBy('id')
-    .limit(1)
-    .executeTakeFirst();
-  if (!oldest || books.now() - oldest.createdAt < REMIND_AFTER_MS) {
-    return false;
+/** Whether to remind: `atRisk` if nothing else keeps the books safe, and null if it is not time. */
+export async function readReminder(books: Books, storage: Pick<Storage, 'isAtRisk'>): Promise<keyof typeof REMIND_AFTER_DAYS | null> {
+  const { db } = books;
+  const [last, now] = [await getLastBackup(books), await readMark(db, books.now())];
+  const snoozedAt = await readLocal(db, 'backupReminderSnoozedAt', z.number());
+  const waited = Math.min(now.madeAt - (last?.madeAt ?? (await readSettings(db)).createdAt), Math.abs(now.madeAt - (snoozedAt ?? 0)));
+  if (waited < REMIND_AFTER_DAYS.atRisk * DAY_MS || !(last ? last.revision < now.revision : await holdsAnything(db))) {
+    return null;
   }
-  const snoozedAt = await readLocal(books.db, SNOOZE_KEY, z.number());
-  return snoozedAt === undefined || Math.abs(books.now() - snoozedAt) >= SNOOZE_MS;
+  if (await storage.isAtRisk(await sizeOfBooks(db))) {
+    return 'atRisk';
+  }
+  return waited < REMIND_AFTER_DAYS.usually * DAY_MS ? null : 'usually';
 }
 
 export function snoozeBackupReminder(books: Books): Promise<void> {
-  return write(books, tx => writeLocal(tx, SNOOZE_KEY, books.now()));
+  return write(books, tx => writeLocal(tx, 'backupReminderSnoozedAt', books.now()));
 }

@@ -1,22 +1,31 @@
 import { today, write, type Books } from '../books';
+import { writeLocal } from '../database/localState';
 import type { Job } from '../job';
-import { backupUpToNow, setLastBackup } from './lastBackup';
+import { readMark } from './lastBackup';
 import { backupOf } from './writeBackup';
 
 // Not text/plain, which some apps would paste into a message or rename.
 const BACKUP_TYPE = 'application/octet-stream';
 
-/** Shares one file with all the books. Resolves false if the owner closed the share sheet. */
-export async function makeBackup(books: Books, job: Job = {}): Promise<boolean> {
+interface Options {
+  /** Saving ends with the system's word that the file is there. */
+  by?: 'sharing' | 'saving';
+  /** Asks the owner, where the share sheet cannot say whether the file went. */
+  wasSent?: () => Promise<boolean>;
+}
+
+/** Makes one file with all the books, and hands it over. Resolves with whether it left the app. */
+export async function makeBackup(books: Books, job: Job = {}, { by = 'sharing', wasSent }: Options = {}): Promise<boolean> {
   const { files } = books.device;
   const madeAt = books.now();
-  const { file, record } = await books.db.transaction().execute(async tx => ({
-    record: await backupUpToNow(tx, madeAt),
-    file: await files.write(`inventory-${today(books)}.backup`, backupOf(tx, madeAt, job)),
+  const { file, mark } = await books.snapshot(async db => ({
+    mark: await readMark(db, madeAt),
+    file: await files.write(`inventory-${today(books)}.backup`, backupOf(db, madeAt, job)),
   }));
-  const shared = await files.share([file], BACKUP_TYPE);
-  if (shared) {
-    await write(books, tx => setLastBackup(tx, record));
+  const answer = await (by === 'saving' ? files.save(file, BACKUP_TYPE) : files.share([file], BACKUP_TYPE));
+  const left = answer === 'unknown' ? ((await wasSent?.()) ?? false) : answer;
+  if (left) {
+    await write(books, tx => writeLocal(tx, 'lastBackup', mark));
   }
-  return shared;
+  return left;
 }

@@ -1,83 +1,98 @@
 import type { Books } from '../books';
-import { MIGRATIONS, restructure, schemaVersion } from '../database/migrate';
-import type { Instant } from '../database/tables';
+import { eraseCustomers } from '../customer/customers';
+import { MIGRATIONS, restructure } from '../database/migrate';
+import type { Db, Instant } from '../database/tables';
+import { newUuid } from '../database/uuid';
 import type { ReadableFile } from '../device/fileTypes';
-import { rememberCountedPdfs } from '../pro/pdfCount';
-import { Refusal } from '../refusal';
-import { rememberIssuedNumbers } from '../business/invoiceNumber';
+import type { Device } from '../device/types';
 import { advance, stage, type Job } from '../job';
-import { tidyFiles } from './tidyFiles';
+import { Refusal } from '../refusal';
+import { hasOpenCart } from '../till/openCart';
 import { readContents, type Contents } from './contents';
+import { keepCopy, type Copy } from './copies';
+import { isAsRestored, settleDeviceState, takeDeviceState } from './deviceState';
 import { DAMAGED } from './format';
-import { backupUpToNow, setLastBackup } from './lastBackup';
 import { openBackup } from './readBackup';
 import { replaceBooks } from './replaceBooks';
-import { keepSafetyCopy, type SafetyCopy } from './safetyCopies';
+import { storeWitness, witnessOf } from './witness';
 
 // How SQLite words a fault in the rows, as against one of the disk.
 const BAD_ROWS = /constraint failed|cannot store|datatype mismatch|integer overflow|malformed JSON/;
 
 /** A file that has been read to its end and found whole. */
-export interface CheckedBackup {
+export interface CheckedFile {
   file: ReadableFile;
   madeAt: Instant;
   contents: Contents;
+  /** Set if the file is one of this device's copies. */
+  copy?: Copy;
+}
+
+export interface CheckedBackup extends CheckedFile {
   /** What is on this device now. Null if the business has not been set up. */
   replaces: Contents | null;
-  /** Set if the file is a safety copy. */
-  copy?: SafetyCopy;
+  hasOpenCart: boolean;
 }
 
 /** Changes nothing. Refuses a foreign, newer, cut-off or damaged file, with the cause. */
-export async function checkBackup(
-  books: Books,
-  file: ReadableFile,
-  job: Job = {},
-): Promise<CheckedBackup> {
-  const { madeAt, contents, readTables } = await openBackup(
-    file,
-    await schemaVersion(books.db),
-    job,
-  );
+export async function checkFile(file: ReadableFile, job: Job = {}, newest = MIGRATIONS.length): Promise<CheckedFile> {
+  const { madeAt, contents, readTables } = await openBackup(file, newest, job);
   await readTables(() => async () => {});
-  return { file, madeAt, contents, replaces: await readContents(books.db) };
+  return { file, madeAt, contents };
 }
 
-export async function checkSafetyCopy(
-  books: Books,
-  copy: SafetyCopy,
-  job: Job = {},
-): Promise<CheckedBackup> {
-  const file = await books.device.files.openKept(copy.name);
+export async function checkCopyFile({ files }: Device, copy: Copy, job: Job = {}): Promise<CheckedFile> {
+  const file = await files.openKept(copy.name);
   if (!file) {
-    throw new Refusal('That safety copy is no longer on this device.');
+    throw new Refusal('That copy is no longer on this device.');
   }
-  return { ...(await checkBackup(books, file, job)), copy };
+  return { ...(await checkFile(file, job)), copy };
 }
 
-/** Replaces the books in one transaction, keeping a safety copy of what was there. */
-export async function restoreBackup(
-  books: Books,
-  { file, replaces, copy }: CheckedBackup,
-  job: Job = {},
-  migrations: typeof MIGRATIONS = MIGRATIONS,
-): Promise<void> {
-  const copied = replaces ? 0.2 : 0;
+async function besideBooks(books: Books, checked: CheckedFile): Promise<CheckedBackup> {
+  return { ...checked, replaces: await readContents(books.db), hasOpenCart: await hasOpenCart(books) };
+}
+
+export async function checkBackup(books: Books, file: ReadableFile, job: Job = {}, newest?: number): Promise<CheckedBackup> {
+  return besideBooks(books, await checkFile(file, job, newest));
+}
+
+export async function checkCopy(books: Books, copy: Copy, job: Job = {}): Promise<CheckedBackup> {
+  return besideBooks(books, await checkCopyFile(books.device, copy, job));
+}
+
+/** Returns the copy's name. Books that are not set up need none. */
+async function copyBeforeReplacing(books: Books, tx: Db, job: Job): Promise<string | undefined> {
+  if (await readContents(tx)) {
+    const kind = (await isAsRestored(tx)) ? 'spare' : 'replaced';
+    return keepCopy(books.device, tx, { kind, id: await newUuid(tx), madeAt: books.now() }, job);
+  }
+}
+
+/** Replaces the books in one transaction, keeping a copy of what was there. */
+export async function restoreBackup(books: Books, { file, copy }: CheckedFile, job: Job = {}, migrations = MIGRATIONS): Promise<void> {
+  const { device } = books;
+  let kept: string | undefined;
   try {
     await restructure(books.db, async tx => {
-      await keepSafetyCopy(books, tx, stage(job, 0, copied));
-      const backup = await openBackup(file, migrations.length, stage(job, copied, 0.6));
-      await rememberIssuedNumbers(tx);
-      await rememberCountedPdfs(tx, books.now());
-      await replaceBooks(tx, backup, { now: books.now(), job: stage(job, 0.6, 0.95) }, migrations);
-      // A safety copy never left the device, so it does not count as a backup.
-      await setLastBackup(tx, copy ? copy.lastBackup : await backupUpToNow(tx, backup.madeAt));
+      const now = books.now();
+      const witness = await witnessOf(device, tx);
+      kept = await copyBeforeReplacing(books, tx, stage(job, 0, 0.15));
+      const backup = await openBackup(file, migrations.length, stage(job, kept ? 0.15 : 0, 0.6));
+      const sameShop = witness.books?.contents.business === backup.contents.business;
+      const state = await takeDeviceState(tx, { sameShop, now });
+      await replaceBooks(tx, backup, { now, job: stage(job, 0.6, 0.95) }, migrations);
+      const counters = sameShop ? witness.books?.counters : undefined;
+      await settleDeviceState(tx, { state, isCopy: copy !== undefined, madeAt: backup.madeAt, now, counters });
+      if (copy) {
+        await eraseCustomers(tx, witness.erased);
+      }
+      await storeWitness(device, witness);
       advance(job, 1);
     });
-    books.onChange();
   } catch (error) {
+    await (kept && device.files.removeKept(kept).catch(() => {}));
     throw BAD_ROWS.test(String(error)) ? new Refusal(DAMAGED) : error;
-  } finally {
-    await tidyFiles(books);
   }
+  books.onChange();
 }

@@ -2,13 +2,14 @@ import { sql, type RawBuilder } from 'kysely';
 import type { SqlValue } from '../database/dialect';
 import { schemaVersion } from '../database/migrate';
 import type { Db, Instant } from '../database/tables';
+import { newUuid } from '../database/uuid';
 import type { Fill } from '../device/fileTypes';
 import { sum } from '../value/exact';
 import { countRows } from '../database/countRows';
 import { advance, type Job } from '../job';
 import { readContents } from './contents';
 import { startLines } from './format';
-import { readBackedUpTables, type Table } from './schema';
+import { isDerivedTable, isDeviceTable, readTables, type Table } from './schema';
 
 export const ROWS_PER_LINE = 1000;
 
@@ -29,14 +30,14 @@ async function readChunk(tx: Db, { name, columns, primaryKey }: Table, last?: Sq
   return rows[0];
 }
 
-/** The content of a backup file. `tx` must be a transaction, so that the tables agree. */
-export function backupOf(tx: Db, madeAt: Instant, job: Job): Fill {
+/** The content of a backup file. `tx` must be a transaction or a snapshot, so that the tables agree. */
+export function backupOf(tx: Db, madeAt: Instant, job: Job, { withDeviceState = false } = {}): Fill {
   return async append => {
     const format = await schemaVersion(tx);
-    const tables = await readBackedUpTables(tx);
+    const tables = (await readTables(tx)).filter(table => !isDerivedTable(table) && (withDeviceState || !isDeviceTable(table)));
     const total = sum(await Promise.all(tables.map(({ name }) => countRows(tx, sql.id(name)))));
     const addLine = await startLines(append, format);
-    await addLine(JSON.stringify({ format, madeAt, contents: await readContents(tx) }));
+    await addLine(JSON.stringify({ format, madeAt, id: await newUuid(tx), contents: await readContents(tx) }));
     let done = 0;
     for (const table of tables) {
       await addLine(JSON.stringify({ table: table.name, columns: table.columns }));

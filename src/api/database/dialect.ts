@@ -8,6 +8,7 @@ import {
   type Driver,
   type QueryResult,
 } from 'kysely';
+import { countingRevisions } from './revision';
 import type { Db } from './tables';
 
 export type SqlValue = string | number | null;
@@ -15,6 +16,8 @@ export type SqlValue = string | number | null;
 /** An open SQLite file. Each call runs one statement and returns its rows. */
 export interface Connection {
   execute: (sql: string, parameters?: SqlValue[]) => Promise<unknown[]>;
+  /** A second connection, for reading, whose open transaction does not hold this one up. */
+  openAgain: () => Promise<Connection>;
   close: () => Promise<void>;
 }
 
@@ -24,12 +27,20 @@ export const PRAGMAS = [
   'pragma temp_store = memory',
   // Or a deleted customer's details would stay in the file's unused space.
   'pragma secure_delete = on',
+  // A damaged page is then refused as it is read, and not followed.
+  'pragma cell_size_check = on',
   // Up to 32 MB. Sales by item reads a page for each item, which the default 2 MB cannot hold.
   'pragma cache_size = -32000',
 ];
 
 /** Kysely queues all access to the one connection, so no read sees half a transaction. */
-export function createDatabase({ execute, close }: Connection): Db {
+export function createDatabase(file: Connection, onError?: (error: unknown) => void): Db {
+  const execute = countingRevisions((sql, parameters) =>
+    file.execute(sql, parameters).catch((error: unknown) => {
+      onError?.(error);
+      throw error;
+    }),
+  );
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
       return { rows: (await execute(sql, [...parameters] as SqlValue[])) as Row[] };
@@ -53,7 +64,7 @@ export function createDatabase({ execute, close }: Connection): Db {
     commitTransaction: () => run('commit'),
     // After "disk full" SQLite has rolled back already, and this error would hide that one.
     rollbackTransaction: () => run('rollback').catch(() => {}),
-    destroy: close,
+    destroy: file.close,
   };
   return new Kysely({
     dialect: {

@@ -44,9 +44,8 @@ export function restructure<T>(db: Db, work: (tx: Db) => Promise<T>): Promise<T>
         return result;
       });
     } finally {
-      await runAll(held, ['pragma foreign_keys = on']);
-      // The log has grown as large as the books. Failing to shrink it loses nothing.
-      await runAll(held, ['pragma wal_checkpoint(truncate)']).catch(() => {});
+      // The log has grown as large as the books. Neither step may report a commit as a failure.
+      await runAll(held, ['pragma foreign_keys = on', 'pragma wal_checkpoint(truncate)']).catch(() => {});
     }
   });
 }

@@ -1,10 +1,18 @@
-import { openAsync } from '@op-engineering/op-sqlite';
+import { ANDROID_DATABASE_PATH, IOS_LIBRARY_PATH, openAsync } from '@op-engineering/op-sqlite';
 import type { Connection } from './dialect';
 
-export async function openFile(): Promise<Connection> {
-  const db = await openAsync({ name: 'books.sqlite' });
+const NAME = 'books.sqlite';
+
+export function booksPath(): string {
+  return `${String(IOS_LIBRARY_PATH ?? ANDROID_DATABASE_PATH).replace(/\/$/, '')}/${NAME}`;
+}
+
+/** op-sqlite gives each connection a thread of its own, so a snapshot's reads delay no sale. */
+export async function openFile(readOnly = false): Promise<Connection> {
+  const db = await openAsync({ name: NAME, readOnly });
   return {
     execute: async (sql, parameters) => (await db.execute(sql, parameters)).rows,
+    openAgain: () => openFile(true),
     close: () => db.closeAsync(),
   };
 }

@@ -21,15 +21,20 @@ export interface Files {
   /** Makes a file in the outbox, which the system may empty whenever it needs room. */
   write: (name: string, fill: Fill) => Promise<OutboxFile>;
   discard: (file: OutboxFile) => Promise<void>;
-  /** Opens the share sheet, or downloads in a browser. Resolves false if the owner backs out. */
-  share: (files: OutboxFile[], mimeType: string) => Promise<boolean>;
-  /** Removes what has been in the outbox for over a day. Never fails. */
+  /**
+   * Opens the share sheet, or downloads in a browser. Resolves false if the owner backs out. Android
+   * reports the same after some apps have sent the file, so there that answer is `unknown`.
+   */
+  share: (files: OutboxFile[], mimeType: string) => Promise<boolean | 'unknown'>;
+  /** Lets the owner choose a place for the file. Resolves true once it is there, and false if they back out. */
+  save: (file: OutboxFile, mimeType: string) => Promise<boolean>;
+  /** Removes what has been in the outbox for over a day, and kept files left unfinished. Never fails. */
   clearOld: () => Promise<void>;
-  /** Makes a private file that lasts. */
+  /** Makes a private file that lasts. One of the same name is replaced only once this one is whole. */
   keep: (name: string, fill: Fill) => Promise<void>;
   openKept: (name: string) => Promise<ReadableFile | null>;
-  /** Removes every private file but those named. */
-  clearKept: (except: readonly string[]) => Promise<void>;
+  listKept: () => Promise<string[]>;
+  removeKept: (name: string) => Promise<void>;
   /** Lets the owner choose any file. Resolves null if they back out. */
   pick: () => Promise<ReadableFile | null>;
 }

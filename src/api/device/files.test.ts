@@ -64,7 +64,7 @@ test('the outbox is cleared after a day, and kept files stay', async () => {
 
   expect(disk.files().map(path => path.split('/').pop())).toEqual(['copy', 'recent.csv']);
   expect(text(await (await files.openKept('copy')).read())).toBe('safe');
-  await files.clearKept(['another']);
+  await files.removeKept('copy');
   expect(await files.openKept('copy')).toBeNull();
 });
 

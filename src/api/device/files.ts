@@ -1,5 +1,6 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { filesOn, newOutboxFile, pathOf, type Disk } from './filesOn';
@@ -51,6 +52,11 @@ const disk: Disk = {
     return { name: filename, size, read: (start, end) => readRange(absolute(path), start, end) };
   },
   list: async folder => ((await fs.exists(absolute(folder))) ? fs.ls(absolute(folder)) : []),
+  async rename(from, to) {
+    // iOS refuses to move a file onto another.
+    await remove(absolute(to));
+    await fs.mv(absolute(from), absolute(to));
+  },
   remove: path => remove(absolute(path)),
 };
 
@@ -92,21 +98,35 @@ async function pickFile(): Promise<ReadableFile> {
   };
 }
 
+const urlOf = (file: OutboxFile) => `file://${absolute(pathOf(file)).split('/').map(encodeURIComponent).join('/')}`;
+
+async function saveFile(file: OutboxFile, mimeType: string): Promise<true> {
+  const [{ error }] = await saveDocuments({ sourceUris: [urlOf(file)], fileName: file.name, mimeType, copy: true });
+  // Android resolves even when the writing failed.
+  if (error) {
+    throw new Error(error);
+  }
+  return true;
+}
+
+const ifCancelled =
+  <Answer>(answer: Answer) =>
+  (error: unknown): Answer => {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+      return answer;
+    }
+    throw error;
+  };
+
 export const files: Files = {
   ...filesOn(disk),
   async share(outgoing, type) {
-    const urls = outgoing.map(
-      file => `file://${absolute(pathOf(file)).split('/').map(encodeURIComponent).join('/')}`,
-    );
+    const urls = outgoing.map(urlOf);
     // On Android, `urls` is offered only to the apps that accept several files.
     const content = urls.length === 1 ? { url: urls[0] } : { urls };
-    return (await Share.open({ ...content, type, failOnCancel: false })).success;
+    const { success } = await Share.open({ ...content, type, failOnCancel: false });
+    return success || (Platform.OS === 'android' && 'unknown');
   },
-  pick: () =>
-    pickFile().catch((error: unknown) => {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
-        return null;
-      }
-      throw error;
-    }),
+  save: (file, mimeType) => saveFile(file, mimeType).catch(ifCancelled(false)),
+  pick: () => pickFile().catch(ifCancelled(null)),
 };

@@ -56,6 +56,10 @@ const disk: Disk = {
     }
     return names;
   },
+  async rename(from, to) {
+    const { folder, name } = await locate(from);
+    await (await folder.getFileHandle(name)).move(folder, (await locate(to)).name);
+  },
   async remove(path) {
     const { folder, name } = await locate(path);
     await folder.removeEntry(name, { recursive: true }).catch(nullIfMissing);
@@ -72,6 +76,25 @@ export const files: Files = {
       link.click();
       setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFE_MS);
     }
+    return true;
+  },
+  async save(file, type) {
+    try {
+      const target = await window.showSaveFilePicker?.({ suggestedName: file.name });
+      if (target) {
+        await (await fileAt(pathOf(file))).stream().pipeTo(await target.createWritable());
+        return true;
+      }
+    } catch (error) {
+      // The dialog opens only just after a tap, which a large backup outlasts.
+      if (!(error instanceof DOMException && ['AbortError', 'SecurityError'].includes(error.name))) {
+        throw error;
+      }
+      if (error.name === 'AbortError') {
+        return false;
+      }
+    }
+    await files.share([file], type);
     return true;
   },
   pick: () =>

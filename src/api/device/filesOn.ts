@@ -7,13 +7,17 @@ export interface Disk {
   open: (path: string) => Promise<ReadableFile | null>;
   /** The names in a folder: none if it is missing. */
   list: (folder: string) => Promise<string[]>;
+  /** Replaces any file at `to`. Both are in one folder. */
+  rename: (from: string, to: string) => Promise<void>;
   /** Removes a file or a whole folder, if it is there. */
   remove: (path: string) => Promise<void>;
 }
 
 // An app that a file was shared to may read it well after the share sheet has closed.
 const OUTBOX_LIFE_MS = 24 * 60 * 60 * 1000;
+const UNFINISHED = '.part';
 let foldersMade = 0;
+const drafts = new Set<string>();
 
 /** The folder's name starts with the time, which is how `clearOld` knows its age. */
 export function newOutboxFile(name: string): OutboxFile {
@@ -23,7 +27,7 @@ export function newOutboxFile(name: string): OutboxFile {
 export const pathOf = ({ folder, name }: OutboxFile): string => `${folder}/${name}`;
 
 /** The part of the file service that is the same on every platform. */
-export function filesOn(disk: Disk): Omit<Files, 'share' | 'pick'> {
+export function filesOn(disk: Disk): Omit<Files, 'share' | 'save' | 'pick'> {
   async function writeWhole(path: string, fill: Fill, leftover: string) {
     try {
       await disk.write(path, fill);
@@ -39,10 +43,12 @@ export function filesOn(disk: Disk): Omit<Files, 'share' | 'pick'> {
     }
   }
 
-  const clearOld = () =>
-    clear('outbox', name => Math.abs(Date.now() - parseInt(name, 10)) > OUTBOX_LIFE_MS).catch(
-      () => {},
-    );
+  async function clearOld() {
+    await Promise.all([
+      clear('outbox', name => Math.abs(Date.now() - parseInt(name, 10)) > OUTBOX_LIFE_MS),
+      clear('kept', name => name.endsWith(UNFINISHED) && !drafts.has(name)),
+    ]).catch(() => {});
+  }
 
   return {
     async write(name, fill) {
@@ -53,8 +59,18 @@ export function filesOn(disk: Disk): Omit<Files, 'share' | 'pick'> {
     },
     discard: file => disk.remove(file.folder),
     clearOld,
-    keep: (name, fill) => writeWhole(`kept/${name}`, fill, `kept/${name}`),
+    async keep(name, fill) {
+      const draft = `${Date.now()}-${foldersMade++}${UNFINISHED}`;
+      drafts.add(draft);
+      try {
+        await writeWhole(`kept/${draft}`, fill, `kept/${draft}`);
+        await disk.rename(`kept/${draft}`, `kept/${name}`);
+      } finally {
+        drafts.delete(draft);
+      }
+    },
     openKept: name => disk.open(`kept/${name}`),
-    clearKept: except => clear('kept', name => !except.includes(name)),
+    listKept: () => disk.list('kept'),
+    removeKept: name => disk.remove(`kept/${name}`),
   };
 }

@@ -1,20 +1,21 @@
 import { notifyManager, QueryClient, QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { AppState } from 'react-native';
-import { today, type Books } from '../../api/books';
+import type { Place } from '../../api/backup/recovery';
+import type { Books } from '../../api/books';
 import { getSettings } from '../../api/business/settings';
-import type { Job } from '../../api/job';
-import { untilMidnight, type Day } from '../../api/value/day';
+import { createDevice } from '../../api/device';
+import { storage } from '../../api/device/storage';
 import { createFormat } from '../../api/value/format';
 import { BooksContext } from '../books/books';
 import { FormatContext, SettingsContext, TodayContext } from '../books/business';
+import { WithBackgroundStrip } from '../job/BackgroundStrip';
+import { onDemand } from '../ui/onDemand';
 import { CannotOpen } from './CannotOpen';
-import { Upgrading } from './Upgrading';
+import { startSession, type Session } from './session';
+import { useClock } from './useClock';
+import { Working } from './Working';
 
-interface Props {
-  open: (onChange: () => void, upgrade: Job) => Promise<Books>;
-  children: ReactNode;
-}
+const Recovery = onDemand(async () => (await import('../backup/Recovery')).Recovery);
 
 // By default a result waits for a timer, which can cost it a frame.
 notifyManager.setScheduler(queueMicrotask);
@@ -29,59 +30,43 @@ function createClient(): QueryClient {
 }
 
 /** Opens the books, and gives its children the books, the settings and the day. */
-export function BooksProvider({ open, children }: Props): ReactElement | null {
+export function BooksProvider({ children }: { children: ReactNode }): ReactElement | null {
   const [client] = useState(createClient);
-  const [books, setBooks] = useState<Books>();
-  const [failure, setFailure] = useState<{ error: unknown }>();
+  const [place] = useState<Place>(() => ({ storage, device: createDevice(), now: () => Date.now() }));
+  const [session, setSession] = useState<Session>({ is: 'opening' });
+  const [attempt, setAttempt] = useState(0);
 
-  const [upgraded, setUpgraded] = useState<number>();
-
-  useEffect(() => {
-    if (!failure) {
-      // A read that began before the write would otherwise pass for a fresh one.
-      const refresh = () => client.cancelQueries().then(() => client.invalidateQueries());
-      open(refresh, { onProgress: setUpgraded }).then(setBooks, (error: unknown) =>
-        setFailure({ error }),
-      );
-    }
-  }, [client, open, failure]);
-
-  if (failure) {
-    return <CannotOpen {...failure} onRetry={() => setFailure(undefined)} />;
-  }
-  if (!books) {
-    return upgraded === undefined ? null : <Upgrading done={upgraded} />;
-  }
-  return (
-    <QueryClientProvider client={client}>
-      <BooksContext value={books}>
-        <Business books={books}>{children}</Business>
-      </BooksContext>
-    </QueryClientProvider>
+  useEffect(
+    // A read that began before the write would otherwise pass for a fresh one.
+    () => startSession(place, setSession, () => client.cancelQueries().then(() => client.invalidateQueries())),
+    [client, place, attempt],
   );
-}
 
-function useClock(books: Books): Day {
-  const [day, setDay] = useState(() => today(books));
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const waitForMidnight = () => {
-      timer = setTimeout(catchUp, untilMidnight(books.now()));
-    };
-    const catchUp = () => {
-      setDay(today(books));
-      books.onChange();
-      clearTimeout(timer);
-      waitForMidnight();
-    };
-    waitForMidnight();
-    const listener = AppState.addEventListener('change', state => state === 'active' && catchUp());
-    return () => {
-      clearTimeout(timer);
-      listener.remove();
-    };
-  }, [books]);
-  return day;
+  const openAgain = () => {
+    setSession({ is: 'opening' });
+    setAttempt(attempt + 1);
+  };
+
+  switch (session.is) {
+    case 'opening':
+      return null;
+    case 'working':
+      return <Working on={session.on} done={session.done} />;
+    case 'lost':
+      return <Recovery place={place} how={session.how} onDone={openAgain} />;
+    case 'failed':
+      return <CannotOpen error={session.error} onRetry={openAgain} />;
+    case 'open':
+      return (
+        <QueryClientProvider client={client}>
+          <BooksContext value={session.books}>
+            <Business books={session.books}>
+              <WithBackgroundStrip>{children}</WithBackgroundStrip>
+            </Business>
+          </BooksContext>
+        </QueryClientProvider>
+      );
+  }
 }
 
 function Business({ books, children }: { books: Books; children: ReactNode }) {

@@ -1,29 +1,37 @@
 import type { ReactElement } from 'react';
-import { isBackupDue, snoozeBackupReminder } from '../../api/backup/lastBackup';
+import { readReminder, snoozeBackupReminder } from '../../api/backup/lastBackup';
+import { storage } from '../../api/device/storage';
 import { useRead } from '../books/books';
 import { Key } from '../ui/Key';
 import { Cells, Column, Panel } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { useSave } from '../form/useSave';
 import { JobProgress } from '../job/JobProgress';
-import { BACKUP_CAUTION, useBackup } from './useBackup';
+import { useBackup } from './useBackup';
+import { BACKUP_CAUTION } from './words';
+
+const WHY = {
+  usually: 'Your books have changed, and a week has passed without one.',
+  atRisk: "Your books have changed, and this device won't keep them safe by itself.",
+};
 
 export function BackupReminder(): ReactElement | null {
-  const due = useRead(['backupDue'], isBackupDue).data;
+  const due = useRead(['backupDue'], books => readReminder(books, storage)).data;
+  return due ? <Reminder due={due} /> : null;
+}
+
+function Reminder({ due }: { due: keyof typeof WHY }) {
   const { job, backUp } = useBackup();
   const { save } = useSave();
-  if (!due) {
-    return null;
-  }
   return (
     <Panel>
       <Column gap="xs" accessible>
         <Text variant="strong">Time for a backup</Text>
-        <Text color="muted">{`Some sales have gone a month without one. ${BACKUP_CAUTION}`}</Text>
+        <Text color="muted">{`${WHY[due]} ${BACKUP_CAUTION}`}</Text>
       </Column>
       <JobProgress job={job}>
         <Cells min={110}>
-          <Key label="Back up now" tone="warning" shape="small" onPress={backUp} />
+          <Key label="Back up now" tone="warning" shape="small" onPress={() => backUp('sharing')} />
           <Key label="Not now" shape="small" onPress={() => save(snoozeBackupReminder)} />
         </Cells>
       </JobProgress>

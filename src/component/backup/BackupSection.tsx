@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { getLastBackup } from '../../api/backup/lastBackup';
 import { useRead } from '../books/books';
@@ -7,11 +7,12 @@ import { Cells, Panel, Section } from '../ui/Layout';
 import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
 import { JobProgress } from '../job/JobProgress';
-import { BACKUP_CAUTION, useBackup } from './useBackup';
+import { useBackup } from './useBackup';
+import { BACKUP_CAUTION } from './words';
 import { useMoment } from '../date/useMoment';
 
 export function BackupSection(): ReactElement {
-  const { navigate } = useNavigation();
+  const { dispatch } = useNavigation();
   const moment = useMoment();
   const { job, backUp } = useBackup();
   const query = useRead(['lastBackup'], getLastBackup);
@@ -31,12 +32,14 @@ export function BackupSection(): ReactElement {
       </Loaded>
       <JobProgress job={job}>
         <Cells min={150}>
-          <Key label="Back up now" icon="tray-arrow-up" shape="small" onPress={backUp} />
+          <Key label="Back up now" icon="tray-arrow-up" shape="small" onPress={() => backUp('sharing')} />
+          <Key label="Save to a file" icon="content-save-outline" shape="small" onPress={() => backUp('saving')} />
           <Key
             label="Restore a backup"
             icon="backup-restore"
             shape="small"
-            onPress={() => navigate('Restore')}
+            // In place of Settings, which so asks about unsaved changes before a restore and not after.
+            onPress={() => dispatch(StackActions.replace('Restore'))}
           />
         </Cells>
       </JobProgress>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Contents } from '../../api/backup/contents';
-import type { CheckedBackup } from '../../api/backup/restoreBackup';
+import type { CheckedBackup, CheckedFile } from '../../api/backup/restoreBackup';
 import type { Format } from '../../api/value/format';
 import { ONE } from '../../api/value/units';
 import { useFormat } from '../books/business';
@@ -59,16 +59,15 @@ function Fact({ label, inBackup, now }: FactProps) {
   );
 }
 
-/** What a backup holds, beside what it would replace. */
-export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElement {
-  const { contents, replaces, madeAt, copy } = backup;
+function Comparison({ backup, replaces }: { backup: CheckedFile; replaces: Contents | null }) {
+  const { contents, madeAt, copy } = backup;
   const format = useFormat();
   const moment = useMoment();
   return (
     <>
       <Display gap="xs" accessible>
         <Text variant="label" color="glowMuted">
-          {`${copy ? 'Safety copy' : 'Backup'} of ${moment(madeAt)}`}
+          {`${copy ? 'Copy' : 'Backup'} of ${moment(madeAt)}`}
         </Text>
         <Text variant="title" color="glow" maxFontSizeMultiplier={1.3}>
           {contents.business}
@@ -92,17 +91,37 @@ export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElem
           />
         ))}
       </Panel>
-      {replaces && (
-        <Notice
-          tone="warning"
-          text={`This replaces all the books and settings on this device. A safety copy is kept, so you can go back.`}
-        />
-      )}
+    </>
+  );
+}
+
+/** What a backup holds, beside what it would replace. */
+export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElement {
+  const { replaces, hasOpenCart } = backup;
+  const replaced = `all the books and settings on this device${hasOpenCart ? ', and the sale you have open' : ''}`;
+  return (
+    <>
+      <Comparison backup={backup} replaces={replaces} />
+      {replaces && <Notice tone="warning" text={`This replaces ${replaced}. A copy is kept, so you can go back.`} />}
       <Text variant="caption" color="muted">
         {replaces
-          ? 'Your plan stays as it is, and invoice numbers never go backwards.'
+          ? 'Your plan stays as it is, and no invoice number is issued twice.'
           : 'Pro is not part of a backup. If you have it, tap Restore purchases in Settings afterwards.'}
       </Text>
+    </>
+  );
+}
+
+/** What a backup holds, beside what the lost books last `held`. */
+export function RecoveryPreview({ backup, held }: { backup: CheckedFile; held: Contents | null }): ReactElement {
+  const format = useFormat();
+  const moment = useMoment();
+  const sales = (held?.sales ?? 0) - backup.contents.sales;
+  const including = sales > 0 ? `, including ${format.count(sales, 'sale')}` : '';
+  return (
+    <>
+      <Comparison backup={backup} replaces={held} />
+      <Notice tone="warning" text={`Anything saved after ${moment(backup.madeAt)} is not in this${including}. The old file is set aside, not deleted.`} />
     </>
   );
 }

@@ -1,33 +1,32 @@
 import { useState, type ReactElement } from 'react';
-import { checkBackup, checkSafetyCopy } from '../../api/backup/restoreBackup';
+import { checkBackup, checkCopy } from '../../api/backup/restoreBackup';
 import { restoreBackup, type CheckedBackup } from '../../api/backup/restoreBackup';
-import type { SafetyCopy } from '../../api/backup/safetyCopies';
+import { listCopies, type Copy } from '../../api/backup/copies';
 import type { Job } from '../../api/job';
 import type { ScreenProps } from '../../navigation/routes';
-import { useBooks } from '../books/books';
+import { useBooks, useRead } from '../books/books';
 import { EmptyState } from '../ui/EmptyState';
 import { Key } from '../ui/Key';
 import { Screen } from '../screen/Screen';
 import { useToast } from '../screen/toast';
 import { JobProgress } from '../job/JobProgress';
 import { RestorePreview } from './RestorePreview';
-import { SafetyCopies } from './SafetyCopies';
+import { useMoment } from '../date/useMoment';
+import { useSave } from '../form/useSave';
+import { useAsk } from '../screen/ask';
+import { Copies } from './Copies';
+import { CHECKING, RESTORING } from './words';
 import { useJob } from '../job/useJob';
-
-const CHECKING = {
-  label: 'Checking the backup',
-  failure: "Couldn't read that file. Save it to this device and choose it again.",
-};
-const RESTORING = {
-  label: 'Restoring',
-  failure: "Couldn't restore, so nothing has changed. Check your free space and try again.",
-};
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
   const [backup, setBackup] = useState<CheckedBackup>();
   const books = useBooks();
   const job = useJob();
   const toast = useToast();
+  const ask = useAsk();
+  const { save } = useSave();
+  const moment = useMoment();
+  const copies = useRead(['copies'], ({ device }) => listCopies(device)).data ?? [];
   const busy = job.label !== null;
 
   const check = (work: (progress: Job) => Promise<CheckedBackup>) => {
@@ -39,7 +38,16 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
       file => file && check(progress => checkBackup(books, file, progress)),
       () => toast("Couldn't open that file; try again"),
     );
-  const checkCopy = (copy: SafetyCopy) => check(progress => checkSafetyCopy(books, copy, progress));
+  const remove = async ({ name, madeAt }: Copy) => {
+    const answer = await ask({
+      title: 'Delete this copy?',
+      text: `You won't be able to go back to the books as they were on ${moment(madeAt)}.`,
+      answers: [{ label: 'Delete', tone: 'danger' }],
+    });
+    if (answer) {
+      await save(() => books.device.files.removeKept(name).then(books.onChange));
+    }
+  };
   const restore = (checked: CheckedBackup) =>
     job.run(RESTORING, async (_, progress) => {
       await restoreBackup(books, checked, progress);
@@ -78,7 +86,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
             title="Bring your books back"
             text="Choose a .backup file made in Settings, on this device or another. You'll see what it holds before anything changes."
           />
-          <SafetyCopies disabled={busy} onChoose={checkCopy} />
+          <Copies copies={copies} disabled={busy} onChoose={copy => check(progress => checkCopy(books, copy, progress))} onDelete={remove} />
         </>
       )}
     </Screen>

@@ -8,7 +8,7 @@ import { radius, space, themed } from '../ui/theme';
 import type { JobState } from './useJob';
 
 interface Props {
-  job: JobState;
+  job: Omit<JobState, 'run'>;
   /** The keys that start the work. The progress bar takes their place while it runs. */
   children: ReactNode;
 }

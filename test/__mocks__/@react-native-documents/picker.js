@@ -31,3 +31,21 @@ export const keepLocalCopy = jest.fn(async ({ files: [{ uri, fileName }] }) => {
   disk.put(path, offered.get(uri));
   return [{ status: 'success', sourceUri: uri, localUri: `file://${encodeURI(path)}` }];
 });
+
+export const saveDialog = {
+  /** Each file that was saved, as `{ name, bytes }`. */
+  saved: [],
+  /** `cancel` backs out. `fail` resolves with an error, as Android does. */
+  answer: 'save',
+};
+
+export const saveDocuments = jest.fn(async ({ sourceUris: [uri], fileName: name }) => {
+  if (saveDialog.answer === 'cancel') {
+    throw Object.assign(new Error('user canceled'), { code: errorCodes.OPERATION_CANCELED });
+  }
+  const error = saveDialog.answer === 'fail' ? 'write failed: ENOSPC (No space left on device)' : null;
+  if (!error) {
+    saveDialog.saved.push({ name, bytes: disk.read(decodeURIComponent(uri.replace('file://', ''))) });
+  }
+  return [{ uri: `content://documents/${name}`, name, error }];
+});

@@ -1,0 +1,30 @@
+import { sql } from 'kysely';
+import { countRows } from '../database/countRows';
+import type { Db } from '../database/tables';
+
+/** Whether the books agree with themselves in what no constraint can check, since it spans rows. */
+export async function addsUp(db: Db): Promise<boolean> {
+  const salesAtOddsWithLines = sql`sale where (subtotal, costTotal, total - tax) is not
+    (select sum(lineTotal), sum(lineCost), sum(revenue) from saleLine where saleId = sale.id)`;
+  const stockAtOddsWithMoves = sql`item where (quantity, worth) is not
+    (select coalesce(sum(quantity), 0), coalesce(sum(entered - sold - lost - correction), 0)
+      from stockMove where itemId = item.id)`;
+  return (await countRows(db, salesAtOddsWithLines)) + (await countRows(db, stockAtOddsWithMoves)) === 0;
+}
+
+/** SQLite's own check of tables and their indexes. One at a time, so that other work gets its turn. */
+export async function areSound(db: Db, tables: readonly { name: string }[]): Promise<boolean> {
+  for (const { name } of tables) {
+    const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check(${sql.lit(name)})`.execute(db);
+    if (rows[0].integrity_check !== 'ok') {
+      return false;
+    }
+  }
+  return true;
+}
+
+export async function sizeOfBooks(db: Db): Promise<number> {
+  const { rows } = await sql<{ bytes: number }>`
+    select page_count * page_size as bytes from pragma_page_count, pragma_page_size`.execute(db);
+  return rows[0].bytes;
+}

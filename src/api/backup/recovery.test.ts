@@ -1,0 +1,122 @@
+import { disk } from 'react-native-blob-util';
+import { backUp } from '../../../test/backupFiles';
+import { recount } from '../../../test/kit/recount';
+import { damagePage, dumpTables, openShop } from '../../../test/shop';
+import { sqlite } from '../../../test/sqlite';
+import { getSettings } from '../business/settings';
+import { storage } from '../device/storage';
+import { getPlan } from '../pro/limits';
+import { getDashboard } from '../report/dashboard';
+import { getSale } from '../sale/findSales';
+import { recordSale } from '../sale/recordSale';
+import { hasOpenCart, keepCart } from '../till/openCart';
+import { ALL_DAYS } from '../value/day';
+import { listCopies } from './copies';
+import { launchBooks, mendBooks, recoverFrom, startAfresh } from './recovery';
+import { checkCopyFile, checkFile } from './restoreBackup';
+import { unwantedCopies } from './thinning';
+import { keepUp } from './upkeep';
+
+const DAY_MS = 86_400_000;
+const setAside = () => disk.files().filter(path => path.includes('/aside/'));
+const revenue = async books => (await getDashboard(books, ALL_DAYS)).profit.revenue;
+
+/** A shop whose copy holds one of its two sales. */
+async function shopWithCopy() {
+  const shop = await openShop();
+  const { books, addItem, sell, cartOf } = shop;
+  const candle = await addItem();
+  await sell([[candle, 1]]);
+  await keepUp(books, 'change');
+  await sell([[candle, 2]]);
+  await keepCart(books, await cartOf([[candle, 1]]));
+  await keepUp(books, 'change');
+  return { ...shop, candle, place: { storage, device: books.device, now: books.now } };
+}
+
+beforeEach(() => disk.reset());
+
+test.each([
+  ['its header overwritten', bytes => bytes.fill(7, 0, 100), 'damaged'],
+  ['its end cut off', bytes => bytes.subarray(0, 20_000), 'damaged'],
+  ['nothing left', () => undefined, 'missing'],
+])('a file with %s is no new shop, and the copy brings the books back', async (_, damage, how) => {
+  const { place, candle, cartOf } = await shopWithCopy();
+  const cart = await cartOf([[candle, 1]]);
+  sqlite.replace(damage(sqlite.file.bytes()));
+  await expect(launchBooks(place)).rejects.toMatchObject({ how });
+  await expect(launchBooks(place)).rejects.toMatchObject({ how });
+
+  await recoverFrom(place, await checkCopyFile(place.device, (await listCopies(place.device))[0]));
+  const books = await launchBooks(place);
+  expect([await revenue(books), (await getPlan(books)).isPro, setAside().length]).toEqual([500, true, 1]);
+  // The lost sale was INV-0002.
+  expect((await getSale(books, await recordSale(books, cart))).number).toBe('INV-0003');
+});
+
+test('a damaged derived table is noticed, and rebuilt with nothing lost', async () => {
+  const { place } = await shopWithCopy();
+  const { sale, item, payment } = dumpTables();
+  damagePage('dayTotal');
+  const onDamage = jest.fn();
+  await expect(revenue(await launchBooks(place, { onDamage }))).rejects.toThrow('malformed');
+  expect(onDamage).toHaveBeenCalled();
+
+  await mendBooks(place);
+  const books = await launchBooks(place);
+  expect(dumpTables()).toMatchObject({ sale, item, payment });
+  expect([await revenue(books), await hasOpenCart(books), setAside().length]).toEqual([1500, true, 1]);
+  expect(await recount(books.db)).toEqual([]);
+});
+
+test('damage that no screen has met is found by the check, never copied, and a backup mends it', async () => {
+  const { place, clock, books: before } = await shopWithCopy();
+  const bytes = new Uint8Array(await backUp(before));
+  damagePage('saleLine');
+  const damaged = await launchBooks(place);
+  clock.now += DAY_MS;
+  await expect(keepUp(damaged, 'launch')).rejects.toThrow(/CORRUPT|malformed/);
+  expect(await listCopies(place.device)).toMatchObject([{ contents: { sales: 1 } }]);
+  await expect(mendBooks(place)).rejects.toMatchObject({ how: 'damaged' });
+
+  await recoverFrom(place, await checkFile({ name: 'a', size: bytes.length, read: async (from, to) => bytes.subarray(from, to) }));
+  expect(await revenue(await launchBooks(place))).toBe(1500);
+});
+
+test('the owner can start again, and the file and the copies stay', async () => {
+  const { place } = await shopWithCopy();
+  damagePage('settings');
+  await expect(launchBooks(place)).rejects.toMatchObject({ how: 'damaged' });
+  await startAfresh(place);
+  expect(await getSettings(await launchBooks(place))).toBeNull();
+  expect([setAside().length, (await listCopies(place.device)).length]).toEqual([1, 1]);
+});
+
+test('a copy is made on each day with a change, and renewed hourly', async () => {
+  const { books, clock, candle, sell } = await shopWithCopy();
+  const after = async ms => {
+    clock.now += ms;
+    await keepUp(books, 'change');
+    return (await listCopies(books.device)).map(copy => copy.contents.sales);
+  };
+  expect([await after(3_600_000), await after(DAY_MS)]).toEqual([[2], [2]]);
+  await sell([[candle, 1]]);
+  expect(await after(0)).toEqual([3, 2]);
+});
+
+test.each([
+  [100_000, 14, 19, 150],
+  [70_000_000, 2, 2, 1],
+])('a year of daily copies of %i bytes thins to between %i and %i', (bytes, fewest, most, oldestDays) => {
+  const replaced = { name: 'replaced', kind: 'replaced', madeAt: 0, bytes };
+  let copies = [replaced];
+  for (let day = 1; day <= 365; day++) {
+    copies.unshift({ name: String(day), kind: 'daily', madeAt: day * DAY_MS, bytes });
+    const unwanted = unwantedCopies(copies, day * DAY_MS);
+    copies = copies.filter(copy => !unwanted.includes(copy));
+  }
+  expect(copies.pop()).toBe(replaced);
+  expect(copies.length).toBeGreaterThanOrEqual(fewest);
+  expect(copies.length).toBeLessThanOrEqual(most);
+  expect(365 - copies.at(-1).madeAt / DAY_MS).toBeGreaterThanOrEqual(oldestDays);
+});

@@ -1,0 +1,111 @@
+import type { Books } from '../books';
+import { getSettings } from '../business/settings';
+import { causeOf } from '../cause';
+import { createDatabase } from '../database/dialect';
+import type { Storage } from '../device/storageTypes';
+import type { Device } from '../device/types';
+import { stage, type Job } from '../job';
+import { Refusal } from '../refusal';
+import { areSound } from './checks';
+import { readContents } from './contents';
+import { keepCopy, listCopies } from './copies';
+import { openBooks, type OpenOptions } from './openBooks';
+import { checkCopyFile, restoreBackup, type CheckedFile } from './restoreBackup';
+import { isDerivedTable, readTables } from './schema';
+import { readWitness, storeWitness } from './witness';
+
+/** What recovery works with, since it has no books. */
+export interface Place {
+  storage: Storage;
+  device: Device;
+  now: () => number;
+}
+
+/** The books cannot be used, and the owner must choose what takes their place. */
+export class BooksLost extends Error {
+  constructor(readonly how: 'damaged' | 'missing') {
+    super(`The books are ${how}`);
+  }
+}
+
+const isDamage = (error: unknown) => causeOf(error) === 'damagedBooks';
+
+function setAside({ storage, now }: Place): Promise<void> {
+  return storage.setAside(`damaged-${now()}-${Math.random().toString(36).slice(2, 8)}`);
+}
+
+/** With the books closed: sets their file aside, and starts a new one from a backup or a copy. */
+export async function recoverFrom(place: Place, checked: CheckedFile, job: Job = {}): Promise<void> {
+  const { storage, device, now } = place;
+  const witness = await readWitness(device);
+  // If this is cut short, the empty file must not pass for a new shop.
+  const counters = { nextInvoiceNo: 1, nextCreditNo: 1, nextQuoteNo: 1 };
+  await storeWitness(device, { ...witness, books: witness.books ?? { contents: checked.contents, counters } });
+  await setAside(place);
+  const books = await openBooks(await storage.connect(), device, { now });
+  try {
+    await restoreBackup(books, checked, job);
+  } finally {
+    await books.db.destroy();
+  }
+}
+
+/** With the books closed: sets their file aside, for a shop that starts again from nothing. */
+export async function startAfresh(place: Place): Promise<void> {
+  await setAside(place);
+  await storeWitness(place.device, { ...(await readWitness(place.device)), books: null });
+}
+
+/** Copies the books if the damage is only in what is derived. Returns the copy's name. */
+async function salvage({ storage, device, now }: Place, job: Job): Promise<string | undefined> {
+  const connection = await storage.connect();
+  try {
+    const db = createDatabase(connection);
+    const own = (await readTables(db)).filter(table => !isDerivedTable(table));
+    if (own.length > 0 && (await areSound(db, own)) && (await readContents(db))) {
+      return await keepCopy(device, db, { kind: 'spare', id: 'mended', madeAt: now() }, job);
+    }
+  } finally {
+    await connection.close();
+  }
+}
+
+/** With the books closed: rebuilds them in a new file if that loses nothing. Otherwise throws BooksLost. */
+export async function mendBooks(place: Place, job: Job = {}): Promise<void> {
+  try {
+    const name = await salvage(place, stage(job, 0, 0.3));
+    const copy = (await listCopies(place.device)).find(each => each.name === name);
+    if (!copy) {
+      throw new BooksLost('damaged');
+    }
+    await recoverFrom(place, await checkCopyFile(place.device, copy), stage(job, 0.3, 1));
+  } catch (error) {
+    throw isDamage(error) || error instanceof Refusal ? new BooksLost('damaged') : error;
+  }
+}
+
+async function openExpected({ storage, device, now }: Place, options: OpenOptions): Promise<Books> {
+  const books = await openBooks(await storage.connect(), device, { ...options, now });
+  try {
+    if (!(await getSettings(books)) && (await readWitness(device)).books) {
+      throw new BooksLost('missing');
+    }
+    return books;
+  } catch (error) {
+    await books.db.destroy();
+    throw error;
+  }
+}
+
+/** Opens the books at launch. Damage is mended if it can be, and never passes for a new shop. */
+export async function launchBooks(place: Place, options: OpenOptions = {}): Promise<Books> {
+  try {
+    return await openExpected(place, options);
+  } catch (error) {
+    if (!isDamage(error)) {
+      throw error;
+    }
+  }
+  await mendBooks(place, options.upgrade);
+  return openExpected(place, options);
+}

@@ -1,0 +1,55 @@
+import { read, today, type Books } from '../books';
+import { readLocal, writeLocal } from '../database/localState';
+import type { Db } from '../database/tables';
+import type { Job } from '../job';
+import { addsUp, areSound, sizeOfBooks } from './checks';
+import { keepCopy, listCopies } from './copies';
+import { markSchema, readMark } from './lastBackup';
+import { readTables } from './schema';
+import { unwantedCopies } from './thinning';
+import { storeWitness, witnessOf } from './witness';
+
+const HOUR_MS = 3_600_000;
+// Books up to this size are checked at every launch, and today's copy of them is renewed hourly.
+const SMALL_BYTES = 20_000_000;
+
+/** Throws what SQLite would, so that every kind of damage takes one path. */
+async function checkForDamage(db: Db): Promise<void> {
+  if (!(await areSound(db, [{ name: 'sqlite_schema' }, ...(await readTables(db))])) || !(await addsUp(db))) {
+    throw new Error('SQLITE_CORRUPT: the books failed their check');
+  }
+}
+
+async function isCopyDue(books: Books, isSmall: boolean): Promise<boolean> {
+  const [last, now] = [await readLocal(books.db, 'lastCopy', markSchema), await readMark(books.db, books.now())];
+  const age = Math.abs(now.madeAt - (last?.madeAt ?? 0));
+  return last?.revision !== now.revision && age >= (isSmall ? HOUR_MS : 20 * HOUR_MS);
+}
+
+/**
+ * The care that the books get unasked, after launch and after changes: the witness, a check for
+ * damage, and today's copy. Only checked books are copied, so damage never replaces a good copy.
+ */
+export async function keepUp(books: Books, moment: 'launch' | 'change', job: Job = {}): Promise<void> {
+  const { device, db } = books;
+  const witness = await read(books, held => witnessOf(device, held));
+  if (!witness.books) {
+    return;
+  }
+  await storeWitness(device, witness);
+  const isSmall = (await sizeOfBooks(db)) <= SMALL_BYTES;
+  if (await isCopyDue(books, isSmall)) {
+    const mark = await books.snapshot(async frozen => {
+      await checkForDamage(frozen);
+      const madeAt = books.now();
+      await keepCopy(device, frozen, { kind: 'daily', id: today(books), madeAt }, job);
+      return readMark(frozen, madeAt);
+    });
+    await writeLocal(db, 'lastCopy', mark);
+    for (const { name } of unwantedCopies(await listCopies(device), books.now())) {
+      await device.files.removeKept(name);
+    }
+  } else if (moment === 'launch' && isSmall) {
+    await books.snapshot(checkForDamage);
+  }
+}

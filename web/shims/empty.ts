@@ -1,2 +1,0 @@
-// op-sqlite needs this module only under Metro.
-export default undefined;
