@@ -8,11 +8,14 @@ const LOOK_FOR_UPDATE_MS = 60 * 60 * 1000;
 /** On Home with nothing open, running or lately touched, where a reload loses nothing. */
 function isQuiet(touchedAt: number): boolean {
   const busy = document.querySelector('[role=dialog], [role=progressbar], [role=status]');
-  return holdsBooks() && location.pathname === '/' && !busy && performance.now() - touchedAt > QUIET_MS;
+  return (
+    holdsBooks() && location.pathname === '/' && !busy && performance.now() - touchedAt > QUIET_MS
+  );
 }
 
 async function register(): Promise<void> {
-  const registration = await navigator.serviceWorker.register('/sw.js');
+  await navigator.serviceWorker.register('/sw.js');
+  const registration = await navigator.serviceWorker.ready;
   let touchedAt = 0;
   for (const type of ['pointerdown', 'keydown']) {
     addEventListener(type, () => (touchedAt = performance.now()), { capture: true });
