@@ -31,7 +31,7 @@ function units(row: Row, column: keyof Row, decimals: number): number {
   return toUnits(decimal, decimals) ?? -1;
 }
 
-function readInvoices(csv: string): Line[][] {
+export function readInvoices(csv: string): Line[][] {
   const { data, meta } = Papa.parse<Row>(csv, { header: true, skipEmptyLines: 'greedy' });
   const missing = COLUMNS.filter(column => !meta.fields?.includes(column));
   if (missing.length > 0) {

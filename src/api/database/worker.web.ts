@@ -28,7 +28,11 @@ async function startPool(): Promise<SAHPoolUtil> {
   if (!running || running.isPaused()) {
     await mendPoolHeader();
     // By default, SQLite deletes its storage if starting fails.
-    const options = { name: POOL, preserveOnInitFailure: true, forceReinitIfPreviouslyFailed: true };
+    const options = {
+      name: POOL,
+      preserveOnInitFailure: true,
+      forceReinitIfPreviouslyFailed: true,
+    };
     const pool = await (running?.unpauseVfs() ?? (await sqlite).installOpfsSAHPoolVfs(options));
     pool.getFileNames().forEach(path => path.startsWith(SNAPSHOT) && pool.unlink(path));
     running = pool;
@@ -58,7 +62,7 @@ async function copyFile(pool: SAHPoolUtil, from: Database, path: string): Promis
   }
 }
 
-function use(handle: number): Database {
+function fileOf(handle: number): Database {
   const file = opened.get(handle);
   if (!file) {
     throw new Error('The books are closed');
@@ -82,14 +86,14 @@ async function answer(request: Request): Promise<unknown[] | void> {
       const pool = await startPool();
       const path = copyOf ? SNAPSHOT + handle : BOOKS;
       if (copyOf) {
-        await copyFile(pool, use(copyOf), path);
+        await copyFile(pool, fileOf(copyOf), path);
       }
       opened.set(handle, { db: new pool.OpfsSAHPoolDb(path), path });
       return;
     }
     case 'execute': {
       const { handle, sql, parameters: bind } = request;
-      return use(handle).exec({ sql, bind, rowMode: 'object', returnValue: 'resultRows' });
+      return fileOf(handle).exec({ sql, bind, rowMode: 'object', returnValue: 'resultRows' });
     }
     case 'close':
       return close(request.handle);
@@ -101,7 +105,7 @@ async function answer(request: Request): Promise<unknown[] | void> {
 }
 
 // Failures go back to the page. SQLite would also print each one.
-sqlite.then(({ config }) => (config.warn = config.error = () => {}));
+sqlite.then(({ config }) => Object.assign(config, { warn() {}, error() {} }));
 
 onmessage = ({ data: { id, request } }: MessageEvent<{ id: number; request: Request }>) =>
   answer(request).then(
