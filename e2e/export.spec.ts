@@ -39,7 +39,7 @@ test('check 12: with Pro, an export has a row for each sale in the range @both',
   await expect(app.text('Exported 2 rows')).toBeVisible();
 });
 
-test('a free export opens the Paywall, and after buying, everything is five files', async ({
+test('a free export opens the Paywall, and after buying, everything is seven files', async ({
   app,
 }) => {
   const names: string[] = [];
@@ -53,7 +53,7 @@ test('a free export opens the Paywall, and after buying, everything is five file
   await app.tap('Buy', 'Export CSV');
   await expect
     .poll(() => names.sort())
-    .toEqual(['customers', 'expenses', 'items', 'sale-lines', 'sales']);
+    .toEqual(['customers', 'expenses', 'items', 'journal', 'payments', 'sale-lines', 'sales']);
 });
 
 test.describe('in German', () => {

@@ -33,7 +33,7 @@ describe('expenses', () => {
     await spend({ day: '2026-03-16', amount: 4000 });
     const range = { from: '2026-03-15', to: '2026-03-01' };
 
-    expect(await sumExpenses(books, { range })).toEqual({ expenses: 2, amount: 320 });
+    expect(await sumExpenses(books, { range })).toEqual({ expenses: 2, amount: 320, tax: 0 });
     expect((await listExpenses(books, { range })).rows).toMatchObject([
       { amount: 300, category: 'Supplies' },
       { amount: 20, category: 'Rent' },
@@ -42,7 +42,7 @@ describe('expenses', () => {
       expenses: 1,
       amount: 20,
     });
-    expect(await sumExpenses(books, { categoryId: TRANSPORT })).toEqual({ expenses: 0, amount: 0 });
+    expect(await sumExpenses(books, { categoryId: TRANSPORT })).toEqual({ expenses: 0, amount: 0, tax: 0 });
   });
 
   test('pages hold each expense once, newest first', async () => {

@@ -107,8 +107,8 @@ describe('the trend', () => {
     await sell([[id, 2]], on('2026-01-12'));
     const { trend } = await getReport(books, { from: '2026-01-07', to: TODAY });
     expect(trend.buckets.slice(0, 2)).toEqual([
-      { from: '2026-01-07', to: '2026-01-11', sales: 1, revenue: 50, profit: -150 },
-      { from: '2026-01-12', to: '2026-01-18', sales: 1, revenue: 1000, profit: 600 },
+      { from: '2026-01-07', to: '2026-01-11', sales: 1, returns: 0, revenue: 50, profit: -150 },
+      { from: '2026-01-12', to: '2026-01-18', sales: 1, returns: 0, revenue: 1000, profit: 600 },
     ]);
   });
 
@@ -141,9 +141,9 @@ describe('breakdowns', () => {
     const items = [];
     for (let index = 0; index < 130; index++) {
       const revenue = (index % 2) * 100;
-      items.push({ id: await addItem({ salePrice: revenue }), revenue });
+      items.push({ itemId: await addItem({ salePrice: revenue }), revenue });
     }
-    await sell(items.map(({ id }) => [id, 1]));
+    await sell(items.map(({ itemId }) => [itemId, 1]));
     expect(await readAll(cursor => salesByItem(books, MARCH, cursor))).toMatchObject(
       items.sort((a, b) => b.revenue - a.revenue),
     );
@@ -190,17 +190,22 @@ describe('the CSV', () => {
     const [{ name, type, bytes }] = shareSheet.sent;
     expect([name, type]).toEqual(['report-2026-03-01-to-2026-03-31.csv', 'text/csv']);
     expect(Buffer.from(bytes).toString().split('\r\n')).toEqual([
-      '\ufeffSection,Name,From,To,Amount,Sales,Quantity,Unit,Revenue,Cost,Profit,Currency',
-      'Profit and loss,Revenue,2026-03-01,2026-03-31,7.50,1,,,,,,USD',
-      'Profit and loss,Cost of goods,2026-03-01,2026-03-31,3.00,,,,,,,USD',
-      'Profit and loss,Gross profit,2026-03-01,2026-03-31,4.50,,,,,,,USD',
-      'Profit and loss,Expenses,2026-03-01,2026-03-31,25.00,,,,,,,USD',
-      'Profit and loss,Net profit,2026-03-01,2026-03-31,-20.50,,,,,,,USD',
-      'Expenses by category,Rent,2026-03-01,2026-03-31,25.00,,,,,,,USD',
-      'Tax and unpaid,Tax collected,2026-03-01,2026-03-31,0.75,,,,,,,USD',
-      'Tax and unpaid,Unpaid,2026-03-01,2026-03-31,8.25,1,,,,,,USD',
-      "Sales by item,'=Crème,2026-03-01,2026-03-31,,,1.5,kg,7.50,3.00,4.50,USD",
-      'Sales by day,2026-03-10,2026-03-10,2026-03-10,,1,,,7.50,3.00,4.50,USD',
+      '\ufeffSection,Name,From,To,Amount,Sales,Quantity,Unit,Revenue,Cost,Profit,Currency,Returns,Tax rate (%)',
+      'Profit and loss,Revenue,2026-03-01,2026-03-31,7.50,1,,,,,,USD,,',
+      'Profit and loss,Cost of goods,2026-03-01,2026-03-31,3.00,,,,,,,USD,,',
+      'Profit and loss,Gross profit,2026-03-01,2026-03-31,4.50,,,,,,,USD,,',
+      'Profit and loss,Expenses,2026-03-01,2026-03-31,25.00,,,,,,,USD,,',
+      'Profit and loss,Net profit,2026-03-01,2026-03-31,-20.50,,,,,,,USD,,',
+      'Expenses by category,Rent,2026-03-01,2026-03-31,25.00,,,,,,,USD,,',
+      'Tax and unpaid,Tax collected,2026-03-01,2026-03-31,0.75,,,,,,,USD,,',
+      'Tax and unpaid,Unpaid,2026-03-01,2026-03-31,8.25,1,,,,,,USD,,',
+      "Sales by item,'=Crème,2026-03-01,2026-03-31,,,1.5,kg,7.50,3.00,4.50,USD,,",
+      'Sales by day,2026-03-10,2026-03-10,2026-03-10,,1,,,7.50,3.00,4.50,USD,0,',
+      'Tax by rate,Net sales,2026-03-01,2026-03-31,7.50,,,,,,,USD,,10',
+      'Tax by rate,Tax charged,2026-03-01,2026-03-31,0.75,,,,,,,USD,,10',
+      'Tax report,Tax charged,2026-03-01,2026-03-31,0.75,,,,,,,USD,,',
+      'Tax report,Tax paid,2026-03-01,2026-03-31,0.00,,,,,,,USD,,',
+      'Tax report,Difference,2026-03-01,2026-03-31,0.75,,,,,,,USD,,',
       '',
     ]);
   });

@@ -37,3 +37,12 @@ test('a day is written in the locale’s order, and reads back as itself', () =>
     }),
   );
 });
+
+test.each([
+  ['12/30', '2027-01-05', undefined, '2026-12-30'],
+  ['1/2', '2026-12-30', undefined, '2027-01-02'],
+  ['1/6', '2027-01-05', '2027-01-05', '2026-01-06'],
+  ['2/29', '2027-12-01', undefined, '2028-02-29'],
+])('%s, typed on %s, is the nearest such day that is allowed', (text, today, latest, day) => {
+  expect(readDay(text, dayPattern('en-US'), today, latest)).toBe(day);
+});

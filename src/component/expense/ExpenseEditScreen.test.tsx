@@ -16,7 +16,7 @@ test('a failed save keeps the amount, category and typed date for the next try',
   await press('Apply');
   sqlite.beforeStatement = sql => {
     if (sql === 'commit') {
-      throw new Error('database or disk is full');
+      throw new Error('the driver gave up');
     }
   };
   await press('Save');

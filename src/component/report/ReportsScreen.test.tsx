@@ -41,7 +41,7 @@ test('a failed export says so, and works when tried again', async () => {
   const { press, text } = await launchApp();
   await press('Reports');
   disk.beforeWrite = () => {
-    throw new Error('No space left');
+    throw new Error('The writer gave up');
   };
   await press('Export CSV');
   expect(await text("Couldn't export the report; try again")).toBeOnTheScreen();
