@@ -66,8 +66,17 @@ test('check 9: gross profit is 60.00 and net profit 35.00 @both', async ({ app, 
     page.getByRole('img', { name: /Best: Mar 25, 2026, revenue \$100.00, gross profit \$60.00/ }),
   ).toBeVisible();
 
-  await page.getByRole('img', { name: /^Sales trend/ }).click({ position: { x: 3, y: 60 } });
+  const chart = page.getByRole('img', { name: /^Sales trend/ });
+  await chart.click({ position: { x: 3, y: 60 } });
   await expect(app.text('Gross profit $0.00')).toBeVisible();
+  // On the bar itself, which is the 25th of 31.
+  await chart.click({ position: { x: ((await chart.boundingBox())!.width * 24.5) / 31, y: 140 } });
+  await expect(app.text('Mar 25, 2026 · best day')).toBeVisible();
+  await app.see('Cash $110.00');
+  await app.tap('Tax');
+  await app.see('Net sales at 10% $100.00', 'Tax charged $10.00');
+  await app.tap('Stock value');
+  await app.see('Stock entered $40.00', 'Closing stock $0.00');
 
   await app.tap('By item');
   await expect(app.text('Candle10 sold$100.00Profit $60.00')).toBeVisible();
@@ -114,6 +123,65 @@ test('an expense is checked, edited, moved with its category and deleted @both',
   await app.tap('Back', /^Saturday.*Other/, 'Delete');
   await app.answer('Delete');
   await app.see('Total $0.00');
+});
+
+test('Home keeps its keys in view, dates a past week, and leads to what needs attention', async ({
+  app,
+  page,
+}) => {
+  await app.setUp();
+  await app.addItem({ 'Unit cost': '' });
+  await app.sell();
+  await app.tap('New Sale', 'Candle');
+  await page.goto('/');
+  await expect(app.button('Open sale · $5.50')).toBeVisible();
+  await expect(app.text('Too high: 1 sale line has no cost')).toBeVisible();
+  for (const viewport of [
+    { width: 360, height: 640 },
+    { width: 390, height: 844 },
+  ]) {
+    await page.setViewportSize(viewport);
+    for (const name of ['Items', 'Stock', 'Customers', 'Reports', 'Close the day', 'Settings']) {
+      await expect(app.button(name)).toBeInViewport({ ratio: 0.99 });
+    }
+  }
+  await app.tap('Last month');
+  await expect(app.text('Sales, Feb 22 – Feb 28, 2026')).toBeVisible();
+  await app.tap('Missing costs');
+  await expect(page.getByRole('button', { name: /^Candle/ })).toBeVisible();
+});
+
+test('a monthly expense catches up after months away, and its list keeps its place', async ({
+  app,
+  page,
+}) => {
+  await app.setUp();
+  await app.tap('Expenses', 'This month', 'Add expense');
+  await app.fill({ Amount: '10' });
+  await app.tap('Rent', 'Date Today');
+  await app.fill({ Date: '5/31' });
+  await app.tap('Apply');
+  await app.toggle('Repeat every month').click();
+  await app.tap('Save');
+  await expect(app.text('This date is in the future')).toBeVisible();
+  await app.answer('Save anyway');
+  await expect(app.text('expense saved on May 31, 2026, outside this filter')).toBeVisible();
+
+  await page.clock.setSystemTime('2031-03-01T10:00-05:00');
+  await app.home();
+  await app.tap('Expenses');
+  await app.see('Total $580.00');
+  const first = app.button(/^Rent, Jun 30, 2026/);
+  await page.mouse.move(200, 600);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(first).toBeInViewport({ timeout: 300 });
+  }).toPass();
+  await first.click();
+  await app.fill({ Amount: '12' });
+  await app.tap('Save');
+  await app.answer('Only this one');
+  await expect(app.button('Rent, Jun 30, 2026 · Monthly, $12.00')).toBeInViewport();
 });
 
 test('an earlier start offers 30 days or Pro, which also exports the report', async ({ app }) => {

@@ -27,7 +27,7 @@ async function readCredits(db: Db, customers: readonly number[]): Promise<Map<nu
   return credits;
 }
 
-/** For each of these sales that money on account has settled, the day that it finished doing so. */
+/** For sales that money on account or returns have settled: the day that left nothing to pay. */
 export async function readSettledDays(
   db: Db,
   saleIds: readonly number[],
@@ -41,10 +41,13 @@ export async function readSettledDays(
       from debt where owed < due and customerId in (select customerId from debt where ${wanted})) as settled
     where ${wanted} and owed = 0`.execute(db);
   const credits = await readCredits(db, [...new Set(debts.map(debt => debt.customerId))]);
-  return new Map(
-    debts.map(({ saleId, customerId, day, amount }) => {
-      const covered = credits.get(customerId)?.find(credit => credit.amount >= amount)?.day ?? day;
-      return [saleId, covered > day ? covered : day];
-    }),
-  );
+  const { rows: returned } = await sql<{ saleId: number; day: Day }>`
+    select returnOf as saleId, max(day) as day from sale
+    where returnOf in ${listOf(saleIds)} and voidedAt is null group by returnOf`.execute(db);
+  const days = new Map(returned.map(({ saleId, day }) => [saleId, day]));
+  for (const { saleId, customerId, day, amount } of debts) {
+    const covered = credits.get(customerId)?.find(credit => credit.amount >= amount)?.day ?? day;
+    days.set(saleId, [day, covered, days.get(saleId) ?? day].sort()[2]);
+  }
+  return days;
 }

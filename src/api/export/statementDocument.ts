@@ -125,9 +125,8 @@ export async function readStatementDocument(
     date: format.day(today),
     sender: await readSender(db),
     facts: [
-      { label: 'This period', value: format.range(range) },
       { label: 'Period before', value: format.range(periods[1].range) },
-      { label: 'Prepared', value: format.day(today) },
+      { label: range.to < today ? 'Prepared' : 'Figures so far, on', value: format.day(today) },
       { label: 'Currency', value: settings.currency },
     ],
     parts: partsOf(periods, taxLabel(settings), format),

@@ -7,11 +7,14 @@ import {
   type ScrollViewInstance,
 } from 'react-native';
 import { PRESETS, type Period } from '../../api/value/day';
+import { Icon } from '../ui/Icon';
 import { Key } from '../ui/Key';
 import { Row } from '../ui/Layout';
-import { space } from '../ui/theme';
+import { space, useColors } from '../ui/theme';
 import { CalendarSheet } from './CalendarSheet';
 import { PRESET_LABELS, useRange } from './period';
+
+const MORE = 18;
 
 interface Props {
   value: Period;
@@ -24,6 +27,9 @@ interface Props {
 export function PeriodKeys({ value, onChange, allTime = false }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const range = useRange(value === 'all' ? 'today' : value);
+  const colors = useColors();
+  const [widths, setWidths] = useState({ room: 0, keys: 0 });
+  const slides = widths.keys > widths.room + 1;
   const strip = useRef<ScrollViewInstance>(null);
   const opening = useRef<{ key?: LayoutRectangle; room?: number; done?: true }>({});
 
@@ -45,7 +51,11 @@ export function PeriodKeys({ value, onChange, allTime = false }: Props): ReactEl
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        onLayout={({ nativeEvent }) => measured({ room: nativeEvent.layout.width })}
+        onLayout={({ nativeEvent: { layout } }) => {
+          setWidths(last => ({ ...last, room: layout.width }));
+          measured({ room: layout.width });
+        }}
+        onContentSizeChange={keys => setWidths(last => ({ ...last, keys }))}
         contentContainerStyle={styles.keys}
       >
         {PRESETS.filter(preset => allTime || preset !== 'all').map(preset => (
@@ -66,6 +76,9 @@ export function PeriodKeys({ value, onChange, allTime = false }: Props): ReactEl
           </View>
         ))}
       </ScrollView>
+      <View style={[styles.more, !slides && styles.unseen]}>
+        <Icon name="chevron-right" size={MORE} color={colors.muted} />
+      </View>
       <Key
         label="Custom"
         shape="small"
@@ -87,6 +100,9 @@ export function PeriodKeys({ value, onChange, allTime = false }: Props): ReactEl
 
 const styles = StyleSheet.create({
   keys: { flexGrow: 1, gap: space.xs },
+  // Says that there are more keys. It keeps its room, so that showing it moves nothing.
+  more: { marginHorizontal: -MORE / 3, pointerEvents: 'none' },
+  unseen: { opacity: 0 },
   place: { flexGrow: 1 },
   key: { paddingHorizontal: space.xs },
 });

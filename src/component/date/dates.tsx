@@ -1,23 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import type { Day, Period, Preset } from '../../api/value/day';
+import type { Day } from '../../api/value/day';
 import { useFormat, useToday } from '../books/business';
 import { Labelled, type LabelProps } from '../form/Field';
 import { Key } from '../ui/Key';
 import { CalendarSheet } from './CalendarSheet';
-import { PeriodKeys } from './PeriodKeys';
-
-export { usePeriodText } from './period';
-
-export function RangePicker({
-  presets,
-  ...props
-}: {
-  presets: readonly Preset[];
-  value: Period;
-  onChange: (period: Period) => void;
-}): ReactElement {
-  return <PeriodKeys {...props} allTime={presets.includes('all')} />;
-}
 
 interface DayFieldProps extends LabelProps {
   value: Day;

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { listCategories } from '../../api/expense/categories';
 import {
   listExpenses,
@@ -14,7 +15,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Figure } from '../ui/Figure';
 import { HeaderKey } from '../ui/HeaderKey';
 import { Key } from '../ui/Key';
-import { Column, Display } from '../ui/Layout';
+import { Column, Display, Row } from '../ui/Layout';
 import { ListAndDetail } from '../screen/ListAndDetail';
 import { PagedList } from '../screen/PagedList';
 import { usePeriod, usePeriodText, useRange } from '../date/period';
@@ -41,8 +42,12 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
   const header = (
     <Column gap="sm">
       <PeriodKeys allTime value={period} onChange={setPeriod} />
-      <CategoryFilter categories={categories} value={category} onChange={setCategoryId} />
-      <RepeatsKey />
+      <Row wrap gap="xs">
+        <Column style={styles.filter}>
+          <CategoryFilter categories={categories} value={category} onChange={setCategoryId} />
+        </Column>
+        <RepeatsKey />
+      </Row>
       {sum && (
         <Display>
           <Figure
@@ -54,7 +59,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
           />
           {sum.tax > 0 && (
             <Text variant="caption" color="glowMuted">
-              {`Includes ${format.money(sum.tax)} of reclaimed tax, which reports leave out`}
+              {`Includes ${format.money(sum.tax)} of tax to reclaim`}
             </Text>
           )}
         </Display>
@@ -122,3 +127,5 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
     />
   );
 }
+
+const styles = StyleSheet.create({ filter: { flexGrow: 1, flexShrink: 1 } });

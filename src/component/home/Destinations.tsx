@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Icon } from '../ui/Icon';
 import { Key } from '../ui/Key';
-import { Cells } from '../ui/Layout';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { useColors } from '../ui/theme';
 
 const DESTINATIONS = [
   ['Items', 'Items', 'tag-outline'],
@@ -15,24 +18,38 @@ const DESTINATIONS = [
   ['Settings', 'Settings', 'cog-outline'],
 ] as const;
 
-export function Destinations(): ReactElement {
+// The room that a key's longest word needs, in the usual type and in the lighter one.
+const [ROOMY, TIGHT] = [94, 76];
+
+/** Eight keys in rows of eight, four or two, so that no row is ever ragged. */
+export function Destinations({ wide }: { wide: boolean }): ReactElement {
   const { navigate } = useNavigation();
+  const colors = useColors();
+  const { width, fontScale } = useWindowDimensions();
+  const room = width / fontScale;
+  const across = (wide ? [8, 4] : [4]).find(count => room / count >= TIGHT) ?? 2;
+  const variant = room / across >= ROOMY ? 'label' : 'caption';
   return (
-    <Cells min={76}>
+    <Row wrap gap="xs" style={styles.grid}>
       {DESTINATIONS.map(([route, label, icon]) => (
         <Key
           key={route}
           label={label}
-          icon={icon}
           shape="stacked"
-          style={styles.key}
+          style={[styles.key, { flexBasis: `${90 / across}%` }]}
           onPress={() => navigate(route)}
-        />
+        >
+          <Icon name={icon} size={26} color={colors.main} />
+          <Text variant={variant} align="center">
+            {label}
+          </Text>
+        </Key>
       ))}
-    </Cells>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  key: { flexGrow: 1, minHeight: 68, gap: 0, paddingHorizontal: 0 },
+  grid: { alignItems: 'stretch' },
+  key: { flexGrow: 1, minHeight: 72, gap: 0, paddingHorizontal: 0, paddingVertical: 2 },
 });

@@ -9,13 +9,53 @@ import type { DayRange } from '../../api/value/day';
 import { useRead } from '../books/books';
 import { useFormat, useToday } from '../books/business';
 import { Column, Display, Panel } from '../ui/Layout';
-import { ListRow } from '../ui/ListRow';
+import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
-import { space } from '../ui/theme';
+import { space, TARGET, useColors } from '../ui/theme';
 import { WeekChart } from './WeekChart';
 
 const MOST_ROWS = 8;
-const ROW_HEIGHT = 66;
+const ROW_HEIGHT = TARGET;
+
+interface LineProps {
+  title: string;
+  detail: string;
+  value: string;
+  onPress?: () => void;
+}
+
+/** A row of one height whatever its words, so that a list can tell how many fit. */
+function Line({ title, detail, value, onPress }: LineProps) {
+  const colors = useColors();
+  const row = [styles.line, { height: ROW_HEIGHT * useWindowDimensions().fontScale }];
+  const content = (
+    <>
+      <Column fill>
+        <Text variant="label" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {detail}
+        </Text>
+      </Column>
+      <Text variant="strong">{value}</Text>
+    </>
+  );
+  return onPress ? (
+    <Tappable
+      role="button"
+      aria-label={`${title}, ${detail}, ${value}`}
+      onPress={onPress}
+      style={({ pressed }) => [row, pressed && { backgroundColor: colors.tint }]}
+    >
+      {content}
+    </Tappable>
+  ) : (
+    <View accessible style={row}>
+      {content}
+    </View>
+  );
+}
 
 /** A list that shows as many of its rows as fit whole. */
 function Fitted({ title, empty, rows }: { title: string; empty: string; rows?: ReactNode[] }) {
@@ -55,7 +95,7 @@ export function Highlights({ trend, range }: Props): ReactElement {
   const today = useToday();
   const { width, height, fontScale } = useWindowDimensions();
   const { data } = useRead(['highlights', range], books => getHighlights(books, range, MOST_ROWS));
-  const least = { minHeight: (2 * ROW_HEIGHT + 50) * fontScale };
+  const least = { minHeight: (3 * ROW_HEIGHT + 50) * fontScale };
   return (
     <Column gap="sm" style={[styles.grows, width > height && styles.across]}>
       <Display style={[styles.part, least]}>
@@ -66,7 +106,7 @@ export function Highlights({ trend, range }: Props): ReactElement {
           title="Best sellers"
           empty="Nothing sold on these dates."
           rows={data?.bestSellers.map(item => (
-            <ListRow
+            <Line
               key={item.id}
               title={rowName(item)}
               detail={`${format.quantity(item.quantity, item.unit)} sold`}
@@ -78,13 +118,16 @@ export function Highlights({ trend, range }: Props): ReactElement {
           title="Latest sales"
           empty="Your sales will show here."
           rows={data?.latestSales.map(sale => (
-            <ListRow
+            <Line
               key={sale.id}
               title={customerLabel(sale.customerName) || sale.number}
-              detail={sale.day === today ? format.time(sale.soldAt) : format.day(sale.day, 'short')}
-              badge={sale.status === 'void' ? { label: 'Void', tone: 'danger' } : undefined}
+              detail={[
+                sale.day === today ? format.time(sale.soldAt) : format.day(sale.day, 'short'),
+                sale.status === 'void' ? 'Void' : sale.total < 0 && 'Return',
+              ]
+                .filter(Boolean)
+                .join(' · ')}
               value={format.money(sale.total)}
-              cancelled={sale.status === 'void'}
               onPress={() => navigate('SaleDetail', { id: sale.id })}
             />
           ))}
@@ -100,6 +143,7 @@ const styles = StyleSheet.create({
   part: { flexGrow: 3, flexBasis: 0 },
   lists: { flexGrow: 5 },
   list: { paddingHorizontal: space.xs, paddingTop: space.md, paddingBottom: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md },
   words: { paddingHorizontal: space.md },
   room: { flex: 1, overflow: 'hidden' },
   // Out of the flow, so that the rows never decide how much room there is.

@@ -42,15 +42,17 @@ const othersOf = ({ profit, inventoryValue }: Dashboard): [string, Money][] => [
 
 // What each label needs to stay on one line.
 const WIDTHS = [84, 84, 108];
+// On a shorter one, the chart gives up room to the destinations.
+const TALL_PHONE = 800;
 
 /** On a phone: net profit and the week on the display, with the other figures in a strip below. */
 export function HomeFigures({ dashboard, dates }: Props & { dates: string }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, height } = useWindowDimensions();
   return (
     <Column gap="xs">
       <Display gap="xs" style={styles.display}>
         <NetProfit dashboard={dashboard} detail={`· ${dates}`} />
-        <WeekChart trend={dashboard.trend} height={36} />
+        <WeekChart trend={dashboard.trend} height={height < TALL_PHONE ? 32 : 60} />
       </Display>
       <Panel gap="sm" style={styles.strip}>
         {othersOf(dashboard).map(([label, amount], at) => (

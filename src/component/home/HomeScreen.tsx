@@ -69,7 +69,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           }
         </Loaded>
         {/* Above whatever comes and goes, so that they keep their places under the thumb. */}
-        {!query.isPending && <Destinations />}
+        {!query.isPending && <Destinations wide={wide} />}
         {dashboard && <Attention dashboard={dashboard} />}
         <BackupReminder />
         {dashboard && wide && <Highlights trend={dashboard.trend} range={range} />}

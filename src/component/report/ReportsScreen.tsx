@@ -9,7 +9,6 @@ import { Choices } from '../ui/Choices';
 import { PeriodKeys } from '../date/PeriodKeys';
 import { Figure } from '../ui/Figure';
 import { Key } from '../ui/Key';
-import { Notice } from '../ui/Notice';
 import { Column, Display } from '../ui/Layout';
 import { ReadFailed } from '../ui/Loaded';
 import { useWide } from '../screen/pane';
@@ -48,9 +47,14 @@ function Headline({ report, repeated }: { report: Report; repeated: boolean }) {
         </Column>
       </Display>
       {uncosted > 0 && (
-        <Notice tone="warning" text={uncostedText(uncosted, format)}>
-          <Key label="Missing costs" shape="small" onPress={() => navigate('MissingCosts')} />
-        </Notice>
+        <Key
+          label={uncostedText(uncosted, format)}
+          name={`${uncostedText(uncosted, format)}. Missing costs`}
+          icon="help-circle-outline"
+          tone="warning"
+          shape="small"
+          onPress={() => navigate('MissingCosts')}
+        />
       )}
     </>
   );

@@ -16,7 +16,7 @@ function Line({ line, statement }: { line: StatementLine; statement: ProfitAndLo
   const { id, label, kind, amounts } = line;
   const details: Record<string, string | undefined> = {
     revenue: `· ${format.count(statement.sales, 'sale')}`,
-    returns: `· ${format.count(statement.returns, 'return')}`,
+    returns: `· ${format.count(statement.returns, 'credit note')}`,
     surplus: '· adds to profit',
   };
   const row = { label, amount: amounts[0], detail: details[id] };

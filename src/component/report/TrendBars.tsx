@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import type { Bucket } from '../../api/report/trend';
 import type { Money } from '../../api/value/units';
@@ -39,15 +40,18 @@ export function TrendBars({ buckets, scale, above, below, width }: Props): React
     ].filter((part, index) => part.value > 0 || index === 0),
   }));
   return (
-    <BarChart
-      {...BARE_CHART}
-      stackData={stackData}
-      maxValue={above + below}
-      height={above + below}
-      width={width}
-      barWidth={barWidth}
-      spacing={slot - barWidth}
-      initialSpacing={(slot - barWidth) / 2}
-    />
+    // The library would apply an initial spacing twice to stacked bars.
+    <View style={{ marginLeft: (slot - barWidth) / 2 }}>
+      <BarChart
+        {...BARE_CHART}
+        stackData={stackData}
+        maxValue={above + below}
+        height={above + below}
+        width={width}
+        barWidth={barWidth}
+        spacing={slot - barWidth}
+        initialSpacing={0}
+      />
+    </View>
   );
 }
