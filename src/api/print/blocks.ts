@@ -10,6 +10,8 @@ import { tableRows } from './table';
 const ADDRESS_LINES = 8;
 /** Totals of more lines than this may go on to the next page. */
 const TOTALS_KEPT_WHOLE = 14;
+/** A table under a heading is not split while it is no taller than this: ten plain rows. */
+const TABLE_KEPT_WHOLE = 10 * (SIZE.line + SIZE.rowEdges);
 
 const paragraphsOf = (text: string) => text.split(/\r\n?|\n/).map(line => line.trim());
 
@@ -131,6 +133,9 @@ export function blocksOf(part: Part, next: Part | undefined, width: number): Blo
       const rows = tableRows(part, width);
       if (rows.length === 0) {
         return [];
+      }
+      if (part.heading && sum(rows.map(row => row.height)) <= TABLE_KEPT_WHOLE) {
+        rows.forEach(row => (row.keepWithNext = true));
       }
       // The totals never stand on a page without a line.
       rows[rows.length - 1].keepWithNext = next?.kind === 'totals';
