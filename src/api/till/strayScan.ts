@@ -37,13 +37,15 @@ export async function findStrayScan(
   for (let next = enteredAt; start > 0 && next - history[start].at < BURST_GAP_MS; start--) {
     next = history[start].at;
   }
+  // One key a character, but for a first that matched the selected text and changed nothing.
+  const isBurst = (code: string) => code.length >= SHORTEST_CODE && code.length <= last - start + 1;
   // A busy phone can pause in mid-scan, so a code with a check digit counts however it was typed.
   const codes = new Set(
     history
       .slice(0, last)
       .flatMap((before, at) =>
-        insertions(before.text, text).filter(code =>
-          at < start ? isChecked(code) : code.length >= SHORTEST_CODE,
+        insertions(before.text, text).filter(
+          code => isChecked(code) || (at >= start && isBurst(code)),
         ),
       ),
   );
@@ -61,7 +63,6 @@ export async function findStrayScan(
   }
   const [burst] = start < last ? insertions(history[start].text, text) : [''];
   const unknown =
-    [...codes].find(isChecked) ??
-    (/\p{L}/u.test(burst) && burst.length >= SHORTEST_CODE ? burst : null);
+    [...codes].find(isChecked) ?? (/\p{L}/u.test(burst) && isBurst(burst) ? burst : null);
   return unknown === null ? null : found(unknown);
 }

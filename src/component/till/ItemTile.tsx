@@ -1,18 +1,13 @@
-import { createContext, memo, useContext, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo } from 'react';
+import { Text } from 'react-native';
 import type { Tile } from '../../api/till/tiles';
-import { sum } from '../../api/value/exact';
-import type { Quantity } from '../../api/value/units';
 import { useFormat } from '../books/business';
 import { useCategoryColour } from '../ui/categoryColours';
 import { Key } from '../ui/Key';
 import { mostScaleOf } from '../ui/largeText';
-import { Text } from '../ui/Text';
-import { radius, space, themed } from '../ui/theme';
+import { radius, space, themed, typography } from '../ui/theme';
+import { useInCart } from './inCart';
 import { cutInTheMiddle } from './tileName';
-
-/** How much of each item is in the cart. */
-export const InCart = createContext<ReadonlyMap<number, Quantity>>(new Map());
 
 interface Props {
   tile: Tile;
@@ -25,77 +20,69 @@ interface Props {
   onPress: (tile: Tile) => void;
 }
 
-const Face = memo(function Face({
+/** A size this short is written large. */
+const SHORT_TITLE = 4;
+
+// Each keystroke redraws a screenful of these, so a tile is bare text with ready-made styles.
+export const ItemTile = memo(function ItemTile({
   tile,
   colour,
   title,
   letters = Infinity,
   onPress,
-  count,
-}: Props & { count: Quantity }) {
+}: Props) {
   const styles = useStyles();
   const format = useFormat();
   const colourOf = useCategoryColour();
+  const count = useInCart(tile.itemIds);
   const { name, price, left } = tile;
+  const { unit, low } = tile.item;
   const parts = tile.parts
     ? [tile.parts.product, tile.parts.variant]
     : cutInTheMiddle(name, letters);
-  const { unit, low } = tile.item;
-  const amount = price === null ? 'Any price' : format.money(price);
-  const ground = colour === undefined ? null : { backgroundColor: colourOf(colour).ground };
+  const amount =
+    price === null
+      ? 'Any price'
+      : format.money(price) + (tile.pricesDiffer ? '+' : '') + (unit && `/${unit}`);
   const scarce = left !== null && (left <= 0 || (low === 1 && tile.productId === null));
+  const counted = count > 0 ? format.quantity(count) : '';
   let stock = '';
   if (left !== null) {
     stock = left > 0 ? `${format.quantity(left)} left` : 'None left';
   }
-  const counted = count > 0 ? format.quantity(count) : '';
   return (
     <Key
       label={title ?? name}
       repeats={tile.productId === null && title === undefined}
       onPress={() => onPress(tile)}
-      style={[styles.tile, ground]}
+      style={[styles.tile, colour !== undefined && { backgroundColor: colourOf(colour).ground }]}
     >
       <Text
-        variant={title && title.length <= 4 ? 'title' : 'label'}
         numberOfLines={parts ? 1 : 2}
-        style={!parts && styles.name}
+        style={title && title.length <= SHORT_TITLE ? styles.size : styles.name}
       >
         {title ?? parts?.[0] ?? name}
       </Text>
       {parts && (
-        <Text variant="label" numberOfLines={1} style={styles.name}>
+        <Text numberOfLines={1} style={styles.name}>
           {parts[1]}
         </Text>
       )}
-      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={mostScaleOf(amount)}>
-        {amount + (tile.pricesDiffer ? '+' : '') + (unit && price !== null ? `/${unit}` : '')}
+      <Text numberOfLines={1} maxFontSizeMultiplier={mostScaleOf(amount)} style={styles.price}>
+        {amount}
       </Text>
-      <View style={styles.foot}>
-        <Text
-          variant={scarce ? 'label' : 'caption'}
-          color={scarce ? 'ink' : 'muted'}
-          numberOfLines={1}
-          style={styles.stock}
-        >
-          {/* Half a figure would mislead, so a long count takes its whole place. */}
-          {counted && stock.length + counted.length > letters ? '' : stock}
+      <Text numberOfLines={1} style={scarce ? styles.scarce : styles.stock}>
+        {/* Half a figure would mislead, so a long count takes its whole place. */}
+        {(counted && stock.length + counted.length > letters ? '' : stock) || '\u00a0'}
+      </Text>
+      {counted !== '' && (
+        <Text numberOfLines={1} style={styles.count}>
+          {counted}
         </Text>
-        {count > 0 && (
-          <Text variant="label" color="onMain" numberOfLines={1} style={styles.count}>
-            {counted}
-          </Text>
-        )}
-      </View>
+      )}
     </Key>
   );
 });
-
-/** Every tile hears of a change to the cart, and only the one whose count changed is drawn again. */
-export function ItemTile(props: Props): ReactElement {
-  const inCart = useContext(InCart);
-  return <Face {...props} count={sum(props.tile.itemIds.map(id => inCart.get(id) ?? 0))} />;
-}
 
 const useStyles = themed(colors => ({
   tile: {
@@ -108,15 +95,22 @@ const useStyles = themed(colors => ({
     paddingTop: space.xs + 1,
     paddingBottom: space.xs - 1,
   },
-  name: { flexGrow: 1 },
-  foot: { flexDirection: 'row', minHeight: 18, gap: 2 },
-  stock: { flex: 1 },
+  name: { ...typography.label, color: colors.ink, flexGrow: 1 },
+  size: { ...typography.title, color: colors.ink, flexGrow: 1 },
+  price: { ...typography.caption, color: colors.ink },
+  stock: { ...typography.caption, color: colors.muted },
+  scarce: { ...typography.label, color: colors.ink },
+  // On the last line, which never holds the name or the price.
   count: {
-    flexShrink: 0,
-    maxWidth: '100%',
+    ...typography.label,
+    position: 'absolute',
+    right: space.xs,
+    bottom: space.xs - 1,
+    maxWidth: '92%',
     paddingHorizontal: space.xs + 1,
     borderRadius: radius.sm,
     overflow: 'hidden',
+    color: colors.onMain,
     backgroundColor: colors.main,
   },
 }));

@@ -1,10 +1,9 @@
-import { createContext, useContext, useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { Item } from '../../api/item/item';
 import type { NewLine } from '../../api/till/changeCart';
 import { lineOfLabel, readScaleLabel, setScaleLabels } from '../../api/till/scaleLabel';
 import type { LabelKind, ScaleLabel } from '../../api/till/scaleLabel';
-import type { Money } from '../../api/value/units';
 import { useBooks } from '../books/books';
 import { useFormat, useSettings } from '../books/business';
 import type { Listener } from '../form/scannerFocus';
@@ -16,22 +15,19 @@ import { Column, Display } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { space } from '../ui/theme';
-import { InCart } from './ItemTile';
+import { useInCart, useTotalSoFar } from './inCart';
 
 export interface Finder {
   scan: (code: string) => void;
 }
 
-/** The cart's total, for the Scanner to show. */
-export const TotalSoFar = createContext<Money>(0);
-
 function Basket({ last }: { last: Item | undefined }) {
   const format = useFormat();
-  const quantity = useContext(InCart).get(last?.id ?? 0);
+  const quantity = useInCart(last ? [last.id] : []);
   const added = last && quantity && `${format.quantity(quantity, last.unit)} × ${last.name}`;
   return (
     <Display gap="xs">
-      <Figure label="Total so far" amount={useContext(TotalSoFar)} variant="hero" onDisplay />
+      <Figure label="Total so far" amount={useTotalSoFar()} variant="hero" onDisplay />
       <Text role="status" variant="heading" color={added ? 'glow' : 'glowMuted'}>
         {added
           ? added + (last.openPrice ? '. Give its price after Done' : '')

@@ -1,15 +1,24 @@
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import {
+  Fragment,
+  memo,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+} from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../ui/theme';
-import { useTillLayout } from './layout';
+import { TILE_GAP, useTillLayout } from './layout';
 
 /** Rows that are kept drawn above and below the window, once the grid has been scrolled. */
 const SPARE_ROWS = 3;
-const GAP = space.sm - 2;
 
 interface Props {
   count: number;
+  /** Keep it the same function while its tiles are the same. Each must fill an equal share. */
   cell: (index: number) => ReactNode;
   /** Scrolls back to the top when this changes. */
   shelf: unknown;
@@ -17,6 +26,26 @@ interface Props {
   header?: ReactNode;
   footer?: ReactNode;
 }
+
+interface RowProps extends Pick<Props, 'count' | 'cell'> {
+  row: number;
+  columns: number;
+  height: number;
+}
+
+const TileRow = memo(function TileRow({ row, columns, height, count, cell }: RowProps) {
+  return (
+    <View style={[styles.row, { height }]}>
+      {Array.from({ length: columns }, (_, column) =>
+        row * columns + column < count ? (
+          <Fragment key={column}>{cell(row * columns + column)}</Fragment>
+        ) : (
+          <View key={column} style={styles.gap} />
+        ),
+      )}
+    </View>
+  );
+});
 
 /**
  * Tiles are all one size, so the rows in view follow from the scroll offset with nothing measured.
@@ -28,9 +57,9 @@ export function TileGrid({ count, cell, shelf, onNearEnd, header, footer }: Prop
   const [height, setHeight] = useState(useWindowDimensions().height / 2);
   const [place, setPlace] = useState<{ shelf: unknown; row: number } | null>(null);
   const scrolled = place !== null && place.shelf === shelf;
-  const [top, spare] = scrolled ? [place.row, SPARE_ROWS] : [0, 0];
+  const [top, spare] = scrolled ? [place.row, SPARE_ROWS] : [0, 1];
   const rows = Math.ceil(count / columns);
-  const inView = Math.ceil(height / tileHeight) + 1;
+  const inView = Math.ceil(height / tileHeight) + (scrolled ? 1 : 0);
   const [first, end] = [Math.max(0, top - spare), Math.min(rows, top + inView + spare)];
 
   const stale = place !== null && !scrolled;
@@ -47,7 +76,9 @@ export function TileGrid({ count, cell, shelf, onNearEnd, header, footer }: Prop
     }
   }, [nearEnd, onNearEnd]);
 
-  const size = { width: `${100 / columns}%`, height: tileHeight } as const;
+  // Rows below the window can wait until those in it have been painted.
+  const now = useMemo(() => ({ count, cell }), [count, cell]);
+  const soon = useDeferredValue(now);
   const drawn = Array.from({ length: Math.max(0, end - first) }, (_, at) => first + at);
   return (
     <ScrollView
@@ -65,15 +96,15 @@ export function TileGrid({ count, cell, shelf, onNearEnd, header, footer }: Prop
       contentContainerStyle={styles.content}
     >
       {header}
-      <View style={[styles.rows, { height: rows * tileHeight, paddingTop: first * tileHeight }]}>
+      <View style={{ height: rows * tileHeight, paddingTop: first * tileHeight }}>
         {drawn.map(row => (
-          <View key={row} style={styles.row}>
-            {Array.from({ length: Math.min(columns, count - row * columns) }, (_, column) => (
-              <View key={column} style={[styles.cell, size]}>
-                {cell(row * columns + column)}
-              </View>
-            ))}
-          </View>
+          <TileRow
+            key={row}
+            row={row}
+            columns={columns}
+            height={tileHeight}
+            {...(row < top + inView ? now : soon)}
+          />
         ))}
       </View>
       {footer}
@@ -83,7 +114,7 @@ export function TileGrid({ count, cell, shelf, onNearEnd, header, footer }: Prop
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg },
-  rows: { marginRight: -GAP },
-  row: { flexDirection: 'row' },
-  cell: { paddingRight: GAP, paddingBottom: GAP },
+  row: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
+  // As wide as a key, whose padding and edges count before the row is shared out.
+  gap: { flex: 1, paddingHorizontal: space.sm - 1 },
 });

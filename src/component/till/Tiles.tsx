@@ -86,19 +86,22 @@ const Grid = memo(function Grid({
     ),
     [onCustom],
   );
-  const cell = (index: number) => {
-    const tile = tiles[index - offset];
-    return tile ? (
-      <ItemTile
-        tile={tile}
-        colour={colours.get(tile.item.categoryId)}
-        letters={letters}
-        onPress={onTile}
-      />
-    ) : (
-      custom
-    );
-  };
+  const cell = useCallback(
+    (index: number) => {
+      const tile = tiles[index - offset];
+      return tile ? (
+        <ItemTile
+          tile={tile}
+          colour={colours.get(tile.item.categoryId)}
+          letters={letters}
+          onPress={onTile}
+        />
+      ) : (
+        custom
+      );
+    },
+    [tiles, offset, colours, letters, onTile, custom],
+  );
   return (
     <TileGrid
       count={tiles.length + offset}
@@ -138,5 +141,5 @@ export function Tiles({ shelf, ...grid }: Props & { shelf: Shelf }): ReactElemen
 
 const styles = StyleSheet.create({
   words: { paddingBottom: space.sm },
-  custom: { flex: 1, gap: 0 },
+  custom: { flex: 1, gap: 0, paddingHorizontal: space.sm - 2 },
 });

@@ -2,7 +2,7 @@ import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElem
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Category } from '../../api/item/categories';
-import { cartTotals, hasGoods, isBlank, quantitiesIn, type Cart } from '../../api/till/cart';
+import { cartTotals, hasGoods, isBlank, type Cart } from '../../api/till/cart';
 import { NO_FUNDS, planPayment, readFunds } from '../../api/till/checkout';
 import { discountProblem } from '../../api/till/discount';
 import { useRead } from '../books/books';
@@ -15,11 +15,10 @@ import { radius, space, themed } from '../ui/theme';
 import { CartList } from './CartList';
 import { Goods } from './Goods';
 import { HeaderKeys } from './HeaderKeys';
-import { InCart } from './ItemTile';
+import { CartTally } from './inCart';
 import { CART_WIDTH, TILL_SCALE, useTillLayout } from './layout';
 import { LineSheet } from './LineSheet';
 import { SaleOptions } from './SaleOptions';
-import { TotalSoFar } from './SaleSearch';
 import { CartKey, PayKeys } from './TillKeys';
 import { TillSheets, type SheetName } from './TillSheets';
 import { RateRows, TotalsDisplay } from './TotalsDisplay';
@@ -46,7 +45,6 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
 
   const { lines, customerId, replaces, exchange } = cart;
   const totals = useMemo(() => cartTotals(cart, settings), [cart, settings]);
-  const inCart = useMemo(() => quantitiesIn(lines), [lines]);
   const hasFunds = customerId !== null || exchange !== null;
   const read = useRead(
     ['funds', customerId, replaces?.id, exchange],
@@ -72,6 +70,7 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
     () => ({
       onSave: () => saveCart.current(),
       onPayment: () => setSheet('payment'),
+      onCart: () => setWantsCart(wants => !wants),
       onHeld: () => setSheet('held'),
     }),
     [],
@@ -124,13 +123,7 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
           compact={tight}
         />
         <Row style={[plain.keys, wide && plain.wideKeys]}>
-          {!wide && (
-            <CartKey
-              lines={lines.length}
-              expanded={expanded}
-              onPress={() => setWantsCart(!expanded)}
-            />
-          )}
+          {!wide && <CartKey lines={lines.length} expanded={expanded} onPress={keys.onCart} />}
           <PayKeys
             method={method}
             saving={saving}
@@ -159,20 +152,18 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
       footer={footer}
     >
       <Column fill style={wide && plain.panes}>
-        <InCart value={inCart}>
-          <TotalSoFar value={totals.total}>
-            <Goods
-              categories={categories}
-              fills={wide}
-              covered={expanded}
-              onUncover={uncover}
-              onItem={actions.addItem}
-              onLine={actions.addLine}
-              search={search}
-              finder={finder}
-            />
-          </TotalSoFar>
-        </InCart>
+        <CartTally lines={lines} total={totals.total}>
+          <Goods
+            categories={categories}
+            fills={wide}
+            covered={expanded}
+            onUncover={uncover}
+            onItem={actions.addItem}
+            onLine={actions.addLine}
+            search={search}
+            finder={finder}
+          />
+        </CartTally>
         {/* It rides on the keyboard only for its own fields. A search's results need that room. */}
         <AboveKeyboard
           spare={docked && editing ? insets.bottom : Infinity}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../books/business';
 import { Icon } from '../ui/Icon';
@@ -15,7 +15,7 @@ interface CartKeyProps {
 }
 
 /** Gives a phone's whole screen to the cart, and back to the tiles. */
-export function CartKey({ lines, expanded, onPress }: CartKeyProps): ReactElement {
+export const CartKey = memo(function CartKey({ lines, expanded, onPress }: CartKeyProps) {
   const colors = useColors();
   const ink = expanded ? 'onTint' : 'ink';
   return (
@@ -31,7 +31,7 @@ export function CartKey({ lines, expanded, onPress }: CartKeyProps): ReactElemen
       </Text>
     </Key>
   );
-}
+});
 
 interface Props {
   method: string;

@@ -10,6 +10,7 @@ export const TILL_SCALE = 1.3;
 /** An open cart line: its name, and its fields. */
 const OPEN_LINE = 2 * TARGET + space.sm;
 
+export const TILE_GAP = space.sm - 2;
 const SMALLEST_TILE = { phone: 94, tablet: 124 };
 
 export interface TillLayout {
@@ -19,6 +20,7 @@ export interface TillLayout {
   /** The least that a phone keeps under its tiles, filled or not, so that no tile is ever covered. */
   dockHeight: number;
   columns: number;
+  /** With the gap below. */
   tileHeight: number;
   /** About how many letters fit across a tile. */
   letters: number;
