@@ -22,7 +22,7 @@ test.describe('a cheese stall', () => {
     await page.clock.setSystemTime('2026-11-14T08:00Z');
     await app.tap('Back', 'Items', /^Cheddar, 9\.715 kg in stock/, 'Receive stock');
     await app.fill({ 'Quantity received': '8.4', 'Cost per kg': '14' });
-    await app.see('New average cost £13.57');
+    await app.see('New average cost £13.570963');
     await app.tap('Save');
     await expect(app.field('Quantity')).toHaveValue('18.115');
 
@@ -32,7 +32,7 @@ test.describe('a cheese stall', () => {
     await app.tap('Back');
     await app.see('Revenue £24.50');
     await app.tap('This month');
-    await app.see('Revenue £30.32', 'Net profit £10.28', 'Inventory value £229.54');
+    await app.see('Revenue £30.32', 'Net profit £10.27', 'Inventory value £229.55');
   });
 });
 

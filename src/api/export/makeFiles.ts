@@ -8,7 +8,7 @@ export async function withExportView<T>(
   work: (view: Books) => Promise<T>,
 ): Promise<T> {
   await requirePlan(books.db, books.now(), { limit: 'export' });
-  return books.db.transaction().execute(db => work({ ...books, db }));
+  return books.snapshot(db => work({ ...books, db }));
 }
 
 /** `make` adds each file to `files` once it is whole. If it fails, none of them is left. */

@@ -1,7 +1,5 @@
-import { dayOf, rangeBefore, rangeOf, sameTimeOn, untilMidnight } from './day';
+import { dayOf, rangeBefore, rangeOf, sameTimeOn } from './day';
 import { createFormat } from './format';
-
-const HOUR = 3_600_000;
 
 afterEach(() => global.setTimeZone('UTC'));
 
@@ -14,14 +12,6 @@ test.each([
   global.setTimeZone(zone);
   const soldAt = sameTimeOn(day, new Date(2026, 9, 31, hour, 30).getTime());
   expect([dayOf(soldAt), new Date(soldAt).getHours()]).toEqual([day, becomes]);
-});
-
-test.each([
-  [2, 8, 23],
-  [10, 1, 25],
-])('midnight in New York comes on time when the clocks change (%#)', (month, date, hours) => {
-  global.setTimeZone('America/New_York');
-  expect(untilMidnight(new Date(2026, month, date).getTime())).toBe(hours * HOUR);
 });
 
 test('a month has one name from its first day to its last, where the calendar is Persian', () => {

@@ -128,7 +128,3 @@ export function rangeBefore(range: DayRange): DayRange {
   const months = moment.utc(next).diff(moment.utc(range.from), 'months');
   return monthsFrom(addMonths(range.from, -months), months);
 }
-
-export function untilMidnight(instant: number): number {
-  return moment(instant).endOf('day').valueOf() + 1 - instant;
-}

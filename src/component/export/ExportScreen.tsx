@@ -26,7 +26,7 @@ import { useColors } from '../ui/theme';
 import { useToast } from '../screen/toast';
 import { useSave } from '../form/useSave';
 import { JobProgress } from '../job/JobProgress';
-import { useJob } from '../job/useJob';
+import { useBackgroundJob } from '../job/background';
 
 const CONTENTS: Record<DatasetName, { label: string; holds: string }> = {
   sales: { label: 'Sales', holds: 'A row for each sale and return, with its tax and profit' },
@@ -75,7 +75,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const dates = usePeriodText(period);
   const format = useFormat();
   const toast = useToast();
-  const job = useJob();
+  const job = useBackgroundJob('export');
   const { save } = useSave();
   const plan = useRead(['plan'], getPlan).data;
   const dialect = useRead(['csvDialect'], getDialect).data;

@@ -5,7 +5,7 @@ import type { DayRange, Period } from '../../api/value/day';
 import { Key } from '../ui/Key';
 import { Cells } from '../ui/Layout';
 import { JobProgress } from '../job/JobProgress';
-import { useJob } from '../job/useJob';
+import { useBackgroundJob } from '../job/background';
 
 const WORDS = { label: 'Exporting the report', failure: "Couldn't export the report; try again" };
 
@@ -17,7 +17,7 @@ export function ReportActions({
   range: DayRange;
 }): ReactElement {
   const { navigate } = useNavigation();
-  const job = useJob();
+  const job = useBackgroundJob('export');
   return (
     <JobProgress job={job}>
       <Cells>
