@@ -94,3 +94,31 @@ test('closing the picker on a half-typed customer asks first', async ({ app }) =
   await app.tap('Save');
   await expect(app.heading('INV-0001')).toBeVisible();
 });
+
+test('credit from the paper book is paid back by a named method @both', async ({ app }) => {
+  await app.tap('Settings', 'Add payment method');
+  await app.page.getByRole('dialog').getByRole('textbox', { name: 'Name' }).fill('M-Pesa');
+  await app.answer('Save');
+  await expect(app.button('Edit M-Pesa')).toBeVisible();
+
+  await app.tap('Back', 'Customers', 'Add customer');
+  await app.fill({ Name: 'Tom' });
+  await app.tap('Save', 'Opening balance', 'They had credit');
+  await app.fill({ Amount: '40' });
+  await app.tap('Save');
+  await app.see('Credit $40.00');
+  await app.tap('Delete');
+  await expect(app.text('You owe them $40.00')).toBeVisible();
+  await app.answer('Cancel');
+  await app.tap('Pay back credit');
+  await app.fill({ Amount: '15' });
+  await app.tap('M-Pesa', 'Save');
+  await app.see('Credit $25.00');
+
+  await app.home();
+  await app.see('Revenue $0.00');
+  await app.tap('Sales', 'Method', 'M-Pesa');
+  await app.see('Takings -$15.00');
+  await app.tap('Back', 'Customers');
+  await expect(app.button('Tom, $25.00, Credit')).toBeVisible();
+});

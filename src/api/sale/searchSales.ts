@@ -28,7 +28,7 @@ export interface SaleFilter {
 type Sql = RawBuilder<unknown>;
 
 /** A term so common that these hold a page of it is not looked for in the whole catalogue. */
-const RECENT = 400;
+const RECENT = 100;
 const NUMBER_DIGITS = 4;
 const PREFIX = sql`rtrim(number, '0123456789')`;
 
@@ -96,6 +96,23 @@ async function spanOf(db: Db, { range, customerId, unpaid }: SaleFilter, before:
   return { low: low ?? 0, high: Math.min(high ?? 0, (before ?? Infinity) - 1) };
 }
 
+/** Selects the `id`s of the newest matches. A sale may be there many times. */
+type Source = (limit: number) => Sql;
+
+async function pageOf(db: Db, sources: readonly Source[]): Promise<number[]> {
+  for (let limit = 2 * PAGE_SIZE; ; limit *= 8) {
+    const { rows } = await sql<{ id: number }>`${sql.join(
+      sources.map(source => source(limit)),
+      sql` union all `,
+    )}
+      order by id desc limit ${limit}`.execute(db);
+    const ids = [...new Set(rows.map(row => row.id))];
+    if (ids.length >= PAGE_SIZE || rows.length < limit) {
+      return ids.slice(0, PAGE_SIZE);
+    }
+  }
+}
+
 /** The ids of a page of the sales that match, last entered first, from below the id `before`. */
 export async function searchSales(
   db: Db,
@@ -109,23 +126,21 @@ export async function searchSales(
   const { low, high } = await spanOf(db, filter, before);
   const tests = narrowing(filter);
 
-  /** A page of `table`, whose `column` is a sale's id. */
-  const newest = (table: Sql, column: 'id' | 'saleId', where: Sql, from = low) => {
-    const id = sql.ref(`found.${column}`);
-    const passes = sql`(select 1 from sale where sale.id = ${id} and ${all(tests)})`;
-    return sql`select * from (select distinct ${id} as id from ${table}
-      where ${id} between ${from} and ${high} and ${where} ${tests.length > 0 ? sql`and ${passes}` : sql``}
-      order by ${id} desc limit ${PAGE_SIZE})`;
-  };
-  const merged = async (pages: Sql[]) => {
-    const { rows } = await sql<{ id: number }>`${sql.join(pages, sql` union `)}
-      order by id desc limit ${PAGE_SIZE}`.execute(db);
-    return rows.map(row => row.id);
-  };
+  /** The newest rows of `table`, whose `column` is a sale's id. */
+  const newest =
+    (table: Sql, column: 'id' | 'saleId', where: Sql, from = low): Source =>
+    limit => {
+      const id = sql.ref(`found.${column}`);
+      const passes = sql`and (select 1 from sale where sale.id = ${id} and ${all(tests)})`;
+      // With DISTINCT, SQLite would read every line of each item, and not stop at its newest.
+      return sql`select * from (select ${id} as id from ${table}
+        where ${id} between ${from} and ${high} and ${where} ${tests.length > 0 ? passes : sql``}
+        order by ${id} desc limit ${limit})`;
+    };
   const sales = sql`sale as found`;
   if (words.length === 0) {
     const payments = sql`(select saleId from payment where ${paidBy(method ?? '')}) as found`;
-    return merged([
+    return pageOf(db, [
       method ? newest(payments, 'saleId', sql`true`) : newest(sales, 'id', sql`true`),
     ]);
   }
@@ -144,11 +159,11 @@ export async function searchSales(
   ];
   const anyOf = sql`(${sql.join([...exact, ...named], sql` or `)})`;
   const notIndexed = sql`sale as found not indexed`;
-  const recent = await merged([newest(notIndexed, 'id', anyOf, Math.max(low, high - RECENT))]);
+  const recent = await pageOf(db, [newest(notIndexed, 'id', anyOf, Math.max(low, high - RECENT))]);
   if (recent.length === PAGE_SIZE || high - RECENT <= low) {
     return recent;
   }
-  return merged([
+  return pageOf(db, [
     ...exact.map(test => newest(sales, 'id', test)),
     newest(
       sql`sale as found indexed by saleByCustomer`,
@@ -158,7 +173,9 @@ export async function searchSales(
     newest(
       sql`saleLine as found indexed by saleLineByItem`,
       'saleId',
-      sql`itemId in (select id from item where ${holds(words)})`,
+      // Each half scans one of the catalogue's indexes, and not its table.
+      sql`itemId in (select id from item where archived = 0 and ${holds(words)}
+        union all select id from item where archived = 1 and deleted = 0 and ${holds(words)})`,
     ),
     newest(
       sql`saleLine as found indexed by saleLineCustom`,

@@ -52,12 +52,14 @@ function Top({ sale }: { sale: SaleDetail }) {
             label="Mark paid"
             icon="check"
             tone="warning"
+            shape="small"
             onPress={() => navigate('TakePayment', { saleId: id })}
           />
         )}
         <Key
           label="Send receipt"
           icon="message-text-outline"
+          shape={sale.owed > 0 ? 'small' : 'regular'}
           onPress={() => send(books => sendReceipt(books, id))}
         />
       </Cells>

@@ -148,7 +148,7 @@ export function SalesScreen({ navigation, route }: ScreenProps<'Sales'>): ReactE
           <Toolbar>
             <SearchField
               label="Search sales"
-              placeholder="Number, item, customer, amount"
+              placeholder="Number, item, name, total"
               value={typed}
               onChange={setTyped}
             />
