@@ -1,9 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from './app';
-import { leaveApp, listFiles, overwrite } from './storage';
-
-const POOL_HEADER = 4096;
+import { leaveApp, listFiles, overwrite, POOL_HEADER } from './storage';
 
 test('damaged books come back from the automatic copy @both', async ({ app }) => {
   const { page } = app;
@@ -16,14 +14,17 @@ test('damaged books come back from the automatic copy @both', async ({ app }) =>
   await expect.poll(() => listFiles(page, 'kept')).toContain('daily-2026-03-02.backup');
 
   // The pool's own header is mended unasked.
-  await overwrite(page, 3, [0]);
+  await overwrite(page, 3, Buffer.of(0));
   await app.home();
   await app.see('Inventory value $14.00');
 
-  await overwrite(page, POOL_HEADER, Array(100).fill(7));
+  await overwrite(page, POOL_HEADER, Buffer.alloc(100, 7));
   await page.goto('/');
   await expect(app.heading('Your books are damaged')).toBeVisible();
-  await app.button(/^Go back to this/).first().click();
+  await app
+    .button(/^Go back to this/)
+    .first()
+    .click();
   await app.see('Sales: 1 in the backup, 1 now');
   await app.tap('Restore this backup');
   await app.see('Inventory value $14.00');
@@ -32,16 +33,19 @@ test('damaged books come back from the automatic copy @both', async ({ app }) =>
 
 test('books that 1.0.0 kept in this browser open whole', async ({ app }) => {
   const { page } = app;
-  const books = [...gunzipSync(readFileSync('test/releases/format-1.sqlite.gz'))];
+  const books = gunzipSync(readFileSync('test/releases/format-1.sqlite.gz'));
   const shown = JSON.parse(readFileSync('test/releases/format-1.shown.json', 'utf8'));
   // A browser's file has no write-ahead log.
-  books.splice(18, 2, 1, 1);
+  books.fill(1, 18, 20);
   await page.goto('/');
   await expect(app.button('Get started')).toBeVisible();
-  await overwrite(page, POOL_HEADER, books);
+  await overwrite(page, POOL_HEADER, books, { truncate: true });
   await page.clock.setFixedTime(shown.now);
   await app.home();
-  const value = (shown.periods[0].inventoryValue / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
+  const value = (shown.periods[0].inventoryValue / 100).toLocaleString('en-US', {
+    style: 'currency',
+    currency: 'USD',
+  });
   await app.see(`Inventory value ${value}`);
   expect(await listFiles(page, 'kept')).toContain('upgraded-format-1.backup');
 });
@@ -67,7 +71,11 @@ test('a reload during the very first launch leaves an app that works', async ({ 
 });
 
 test('Try again recovers from storage that failed to start', async ({ app }) => {
-  await app.page.route(/worker/, route => route.fulfill({ contentType: 'text/javascript', body: 'export {' }), { times: 1 });
+  await app.page.route(
+    /worker/,
+    route => route.fulfill({ contentType: 'text/javascript', body: 'export {' }),
+    { times: 1 },
+  );
   await app.page.goto('/');
   await app.tap('Try again');
   await expect(app.button('Get started')).toBeVisible();

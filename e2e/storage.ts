@@ -1,39 +1,60 @@
 import type { Page } from '@playwright/test';
 
+/** SQLite's pool keeps each file behind a header of its own. */
+export const POOL_HEADER = 4096;
+
 /** A page of the same site that does not run the app, and so holds none of its files open. */
 export const leaveApp = (page: Page) => page.goto('/icon.svg');
 
-/** Overwrites bytes of the largest file in SQLite's pool, whose own header is the first 4,096. */
-export async function overwrite(page: Page, at: number, bytes: number[]) {
+/** Overwrites bytes of the largest file in SQLite's pool. */
+export async function overwrite(
+  page: Page,
+  at: number,
+  bytes: Uint8Array,
+  { truncate = false } = {},
+) {
   await leaveApp(page);
   await page.evaluate(
-    async ([position, data]) => {
+    async ([position, text, cut]) => {
       const root = await navigator.storage.getDirectory();
-      const pool = await (await root.getDirectoryHandle('.opsqlite-opfs-sahpool')).getDirectoryHandle('.opaque');
+      const pool = await (
+        await root.getDirectoryHandle('.opsqlite-opfs-sahpool')
+      ).getDirectoryHandle('.opaque');
       const files = [];
       for await (const handle of pool.values()) {
-        files.push({ handle, size: (await handle.getFile()).size });
+        const file = handle as FileSystemFileHandle;
+        files.push({ handle: file, size: (await file.getFile()).size });
       }
       const [{ handle }] = files.sort((a, b) => b.size - a.size);
       // The closing worker can hold the file a moment longer.
       for (let tries = 0; ; tries++) {
         try {
           const stream = await handle.createWritable({ keepExistingData: true });
-          await stream.write({ type: 'write', position, data: new Uint8Array(data) });
+          const data = await (await fetch(`data:;base64,${text}`)).blob();
+          await stream.write({ type: 'write', position, data });
+          await (cut && stream.truncate(position + data.size));
           return await stream.close();
         } catch (error) {
-          await new Promise((resolve, reject) => (tries < 100 ? setTimeout(resolve, 100) : reject(error)));
+          await new Promise((resolve, reject) =>
+            tries < 100 ? setTimeout(resolve, 100) : reject(error),
+          );
         }
       }
     },
-    [at, bytes] as const,
+    [at, Buffer.from(bytes).toString('base64'), truncate] as const,
   );
 }
 
 /** The names in one of the app's private folders. */
 export function listFiles(page: Page, name: 'kept' | 'aside') {
   return page.evaluate(async folder => {
-    const files = await (await navigator.storage.getDirectory()).getDirectoryHandle('files', { create: true });
-    return Array.fromAsync((await files.getDirectoryHandle(folder, { create: true })).keys());
+    const files = await (
+      await navigator.storage.getDirectory()
+    ).getDirectoryHandle('files', { create: true });
+    const names = [];
+    for await (const each of (await files.getDirectoryHandle(folder, { create: true })).keys()) {
+      names.push(each);
+    }
+    return names;
   }, name);
 }
