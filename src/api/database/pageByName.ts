@@ -14,9 +14,29 @@ const JOINED = JOINERS.reduce(
 const SPACED = sql`' ' || replace(replace(replace(replace(search,
   '-', ' '), '''', ' '), '(', ' '), char(10), ' ')`;
 
-/** A GLOB pattern for text that holds these letters in this order, with anything between them. */
-export function lettersInOrder(letters: readonly string[]): string {
-  return `*${letters.map(letter => letter.replace(/[*?[]/, '[$&]')).join('*')}*`;
+const escaped = (text: string) => text.replace(/[*?[]/g, '[$&]');
+
+/** A GLOB pattern for text that holds these parts in this order, with anything between them. */
+export function partsInOrder(parts: readonly string[]): string {
+  return `*${parts.map(escaped).join('*')}*`;
+}
+
+/** A GLOB pattern that passes all text that holds the word, with or without gaps, and little else. */
+function sieveFor(word: string): string {
+  // A word that was typed with gaps has none missing, so its longest part must be there whole.
+  const parts = word.split(/['-]/).sort((one, other) => other.length - one.length);
+  if (parts.length > 1) {
+    return partsInOrder([[...parts[0]].slice(0, SIEVE_LETTERS).join('')]);
+  }
+  // Every barcode is full of digits, so the sieve starts at a letter if there is one.
+  const letters = [...word.replace(/^\d+(?=\D)/, '')].slice(0, SIEVE_LETTERS);
+  const pairs = letters.flatMap((letter, at) => {
+    const next = letters[at + 1];
+    // After each letter comes the next one, or a gap. In a set, ] must be first and ^ must not.
+    const set = next === ']' ? "[] '-]" : `[ '${next}-]`;
+    return at % 2 === 0 ? escaped(letter) + (next ? set : '') : [];
+  });
+  return `*${pairs.join('*')}*`;
 }
 
 /** Whether `search` holds the word: as typed, or from the start of a word with its gaps ignored. */
@@ -32,7 +52,7 @@ function holds(word: string): RawBuilder<unknown> {
   const startsWord = sql`(instr(${SPACED}, ${` ${letters[0]}${letters[1]}`})
     or instr(${SPACED}, ${` ${letters[0]} `}))`;
   // GLOB skips through text many bytes at a time, so it spares most rows the slower tests.
-  return sql`search glob ${lettersInOrder(letters.slice(-SIEVE_LETTERS))}
+  return sql`search glob ${sieveFor(word)}
     and (${asTyped} or (instr(${JOINED}, ${joined}) and ${startsWord}))`;
 }
 

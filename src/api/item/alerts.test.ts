@@ -63,7 +63,7 @@ test.each([{ quantity: qty(8) }, { lowStockThreshold: qty(10) }])(
 test('an item that is created low, archived or untracked sends nothing', async () => {
   const { books, addItem, item, sell } = await openShop();
   const born = await addItem({ lowStockThreshold: qty(10) });
-  expect((await item(born)).lowAlertSent).toBe(1);
+  expect((await item(born)).low).toBe(1);
   const archived = await addItem(LOW_AT_8);
   await setItemArchived(books, archived, true);
   const service = await addItem({ ...LOW_AT_8, tracked: false });

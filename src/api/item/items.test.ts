@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { failAtEachStatement, openShop, qty } from '../../../test/shop';
 import { LimitReached } from '../pro/limits';
 import { listItems, listWithMatch } from './findItems';
@@ -246,6 +247,25 @@ describe('a forgiving search', () => {
     const lists = ['apron', 'lantern', 'zebra'].map(term => listWithMatch(shop.books, term));
     expect(await Promise.all(lists)).toEqual(['all', 'archived', null]);
   });
+});
+
+test('any part of a name finds it, and so does the whole with its gaps left out', async () => {
+  const { books, addItem } = await openShop();
+  const id = await addItem();
+  const letter = fc.constantFrom(..."ab01 -'[]^*?ж😀");
+  const name = fc.array(letter, { maxLength: 16 }).map(letters => ['a', 'b', ...letters, 'z']);
+  await fc.assert(
+    fc.asyncProperty(name, fc.nat(8), fc.nat(18), async (letters, from, to) => {
+      await updateItem(books, id, { name: letters.join('') });
+      for (const term of [
+        letters.slice(from, to).join(''),
+        letters.join('').replace(/[ '-]/g, ''),
+      ]) {
+        expect(await names(books, { term })).toHaveLength(1);
+      }
+    }),
+    { seed: 15, numRuns: 150 },
+  );
 });
 
 describe('search', () => {

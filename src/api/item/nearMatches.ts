@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Books } from '../books';
-import { lettersInOrder } from '../database/pageByName';
+import { partsInOrder } from '../database/pageByName';
 import { searchWords, slipsToStart, withoutJoiners } from '../value/search';
 import { listWithMatch, namesIn, readItems, type ItemFilter, type ItemQuery } from './findItems';
 import type { Item } from './item';
@@ -35,7 +35,7 @@ function sieve(word: string): RawBuilder<boolean> {
   }
   const tests = spoilt.map(left => {
     const whole = letters.filter((_, at) => !left.includes(pieceOf(at)));
-    return sql`search glob ${lettersInOrder(whole)}`;
+    return sql`search glob ${partsInOrder(whole)}`;
   });
   return sql`(${sql.join(tests, sql` or `)})`;
 }

@@ -105,6 +105,7 @@ test('a refusal that leaves the status undetermined is not asked again, and typi
 test('the camera starts on return from the settings, and rests in the background', async () => {
   camera.reset({ status: 'denied' });
   const { press } = await openScanner('New Sale');
+  Linking.openSettings.mockResolvedValueOnce();
   await press('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
   camera.status = 'authorized';
