@@ -18,7 +18,8 @@ const mm = (length: number) => `${length.toFixed(2)}mm`;
 function sizesOn({ height }: LabelSheet) {
   const padding = height < 30 ? 1.5 : 2.5;
   const text = Math.min(4, Math.max(2.4, height / 11));
-  const [name, price, digits] = [text * 1.2 * (height < 30 ? 1 : 2), text * 1.7, text];
+  const lines = height < 30 ? 1 : 2;
+  const [name, price, digits] = [text * 1.2 * lines, text * 1.7, text];
   return { padding, text, name, price, digits, symbol: height - 2 * padding - name - price - digits };
 }
 
@@ -63,7 +64,7 @@ div {
   display: flex; flex-direction: column; justify-content: center; overflow: hidden;
 }
 p, b, i, svg { flex: none; overflow: hidden }
-p { max-height: ${mm(size.name)}; overflow-wrap: anywhere }
+p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: ${size.lines}; overflow-wrap: anywhere }
 b { font-size: ${mm(size.text * 1.4)}; line-height: ${mm(size.price)}; white-space: nowrap }
 i { font-style: normal; font-size: 80%; line-height: ${mm(size.digits)}; white-space: nowrap }
 svg { align-self: center }

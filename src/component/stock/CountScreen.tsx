@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import type { Books } from '../../api/books';
 import { countCovered, countedIds } from '../../api/stock/countScope';
 import { checkLines } from '../../api/stock/lines';
@@ -23,6 +23,7 @@ function Count({ open, navigation }: { open: OpenDraft } & ScreenProps<'Count'>)
   const { categoryId } = draft;
   const [format, toast] = [useFormat(), useToast()];
   const [step, setStep] = useState<'counting' | 'review'>('counting');
+  const [savedId, setSavedId] = useState<number>();
   const counted = countedIds(draft);
   const { data: covered = 0 } = useRead(['countCovered', categoryId], books =>
     countCovered(books, categoryId),
@@ -32,10 +33,16 @@ function Count({ open, navigation }: { open: OpenDraft } & ScreenProps<'Count'>)
     [dispatch],
   );
   const save = async (books: Books) => {
-    const id = await saveCount(books, draft);
-    navigation.replace('StockDocument', { id });
+    setSavedId(await saveCount(books, draft));
+    setStep('counting');
     toast('Count saved');
   };
+  // Once the review has closed, since an open sheet takes any attempt to leave for itself.
+  useEffect(() => {
+    if (savedId !== undefined) {
+      navigation.replace('StockDocument', { id: savedId });
+    }
+  }, [navigation, savedId]);
   const run = async (books: Books) => {
     checkLines(countedOnly(draft));
     await (differencesOf(draft).length > 0 ? setStep('review') : save(books));
