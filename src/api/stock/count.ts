@@ -40,13 +40,7 @@ export async function recordCount(
     move({ counted, expected, reason }, item, post) {
       const change = counted - expected;
       if (change !== 0) {
-        post(
-          adjustment(
-            item,
-            change,
-            checkReason(change, reason ?? defaultCountReason(change)),
-          ),
-        );
+        post(adjustment(item, change, checkReason(change, reason ?? defaultCountReason(change))));
       }
     },
   });

@@ -119,6 +119,7 @@ function add(draft: Draft, item: ListedItem, quantity: Quantity | null): DraftLi
     item,
     quantity: quantity === null ? line.quantity : orZero(line.quantity) + quantity,
     expected: line.quantity === null ? item.quantity : line.expected,
+    salePrice: quantity !== null && line.total !== null ? null : line.salePrice,
   };
   return [added, ...draft.lines.filter(each => each !== line)];
 }
@@ -129,7 +130,9 @@ export function editLine(line: DraftLine, changes: Partial<LineFields>): DraftLi
     // A typed quantity is what is there now.
     ...('quantity' in changes && { expected: line.item.quantity, reason: null }),
     // The price that was accepted kept the margin of another cost.
-    ...(('caseSize' in changes || ('quantity' in changes && line.total !== null)) && { salePrice: null }),
+    ...(('caseSize' in changes || ('quantity' in changes && line.total !== null)) && {
+      salePrice: null,
+    }),
     ...('cost' in changes && { total: null, salePrice: null }),
     ...('total' in changes && { cost: null, salePrice: null }),
     ...changes,

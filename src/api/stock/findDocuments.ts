@@ -64,7 +64,15 @@ export async function listDocumentLines(
   cursor: number | null = null,
 ): Promise<Page<DocumentLine, number>> {
   const rows = await linesOfDocument(books.db, id, cursor ?? -1)
-    .select(['itemId', 'name', 'deleted', 'kind', 'stockMove.quantity', 'stockMove.unit', 'stockMove.unitCost'])
+    .select([
+      'itemId',
+      'name',
+      'deleted',
+      'kind',
+      'stockMove.quantity',
+      'stockMove.unit',
+      'stockMove.unitCost',
+    ])
     // Filling in a first cost enters as much as it loses, so a loss is read from `lost` alone.
     .select([sql<number>`position`.as('id'), sql<Money>`iif(lost, -lost, entered)`.as('amount')])
     .orderBy('position')

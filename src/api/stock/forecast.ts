@@ -23,7 +23,10 @@ export async function readHistory(db: Db, today: Day): Promise<History> {
     .orderBy('day')
     .limit(1)
     .executeTakeFirst();
-  const days = Math.min(PACE_DAYS, Math.max(0, countDays({ from: first?.day ?? today, to: today }) - 1));
+  const days = Math.min(
+    PACE_DAYS,
+    Math.max(0, countDays({ from: first?.day ?? today, to: today }) - 1),
+  );
   return { today, days, from: addDays(today, -days), to: addDays(today, -1) };
 }
 
@@ -37,7 +40,7 @@ const monthUpTo = (day: Day) =>
 /** At most four running totals an item, however much it sold. */
 function soldIn({ from, to }: DayRange): RawBuilder<number> {
   const terms = [sql`${monthUpTo(to)}`];
-  for (let end = calendarRange('month', from).to; end < to; ) {
+  for (let end = calendarRange('month', from).to; end < to;) {
     terms.push(sql`+ ${monthUpTo(end)}`);
     end = calendarRange('month', addDays(end, 1)).to;
   }

@@ -20,11 +20,22 @@ function sizesOn({ height }: LabelSheet) {
   const text = Math.min(4, Math.max(2.4, height / 11));
   const lines = height < 30 ? 1 : 2;
   const [name, price, digits] = [text * 1.2 * lines, text * 1.7, text];
-  return { padding, text, name, price, digits, symbol: height - 2 * padding - name - price - digits };
+  return {
+    padding,
+    text,
+    lines,
+    price,
+    digits,
+    symbol: height - 2 * padding - name - price - digits,
+  };
 }
 
 /** Sheets of labels, whose first `skipped` places are left blank. */
-export function labelPages(labels: readonly Label[], sheet: LabelSheet, skipped: number): Printable {
+export function labelPages(
+  labels: readonly Label[],
+  sheet: LabelSheet,
+  skipped: number,
+): Printable {
   const { paper, columns, rows, width, height, gap } = sheet;
   const size = sizesOn(sheet);
   const [paperWidth, paperHeight] = [paper.width * MM_PER_POINT, paper.height * MM_PER_POINT];

@@ -25,7 +25,10 @@ function barsOf(code: string): string | null {
 
 const pathOf = (rows: readonly string[]) =>
   rows.flatMap((row, y) =>
-    Array.from(row.matchAll(/1+/g), run => `M${run.index} ${y}h${run[0].length}v1h-${run[0].length}z`),
+    Array.from(
+      row.matchAll(/1+/g),
+      run => `M${run.index} ${y}h${run[0].length}v1h-${run[0].length}z`,
+    ),
   );
 
 function picture(rows: readonly string[], width: number, height: number): Markup {

@@ -2,7 +2,13 @@ import { dumpTables, openShop, qty } from '../../../test/shop';
 import { lookUp } from '../item/lookUp';
 import { barcodeKey, isProductCode } from '../value/barcode';
 import { createFormat } from '../value/format';
-import { inStoreCode, labelDelivery, labelEveryItem, prepareLabels, type LabelOptions } from './labels';
+import {
+  inStoreCode,
+  labelDelivery,
+  labelEveryItem,
+  prepareLabels,
+  type LabelOptions,
+} from './labels';
 import { resumeDraft } from './openDraft';
 
 async function openLabels() {

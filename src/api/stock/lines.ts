@@ -5,14 +5,22 @@ import { Refusal } from '../refusal';
 import { orZero, type Entry } from '../value/entry';
 import { mulDiv } from '../value/exact';
 import { amountRule, costRule, orBlank, quantityRule } from '../value/rules';
-import { costFor, costOfEach, exactly, HUNDRED_PERCENT, MAX_AMOUNT, MINOR_UNIT, ONE } from '../value/units';
+import {
+  costFor,
+  costOfEach,
+  exactly,
+  HUNDRED_PERCENT,
+  MAX_AMOUNT,
+  MINOR_UNIT,
+  ONE,
+} from '../value/units';
 import type { Money, Quantity, UnitCost } from '../value/units';
 import { deliveryLineSchema } from './delivery';
 import type { Draft, DraftKind, DraftLine } from './draft';
 
 // What a typed line stands for, and what is wrong or doubtful about it.
 
-/** A cost is questioned once it is this many times the last one, or that much smaller. */
+/** A cost is questioned once it is over this many times the last one, or that much smaller. */
 const FAR = 2;
 
 export function piecesOf({ quantity, inCases, caseSize }: DraftLine): Quantity {
@@ -75,7 +83,9 @@ export function lineProblem(kind: DraftKind, line: DraftLine): string | undefine
       ? (failure(CASE_SIZE, line.caseSize) ?? failure(QUANTITY, piecesOf(line)))
       : undefined);
   if (problem || kind !== 'delivery') {
-    return problem ?? (kind === 'labels' && orZero(quantity) % ONE ? 'Use a whole number' : problem);
+    return (
+      problem ?? (kind === 'labels' && orZero(quantity) % ONE ? 'Use a whole number' : problem)
+    );
   }
   return (
     failure(costRule, line.cost) ??
@@ -131,7 +141,7 @@ export function doubtAbout(line: DraftLine, settings: Taxing): Doubt | null {
   if (price > 0 && !openPrice && cost > price) {
     return { kind: 'abovePrice', cost, against: price };
   }
-  return lastCost && (cost >= lastCost * FAR || cost * FAR <= lastCost)
+  return lastCost && (cost > lastCost * FAR || cost * FAR < lastCost)
     ? { kind: 'farFromLast', cost, against: lastCost }
     : null;
 }

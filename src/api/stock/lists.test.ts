@@ -43,7 +43,12 @@ describe('a delivery', () => {
   test('survives a restart, and saves once with its supplier, cases and new price', async () => {
     const list = await openList('delivery', { reclaimsTax: 1 });
     const { books } = list;
-    const soda = await list.addItem({ name: 'Soda', quantity: 0, unitCost: cost(40), salePrice: 100 });
+    const soda = await list.addItem({
+      name: 'Soda',
+      quantity: 0,
+      unitCost: cost(40),
+      salePrice: 100,
+    });
     const candle = await list.addItem();
     await list.scan(candle);
     await list.scan(soda);
@@ -81,7 +86,9 @@ describe('a delivery', () => {
     await list.scan(await list.addItem());
     list.type({ total: 300, salePrice: 600 });
     list.draft.supplier = 'Acme';
-    expect(await failAtEachStatement(() => saveDelivery(list.books, list.draft))).toBeGreaterThan(5);
+    expect(await failAtEachStatement(() => saveDelivery(list.books, list.draft))).toBeGreaterThan(
+      5,
+    );
   });
 
   test("questions a crate's price typed for one bottle, and a cost far from the last", async () => {
@@ -93,12 +100,19 @@ describe('a delivery', () => {
       return doubtAbout(list.line(), settings);
     };
     expect(doubt({ quantity: qty(24) })).toBeNull();
-    expect(doubt({ cost: cost(1000) })).toEqual({ kind: 'abovePrice', cost: cost(1000), against: cost(100) });
+    expect(doubt({ cost: cost(1000) })).toEqual({
+      kind: 'abovePrice',
+      cost: cost(1000),
+      against: cost(100),
+    });
     expect(doubt({ total: 1000 })).toBeNull();
     expect(doubt({ cost: cost(110) })?.kind).toBe('abovePrice');
-    expect(doubt({ cost: cost(80) })?.kind).toBe('farFromLast');
+    expect(doubt({ cost: cost(80) })).toBeNull();
+    expect(doubt({ cost: cost(81) })?.kind).toBe('farFromLast');
     expect(doubt({ total: 40 })?.kind).toBe('farFromLast');
-    expect(doubt({ inCases: true, caseSize: qty(24), quantity: qty(1), cost: cost(1000) })).toBeNull();
+    expect(
+      doubt({ inCases: true, caseSize: qty(24), quantity: qty(1), cost: cost(1000) }),
+    ).toBeNull();
   });
 
   test('starts from the last cost paid, unless that was reversed or a cost was typed since', async () => {
@@ -110,7 +124,9 @@ describe('a delivery', () => {
     expect(await lastCost()).toBe(cost(3000));
     await reverseDocument(books, wrong);
     expect(await lastCost()).toBe(cost(300));
-    expect((await listDocuments(books, 'delivery')).rows.map(row => row.reversedAt !== null)).toEqual([true, false]);
+    expect(
+      (await listDocuments(books, 'delivery')).rows.map(row => row.reversedAt !== null),
+    ).toEqual([true, false]);
     expect((await listDocuments(books, 'count')).rows).toEqual([]);
     await updateItem(books, id, { unitCost: cost(210) });
     expect(await lastCost()).toBe(cost(210));
@@ -191,7 +207,12 @@ describe('a count', () => {
     const list = await openList('count');
     const { books } = list;
     const ids = [];
-    for (const [name, counted] of [['Short', 7], ['Over', 11], ['Found', 12], ['Blank', null]] as const) {
+    for (const [name, counted] of [
+      ['Short', 7],
+      ['Over', 11],
+      ['Found', 12],
+      ['Blank', null],
+    ] as const) {
       ids.push(await list.addItem({ name }));
       await list.scan(ids.at(-1)!);
       list.type({ quantity: counted && qty(counted) });
@@ -228,7 +249,9 @@ test('a write-off is a loss until it is reversed, and the history explains each 
   await reverseDocument(books, writeOff);
   expect(await list.lost()).toBe(0);
   const { rows } = await listHistory(books, id);
-  expect(rows.map(row => [row.kind, row.reversal, row.balance / 1000, row.worth, row.correction])).toEqual([
+  expect(
+    rows.map(row => [row.kind, row.reversal, row.balance / 1000, row.worth, row.correction]),
+  ).toEqual([
     ['damaged', 1, 10, 3000, 0],
     ['damaged', 0, 4, 1200, 0],
     ['received', 0, 10, 3000, 100],

@@ -55,10 +55,7 @@ const LAST_COST = sql<UnitCost | null>`iif(item.unitCost is null, null, coalesce
     order by number desc limit 1),
   item.unitCost))`;
 
-async function readListedItems(
-  db: Db,
-  ids: readonly number[],
-): Promise<Map<number, ListedItem>> {
+async function readListedItems(db: Db, ids: readonly number[]): Promise<Map<number, ListedItem>> {
   const items = await db
     .selectFrom('item')
     .selectAll()

@@ -130,7 +130,11 @@ export function casesText(
 }
 
 /** Offers the order as a message. It names no cost. */
-export async function shareOrder(books: Books, id: number, format: Format): ReturnType<Device['shareText']> {
+export async function shareOrder(
+  books: Books,
+  id: number,
+  format: Format,
+): ReturnType<Device['shareText']> {
   const { supplier, day, lines } = await readOrder(books.db, id);
   const shop = await books.db
     .selectFrom('settings')

@@ -4,7 +4,14 @@ import { updateItem } from '../item/saveItem';
 import { createFormat } from '../value/format';
 import { PACE_DAYS } from './forecast';
 import { resumeDraft } from './openDraft';
-import { cancelOrder, listOrders, placeOrder, receiveOrder, shareOrder, startOrder } from './orders';
+import {
+  cancelOrder,
+  listOrders,
+  placeOrder,
+  receiveOrder,
+  shareOrder,
+  startOrder,
+} from './orders';
 import { getForecastBasis, listReorder, listSlowStock, sumSlowStock } from './reorder';
 import { saveDelivery } from './saveDraft';
 
@@ -56,7 +63,9 @@ test('days without stock, or before an item existed, do not slow its pace', asyn
     const selling = day < 10 ? [back, out, spoilt] : day >= 32 ? [back, young] : [];
     await sell([...selling, oversold].map(id => [id, 2]));
   });
-  expect((await due()).map(row => [row.name, row.days, row.daysLeft, row.suggested / 1000])).toEqual([
+  expect(
+    (await due()).map(row => [row.name, row.days, row.daysLeft, row.suggested / 1000]),
+  ).toEqual([
     ['Out', 10, 0, 28],
     ['Oversold', 42, 0, 28],
     ['Spoilt', 20, 0, 14],
@@ -89,7 +98,12 @@ test('an order in whole cases is shared, not suggested twice, and opens as its d
   const soda = await addItem({ name: 'Soda', sku: 'S1', quantity: 0, caseSize: qty(24) });
   const candle = await addItem();
   await receive(soda, 36, 50, { supplier: 'Acme' });
-  await days(10, () => sell([[soda, 3], [candle, 1]]));
+  await days(10, () =>
+    sell([
+      [soda, 3],
+      [candle, 1],
+    ]),
+  );
   expect(await due()).toMatchObject([
     { name: 'Soda', supplier: 'Acme', leads: true, supplierItems: 1, suggested: qty(48) },
     { name: 'Candle', supplier: null, leads: true, suggested: qty(14) },
@@ -137,7 +151,12 @@ test('slow stock has had its chance, and is listed by the money in it', async ()
   await addItem({ name: 'Still' });
   const slow = await addItem({ name: 'Slow', quantity: qty(330) });
   const brisk = await addItem({ name: 'Brisk', quantity: qty(100) });
-  await days(30, () => sell([[slow, 1], [brisk, 1]]));
+  await days(30, () =>
+    sell([
+      [slow, 1],
+      [brisk, 1],
+    ]),
+  );
   await addItem({ name: 'New' });
   expect((await listSlowStock(books)).rows).toMatchObject([
     { name: 'Slow', worth: 60_000, daysLeft: 300 },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { taxLabel } from '../../api/business/settings';
 import type { DraftDetails } from '../../api/stock/draft';
@@ -13,6 +14,7 @@ import { Field } from '../form/Field';
 import { NumberField } from '../form/NumberField';
 import { profitChangeText } from '../item/profitChangeText';
 import { FigureRow } from '../ui/Figure';
+import { Key } from '../ui/Key';
 import { Cells, Panel } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Toggle } from '../ui/Toggle';
@@ -62,13 +64,26 @@ function FirstCosts({ draft, dispatch }: OpenDraft) {
 export function DeliveryDetails(open: OpenDraft): ReactElement {
   const { draft, dispatch } = open;
   const [format, settings, today] = [useFormat(), useSettings(), useToday()];
+  const { navigate } = useNavigation();
   const set = (changes: Partial<DraftDetails>) => dispatch({ type: 'details', changes });
   const { goods, total, over } = deliveryTotals(draft);
   const taxed = settings.reclaimsTax === 1 || draft.tax !== null;
   const summary = joined(draft.supplier, draft.reference, draft.day && format.day(draft.day));
   return (
     <>
-      <DetailsKey title="Supplier and invoice" summary={summary} icon="truck-outline">
+      <DetailsKey
+        title="Supplier and invoice"
+        summary={summary}
+        icon="truck-outline"
+        beside={
+          <Key
+            label="Import"
+            name="Import a sheet"
+            shape="small"
+            onPress={() => navigate('Import', { kind: 'delivery' })}
+          />
+        }
+      >
         <Panel>
           <SupplierField value={draft.supplier} onChange={supplier => set({ supplier })} />
           <Cells>

@@ -8,7 +8,6 @@ import { useAsk } from '../screen/ask';
 import { useToast } from '../screen/toast';
 import { EmptyState } from '../ui/EmptyState';
 import { Figure } from '../ui/Figure';
-import { Key } from '../ui/Key';
 import { PINNED_SCALE } from '../ui/theme';
 import { DeliveryDetails, mismatchText } from './DeliveryDetails';
 import { DraftScreen } from './DraftScreen';
@@ -70,14 +69,8 @@ function Delivery({ open, navigation }: { open: OpenDraft } & ScreenProps<'Deliv
         <EmptyState
           icon="truck-outline"
           title="What came in?"
-          text="Scan or search for each item, then type how many and what they cost."
-        >
-          <Key
-            label="Import a sheet"
-            icon="file-table-outline"
-            onPress={() => navigation.navigate('Import', { kind: 'delivery' })}
-          />
-        </EmptyState>
+          text="Scan or search for each item, then type how many and what they cost. Or import your supplier's sheet."
+        />
       }
     />
   );

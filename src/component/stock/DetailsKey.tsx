@@ -3,32 +3,42 @@ import { Screen } from '../screen/Screen';
 import { Sheet } from '../screen/Sheet';
 import type { IconName } from '../ui/Icon';
 import { Key } from '../ui/Key';
+import { Column, Row } from '../ui/Layout';
 
 interface Props {
   title: string;
   /** What has been set, which the key shows in place of its title. */
   summary: string;
   icon: IconName;
+  beside?: ReactNode;
   /** The fields. Each change counts at once, so the sheet has nothing to save. */
   children: ReactNode;
 }
 
 /** A key that opens what holds for a whole list. */
-export function DetailsKey({ title, summary, icon, children }: Props): ReactElement {
+export function DetailsKey({ title, summary, icon, beside, children }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
   return (
     <>
-      <Key
-        label={summary || title}
-        name={summary ? `${title}, ${summary}` : title}
-        icon={icon}
-        shape="small"
-        onPress={() => setOpen(true)}
-      />
+      <Row gap="xs">
+        <Column fill>
+          <Key
+            label={summary || title}
+            name={summary ? `${title}, ${summary}` : title}
+            icon={icon}
+            shape="small"
+            onPress={() => setOpen(true)}
+          />
+        </Column>
+        {beside}
+      </Row>
       {open && (
         <Sheet label={title} onClose={close}>
-          <Screen title={title} footer={<Key label="Done" tone="main" shape="large" onPress={close} />}>
+          <Screen
+            title={title}
+            footer={<Key label="Done" tone="main" shape="large" onPress={close} />}
+          >
             {children}
           </Screen>
         </Sheet>

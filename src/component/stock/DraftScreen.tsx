@@ -114,6 +114,7 @@ export function DraftScreen({
       actions={{
         edit: changes => dispatch({ type: 'edit', key: line.key, changes }),
         scan: code => finder.current?.scan(code),
+        focused: lines.holdFocus,
         done() {
           Keyboard.dismiss();
           search.current?.listen();

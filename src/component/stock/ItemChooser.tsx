@@ -36,7 +36,10 @@ export function ItemChooser({ term, scope, onPick }: Props): ReactElement {
             title={term ? 'No items match' : 'No items yet'}
             text="Scan its barcode to add it here, or add it to your items."
           >
-            <Key label="Add item" onPress={() => navigate('ItemEdit', { name: term || undefined })} />
+            <Key
+              label="Add item"
+              onPress={() => navigate('ItemEdit', { name: term || undefined })}
+            />
           </EmptyState>
         )
       }

@@ -74,7 +74,14 @@ export function LabelSheetFields({ options, onChange }: Props): ReactElement {
 }
 
 const useStyles = themed(colors => ({
-  paper: { width: 88, height: 120, padding: 4, gap: 2, borderWidth: 1, borderColor: colors.outline },
+  paper: {
+    width: 88,
+    height: 120,
+    padding: 4,
+    gap: 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
   row: { flex: 1, flexDirection: 'row', gap: 2 },
   label: { flex: 1, borderRadius: 2, backgroundColor: colors.line },
   printed: { backgroundColor: colors.main },

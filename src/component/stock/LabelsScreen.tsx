@@ -42,7 +42,10 @@ function NoLabels({ after }: OpenDraft) {
 function Labels(open: OpenDraft) {
   const { draft, after } = open;
   const format = useFormat();
-  const { data: sheet = usualSheet(format.locale.country) } = useRead(['labelSheet'], getLabelSheet);
+  const { data: sheet = usualSheet(format.locale.country) } = useRead(
+    ['labelSheet'],
+    getLabelSheet,
+  );
   const [chosen, setChosen] = useState<Partial<LabelOptions>>({});
   const options = { sheet, first: 1, giveCodes: true, ...chosen };
   const change = (changes: Partial<LabelOptions>) => setChosen({ ...chosen, ...changes });

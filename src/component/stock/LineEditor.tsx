@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { DraftKind, DraftLine } from '../../api/stock/draft';
 import { lineProblem, shownCost, totalOf } from '../../api/stock/lines';
 import { differenceOf } from '../../api/stock/saveDraft';
@@ -25,6 +25,9 @@ interface Props {
   onFocused?: () => void;
 }
 
+// With less room than this for the name, the keys go under it.
+const WORDS_WIDTH = 120;
+
 const QUANTITY_LABELS: Record<DraftKind, string> = {
   delivery: 'Quantity',
   count: 'Counted',
@@ -49,7 +52,9 @@ function standing(kind: DraftKind, line: DraftLine, format: Format): string {
   }
   return joined(
     `${format.quantity(item.quantity, item.unit)} in stock`,
-    item.lastCost !== null && kind !== 'writeOff' && `Last cost ${format.cost(item.lastCost, 'list')}`,
+    item.lastCost !== null &&
+      kind !== 'writeOff' &&
+      `Last cost ${format.cost(item.lastCost, 'list')}`,
   );
 }
 
@@ -57,6 +62,7 @@ function standing(kind: DraftKind, line: DraftLine, format: Format): string {
 export function LineEditor(props: Props): ReactElement {
   const { kind, line, actions, onRemove, strict, onFocused } = props;
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const { name, unit } = line.item;
   const quantity = useRef<InputRef>(null);
   const total = useRef<InputRef>(null);
@@ -70,12 +76,15 @@ export function LineEditor(props: Props): ReactElement {
   const priced = kind === 'delivery';
   const shared = { line, actions };
   const pieces = QUANTITY_LABELS[kind] + (unit && kind !== 'labels' ? ` in ${unit}` : '');
+  const per = line.inCases ? 'case' : unit;
   const untouched = line.quantity === null || (priced && totalOf(line) === null);
   return (
     <Panel gap="sm" style={styles.panel}>
-      <Row>
-        <Column fill>
-          <Text variant="strong">{name}</Text>
+      <Row wrap style={styles.top}>
+        <Column style={[styles.words, { flexBasis: WORDS_WIDTH * fontScale }]}>
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
           <Text variant="caption" color="muted">
             {standing(kind, line, format)}
           </Text>
@@ -91,7 +100,7 @@ export function LineEditor(props: Props): ReactElement {
         )}
         <Key label={`Remove ${name}`} icon="trash-can-outline" shape="icon" onPress={onRemove} />
       </Row>
-      <Cells min={line.inCases ? 120 : 88}>
+      <Cells min={line.inCases ? 120 : 80}>
         <LineField
           {...shared}
           ref={quantity}
@@ -118,7 +127,7 @@ export function LineEditor(props: Props): ReactElement {
             field="cost"
             kind="cost"
             value={shownCost(line)}
-            label={`Cost per ${line.inCases ? 'case' : unit || 'piece'}`}
+            label={per ? `Cost per ${per}` : 'Cost each'}
             name={`Cost of ${name}`}
           />
         )}
@@ -140,4 +149,8 @@ export function LineEditor(props: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ panel: { padding: space.md, marginBottom: 2 } });
+const styles = StyleSheet.create({
+  panel: { padding: space.md, marginBottom: 2 },
+  top: { justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexShrink: 1 },
+});

@@ -6,12 +6,14 @@ import { Labelled, type InputRef } from '../form/Field';
 import { useNumberInput, type NumberProps } from '../form/NumberField';
 import { useStrayScan } from '../till/useStrayScan';
 import { radius, space, TARGET, themed, typography, useColors } from '../ui/theme';
+import { useClearable } from './useClearable';
 
 /** What an open line's fields can do. */
 export interface LineActions {
   edit: (changes: Partial<LineFields>) => void;
   /** Looks up a code that a Bluetooth scanner typed into one of them. */
   scan: (code: string) => void;
+  focused: () => void;
   /** Goes back to the search field. */
   done: () => void;
 }
@@ -35,9 +37,11 @@ const CODE_LENGTH = 7;
 
 /** A number on the open line. A scan that lands in it adds its item, and leaves the line as it was. */
 export function LineField(props: Props): ReactElement {
-  const { line, field, kind, value, label, name, actions, onNext, ref } = props;
+  const { line, field, kind, label, name, actions, onNext, ref } = props;
   const change = (read: Entry) => actions.edit({ [field]: read });
-  const { input, readAs } = useNumberInput({ kind, value, onChange: change });
+  const shown = useClearable(props.value, change);
+  const { value } = shown;
+  const { input, readAs } = useNumberInput({ kind, ...shown });
   // Typing a quantity or a cost changes more of the line than its own field.
   const untyped = useRef<{ line: DraftLine; value: Entry }>(null);
   const entered = useRef(untyped.current);
@@ -77,7 +81,9 @@ export function LineField(props: Props): ReactElement {
             actions.done();
           }
         }}
+        onFocus={actions.focused}
         onBlur={() => {
+          shown.onBlur();
           untyped.current = null;
           stray.forget();
           input.onBlur();

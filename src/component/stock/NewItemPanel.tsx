@@ -37,7 +37,7 @@ export function NewItemPanel({ code, onDone }: Props): ReactElement {
   return (
     <Panel gap="sm" style={styles.panel}>
       <Notice tone="warning" text={`No item has the code ${code}`} />
-      <Cells>
+      <Cells min={120}>
         <FormText control={control} name="name" label="Name" />
         <FormNumber control={control} name="salePrice" kind="money" label="Sale price" />
       </Cells>

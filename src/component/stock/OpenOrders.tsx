@@ -10,7 +10,11 @@ import { ListRow } from '../ui/ListRow';
 import { useShareOrder } from './useShareOrder';
 import { joined } from './words';
 
-const ANSWERS = { receive: 'Open as delivery', share: 'Share again', cancel: 'Cancel order' } as const;
+const ANSWERS = {
+  receive: 'Open as delivery',
+  share: 'Share again',
+  cancel: 'Cancel order',
+} as const;
 
 /** The orders that have not come yet, if there are any. */
 export function OpenOrders(): ReactElement | null {

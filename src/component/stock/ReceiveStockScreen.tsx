@@ -2,7 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { newRequestId } from '../../api/books';
 import { BLANK_DETAILS, editLine, newLine } from '../../api/stock/draft';
 import type { Draft, LineFields, ListedItem } from '../../api/stock/draft';
-import { costAfter, doubtAbout, lineProblem, piecesOf, shownCost, totalOf } from '../../api/stock/lines';
+import {
+  costAfter,
+  doubtAbout,
+  lineProblem,
+  piecesOf,
+  shownCost,
+  totalOf,
+} from '../../api/stock/lines';
 import { readListedItem } from '../../api/stock/openDraft';
 import { firstCostsOf, saveDelivery } from '../../api/stock/saveDraft';
 import type { ScreenProps } from '../../navigation/routes';
@@ -21,6 +28,7 @@ import { Key } from '../ui/Key';
 import { Cells, Display, Panel } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { CostAdvice } from './CostAdvice';
+import { useClearable } from './useClearable';
 import { doubtText } from './words';
 
 /** A delivery of one line, by the same rules as a long one. */
@@ -32,10 +40,20 @@ function ReceiveForm({ item }: { item: ListedItem }) {
   const [tried, setTried] = useState(false);
   const line = { ...typed, item };
   const edit = (changes: Partial<LineFields>) => setTyped(editLine(line, changes));
+  const costField = useClearable(shownCost(line), each => edit({ cost: each }));
+  const worked = line.quantity === null ? null : totalOf(line);
+  const totalField = useClearable(line.total ?? worked, total => edit({ total }));
   const leave = useLeaveGuard((line.quantity ?? line.cost ?? line.total) !== null);
   const { save, saving } = useSave();
 
-  const draft: Draft = { ...BLANK_DETAILS, kind: 'delivery', id: '', revision: 0, fill, lines: [line] };
+  const draft: Draft = {
+    ...BLANK_DETAILS,
+    kind: 'delivery',
+    id: '',
+    revision: 0,
+    fill,
+    lines: [line],
+  };
   const problem = lineProblem('delivery', line);
   const doubt = doubtAbout(line, useSettings());
   const stock = (quantity: number) => format.quantity(quantity, item.unit);
@@ -92,15 +110,13 @@ function ReceiveForm({ item }: { item: ListedItem }) {
           <NumberField
             kind="cost"
             label={item.unit ? `Cost per ${item.unit}` : 'Cost of each'}
-            value={shownCost(line)}
-            onChange={each => edit({ cost: each })}
+            {...costField}
             error={line.total === null ? costProblem : undefined}
           />
           <NumberField
             kind="money"
             label="Total cost"
-            value={line.total ?? (line.quantity === null ? null : totalOf(line))}
-            onChange={total => edit({ total })}
+            {...totalField}
             error={line.total === null ? undefined : costProblem}
           />
         </Cells>

@@ -120,7 +120,12 @@ export function ReorderList({ basis }: Props): ReactElement {
               label="Order enough for"
               hint={`From the last ${format.count(basis.days, 'day')} of sales, on the days that each item was in stock.`}
             >
-              <Choices label="Order enough for" choices={COVERS} value={cover} onChange={setCover} />
+              <Choices
+                label="Order enough for"
+                choices={COVERS}
+                value={cover}
+                onChange={setCover}
+              />
             </Labelled>
           ) : (
             <Notice

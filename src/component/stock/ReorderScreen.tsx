@@ -23,7 +23,9 @@ export function ReorderScreen(): ReactElement {
         <Choices label="Show" choices={LISTS} value={shown} onChange={setShown} />
       </Toolbar>
       <Loaded query={query}>
-        {basis => (shown === 'due' ? <ReorderList basis={basis} /> : <SlowStockList basis={basis} />)}
+        {basis =>
+          shown === 'due' ? <ReorderList basis={basis} /> : <SlowStockList basis={basis} />
+        }
       </Loaded>
     </Screen>
   );

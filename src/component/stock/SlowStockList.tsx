@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { listSlowStock, SLOW_AFTER_DAYS, sumSlowStock, type SlowRow } from '../../api/stock/reorder';
+import {
+  listSlowStock,
+  SLOW_AFTER_DAYS,
+  sumSlowStock,
+  type SlowRow,
+} from '../../api/stock/reorder';
 import { useRead } from '../books/books';
 import { useFormat } from '../books/business';
 import { PagedList } from '../screen/PagedList';

@@ -56,6 +56,7 @@ function Document({ document }: { document: StockDocument }) {
   const { id, kind, total, tax, reversedAt } = document;
   const [format, settings] = [useFormat(), useSettings()];
   const { navigate } = useNavigation();
+  const party = joined(document.supplier, document.reference);
   const row = (line: DocumentLine) => (
     <ListRow
       title={line.name}
@@ -87,12 +88,8 @@ function Document({ document }: { document: StockDocument }) {
                 </>
               )}
               <Text variant="label" color="glowMuted">
-                {joined(
-                  document.supplier,
-                  document.reference,
-                  format.day(document.day),
-                  format.count(document.lines, 'line'),
-                )}
+                {party && `${party}\n`}
+                {joined(format.day(document.day), format.count(document.lines, 'line'))}
               </Text>
             </Display>
             {reversedAt === null ? (

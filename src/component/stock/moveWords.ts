@@ -34,6 +34,8 @@ export function worthText(row: HistoryRow, format: Format): string {
   const worth = `Worth ${format.money(row.worth)}`;
   return (
     (change === 0 || row.kind === 'carried' ? worth : `${worth} (${signedMoney(change, format)})`) +
-    (row.correction === 0 ? '' : `, after a cost correction of ${signedMoney(-row.correction, format)}`)
+    (row.correction === 0
+      ? ''
+      : `, after a cost correction of ${signedMoney(-row.correction, format)}`)
   );
 }

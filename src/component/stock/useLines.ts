@@ -22,6 +22,8 @@ export interface Lines {
   strict: boolean;
   /** Set while the open line's quantity is to take the focus. */
   onFocused: (() => void) | undefined;
+  /** The owner has gone to a field, so the last scan must not take the focus from it. */
+  holdFocus: () => void;
   openLine: (key: number) => void;
   showProblem: (key: number) => void;
   /** Adds what `scans` scans of an item add. With none, it was chosen by hand. */
@@ -55,7 +57,8 @@ export function useLines({ draft, dispatch }: OpenDraft): Lines {
   const add = async (itemId: number, scans = 0) => {
     try {
       const item = await getListedItem(books, kind, itemId);
-      const each = scans > 0 || kind !== 'count' ? scanned(kind, item) : null;
+      const waits = kind === 'count' || lines.some(line => line.item.id === itemId);
+      const each = scans === 0 && waits ? null : scanned(kind, item);
       const quantity: Quantity | null = each && each * Math.max(scans, 1);
       dispatch({ type: 'add', item, quantity });
       setKey(null);
@@ -85,6 +88,7 @@ export function useLines({ draft, dispatch }: OpenDraft): Lines {
     shown,
     strict,
     onFocused: focusing && term === '' ? onFocused : undefined,
+    holdFocus: () => clearTimeout(pause.current),
     openLine,
     showProblem(next) {
       setText('');
