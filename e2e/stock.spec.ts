@@ -74,9 +74,9 @@ test('with prices that include tax, the customer pays the shelf price', async ({
   await app.tap('Save');
   await app.addItem({ 'Sale price': '9.99', 'Unit cost': '5' });
   await app.tap('New Sale', 'Candle');
-  await app.toggle('Charge tax').click();
+  await app.tap('Tax charged');
   await app.see('Total $9.99', 'Tax $0.00', 'Profit $4.99');
-  await app.toggle('Charge tax').click();
+  await app.tap('No tax');
   await app.tap('Save');
   await expect(app.heading('INV-0001')).toBeVisible();
   await app.see('Total $9.99', 'Tax $1.67', 'Profit $3.32');

@@ -7,7 +7,7 @@ import { changeDraft, scanned, type DraftKind, type LineFields } from './draft';
 import { getDocument, listDocumentLines, listDocuments, suggestSuppliers } from './findDocuments';
 import { listHistory } from './history';
 import { costAfter, doubtAbout, lineProblem, priceToKeepMargin, shownCost } from './lines';
-import { addToDelivery, countOpenLines, getListedItem, keepDraft, resumeDraft } from './openDraft';
+import { addToDraft, countOpenLines, getListedItem, keepDraft, resumeDraft } from './openDraft';
 import { deliveryTotals, differencesOf, firstCostsOf, previewFirstCosts } from './saveDraft';
 import { saveCount, saveDelivery, saveWriteOff } from './saveDraft';
 
@@ -169,7 +169,7 @@ describe('a delivery', () => {
     const [candle, gone] = [await list.addItem(), await list.addItem({ name: 'Gone' })];
     await list.scan(gone);
     await list.restart();
-    await addToDelivery(books, [{ itemId: candle, quantity: qty(4), total: 900 }]);
+    await addToDraft(books.db, 'delivery', [{ itemId: candle, quantity: qty(4), total: 900 }]);
     await deleteItem(books, gone, 'mistake');
     const stored = await resumeDraft(books, 'delivery');
     expect(deliveryTotals(changeDraft(list.draft, { type: 'refresh', stored })).goods).toBe(900);
