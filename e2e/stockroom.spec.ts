@@ -19,7 +19,11 @@ test('a scanned delivery of 25 lines takes three taps, and can be reversed @both
   await app.setUp();
   await page.goto('/import');
   const rows = numbers.map(number => `Soda ${number},${codeOf(number)},0,0.50,1`);
-  await app.choose(/^Choose/, 'items.csv', ['Name,Barcode,Quantity,Cost,Price', ...rows].join('\n'));
+  await app.choose(
+    /^Choose/,
+    'items.csv',
+    ['Name,Barcode,Quantity,Cost,Price', ...rows].join('\n'),
+  );
   await app.tap(/^Import 25/);
   await expect(app.text('25 items added')).toBeVisible();
   await app.home();
@@ -39,6 +43,7 @@ test('a scanned delivery of 25 lines takes three taps, and can be reversed @both
   await beam(app, codeOf(25));
   await app.see('Total $28.90');
   await app.tap('Save');
+  await expect(app.button('Reverse')).toBeVisible();
   await expect(app.text('25 lines')).toBeVisible();
   await app.see('Total $28.90');
 
@@ -126,7 +131,14 @@ test('labels printed from the app scan back to their items', async ({ app, page,
 });
 
 test('every kind of code scans in its place on every sheet', async ({ context }) => {
-  const codes = [codeOf(1), '96385074', '01234565', 'MUG-042', 'A-LONG-SUPPLIER-CODE-2027', 'Чай-7'];
+  const codes = [
+    codeOf(1),
+    '96385074',
+    '01234565',
+    'MUG-042',
+    'A-LONG-SUPPLIER-CODE-2027',
+    'Чай-7',
+  ];
   const name = 'Hand-poured lavender and bergamot candle in a large amber jar, with a lid';
   const labels = codes.map(barcode => ({ name, price: '$1,250.00', barcode, copies: 1 }));
   for (const [id, sheet] of Object.entries(LABEL_SHEETS)) {
@@ -139,6 +151,10 @@ test('every kind of code scans in its place on every sheet', async ({ context })
       const row = Math.floor((y - (paper.height * 25.4) / 144) / height + rows / 2);
       return [row * columns + column - skipped, barcodeKey(text)];
     });
-    expect([id, more.length, found.sort()]).toEqual([id, 0, codes.map((code, at) => [at, barcodeKey(code)])]);
+    expect([id, more.length, found.sort()]).toEqual([
+      id,
+      0,
+      codes.map((code, at) => [at, barcodeKey(code)]),
+    ]);
   }
 });

@@ -3,7 +3,7 @@ import type { Db } from '../database/tables';
 import { addDays, calendarRange, countDays, type Day, type DayRange } from '../value/day';
 
 // An item's pace is what it sold in the last six weeks, over the days on which it was in stock.
-// Of the spans that `npm run backtest` tries on a real shop's sales, this one errs least.
+// Of the spans that `npm run backtest` tries on a real shop's sales, it errs least two weeks ahead.
 
 export const PACE_DAYS = 42;
 /** Fewer days than this say too little. An item that sold out sooner is given this many. */
