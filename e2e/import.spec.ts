@@ -93,6 +93,7 @@ test('a workbook is mended in the preview, and a changed code is a question', as
   await app.tap(/^Plum jam, Row 3 · 4 in stock · P-1 · JAMS/);
   await app.fill({ 'Sale price': '3.20' });
   await app.tap('Done', /^Sample/, 'Leave out', 'Import 1 item');
+  await expect(app.text('1 item added, 2 rows left out')).toBeVisible();
   await expect(app.button(/^Plum jam, .*\$3\.20/)).toBeVisible();
 
   await app.page.goto('/import');
@@ -101,6 +102,7 @@ test('a workbook is mended in the preview, and a changed code is a question', as
   await app.tap('Same item', 'Update them');
   await app.see('SKU from P-1 to P-2');
   await app.tap('Import 1 item');
+  await expect(app.text('1 item updated')).toBeVisible();
   await expect(app.button(/^Plum jam/)).toHaveCount(1);
   await expect(app.button(/^Plum jam, .*\$3\.50/)).toBeVisible();
 });
@@ -122,5 +124,6 @@ test("a supplier's sheet becomes a delivery, and customers bring their debts", a
   await app.page.goto('/import?kind=customers');
   await choose(app, 'Name,Phone,Balance\nAda Brook,555 0100,12.50');
   await app.tap('Import 1 customer');
+  await expect(app.text('1 customer added')).toBeVisible();
   await expect(app.button(/^Ada Brook.*\$12\.50/)).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { fold } from '../value/search';
+import { plainCharacters } from '../value/text';
 import { ALL_FIELDS, FIELDS, type Field } from './fields';
 import type { Kind } from './kinds';
 import { splitHeading } from './money';
@@ -47,7 +48,7 @@ function patternsOf(list: string) {
 function finder(headings: readonly string[]) {
   const columns = headings
     .map((heading, index) => {
-      const label = splitHeading(heading.slice(0, MAX_HEADING)).label.trim();
+      const label = splitHeading(plainCharacters(heading.slice(0, MAX_HEADING))).label.trim();
       return { index, label, key: keyOf(label.replace(REMARK, '')) };
     })
     .filter(column => column.key);

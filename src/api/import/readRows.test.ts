@@ -233,6 +233,16 @@ Counted on Friday,,,`;
     ]);
   });
 
+  test('a heading beside an unused cell, and full-width brackets, change nothing', async () => {
+    const { items } = await read('Code,Name,Price,Tax（8%）,Checked\nTOOLS,,,,AB\n1,Awl,3,Y,AB');
+    expect(items).toMatchObject([{ name: 'Awl', category: 'TOOLS', taxRate: percent(8) }]);
+  });
+
+  test('a file whose rows are all left out says why', async () => {
+    const { hold } = await read('Name,Cost,Price\n,1,2');
+    expect(hold.message).toBe('Every row is left out. Row 2: it has no name.');
+  });
+
   test('a name alone among items is an item', async () => {
     const { items } = await read('Name,Price\nAwl,3\nGift box,\nLinen,2\nRibbon,');
     expect(pick(items, 'name', 'category').flat().filter(Boolean)).toEqual([

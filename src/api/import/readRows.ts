@@ -56,6 +56,10 @@ function holdOf(
   if (reading.rows.length === 0) {
     return { needs: 'rows', message: 'This file has nothing under its headings.' };
   }
+  const [{ row, leftOut }] = reading.rows;
+  if (leftOut && reading.rows.every(one => one.leftOut)) {
+    return { needs: 'rows', message: `Every row is left out. Row ${row}: ${leftOut.reason}` };
+  }
   return reading.foreign && !anyCurrency ? { needs: 'currency', message: reading.foreign } : null;
 }
 

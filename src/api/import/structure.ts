@@ -1,7 +1,7 @@
 import { MAX_NAME } from '../value/rules';
 import { openLine, type Entry } from './entry';
 import { isNumberField, type Field } from './fields';
-import { cellsOf, filledCount, isFilled, type Line } from './lines';
+import { filledCount, isFilled, type Line } from './lines';
 import { readRow, type Conventions } from './readRow';
 import { leaveOut, quote, sameKey, type ImportRow } from './row';
 import { TYPED_SHEET } from './sources';
@@ -31,7 +31,12 @@ function nameOf({ text }: Entry): string {
 function outliner(file: Conventions, lines: readonly Line[]) {
   const { kind, mapping, source } = file;
   const hasFigures = kind.fields.some(field => isNumberField(field) && mapping[field].length > 0);
-  const isLone = (line?: Line) => line !== undefined && filledCount(cellsOf(line)) === 1;
+  // With no name it can be no item, whatever stands in the columns that are not read.
+  const standsAlone = (entry: Entry) =>
+    filledCount(entry.cells) === 1 ||
+    (!nameOf(entry) &&
+      kind.fields.filter(field => field !== 'notes' && entry.text(field)).length < 2);
+  const isLone = (line?: Line) => line !== undefined && standsAlone(openLine(line, file));
   let lastFull = lines.length - 1;
   while (isLone(lines[lastFull])) {
     lastFull -= 1;
@@ -48,7 +53,7 @@ function outliner(file: Conventions, lines: readonly Line[]) {
       closed = true;
       return 'it is a total.';
     }
-    if (filledCount(entry.cells) > 1 || !hasFigures || lastFull < 0 || RULE.test(first)) {
+    if (!standsAlone(entry) || !hasFigures || lastFull < 0 || RULE.test(first)) {
       closed = false;
       return undefined;
     }

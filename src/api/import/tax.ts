@@ -1,3 +1,4 @@
+import { plainCharacters } from '../value/text';
 import { HUNDRED_PERCENT, RATE_DECIMALS, type Rate } from '../value/units';
 import type { Entry, Layout } from './entry';
 import { readNumber, roundToUnits } from './numbers';
@@ -10,7 +11,7 @@ const MOST_RATES = 8;
 
 /** Reads 20, 20% or 5,5 %. With `fractions`, a bare 0.2 is 20%, as a workbook holds it. */
 function readRate(text: string, fractions = false): Rate | null {
-  const bare = text.replace(/\s*%$/, '');
+  const bare = plainCharacters(text).replace(/\s*%$/, '');
   // A rate is under a thousand, so any mark in it is a decimal mark.
   const number = readNumber(bare, 'quantity', bare.includes(',') ? ',' : '.');
   const places = RATE_DECIMALS + (fractions && bare === text ? 2 : 0);
@@ -20,7 +21,7 @@ function readRate(text: string, fractions = false): Rate | null {
 
 /** The rate of a yes-or-no column such as "Tax - City (8%)". An app may write it in any language. */
 export function rateInHeading(heading: string, fromApp: boolean): Rate | null {
-  const rate = /\(([\d.,]+ ?%)\)\s*$/.exec(heading.slice(-20))?.[1];
+  const rate = /\(([\d.,]+ ?%)\)\s*$/.exec(plainCharacters(heading.slice(-20)))?.[1];
   return rate && (fromApp || TAX_WORD.test(heading.trim())) ? readRate(rate) : null;
 }
 

@@ -74,7 +74,8 @@ function Importer({ kind }: { kind: KindName }) {
   );
   return (
     <Screen
-      title={title}
+      // The longer titles do not fit beside the key on a small phone.
+      title={kind === 'items' || wide ? title : 'Import'}
       scroll={false}
       full={wide}
       actions={<HeaderKey label="Change file" icon="folder-open-outline" onPress={pick} />}

@@ -47,16 +47,20 @@ export function Doubts({
       icon="help-circle-outline"
       text={`${first}, but the file does not make that certain.${one ? '' : ` ${others} in doubt too.`}`}
     >
-      <Column fill>
+      <Column fill gap="sm">
         <Cells min={110}>
           <Key label="Compare" shape="small" onPress={() => onOpen(row.row)} />
           {likely.length > 0 && (
             <Key
-              label={one ? `Same ${record}` : `Same ${record}s (${likely.length})`}
+              label={
+                one ? `Same ${record}` : format.count(likely.length, 'is the same', 'are the same')
+              }
               shape="small"
               onPress={all('same')}
             />
           )}
+        </Cells>
+        <Cells min={110}>
           <Key label={one ? `New ${record}` : 'All are new'} shape="small" onPress={all('new')} />
           <Key
             label={one ? 'Leave it out' : 'Leave them out'}

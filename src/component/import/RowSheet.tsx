@@ -4,6 +4,7 @@ import { FIELDS, isNumberField } from '../../api/import/fields';
 import type { Answer } from '../../api/import/match';
 import { decideRow, entryOf, type Readable } from '../../api/import/preview';
 import type { Step } from '../../api/import/step';
+import { useFormat } from '../books/business';
 import { Field } from '../form/Field';
 import { JobProgress } from '../job/JobProgress';
 import type { JobState } from '../job/useJob';
@@ -12,9 +13,10 @@ import { Screen } from '../screen/Screen';
 import { Sheet } from '../screen/Sheet';
 import { Key } from '../ui/Key';
 import { Cells, Column, Section } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { MatchChoice } from './MatchChoice';
-import { ProblemLine } from './StepRow';
+import { faceOf, ProblemLine } from './StepRow';
 import type { Revise } from './useImport';
 import { fieldsInUse } from './words';
 
@@ -29,6 +31,7 @@ interface Props {
 function RowForm({ preview, step, job, revise }: Props) {
   const { reading, choices, kind } = preview;
   const { row, leftOut } = step.row;
+  const format = useFormat();
   const [entry] = useState(() => entryOf(preview, row));
   const [cells, setCells] = useState<NonNullable<Mend['cells']>>({});
   const leave = useLeaveGuard(Object.keys(cells).length > 0);
@@ -64,6 +67,7 @@ function RowForm({ preview, step, job, revise }: Props) {
         </JobProgress>
       }
     >
+      {step.action === 'ask' && <ListRow {...faceOf(step, kind, format)} />}
       {step.problems.length > 0 && (
         <Column gap="xs">
           {step.problems.map((text, index) => (

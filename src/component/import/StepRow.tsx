@@ -22,9 +22,20 @@ const BADGES: Partial<Record<Action, BadgeProps>> = {
   overLimit: { label: 'Needs Pro', tone: 'warning' },
   leftOut: { label: 'Left out', tone: 'danger' },
 };
-const NEW_ITEM: BadgeProps = { label: 'New item', tone: 'good' };
 
-function faceOf(step: Step, kind: KindName, format: Format) {
+function badgeOf({ action, row }: Step, kind: KindName): BadgeProps | undefined {
+  // A heading or a total is no fault of the file's.
+  if (row.leftOut?.mayKeep) {
+    return { label: 'Left out', tone: 'neutral' };
+  }
+  return kind === 'delivery' && action === 'add'
+    ? { label: 'New item', tone: 'good' }
+    : BADGES[action];
+}
+
+type Face = { title: string; detail: string; value?: string; valueDetail?: string };
+
+export function faceOf(step: Step, kind: KindName, format: Format): Face {
   const { row, action, existing, values } = step;
   const { given } = row;
   const number = `Row ${row.row}`;
@@ -42,7 +53,9 @@ function faceOf(step: Step, kind: KindName, format: Format) {
       valueDetail: total === null ? 'No cost' : format.money(total),
     };
   }
-  const after = { ...(existing ?? (kind === 'items' && { tracked: isTracked(row) })), ...values };
+  // A row in doubt shows only what the file says.
+  const hasStock = kind === 'items' && (action !== 'ask' || given.quantity !== undefined);
+  const after = { ...(existing ?? (hasStock && { tracked: isTracked(row) })), ...values };
   return {
     title: after.name ?? title,
     detail: [number, ...factsOf(after, format)].join(' · '),
@@ -111,7 +124,7 @@ export const StepRow = memo(function StepRow({ step, kind, onOpen }: Props) {
     <Column style={styles.step}>
       <ListRow
         {...faceOf(step, kind, useFormat())}
-        badge={kind === 'delivery' && action === 'add' ? NEW_ITEM : BADGES[action]}
+        badge={badgeOf(step, kind)}
         onPress={() => onOpen(row.row)}
       />
       {(changed || problems.length > 0) && (

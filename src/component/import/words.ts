@@ -77,7 +77,7 @@ function list(parts: readonly Part[], format: Format): string[] {
 
 export function planText({ counts, toCheck }: ImportPlan, kind: KindName, format: Format): string {
   const parts: Part[] = [
-    [counts.receive, 'of items you have'],
+    [counts.receive, 'matched'],
     kind === 'delivery' ? [counts.add, 'new item', 'new items'] : [counts.add, 'new'],
     [counts.update, 'to update'],
     [counts.unchanged, 'unchanged'],
