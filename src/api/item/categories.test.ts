@@ -65,3 +65,15 @@ test("a whole category's rate changes the next sale, and no earlier one", async 
   expect((await getSale(books, earlier.id)).total).toBe(1100);
   expect((await readNeeds(books)).rates).toBe(true);
 });
+
+test('there can be 500 categories', async () => {
+  const { books } = await openShop();
+  await ensureNamed(
+    books.db,
+    'category',
+    Array.from({ length: 500 }, (_, at) => `${at}`),
+  );
+  await expect(addNamed(books, 'category', 'More')).rejects.toThrow('at most 500');
+  await expect(saveCategory(books, null, category())).rejects.toThrow('at most 500');
+  expect(await saveCategory(books, 1, category())).toBe(1);
+});

@@ -7,7 +7,7 @@ import { check, Refusal } from '../refusal';
 import { nameRule, orBlank, rateRule } from '../value/rules';
 import { nameKey } from '../value/text';
 import type { Rate } from '../value/units';
-import { nextColour } from './named';
+import { nextColour, requireRoomForCategories } from './named';
 
 export interface Category {
   id: number;
@@ -72,6 +72,7 @@ export async function saveCategory(
     if (twin && twin.id !== id) {
       throw new Refusal(`There is already a category called ${twin.name}`, 'name');
     }
+    await requireRoomForCategories(tx, id === null ? 1 : 0);
     const saved = await (
       id === null
         ? tx.insertInto('category').values(row).returning('id')

@@ -2,9 +2,22 @@ import { write, type Books } from '../books';
 import { insertRows } from '../database/bulk';
 import { listOf } from '../database/fragments';
 import type { Db } from '../database/tables';
-import { check } from '../refusal';
+import { check, Refusal } from '../refusal';
 import { nameRule } from '../value/rules';
 import { nameKey } from '../value/text';
+
+/** Each is a key on the till. */
+export const MAX_CATEGORIES = 500;
+
+export async function requireRoomForCategories(db: Db, added: number): Promise<void> {
+  const { count } = await db
+    .selectFrom('category')
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  if (count + added > MAX_CATEGORIES) {
+    throw new Refusal(`You can have at most ${MAX_CATEGORIES} categories`);
+  }
+}
 
 /** Each new category takes the next of the theme's colours. */
 export async function nextColour(db: Db): Promise<number> {
@@ -35,6 +48,7 @@ export async function ensureNamed(
   const added = [...wanted].filter(([key]) => !known.has(key));
   const rows = added.map(([key, name]) => ({ name, nameKey: key }));
   if (table === 'category' && rows.length > 0) {
+    await requireRoomForCategories(tx, rows.length);
     const first = await nextColour(tx);
     await insertRows(
       tx,

@@ -8,7 +8,7 @@ import { CategoryKey } from './CategoryKey';
 
 /** Undefined until they have been read. */
 export function useCategories(): Category[] | undefined {
-  return useRead(['categories'], listCategories).data;
+  return useRead(['itemCategories'], listCategories).data;
 }
 
 interface Props {
@@ -17,6 +17,21 @@ interface Props {
   onChange: (categoryId: number | null) => void;
   allLabel?: string;
 }
+
+type ChoiceProps = Pick<Props, 'onChange'> & { category: Category; selected: boolean };
+
+// A tap redraws the two keys that change, and not the whole row.
+const Choice = memo(function Choice({ category, selected, onChange }: ChoiceProps) {
+  return (
+    <CategoryKey
+      label={category.name}
+      colour={category.colour}
+      selected={selected}
+      onPress={() => onChange(selected ? null : category.id)}
+      style={styles.key}
+    />
+  );
+});
 
 /** One row of keys that narrows a list to a category. A shop with no categories sees nothing. */
 export const CategoryChoices = memo(function CategoryChoices({
@@ -51,14 +66,12 @@ export const CategoryChoices = memo(function CategoryChoices({
         selected={value === null}
         onPress={() => onChange(null)}
       />
-      {categories.map(({ id, name, colour }) => (
-        <CategoryKey
-          key={id}
-          label={name}
-          colour={colour}
-          selected={id === value}
-          onPress={() => onChange(id === value ? null : id)}
-          style={styles.key}
+      {categories.map(category => (
+        <Choice
+          key={category.id}
+          category={category}
+          selected={category.id === value}
+          onChange={onChange}
         />
       ))}
     </ScrollView>
