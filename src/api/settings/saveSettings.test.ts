@@ -15,7 +15,7 @@ import { deleteItem, updateItem } from '../item/saveItem';
 import { keepFloat, moveCash } from '../payment/drawer';
 import { takePayment } from '../payment/payments';
 import { Refusal } from '../refusal';
-import { addToDelivery } from '../stock/openDraft';
+import { addToDraft } from '../stock/openDraft';
 import { holdCart } from '../till/heldCarts';
 import { getSale } from '../sale/findSales';
 import { voidSale } from '../sale/voidSale';
@@ -291,7 +291,9 @@ describe('the currency', () => {
 
   test('cannot change its decimals under an open delivery', async () => {
     const { books, addItem } = await openShop();
-    await addToDelivery(books, [{ itemId: await addItem(), quantity: qty(1), total: 300 }]);
+    await addToDraft(books.db, 'delivery', [
+      { itemId: await addItem(), quantity: qty(1), total: 300 },
+    ]);
     await expectRefusal(books, { currency: 'JPY' }, 'currency', 'The open delivery is in USD');
   });
 
