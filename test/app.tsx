@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import App from '../App';
 
 jest.mock(
@@ -24,11 +24,6 @@ export async function launchApp() {
   const user = userEvent.setup();
   return {
     press: async name => user.press(await screen.findByRole('button', { name }, PATIENCE)),
-    /** A press with a place and a time, as a finger's has. The double-tap guard ignores `press`. */
-    async touch(name, { x = 200, y = 800, at }) {
-      const nativeEvent = { pageX: x, pageY: y, timestamp: at };
-      await fireEvent.press(await screen.findByRole('button', { name }, PATIENCE), { nativeEvent });
-    },
     async fill(label, text) {
       await user.paste(await screen.findByLabelText(label, {}, PATIENCE), text);
     },

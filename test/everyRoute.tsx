@@ -3,12 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { format } from 'node:util';
 import { Dimensions } from 'react-native';
 import { isTablet } from 'react-native-device-info';
-import { today } from '../src/api/books';
-import { BLANK_CUSTOMER, createCustomer } from '../src/api/customer/customers';
-import { createExpense } from '../src/api/expense/saveExpense';
 import { SCREENS } from '../src/navigation/screens';
 import { launchApp } from './app';
-import { openShop, qty, settle } from './shop';
+import { fillBusyShop } from './kit/busyShop';
+import { openShop, settle } from './shop';
 import { sqlite } from './sqlite';
 
 let mockNavigation;
@@ -20,17 +18,13 @@ jest.mock('@react-navigation/native', () => {
   };
 });
 
-const RECORD = { id: 1 };
-const PARAMS = {
-  ItemEdit: RECORD,
-  ReceiveStock: RECORD,
-  StockHistory: RECORD,
-  SaleDetail: RECORD,
-  Invoice: RECORD,
-  CustomerDetail: RECORD,
-  CustomerEdit: RECORD,
-  ExpenseEdit: RECORD,
-};
+/** Record 1, for each id in a route's address. */
+function paramsOf(name) {
+  const { link } = SCREENS[name];
+  const ids = [...(link.path ?? link).matchAll(/:(\w*id)\b/gi)];
+  return ids.length > 0 ? Object.fromEntries(ids.map(([, id]) => [id, 1])) : undefined;
+}
+
 /** Keys that bring up a route's sheets, questions and second panes, pressed in turn. */
 const KEYS = {
   Home: ['Custom'],
@@ -50,15 +44,9 @@ async function goTo(name, params) {
   await act(async () => mockNavigation.reset({ routes: [{ name, params }] }));
 }
 
-/** Zeros and blanks too, since a bare one outside Text crashes a phone and not a browser. */
 async function fillShop() {
-  const { books, addItem, sell } = await openShop({ now: Date.now() });
-  const candle = await addItem({ barcode: '4006381333931', lowStockThreshold: qty(8) });
-  const sample = await addItem({ name: 'Sample', quantity: 0, unitCost: 0, salePrice: 0 });
-  const customerId = await createCustomer(books, { ...BLANK_CUSTOMER, name: 'Corner Cafe' });
-  await sell([[candle, 3]], { customerId });
-  await sell([[sample, 1]]);
-  await createExpense(books, { day: today(books), amount: 4000, categoryId: 1, description: '' });
+  const { books } = await openShop({ now: Date.now() });
+  await fillBusyShop(books);
   willPick('items.csv', 'Name,Price\nSoap,3\n,x\n');
 }
 
@@ -128,7 +116,7 @@ export function testEveryRoute() {
       const app = await launchApp();
       await expectSound();
       for (const name of Object.keys(SCREENS).filter(route => route !== 'Onboarding')) {
-        await goTo(name, PARAMS[name]);
+        await goTo(name, paramsOf(name));
         await expectSound();
         expect(mockNavigation.getCurrentRoute().name).toBe(name);
         for (const key of KEYS[name] ?? []) {

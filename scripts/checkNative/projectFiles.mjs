@@ -4,7 +4,10 @@ export const read = path => readFileSync(path, 'utf8');
 export const readJson = path => JSON.parse(read(path));
 
 export const app = readJson('app.json');
-export const { version, dependencies } = readJson('package.json');
+const manifest = readJson('package.json');
+export const { version } = manifest;
+/** The phone's libraries are devDependencies, so that the browser package installs without them. */
+export const dependencies = { ...manifest.dependencies, ...manifest.devDependencies };
 export const fontFiles = readdirSync('assets/fonts').filter(name => name.endsWith('.ttf'));
 
 // Read as text, because the module itself imports React Native.

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { isTablet } from 'react-native-device-info';
 import { testEveryRoute } from '../../test/everyRoute';
 import { launchApp } from '../../test/app';
+import { fillBusyShop } from '../../test/kit/busyShop';
 import { openShop } from '../../test/shop';
 
 testEveryRoute();
@@ -72,4 +73,18 @@ test('VoiceOver reads a passing message', async () => {
     'Candle removed',
     { queue: true },
   );
+});
+
+test('going from a sale to its customer and to the same sale moves no screen', async () => {
+  isTablet.mockReturnValue(false);
+  await fillBusyShop((await openShop({ now: Date.now() })).books);
+  const { press, figure } = await launchApp();
+  const screens = () => findAll(node => node.type === 'RNSScreen').map(node => node.props.screenId);
+  await press('Sales');
+  await press(/INV-0001/);
+  await press(/Corner Cafe/);
+  await figure(/^Lifetime spend/);
+  const before = screens();
+  await press(/INV-0001/);
+  expect(screens()).toEqual([...before, expect.stringMatching(/^SaleDetail/)]);
 });

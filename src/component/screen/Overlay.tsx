@@ -1,6 +1,7 @@
-import { createContext, useContext, useEffect, useId, useSyncExternalStore } from 'react';
+import { createContext, useContext } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
+import { useIsUnder, useLayer } from './layers';
 
 interface Props {
   /** Its name, for a browser's screen reader. */
@@ -11,34 +12,16 @@ interface Props {
   children: ReactNode;
 }
 
-/** The overlays that are open, the topmost last. */
-let open: string[] = [];
-const watchers = new Set<() => void>();
 const OverlayId = createContext<string | undefined>(undefined);
-
-function setOpen(next: string[]) {
-  open = next;
-  watchers.forEach(watcher => watcher());
-}
-
-function watch(watcher: () => void) {
-  watchers.add(watcher);
-  return () => watchers.delete(watcher);
-}
 
 /** Whether an overlay lies over the caller. A phone lets a covered field take the focus. */
 export function useCovered(): boolean {
-  const own = useContext(OverlayId);
-  return useSyncExternalStore(watch, () => open.at(-1) !== own);
+  return useIsUnder(useContext(OverlayId));
 }
 
 /** A layer over the app, which closes on Android's Back. */
 export function Overlay({ selfContained, onClose, children }: Props): ReactElement {
-  const id = useId();
-  useEffect(() => {
-    setOpen([...open, id]);
-    return () => setOpen(open.filter(other => other !== id));
-  }, [id]);
+  const id = useLayer();
   const content = <OverlayId value={id}>{children}</OverlayId>;
   // While one modal closes, iOS ignores a request to open or close another, such as a share sheet.
   if (selfContained && Platform.OS === 'ios') {

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { useScheme } from './scheme';
 
 const light = {
   body: '#E9E5DD',
@@ -83,9 +84,7 @@ export const typography = {
   caption: style(fonts.regular, 13, 18),
 };
 
-export function useScheme(): keyof typeof palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+export { useScheme };
 
 export function useColors(): Colors {
   return palettes[useScheme()];

@@ -1,0 +1,119 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from './app';
+import { axeFaults } from './sweep/axe';
+import { FILL, takeFinger, type Finger } from './sweep/finger';
+import type { Scene } from './sweep/probe';
+import { dealRoutes, type Route } from './sweep/routes';
+import { forEachRoute, SWEEP_OPTIONS } from './sweep/shop';
+
+/** Each key gets the next in turn. DOUBLE_TAP_GAP=350 gives them all one. */
+const GAPS = process.env.DOUBLE_TAP_GAP ? [Number(process.env.DOUBLE_TAP_GAP)] : [40, 80, 150, 350];
+const MOST_TAPS_DEEP = 4;
+/** Keys that do something else once a form has been typed in. */
+const READS_FORM = /^(Save|Add|Apply|Get started|Done|Back|Close)/;
+
+interface Key {
+  name: string;
+  repeats: boolean;
+  dialog: string;
+  /** The taps that bring it up. */
+  trail: string[];
+}
+
+const withoutFigures = (text: string) => text.replace(/[\d.,]*\d/g, '#');
+const isSame = (a: readonly string[], b: readonly string[]) => a.join('\n') === b.join('\n');
+const namesIn = (scene: Scene) => scene.controls.map(({ name }) => name);
+
+/** Double-taps each key of a route, and those that they bring up, short of another route's. */
+async function sweep(page: Page, finger: Finger, { address }: Route, seen: Set<string>) {
+  const pending: Key[] = [];
+  const isNew = (id: string) => seen.size < seen.add(withoutFigures(id)).size;
+
+  async function discover(scene: Scene, trail: string[]) {
+    const { dialog } = scene;
+    // A sheet that many routes share, such as the calendar, is gone through once.
+    const place = dialog || address;
+    if (dialog && isNew(place)) {
+      expect.soft(await axeFaults(page), `axe in ${dialog}`).toEqual([]);
+    }
+    const filled = trail.at(-1) === FILL;
+    const fill = scene.hasBlanks ? [{ name: FILL, repeats: false }] : [];
+    const found = [...scene.controls, ...fill].filter(({ name }) =>
+      isNew(`${place} ${name} ${filled && READS_FORM.test(name)}`),
+    );
+    pending.unshift(...found.map(control => ({ ...control, dialog, trail })));
+  }
+
+  async function booksAfter(trail: string[], name: string, gap?: number) {
+    return (await finger.follow(address, trail)) && (await finger.tap(name, gap))
+      ? finger.readBooks()
+      : [];
+  }
+
+  let scene = await finger.follow(address, []);
+  expect(scene?.address, 'the route opens').toBe(address);
+  let trail: string[] = [];
+  await discover(scene!, trail);
+
+  let count = 0;
+  while (pending.length > 0) {
+    // A reload is the slow part, so a key that is in view with the same trail goes first.
+    const inView = scene ? pending.findIndex(key => isSame(key.trail, trail)) : -1;
+    const [key] = pending.splice(Math.max(inView, 0), 1);
+    trail = key.trail;
+    const before = inView >= 0 ? scene : await finger.follow(address, trail);
+    const gap = key.repeats ? undefined : GAPS[count++ % GAPS.length];
+    scene = before && (await finger.tap(key.name, gap));
+    if (!before || !scene) {
+      test.info().annotations.push({ type: 'out of reach', description: `${address} ${key.name}` });
+      continue;
+    }
+    if (scene.address === address && trail.length < MOST_TAPS_DEEP) {
+      await discover(scene, [...trail, key.name]);
+    }
+
+    if (scene.writes > before.writes) {
+      if (gap && key.name !== FILL) {
+        const twice = await finger.readBooks();
+        const once = await booksAfter(trail, key.name);
+        // Earlier keys may have changed a choice on this screen, so a difference is tried afresh.
+        if (!isSame(twice, once)) {
+          const where = `${[address, ...trail, key.name].join(' > ')}, ${gap} ms apart`;
+          expect.soft(await booksAfter(trail, key.name, gap), where).toEqual(once);
+        }
+      }
+      scene = null;
+      continue;
+    }
+    if (scene.depth > before.depth && !key.dialog) {
+      await page.evaluate(() => history.back());
+      scene = await finger.settle();
+    }
+    const isAsBefore =
+      scene.address === address &&
+      scene.dialog === before.dialog &&
+      isSame(namesIn(scene), namesIn(before));
+    if (!isAsBefore || key.name === FILL) {
+      trail = [...trail, key.name];
+      scene = scene.address === address ? scene : null;
+    }
+  }
+  return count;
+}
+
+test.use(SWEEP_OPTIONS);
+
+dealRoutes(6).forEach((routes, hand) => {
+  test(`a double tap changes the books no more than one tap, part ${hand + 1}`, async ({ app }) => {
+    test.setTimeout(15 * 60_000);
+    const finger = await takeFinger(app.page);
+    const seen = new Set<string>();
+    await forEachRoute(app, routes, route =>
+      test.step(route.address, async () => {
+        const keys = await sweep(app.page, finger, route, seen);
+        test.info().annotations.push({ type: route.address, description: `${keys} keys` });
+        expect(keys, 'keys were found').toBeGreaterThan(0);
+      }),
+    );
+  });
+});
