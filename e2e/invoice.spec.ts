@@ -49,6 +49,9 @@ test('check 10: two taps after a sale give a PDF with the address, customer and 
   await app.tap('Save', 'New Sale', 'Candle', 'Choose customer', 'Add customer');
   await app.fill({ Name: '<b>Tom & Co</b>' });
   await app.tap('Save customer');
+  // The key lies off screen, and a scroll that ends during a press cancels it.
+  await app.button('Customer <b>Tom & Co</b>').waitFor();
+  await app.button('Note').scrollIntoViewIfNeeded();
   await app.tap('Note');
   await app.fill({ 'Note on invoice': 'Gift wrapped' });
   await app.tap('Done', 'Save');
