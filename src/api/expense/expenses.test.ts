@@ -41,8 +41,13 @@ describe('expenses', () => {
     expect(await sumExpenses(books, { range, categoryId: RENT })).toEqual({
       expenses: 1,
       amount: 20,
+      tax: 0,
     });
-    expect(await sumExpenses(books, { categoryId: TRANSPORT })).toEqual({ expenses: 0, amount: 0, tax: 0 });
+    expect(await sumExpenses(books, { categoryId: TRANSPORT })).toEqual({
+      expenses: 0,
+      amount: 0,
+      tax: 0,
+    });
   });
 
   test('pages hold each expense once, newest first', async () => {

@@ -4,7 +4,7 @@ import { PAGE_SIZE, toPage, type Page } from '../database/page';
 import type { Db } from '../database/tables';
 import { inOrder, type Day, type DayRange } from '../value/day';
 import type { Money, Quantity } from '../value/units';
-import { soldDuring } from './soldDuring';
+import { revenueDuring, soldDuring } from './soldDuring';
 
 const DAYS_IN_PAGE = 366;
 
@@ -28,7 +28,7 @@ export type DayRow = Earnings & { id: Day; sales: number; returns: number };
 
 const profit = sql<Money>`revenue - cost`.as('profit');
 
-/** Items sold in the range, most revenue first. Names are read only for the rows that are kept. */
+/** Items sold in the range, most revenue first. The rest is read only for the rows that are kept. */
 export async function readItemRows(
   db: Db,
   range: DayRange,
@@ -38,11 +38,12 @@ export async function readItemRows(
   const rest = after
     ? sql`(-revenue, itemId, unit) > (${-after.revenue}, ${after.itemId}, ${after.unit})`
     : sql`true`;
+  const kept = sql`(select itemId, unit from ${revenueDuring(range)} where ${rest}
+    order by revenue desc, itemId, unit limit ${limit})`;
   const { rows } = await sql<ItemSales>`
     select itemId || ' ' || unit as id, itemId, unit, quantity, revenue, cost, ${profit},
       coalesce((select name from item where id = itemId), '') as name
-    from (select * from ${soldDuring(range)} where ${rest} order by revenue desc, itemId, unit limit ${limit})
-    order by revenue desc, itemId, unit`.execute(db);
+    from ${soldDuring(range, kept)} order by revenue desc, itemId, unit`.execute(db);
   return rows;
 }
 

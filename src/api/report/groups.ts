@@ -26,6 +26,7 @@ const GROUPINGS = {
   // An item that belongs to no product stands for itself.
   product: {
     key: sql`coalesce('p' || productId, 'i' || sold.itemId) || ' ' || sold.unit`,
+    items: sql`count(*)`,
     quantity: sql`sum(sold.quantity)`,
     unit: sql`sold.unit`,
     name: sql`coalesce((select name from product where id = productId),
@@ -33,6 +34,7 @@ const GROUPINGS = {
   },
   category: {
     key: sql`iif(sold.itemId = 0, 'custom', 'c' || coalesce(categoryId, 0))`,
+    items: sql`count(distinct sold.itemId)`,
     quantity: sql`null`,
     unit: sql`''`,
     name: sql`(select name from category where id = categoryId)`,
@@ -47,13 +49,13 @@ export async function readGroupRows(
   after: GroupCursor | null = null,
   limit = -1,
 ): Promise<GroupSales[]> {
-  const { key, quantity, unit, name } = GROUPINGS[by];
+  const { key, items, quantity, unit, name } = GROUPINGS[by];
   const rest = after ? sql`(-revenue, groupId) > (${-after.revenue}, ${after.id})` : sql`true`;
   const { rows } = await sql<GroupSales>`
     select groupId as id, coalesce(${name}, '') as name, itemId = 0 as custom, items, quantity, unit,
       revenue, cost, revenue - cost as profit
     from (select ${key} as groupId, sold.itemId, productId, categoryId, ${unit} as unit,
-        count(distinct sold.itemId) as items, ${quantity} as quantity,
+        ${items} as items, ${quantity} as quantity,
         sum(revenue) as revenue, sum(cost) as cost
       from ${soldDuring(range)} as sold left join item on item.id = sold.itemId group by 1)
     where ${rest} order by revenue desc, groupId limit ${limit}`.execute(db);

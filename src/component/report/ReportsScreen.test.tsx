@@ -31,7 +31,7 @@ test('the chart opens on the best day, and a tap or a key moves to another', asy
 
   await press('Previous day');
   expect(await text('Gross profit -$1.50')).toBeOnTheScreen();
-  const [plot] = chart.queryAll(node => node.props.onResponderRelease);
+  const plot = chart.queryAll(node => node.props.onResponderRelease).at(-1);
   await fireEvent(plot, 'responderRelease', { nativeEvent: { locationX: 295 } });
   expect(await text('Revenue $15.00')).toBeOnTheScreen();
 });
