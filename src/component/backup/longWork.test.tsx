@@ -6,6 +6,7 @@ import { launchApp } from '../../../test/app';
 import { backUp } from '../../../test/backupFiles';
 import { openEmptyBooks, openShop } from '../../../test/shop';
 
+afterEach(() => jest.restoreAllMocks());
 beforeEach(() => {
   disk.reset();
   shareSheet.reset();
@@ -67,4 +68,24 @@ test('a new phone restores from Onboarding, after a wrong file', async () => {
   await app.press('Restore this backup');
 
   expect(await app.figure('Inventory value $14.00')).toBeOnTheScreen();
+});
+
+test('a backup goes on when Settings is left, and its file waits for the owner', async () => {
+  await openShop();
+  const app = await launchApp();
+  await app.press('Settings');
+  let finishWrite;
+  const slowWrite = new Promise(resolve => (finishWrite = resolve));
+  const { appendFile } = BlobUtil.fs;
+  jest.spyOn(BlobUtil.fs, 'appendFile').mockImplementation((...args) => slowWrite.then(() => appendFile(...args)));
+  await app.press('Back up now');
+  await app.press('Back');
+  await app.text('Backing up · 0%');
+  await act(async () => finishWrite());
+  await app.text('Your file is ready');
+  expect(shareSheet.sent).toEqual([]);
+
+  await app.press('Get the file');
+  await app.text(/^Backup made/);
+  expect(shareSheet.sent).toHaveLength(1);
 });
