@@ -8,7 +8,7 @@ import { catalogue } from './catalogue';
 import { expenses } from './expenses';
 import { carryHistory, carryPayments } from './history';
 import { money } from './money';
-import { sales } from './sales';
+import { carryCustomerSearch, sales } from './sales';
 import { stock } from './stock';
 import { till } from './till';
 
@@ -33,6 +33,7 @@ export const ledgers: Migration = async (tx, { now, job }) => {
   ]);
   await carryHistory(tx, { now, job: stage(job, 0.1, 0.95) });
   await carryPayments(tx);
+  await carryCustomerSearch(tx);
   await dropTables(
     tx,
     REBUILT.map(name => `old_${name}`),
