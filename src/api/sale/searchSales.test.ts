@@ -90,6 +90,7 @@ test('every page of every filter agrees with reading all the sales', async () =>
   const narrowings = [
     [{}, () => true],
     [{ range }, sale => sale.day >= range.from && sale.day <= range.to],
+    [{ range: { from: '2026-03-07', to: '2026-12-31' } }, sale => sale.day >= '2026-03-07'],
     [{ unpaid: true }, sale => sale.owed > 0],
     [{ unpaid: true, customerId: NO_CUSTOMER }, sale => sale.owed > 0 && !sale.customerId],
     [{ customerId: customers[2] }, sale => sale.customerId === customers[2]],

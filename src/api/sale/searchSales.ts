@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { during } from '../database/fragments';
 import { PAGE_SIZE } from '../database/page';
 import type { Db, PaymentMethod } from '../database/tables';
-import { ALL_DAYS, type DayRange } from '../value/day';
+import { ALL_DAYS, countDays, type DayRange } from '../value/day';
 import { fold, searchWords } from '../value/search';
 import type { Money } from '../value/units';
 
@@ -29,6 +29,7 @@ type Sql = RawBuilder<unknown>;
 
 /** A term so common that these hold a page of it is not looked for in the whole catalogue. */
 const RECENT = 100;
+const SHORT_PERIOD = 31;
 const NUMBER_DIGITS = 4;
 const PREFIX = sql`rtrim(number, '0123456789')`;
 
@@ -83,10 +84,19 @@ function narrowing({ range, customerId, unpaid, method }: SaleFilter): Sql[] {
   ].filter(test => test !== undefined);
 }
 
+/** Finding the ends of a long period costs more than it saves, if it runs up to the latest sale. */
+async function isWorthSpanning(db: Db, range: DayRange | undefined): Promise<boolean> {
+  if (!range || countDays(range) <= SHORT_PERIOD) {
+    return range !== undefined;
+  }
+  const later = db.selectFrom('sale').select('id').where('day', '>', range.to).limit(1);
+  return (await later.executeTakeFirst()) !== undefined;
+}
+
 /** The lowest and highest ids that are worth reading. */
 async function spanOf(db: Db, { range, customerId, unpaid }: SaleFilter, before: number | null) {
   const { rows } = await (
-    range || customerId || unpaid
+    customerId || unpaid || (await isWorthSpanning(db, range))
       ? sql<Record<'low' | 'high', number | null>>`select min(id) as low, max(id) as high
         from ${unpaid ? sql`(select saleId as id, * from debt where owed > 0)` : sql`sale`}
         where ${during(range ?? ALL_DAYS)} ${customerId ? sql`and customerId = ${customerId}` : sql``}`

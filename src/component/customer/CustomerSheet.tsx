@@ -16,7 +16,14 @@ interface Props {
   skip?: string;
 }
 
-function Chooser({ title, value, onChange, canAdd, skip }: Props) {
+/** For a sheet that is already open: iOS cannot swap one modal for another. */
+export function CustomerChooser({
+  title,
+  value,
+  onChange,
+  canAdd,
+  skip,
+}: Omit<Props, 'onClose'> & Partial<Props>): ReactElement {
   const [draft, setDraft] = useState<Partial<CustomerInput>>();
   return draft ? (
     <CustomerForm draft={draft} saveLabel="Save customer" onSaved={onChange} />
@@ -37,7 +44,7 @@ function Chooser({ title, value, onChange, canAdd, skip }: Props) {
 export function CustomerSheet(props: Props): ReactElement {
   return (
     <Sheet label={props.title} onClose={props.onClose}>
-      <Chooser {...props} />
+      <CustomerChooser {...props} />
     </Sheet>
   );
 }
