@@ -206,7 +206,9 @@ test('a category narrows the list and gives its items a rate', async ({ app }) =
   await app.fill({ 'Find or add a category': 'Bread' });
   await app.tap('Add “Bread”', 'Save', 'Categories', 'Bread, 1 item');
   await app.fill({ 'Tax rate': '0' });
-  await app.tap('Green', 'Save', 'Back', /^Bun/, 'Category, None', 'Bread');
+  await app.tap('Green', 'Save');
+  await expect(app.button('Bread, 1 item · 0%')).toBeVisible();
+  await app.tap('Back', /^Bun/, 'Category, None', 'Bread');
   await expect(app.field('Tax rate')).toHaveValue('0');
   await app.tap('Save', 'Bread');
   await expect(app.button(/ in stock/)).toHaveText([/^Bun/, /^Loaf/]);
