@@ -88,13 +88,13 @@ export function planPayment(cart: Cart, total: Money, funds: Funds): Plan {
   };
 }
 
-/** When the business's terms make it due. A re-entered sale keeps the day that it had, or none. */
-export function defaultDueDay(
-  cart: Cart,
+/** The chosen day, or else the business's terms. A re-entered sale keeps the day it had, or none. */
+export function dueDayOf(
+  cart: Pick<Cart, 'dueDay' | 'replaces'>,
   sold: Day,
   { termsDays }: Pick<Settings, 'termsDays'>,
 ): Day | null {
-  return termsDays === null || cart.replaces ? null : addDays(sold, termsDays);
+  return cart.dueDay ?? (termsDays === null || cart.replaces ? null : addDays(sold, termsDays));
 }
 
 /** Saves a cart as the till shows it, and returns the sale's id. */

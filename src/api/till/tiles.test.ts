@@ -85,6 +85,19 @@ test('a category has its own pinned tiles, and a search looks past it', async ()
   });
 });
 
+test('a search that matches only an archived item says so', async () => {
+  const { books, addItem } = await openShop();
+  await setItemArchived(books, await addItem(), true);
+  expect(await listTiles(books, { ...ALL, term: 'cand' })).toMatchObject({
+    rows: [],
+    archived: true,
+  });
+  expect(await listTiles(books, { ...ALL, term: 'vase' })).toMatchObject({
+    rows: [],
+    archived: false,
+  });
+});
+
 test('pages show every tile once', async () => {
   const { books, addItem } = await openShop();
   const ids = [];

@@ -3,7 +3,7 @@ import type { Books } from '../books';
 import { listOf, type NameCursor } from '../database/fragments';
 import type { Page } from '../database/page';
 import type { Db } from '../database/tables';
-import { listItems } from '../item/findItems';
+import { listItems, listWithMatch } from '../item/findItems';
 import type { Item } from '../item/item';
 import { nearMatches } from '../item/nearMatches';
 import type { Money, Quantity, Rate } from '../value/units';
@@ -35,6 +35,8 @@ export interface Shelf {
 export type TilePage = Page<Tile, NameCursor> & {
   /** Nothing matched, and these are what may have been meant. */
   near: boolean;
+  /** Nothing matched but items that are archived. */
+  archived: boolean;
 };
 
 const BEST_SELLERS = 12;
@@ -134,8 +136,9 @@ export async function listTiles(
     listItems(books, searching || categoryId === null ? { term } : { categoryId }, cursor),
   ]);
   const near = searching && !cursor && rows.length === 0;
+  const archived = near && (await listWithMatch(books, term)) === 'archived';
   const items = near ? await nearMatches(books, term) : [...front, ...rows];
-  return { rows: await tilesOf(books.db, items, searching), next, near };
+  return { rows: await tilesOf(books.db, items, searching), next, near, archived };
 }
 
 /** The rates that items have of their own, for a custom amount to choose from. */

@@ -1,8 +1,9 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 import type { Entry } from '../../api/value/entry';
 import type { InputRef } from '../form/Field';
 import type { useNumberInput } from '../form/NumberField';
+import { useCovered } from '../screen/Overlay';
 import { fonts, radius, TARGET, themed } from '../ui/theme';
 import { TILL_SCALE } from './layout';
 import { useStrayScan } from './useStrayScan';
@@ -29,13 +30,19 @@ export function LineInput({
   onEditing,
 }: Props): ReactElement {
   const field = useRef<InputRef>(null);
+  // Not `autoFocus`: a sheet that is open, or closing, would keep the cursor or take it back.
+  const takesCursor = !useCovered() && autoFocus;
+  useEffect(() => {
+    if (takesCursor) {
+      field.current?.focus();
+    }
+  }, [takesCursor]);
   const stray = useStrayScan({ text: input.value, value, onScan });
   return (
     <TextInput
       {...input}
       ref={field}
       aria-label={label}
-      autoFocus={autoFocus}
       onChangeText={text => {
         stray.typed(text);
         input.onChangeText(text);

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { taxLabel } from '../../api/business/settings';
 import { customerLabel } from '../../api/customer/label';
 import type { Cart } from '../../api/till/cart';
+import { dueDayOf } from '../../api/till/checkout';
 import { dayOf, sameTimeOn } from '../../api/value/day';
 import { useBooks } from '../books/books';
 import { useFormat, useSettings, useToday } from '../books/business';
@@ -46,7 +47,10 @@ function OptionKey({ word, value, name, onPress }: KeyProps) {
 }
 
 // Plain values, so that ringing up an item redraws none of this.
-interface Props extends Pick<Cart, 'discount' | 'discountRate' | 'soldAt' | 'taxed' | 'note'> {
+interface Props extends Pick<
+  Cart,
+  'discount' | 'discountRate' | 'soldAt' | 'taxed' | 'note' | 'paid' | 'dueDay' | 'replaces'
+> {
   customerName: string | null;
   /** False in a shop that charges none. */
   hasTax: boolean;
@@ -67,7 +71,7 @@ export const SaleOptions = memo(function SaleOptions({
   const format = useFormat();
   const today = useToday();
   const profit = useProfitShown();
-  const [dating, setDating] = useState(false);
+  const [dating, setDating] = useState<'sold' | 'due' | null>(null);
 
   const customer = customerName === null ? null : customerLabel(customerName);
   const off = cart.discountRate ?? cart.discount;
@@ -78,6 +82,8 @@ export const SaleOptions = memo(function SaleOptions({
     day === today
       ? null
       : format.day(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'full');
+  const dueDay = dueDayOf(cart, day, settings);
+  const due = dueDay && `Due ${format.day(dueDay, 'short')}`;
   const noTax = cart.taxed ? null : `No ${taxLabel(settings, 'midSentence')}`;
   return (
     <>
@@ -88,6 +94,14 @@ export const SaleOptions = memo(function SaleOptions({
           name={customer ? `Customer ${customer}` : 'Choose customer'}
           onPress={() => onOpen('customer')}
         />
+        {!cart.paid && (
+          <OptionKey
+            word="Due date"
+            value={due}
+            name={due ?? 'Due date'}
+            onPress={() => setDating('due')}
+          />
+        )}
         <OptionKey
           word="Discount"
           value={discount}
@@ -98,7 +112,7 @@ export const SaleOptions = memo(function SaleOptions({
           word="Today"
           value={date}
           name={`Date ${date ?? 'Today'}`}
-          onPress={() => setDating(true)}
+          onPress={() => setDating('sold')}
         />
         {hasTax && (
           <OptionKey
@@ -121,7 +135,7 @@ export const SaleOptions = memo(function SaleOptions({
           onPress={profit.toggle}
         />
       </KeyStrip>
-      {dating && (
+      {dating === 'sold' && (
         <CalendarSheet
           mode="single"
           value={{ from: day, to: day }}
@@ -129,7 +143,15 @@ export const SaleOptions = memo(function SaleOptions({
           onPick={({ from }) =>
             from !== day && onEdit({ soldAt: from === today ? null : sameTimeOn(from, now()) })
           }
-          onClose={() => setDating(false)}
+          onClose={() => setDating(null)}
+        />
+      )}
+      {dating === 'due' && (
+        <CalendarSheet
+          mode="single"
+          value={{ from: dueDay ?? day, to: dueDay ?? day }}
+          onPick={({ from }) => onEdit({ dueDay: from })}
+          onClose={() => setDating(null)}
         />
       )}
     </>

@@ -64,7 +64,9 @@ interface Props {
 /** New Sale's search and Scan. Each code that is found adds to the cart, and nothing here saves. */
 export function SaleSearch({ onItem, onLine, ...search }: Props): ReactElement {
   const books = useBooks();
-  const { scaleLabels } = useSettings();
+  // The next label may be scanned before the answer has been saved and read back.
+  const [answered, setAnswered] = useState<LabelKind | null>(null);
+  const scaleLabels = useSettings().scaleLabels ?? answered;
   const { save } = useSave();
   const [last, setLast] = useState<Item>();
   const [waiting, setWaiting] = useState<ScaleLabel[]>([]);
@@ -87,6 +89,7 @@ export function SaleSearch({ onItem, onLine, ...search }: Props): ReactElement {
   };
   const answer = (kind: LabelKind | null) => {
     setWaiting([]);
+    setAnswered(kind);
     if (kind) {
       waiting.forEach(label => addLabel(label, kind));
       save(() => setScaleLabels(books, kind));

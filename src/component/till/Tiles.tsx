@@ -23,17 +23,21 @@ interface Props {
   onCustom: (name: string) => void;
 }
 
-function NotFound({
-  term,
-  near,
-  onCustom,
-}: { term: string; near: boolean } & Pick<Props, 'onCustom'>) {
+interface NotFoundProps extends Pick<Props, 'onCustom'> {
+  term: string;
+  near: boolean;
+  archived: boolean;
+}
+
+function NotFound({ term, near, archived, onCustom }: NotFoundProps) {
   const { navigate } = useNavigation();
   const name = term.trim().slice(0, MAX_NAME);
   return (
     <Column gap="sm" style={styles.words}>
-      <Text role="status" color="muted" numberOfLines={2}>
-        No items match “{name}”.
+      <Text role="status" color="muted" numberOfLines={3}>
+        {archived
+          ? `Only archived items match “${name}”. Unarchive one in Items.`
+          : `No items match “${name}”.`}
       </Text>
       <Cells min={130}>
         <Key label="Sell it once" icon="cash-plus" shape="small" onPress={() => onCustom(name)} />
@@ -69,7 +73,7 @@ const Grid = memo(function Grid({
   onCustom,
 }: Props & { pages: Loaded[]; onNearEnd: (() => void) | undefined }) {
   const { letters } = useTillLayout();
-  const [{ shelf, near }] = pages;
+  const [{ shelf, near, archived }] = pages;
   const tiles = useMemo(() => withoutRepeats(pages.flatMap(page => page.rows)), [pages]);
   const searching = shelf.term.trim() !== '';
   // Custom amount has the first place on every shelf.
@@ -108,7 +112,16 @@ const Grid = memo(function Grid({
       cell={cell}
       shelf={`${shelf.categoryId} ${shelf.term}`}
       onNearEnd={onNearEnd}
-      header={near && <NotFound term={shelf.term} near={tiles.length > 0} onCustom={onCustom} />}
+      header={
+        near && (
+          <NotFound
+            term={shelf.term}
+            near={tiles.length > 0}
+            archived={archived}
+            onCustom={onCustom}
+          />
+        )
+      }
       footer={!searching && tiles.length === 0 && <NothingYet />}
     />
   );

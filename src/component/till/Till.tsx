@@ -54,7 +54,7 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
   const funds = (hasFunds && read.data) || NO_FUNDS;
   const plan = planPayment(cart, totals.total, funds);
   const { method, outcome } = usePlanWords(cart, plan, funds);
-  const discount = discountProblem(cart, totals);
+  const discount = lines.length > 0 ? discountProblem(cart, totals) : undefined;
   const problem =
     funds.problem ??
     (discount && `Discount: ${discount}`) ??
@@ -93,6 +93,9 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
       soldAt={cart.soldAt}
       taxed={cart.taxed}
       note={cart.note}
+      paid={cart.paid}
+      dueDay={cart.dueDay}
+      replaces={replaces}
       hasTax={hasTax}
       onEdit={actions.edit}
       onOpen={setSheet}

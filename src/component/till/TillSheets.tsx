@@ -3,13 +3,14 @@ import { saleSchema } from '../../api/sale/saleInput';
 import type { Totals } from '../../api/sale/totals';
 import type { Cart } from '../../api/till/cart';
 import type { Funds, Plan } from '../../api/till/checkout';
-import { CustomerSheet } from '../customer/CustomerSheet';
+import { CustomerChooser } from '../customer/CustomerSheet';
 import { Field } from '../form/Field';
+import { Sheet } from '../screen/Sheet';
 import { Panel } from '../ui/Layout';
-import { DiscountSheet } from './DiscountSheet';
-import { DoneSheet } from './DoneSheet';
-import { HeldSheet } from './HeldSheet';
-import { PaymentSheet } from './PaymentSheet';
+import { DiscountForm } from './DiscountForm';
+import { DoneScreen } from './DoneScreen';
+import { HeldCarts } from './HeldCarts';
+import { PaymentChoices } from './PaymentChoices';
 import type { OptionSheet } from './SaleOptions';
 
 export type SheetName = OptionSheet | 'payment' | 'debtor' | 'held';
@@ -26,8 +27,16 @@ interface Props {
   onSaved: (saleId: number) => void;
 }
 
-/** Whichever sheet is open over the till. */
-export function TillSheets({ sheet, onSheet, onPickUp, onSaved, ...sale }: Props): ReactNode {
+const TITLES: Record<SheetName, string> = {
+  customer: 'Choose customer',
+  debtor: 'Who owes?',
+  discount: 'Discount',
+  note: 'Note',
+  payment: 'Payment',
+  held: 'Held carts',
+};
+
+function Content({ sheet, onSheet, onPickUp, onSaved, ...sale }: Props): ReactNode {
   const { cart, onEdit } = sale;
   const onClose = () => onSheet(null);
   switch (sheet) {
@@ -35,8 +44,8 @@ export function TillSheets({ sheet, onSheet, onPickUp, onSaved, ...sale }: Props
     case 'debtor': {
       const owing = sheet === 'debtor';
       return (
-        <CustomerSheet
-          title={owing ? 'Who owes?' : 'Choose customer'}
+        <CustomerChooser
+          title={TITLES[sheet]}
           skip={owing ? 'Skip' : cart.customerId === null ? undefined : 'No customer'}
           value={cart.customerId}
           canAdd
@@ -49,10 +58,10 @@ export function TillSheets({ sheet, onSheet, onPickUp, onSaved, ...sale }: Props
       );
     }
     case 'discount':
-      return <DiscountSheet {...sale} onClose={onClose} />;
+      return <DiscountForm {...sale} onClose={onClose} />;
     case 'note':
       return (
-        <DoneSheet title="Note" onClose={onClose}>
+        <DoneScreen title="Note">
           <Panel>
             <Field
               label="Note on invoice"
@@ -63,19 +72,25 @@ export function TillSheets({ sheet, onSheet, onPickUp, onSaved, ...sale }: Props
               autoFocus
             />
           </Panel>
-        </DoneSheet>
+        </DoneScreen>
       );
     case 'payment':
-      return <PaymentSheet {...sale} onAskWho={() => onSheet('debtor')} onClose={onClose} />;
+      return <PaymentChoices {...sale} onAskWho={() => onSheet('debtor')} onClose={onClose} />;
     case 'held':
-      return (
-        <HeldSheet
-          onPickUp={id => onPickUp(id).then(onClose)}
-          onSaved={onSaved}
-          onClose={onClose}
-        />
-      );
+      return <HeldCarts onPickUp={id => onPickUp(id).then(onClose)} onSaved={onSaved} />;
     default:
       return null;
   }
+}
+
+/** One sheet serves them all, since iOS opens no modal while another is closing. */
+export function TillSheets(props: Props): ReactNode {
+  const { sheet, onSheet } = props;
+  return (
+    sheet && (
+      <Sheet label={TITLES[sheet]} onClose={() => onSheet(null)}>
+        <Content {...props} />
+      </Sheet>
+    )
+  );
 }

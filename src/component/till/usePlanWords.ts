@@ -1,6 +1,6 @@
 import { customerLabel } from '../../api/customer/label';
 import { amountIn, type Cart } from '../../api/till/cart';
-import { defaultDueDay, type Funds, type Plan } from '../../api/till/checkout';
+import { dueDayOf, type Funds, type Plan } from '../../api/till/checkout';
 import { dayOf, type Day } from '../../api/value/day';
 import { useFormat, useSettings, useToday } from '../books/business';
 import { useMethods } from '../payment/useMethods';
@@ -21,7 +21,7 @@ export function usePlanWords(cart: Cart, plan: Plan, funds: Funds): Words {
   const method = labelOf(cart.paymentMethod);
   const sold = cart.soldAt === null ? today : dayOf(cart.soldAt);
   const on = (day: Day | null) => (day ? ` on ${format.day(day, 'short')}` : '');
-  const due = cart.dueDay ?? defaultDueDay(cart, sold, settings);
+  const due = dueDayOf(cart, sold, settings);
   const parts = cart.parts.filter(part => amountIn(part.amount) > 0);
   const mixed = parts.length > 0 || plan.credit > 0;
   const debtor = funds.customerName === null ? null : customerLabel(funds.customerName);
@@ -40,6 +40,10 @@ export function usePlanWords(cart: Cart, plan: Plan, funds: Funds): Words {
     ...parts.map(part => `${labelOf(part.method)} ${money(amountIn(part.amount))}${on(part.day)}`),
     plan.credit > 0 && `Credit ${money(plan.credit)}`,
     plan.now > 0 && (mixed || cart.paidOn) && `${method} ${money(plan.now)}${on(cart.paidOn)}`,
+    cart.paid &&
+      !cart.usesCredit &&
+      funds.credit > 0 &&
+      `${debtor} has ${money(funds.credit)} of credit`,
     plan.later > 0 && owed + (due ? `, due ${format.day(due, 'short')}` : ''),
   ];
   let key = method;

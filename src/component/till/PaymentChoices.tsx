@@ -1,12 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { PaymentMethod } from '../../api/database/tables';
 import { MAX_TENDERS } from '../../api/ledger/money';
 import type { Cart, Part } from '../../api/till/cart';
-import { defaultDueDay, type Funds, type Plan } from '../../api/till/checkout';
-import { dayOf } from '../../api/value/day';
+import type { Funds, Plan } from '../../api/till/checkout';
 import { amountRule } from '../../api/value/rules';
-import { useFormat, useSettings, useToday } from '../books/business';
-import { CalendarSheet } from '../date/CalendarSheet';
+import { useFormat } from '../books/business';
 import { NumberField } from '../form/NumberField';
 import { useMethods } from '../payment/useMethods';
 import { useWide } from '../screen/pane';
@@ -15,7 +13,7 @@ import { Figure } from '../ui/Figure';
 import { Key } from '../ui/Key';
 import { Cells, Display, Panel, Section } from '../ui/Layout';
 import { Toggle } from '../ui/Toggle';
-import { DoneSheet } from './DoneSheet';
+import { DoneScreen } from './DoneScreen';
 
 interface Props {
   cart: Cart;
@@ -73,35 +71,8 @@ function PartPanel({ part, number, excess, onChange }: PartProps) {
   );
 }
 
-function DueKey({ cart, onEdit }: Pick<Props, 'cart' | 'onEdit'>): ReactElement {
-  const format = useFormat();
-  const today = useToday();
-  const settings = useSettings();
-  const [picking, setPicking] = useState(false);
-  const sold = cart.soldAt === null ? today : dayOf(cart.soldAt);
-  const due = cart.dueDay ?? defaultDueDay(cart, sold, settings);
-  return (
-    <Cells>
-      <Key
-        label={due ? `Due ${format.day(due)}` : 'Set a due date'}
-        icon="calendar-clock-outline"
-        onPress={() => setPicking(true)}
-      />
-      {cart.dueDay && <Key label="Clear due date" onPress={() => onEdit({ dueDay: null })} />}
-      {picking && (
-        <CalendarSheet
-          mode="single"
-          value={{ from: due ?? sold, to: due ?? sold }}
-          onPick={({ from }) => onEdit({ dueDay: from })}
-          onClose={() => setPicking(false)}
-        />
-      )}
-    </Cells>
-  );
-}
-
-/** One tap on a method is all that most sales need. Splits, credit and due dates lie around it. */
-export function PaymentSheet({
+/** One tap on a method is all that most sales need. Splits and credit lie around it. */
+export function PaymentChoices({
   cart,
   plan,
   funds,
@@ -128,7 +99,7 @@ export function PaymentSheet({
   const addPart = () =>
     onEdit({ parts: [...parts, { method: cart.paymentMethod, amount: null, day: null }] });
   return (
-    <DoneSheet title="Payment" onClose={onClose}>
+    <DoneScreen title="Payment">
       <Display>
         <Figure
           label={refunding ? 'To refund' : isRest ? 'Left to pay' : 'To pay'}
@@ -175,7 +146,6 @@ export function PaymentSheet({
         {!refunding && (
           <Key label="Pay later" icon="clock-outline" selected={!cart.paid} onPress={payLater} />
         )}
-        {!cart.paid && <DueKey cart={cart} onEdit={onEdit} />}
       </Section>
       {!refunding && parts.length < MAX_TENDERS - 2 && (
         <Key
@@ -184,6 +154,6 @@ export function PaymentSheet({
           onPress={addPart}
         />
       )}
-    </DoneSheet>
+    </DoneScreen>
   );
 }

@@ -14,7 +14,7 @@ import { Choices } from '../ui/Choices';
 import { FigureRow } from '../ui/Figure';
 import { Key } from '../ui/Key';
 import { Display, Panel } from '../ui/Layout';
-import { DoneSheet } from './DoneSheet';
+import { DoneScreen } from './DoneScreen';
 
 const USUAL = [5, 10, 15, 20].map(percent => (percent * HUNDRED_PERCENT) / 100);
 
@@ -25,7 +25,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function DiscountSheet({ cart, totals, onEdit, onClose }: Props): ReactElement {
+export function DiscountForm({ cart, totals, onEdit, onClose }: Props): ReactElement {
   const format = useFormat();
   const [asRate, setAsRate] = useState(cart.discountRate !== null);
   const { input, readAs } = useNumberInput({
@@ -46,7 +46,7 @@ export function DiscountSheet({ cart, totals, onEdit, onClose }: Props): ReactEl
   };
   const problem = discountProblem(cart, totals);
   return (
-    <DoneSheet title="Discount" onClose={onClose}>
+    <DoneScreen title="Discount">
       <Panel>
         <Choices
           label="Kind of discount"
@@ -83,6 +83,6 @@ export function DiscountSheet({ cart, totals, onEdit, onClose }: Props): ReactEl
       {(cart.discount ?? cart.discountRate) !== null && (
         <Key label="No discount" tone="danger" onPress={() => finish(null)} />
       )}
-    </DoneSheet>
+    </DoneScreen>
   );
 }

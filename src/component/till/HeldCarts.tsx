@@ -10,7 +10,6 @@ import { useSave } from '../form/useSave';
 import { useAsk } from '../screen/ask';
 import { PagedList } from '../screen/PagedList';
 import { Screen } from '../screen/Screen';
-import { Sheet } from '../screen/Sheet';
 import { Badge } from '../ui/Badge';
 import { EmptyState } from '../ui/EmptyState';
 import { Key } from '../ui/Key';
@@ -21,13 +20,11 @@ import { lineLabel } from './lineLabel';
 import { useCheckout } from './useCheckout';
 import { usePlanWords } from './usePlanWords';
 
-const TITLE = 'Held carts';
 const NAMED_LINES = 8;
 
 interface Props {
   onPickUp: (id: number) => void;
   onSaved: (saleId: number) => void;
-  onClose: () => void;
 }
 
 /** Sells a quote as it stands, and says beforehand how it will be paid. */
@@ -130,24 +127,22 @@ function HeldRow({ held, onPickUp, onSaved }: { held: HeldCart } & Props) {
   );
 }
 
-export function HeldSheet(props: Props): ReactElement {
+export function HeldCarts(props: Props): ReactElement {
   return (
-    <Sheet label={TITLE} onClose={props.onClose}>
-      <Screen title={TITLE} scroll={false}>
-        <PagedList<HeldCart, never>
-          queryKey={['heldCarts']}
-          read={async books => ({ rows: await listHeldCarts(books), next: null })}
-          row={held => <HeldRow {...props} held={held} />}
-          empty={
-            <EmptyState
-              icon="pause"
-              title="Nothing is held"
-              text="Tap Hold to put a sale aside while you serve someone else."
-            />
-          }
-        />
-      </Screen>
-    </Sheet>
+    <Screen title="Held carts" scroll={false}>
+      <PagedList<HeldCart, never>
+        queryKey={['heldCarts']}
+        read={async books => ({ rows: await listHeldCarts(books), next: null })}
+        row={held => <HeldRow {...props} held={held} />}
+        empty={
+          <EmptyState
+            icon="pause"
+            title="Nothing is held"
+            text="Tap Hold to put a sale aside while you serve someone else."
+          />
+        }
+      />
+    </Screen>
   );
 }
 
