@@ -9,6 +9,9 @@ test('each weighed piece is charged, and a scan in its field adds its item @both
   page,
 }) => {
   const { keyboard } = page;
+  // A field selects its text a moment after it takes the cursor.
+  const selected = (text: string) =>
+    expect.poll(() => page.evaluate(() => String(getSelection()))).toBe(text);
   await app.addItem({
     Name: 'Cheddar',
     Barcode: '2100001000004',
@@ -20,7 +23,7 @@ test('each weighed piece is charged, and a scan in its field adds its item @both
   for (const weight of ['0.285', '1,250']) {
     await app.tap('Cheddar');
     await expect(app.field('Quantity of Cheddar')).toBeFocused();
-    await expect.poll(() => page.evaluate(() => String(getSelection()))).toBe('1');
+    await selected('1');
     await keyboard.type(weight);
   }
   await expect(app.text('Read as 1250 kg')).toBeVisible();
@@ -30,6 +33,7 @@ test('each weighed piece is charged, and a scan in its field adds its item @both
   await app.see('Subtotal $22.13');
 
   await app.field('Price of Candle').click();
+  await selected('5.00');
   await keyboard.type('2100001027506\n');
   await app.tap('Weight, 2.75 kg');
   await expect(app.field('Quantity of Cheddar')).toHaveValue('2.75');

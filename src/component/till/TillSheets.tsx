@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { saleSchema } from '../../api/sale/saleInput';
 import type { Totals } from '../../api/sale/totals';
 import type { Cart } from '../../api/till/cart';
@@ -85,11 +85,23 @@ function Content({ sheet, onSheet, onPickUp, onSaved, ...sale }: Props): ReactNo
 
 /** One sheet serves them all, since iOS opens no modal while another is closing. */
 export function TillSheets(props: Props): ReactNode {
-  const { sheet, onSheet } = props;
+  const { sheet, onSheet, onSaved } = props;
+  // A quote's sale is opened once the sheet has gone. In a browser, a sheet holds its route in place.
+  const [sold, setSold] = useState<number>();
+  const openSale = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (sold !== undefined) {
+      openSale(sold);
+    }
+  }, [sold]);
+  const closeOnSale = (saleId: number) => {
+    onSheet(null);
+    setSold(saleId);
+  };
   return (
     sheet && (
       <Sheet label={TITLES[sheet]} onClose={() => onSheet(null)}>
-        <Content {...props} />
+        <Content {...props} onSaved={closeOnSale} />
       </Sheet>
     )
   );
