@@ -39,7 +39,7 @@ test('check 12: with Pro, an export has a row for each sale in the range @both',
   await expect(app.text('Exported 2 rows')).toBeVisible();
 });
 
-test('a free export opens the Paywall, and after buying, everything is seven files', async ({
+test('a free export opens the Paywall, and after buying, everything is seven files, and the accountant gets a PDF too', async ({
   app,
 }) => {
   const names: string[] = [];
@@ -54,6 +54,10 @@ test('a free export opens the Paywall, and after buying, everything is seven fil
   await expect
     .poll(() => names.sort())
     .toEqual(['customers', 'expenses', 'items', 'journal', 'payments', 'sale-lines', 'sales']);
+
+  await app.tap('For the accountant', 'Last year', 'Share all files');
+  await expect.poll(() => names.length).toBe(14);
+  await expect(app.page.locator('iframe[name=print]')).toHaveAttribute('srcdoc', /Closing stock/);
 });
 
 test.describe('in German', () => {

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { listRepeats, stopRepeating } from '../../api/expense/repeats';
 import { useRead } from '../books/books';
 import { useFormat } from '../books/business';
@@ -59,6 +60,7 @@ export function RepeatsKey(): ReactElement {
           label={format.count(repeats.length, 'repeats monthly', 'repeat monthly')}
           icon="repeat"
           shape="small"
+          style={styles.key}
           onPress={() => setOpen(true)}
         />
       )}
@@ -70,3 +72,5 @@ export function RepeatsKey(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ key: { flexGrow: 1, flexShrink: 1 } });
