@@ -7,12 +7,12 @@ import { useSave } from '../form/useSave';
 import { useSend } from '../invoice/useSend';
 import { useAsk } from '../screen/ask';
 import { Screen } from '../screen/Screen';
-import { Badge } from '../ui/Badge';
-import { Figure, FigureRow } from '../ui/Figure';
+import { FigureRow } from '../ui/Figure';
 import { Key } from '../ui/Key';
-import { Cells, Column, Display, Row } from '../ui/Layout';
+import { Cells, Display } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { BadgedFigure } from './BadgedFigure';
 import { DayDetails, type DayProps } from './DayDetails';
 import { useMethods } from './useMethods';
 
@@ -62,18 +62,12 @@ export function ClosedDay({ drawer, onDay, count, onRecount }: Props): ReactElem
       }
     >
       <Display gap="xs">
-        <Row>
-          <Column fill>
-            <Figure
-              label="Counted cash"
-              detail={`· ${format.day(count.day)}`}
-              amount={count.counted}
-              variant="hero"
-              onDisplay
-            />
-          </Column>
-          <Badge label="Closed" tone="good" />
-        </Row>
+        <BadgedFigure
+          label="Counted cash"
+          detail={`· ${format.day(count.day)}`}
+          amount={count.counted}
+          badge={{ label: 'Closed', tone: 'good' }}
+        />
         <FigureRow label="Expected cash" amount={count.expected} onDisplay />
         <FigureRow
           label={over === 0 ? 'Difference' : over < 0 ? 'Shortage' : 'Surplus'}

@@ -5,10 +5,10 @@ import type { SaleDetail } from '../../api/sale/findSales';
 import { dayOf } from '../../api/value/day';
 import { orZero, type Entry } from '../../api/value/entry';
 import { useFormat, useToday } from '../books/business';
+import { BadgedFigure } from '../payment/BadgedFigure';
 import { useMethods } from '../payment/useMethods';
-import { Badge } from '../ui/Badge';
 import { Figure, FigureRow } from '../ui/Figure';
-import { Column, Display, Row } from '../ui/Layout';
+import { Cells, Display } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { CashGiven } from './CashGiven';
 import { badgeOf, isOverdue } from './labels';
@@ -43,23 +43,14 @@ export function SaleHeadline({ sale, withCustomer }: Props): ReactElement {
   return (
     <>
       <Display gap="xs">
-        <Row>
-          <Column fill>
-            <Figure
-              label="Total"
-              amount={sale.total}
-              variant={change === null ? 'hero' : 'title'}
-              onDisplay
-            />
-          </Column>
-          {change === null ? (
-            <Badge {...badgeOf(sale)} />
-          ) : (
-            <Column fill>
-              <Figure label="Change" amount={change} variant="hero" onDisplay />
-            </Column>
-          )}
-        </Row>
+        {change === null ? (
+          <BadgedFigure label="Total" amount={sale.total} badge={badgeOf(sale)} />
+        ) : (
+          <Cells min={110}>
+            <Figure label="Total" amount={sale.total} onDisplay />
+            <Figure label="Change" amount={change} variant="hero" onDisplay />
+          </Cells>
+        )}
         {cash !== 0 && cash !== sale.total && (
           <FigureRow
             label={cash > 0 ? 'In cash' : 'Cash to hand back'}
