@@ -61,17 +61,13 @@ const daysOutBefore = (back: RawBuilder<unknown>, number: RawBuilder<unknown>, f
       where itemId = item.id and turn <> 0 and number < ${number} order by number desc limit 1), '')
   )) as integer))`;
 
-/** A subquery with `itemId` and `days` for the gaps in stock that have ended. */
-export function pastGaps({ from }: History): RawBuilder<unknown> {
-  return sql`(select back.itemId, sum(${daysOutBefore(sql`back.day`, sql`back.number`, from)}) as days
-    from stockMove as back indexed by stockMoveTurns cross join item on item.id = back.itemId
-    where back.turn <> 0 and back.turn > 0 and back.day > ${from} group by back.itemId)`;
-}
-
-/** For a query on `item` left joined to `pastGaps` as `gaps`: what it sold, and its days in stock. */
+/** For a query on `item`: what it sold, and on how many days it was in stock. */
 export function paceColumns(history: History): RawBuilder<unknown> {
   const { today, from, days } = history;
+  const outEarlier = sql`(select coalesce(sum(${daysOutBefore(sql`back.day`, sql`back.number`, from)}), 0)
+    from stockMove as back indexed by stockMoveTurns
+    where back.itemId = item.id and back.turn <> 0 and back.turn > 0 and back.day > ${from})`;
   const outNow = daysOutBefore(sql`${today}`, sql`item.moves + 1`, from);
   return sql`${days < FEWEST_DAYS ? sql`0` : sql`max(0, ${soldIn(history)})`} as sold,
-    max(${FEWEST_DAYS}, ${days} - coalesce(gaps.days, 0) - iif(item.quantity > 0, 0, ${outNow})) as days`;
+    max(${FEWEST_DAYS}, ${days} - ${outEarlier} - iif(item.quantity > 0, 0, ${outNow})) as days`;
 }

@@ -7,7 +7,7 @@ import type { Db } from '../database/tables';
 import { newUuid } from '../database/uuid';
 import { FALL_REASONS, RISE_REASONS } from '../ledger/movements';
 import { Refusal } from '../refusal';
-import type { Money, Quantity, UnitCost } from '../value/units';
+import type { UnitCost } from '../value/units';
 import { MAX_DOCUMENT_LINES, TOO_MANY_LINES } from './documents';
 import { BLANK_DETAILS, DRAFT_KINDS, newLine, nextKey } from './draft';
 import type { Draft, DraftDetails, DraftKind, LineFields, ListedItem } from './draft';
@@ -195,22 +195,4 @@ export async function addToDraft(
     revision: draft.revision + 1,
     lines: [...lines, ...kept],
   });
-}
-
-export interface DeliveredLine {
-  itemId: number;
-  quantity: Quantity;
-  unitCost?: UnitCost | null;
-  total?: Money | null;
-}
-
-/** Adds lines to the open delivery, to be checked and saved there. With no cost, a line takes the last. */
-export function addToDelivery(books: Books, lines: readonly DeliveredLine[]): Promise<void> {
-  const added = lines.map(({ itemId, quantity, unitCost = null, total = null }) => ({
-    itemId,
-    quantity,
-    total,
-    cost: total === null ? unitCost : null,
-  }));
-  return write(books, tx => addToDraft(tx, 'delivery', added));
 }

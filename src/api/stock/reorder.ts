@@ -1,10 +1,11 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { read, today, type Books } from '../books';
 import { PAGE_SIZE, toPage, type Page } from '../database/page';
 import type { Db } from '../database/tables';
 import { Refusal } from '../refusal';
+import type { Day } from '../value/day';
 import { MAX_QUANTITY, ONE, type Money, type Quantity } from '../value/units';
-import { FEWEST_DAYS, paceColumns, pastGaps, readHistory, type History } from './forecast';
+import { FEWEST_DAYS, paceColumns, readHistory, type History } from './forecast';
 
 export const MAX_COVER_DAYS = 365;
 /** Stock is slow once it has been there this long, and would last more than `SLOW_LASTS` days. */
@@ -29,95 +30,103 @@ export interface ReorderRow extends Paced {
   caseSize: Quantity;
   onOrder: Quantity;
   suggested: Quantity;
-  /** How many items are due from its supplier. */
-  supplierItems: number;
-  /** It is the first of them. */
+  /** It is the first of its supplier's. */
   leads: boolean;
 }
 
 export interface ReorderCursor {
+  /** How many items have been looked at. */
   offset: number;
   supplierId: number | null;
 }
 
 const DAYS_LEFT = sql`iif(sold > 0, max(stock, 0) * days / sold, null)`;
 
-/** A row for each active, tracked item that `where` accepts. Materialised, or each use would work it out again. */
-const paced = (history: History, columns: RawBuilder<unknown>, where = sql`true`) =>
-  sql`paced as materialized (
-    select item.id, item.quantity as stock, ${columns}, ${paceColumns(history)}
-    from item not indexed left join ${pastGaps(history)} as gaps on gaps.itemId = item.id
-    where archived = 0 and tracked = 1 and ${where})`;
+/** The items that can be ordered, by supplier and then by name. Those with no supplier come last. */
+async function readOrderable(db: Db, where = sql`true`): Promise<number[]> {
+  const { rows } = await sql<{ ids: string }>`
+    select json_group_array(item.id order by nameKey nulls last, search, item.id) as ids
+    from item not indexed left join supplier on supplier.id = supplierId
+    where archived = 0 and tracked = 1 and ${where}`.execute(db);
+  return JSON.parse(rows[0].ids);
+}
+
+type Due = Omit<ReorderRow, 'leads'> & { place: number };
 
 /**
- * The items that will not last `cover` days, or are low, with what to order in whole cases. Oversold
- * stock counts as none, and what is on order as here. `short` is a quantity times `days`.
+ * Those of `ids` that will not last `cover` days, or are low, with what to order in whole cases.
+ * Oversold stock counts as none, and what is on order as here. `short` is a quantity times `days`.
  */
-function due(history: History, cover: number): RawBuilder<unknown> {
+async function readDue(
+  db: Db,
+  history: History,
+  cover: number,
+  ids: readonly number[],
+  most = -1,
+): Promise<Due[]> {
   if (!Number.isInteger(cover) || cover < 1 || cover > MAX_COVER_DAYS) {
     throw new Refusal(`Cover from 1 to ${MAX_COVER_DAYS} days`);
   }
-  const columns = sql`supplierId, iif(caseSize, caseSize, ${ONE}) as step,
-    iif(low, lowStockThreshold + 1, 0) as least`;
-  return sql`${paced(history, columns)},
-    ordered as (select itemId, sum(quantity) as onOrder from stockOrderLine group by itemId),
-    due as materialized (
-      select id, supplierId, stock, sold, days, onOrder, ${DAYS_LEFT} as daysLeft,
-        min((short + days * step - 1) / (days * step), ${MAX_QUANTITY} / step) * step as suggested
-      from (select paced.*, coalesce(onOrder, 0) as onOrder,
-          max(sold * ${cover}, least * days) - (max(stock, 0) + coalesce(onOrder, 0)) * days as short
-        from paced left join ordered on itemId = id)
-      where short > 0)`;
+  // Materialised, or each use of a column would work it out again.
+  const { rows } = await sql<Due>`
+    with ordered as (select itemId, sum(quantity) as onOrder from stockOrderLine group by itemId),
+    paced as materialized (
+      select wanted.key as place, item.id, item.quantity as stock, coalesce(onOrder, 0) as onOrder,
+        iif(caseSize, caseSize, ${ONE}) as step, iif(low, lowStockThreshold + 1, 0) as least,
+        ${paceColumns(history)}
+      from json_each(${JSON.stringify(ids)}) as wanted cross join item on item.id = wanted.value
+      left join ordered on ordered.itemId = item.id)
+    select place, item.id, item.name, unit, caseSize, supplierId, supplier.name as supplier,
+      stock, sold, days, onOrder, ${DAYS_LEFT} as daysLeft,
+      min((short + days * step - 1) / (days * step), ${MAX_QUANTITY} / step) * step as suggested
+    from (select *, max(sold * ${cover}, least * days) - (max(stock, 0) + onOrder) * days as short
+      from paced) as due
+    cross join item on item.id = due.id left join supplier on supplier.id = supplierId
+    where short > 0 order by place limit ${most}`.execute(db);
+  return rows;
 }
 
-// An item that is low but not selling comes after those that will run out.
-const URGENCY = sql`daysLeft nulls last, due.id`;
-
-/** What to order, by supplier, and the soonest to run out first. */
+/** What to order, by supplier. It forecasts only as many items as it takes to fill the page. */
 export function listReorder(
   books: Books,
   cover: number,
   cursor: ReorderCursor | null = null,
 ): Promise<Page<ReorderRow, ReorderCursor>> {
   return read(books, async db => {
-    const offset = cursor?.offset ?? 0;
-    const { rows } = await sql<ReorderRow>`
-      with ${due(await readHistory(db, today(books)), cover)},
-      page as (select due.*, supplier.name as supplier, nameKey
-        from due left join supplier on supplier.id = supplierId
-        order by nameKey nulls last, ${URGENCY} limit ${PAGE_SIZE} offset ${offset}),
-      sizes as (select supplierId, count(*) as supplierItems from due group by supplierId)
-      select due.id, item.name, unit, caseSize, due.supplierId, supplier, supplierItems,
-        stock, sold, days, daysLeft, onOrder, suggested
-      from page as due cross join item on item.id = due.id
-      cross join sizes on sizes.supplierId is due.supplierId
-      order by nameKey nulls last, ${URGENCY}`.execute(db);
-    const marked = rows.map((row, at) => ({
+    const [history, ids] = [await readHistory(db, today(books)), await readOrderable(db)];
+    const due: Due[] = [];
+    let [start, size] = [cursor?.offset ?? 0, 4 * PAGE_SIZE];
+    for (; start < ids.length && due.length < PAGE_SIZE; start += size, size *= 2) {
+      const some = ids.slice(start, start + size);
+      for (const row of await readDue(db, history, cover, some, PAGE_SIZE - due.length)) {
+        due.push({ ...row, place: start + row.place });
+      }
+    }
+    const rows = due.map((row, at) => ({
       ...row,
-      leads: row.supplierId !== (rows[at - 1] ?? cursor)?.supplierId,
+      leads: row.supplierId !== (due[at - 1] ?? cursor)?.supplierId,
     }));
-    return toPage(marked, ({ supplierId }) => ({ offset: offset + PAGE_SIZE, supplierId }));
+    return toPage(rows, ({ place, supplierId }) => ({ offset: place + 1, supplierId }));
   });
 }
 
 /** All that is due from one supplier. Null is the items that have none. */
 export async function readDueFrom(
   db: Db,
-  day: string,
+  day: Day,
   cover: number,
   supplierId: number | null,
-): Promise<{ id: number; suggested: Quantity; caseSize: Quantity }[]> {
-  const { rows } = await sql<{ id: number; suggested: Quantity; caseSize: Quantity }>`
-    with ${due(await readHistory(db, day), cover)}
-    select due.id, suggested, caseSize from due cross join item on item.id = due.id
-    where due.supplierId is ${supplierId} order by ${URGENCY}`.execute(db);
-  return rows;
+): Promise<Due[]> {
+  const ids = await readOrderable(db, sql`supplierId is ${supplierId}`);
+  return readDue(db, await readHistory(db, day), cover, ids);
 }
 
 export type SlowRow = Paced & { worth: Money };
 
 const slow = (history: History) =>
-  sql`${paced(history, sql`worth`, sql`item.quantity > 0`)},
+  sql`paced as materialized (
+      select id, quantity as stock, worth, ${paceColumns(history)}
+      from item not indexed where archived = 0 and quantity > 0),
     slow as (select * from paced where days >= ${SLOW_AFTER_DAYS} and stock * days > sold * ${SLOW_LASTS})`;
 
 /** Slow stock, the most money first. */

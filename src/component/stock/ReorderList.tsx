@@ -67,7 +67,7 @@ export function ReorderList({ basis }: Props): ReactElement {
       navigate('Order');
     }
   };
-  const heading = ({ supplier, supplierId, supplierItems }: ReorderRow): ReactNode => (
+  const heading = ({ supplier, supplierId }: ReorderRow): ReactNode => (
     <Row style={styles.supplier}>
       <Column fill>
         <Text variant="heading" role="heading" aria-level={2}>
@@ -75,8 +75,8 @@ export function ReorderList({ basis }: Props): ReactElement {
         </Text>
       </Column>
       <Key
-        label={`Order ${format.count(supplierItems, 'item')}`}
-        name={`Order ${format.count(supplierItems, 'item')}${supplier ? ` from ${supplier}` : ''}`}
+        label="Order these"
+        name={`Order these${supplier ? ` from ${supplier}` : ''}`}
         shape="small"
         onPress={() => order(supplierId)}
       />
