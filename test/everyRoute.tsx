@@ -18,11 +18,13 @@ jest.mock('@react-navigation/native', () => {
   };
 });
 
-/** Record 1, for each id in a route's address. */
+/** Record 1, for each id in a route's path, or else for the first in its query. */
 function paramsOf(name) {
   const { link } = SCREENS[name];
-  const ids = [...(link.path ?? link).matchAll(/:(\w*id)\b/gi)];
-  return ids.length > 0 ? Object.fromEntries(ids.map(([, id]) => [id, 1])) : undefined;
+  const inPath = [...(link.path ?? link).matchAll(/:(\w*id)\b/gi)].map(([, id]) => id);
+  const inQuery = Object.keys(link.parse ?? {}).filter(key => key.endsWith('Id'));
+  const ids = inPath.length > 0 ? inPath : inQuery.slice(0, 1);
+  return ids.length > 0 ? Object.fromEntries(ids.map(id => [id, 1])) : undefined;
 }
 
 /** Keys that bring up a route's sheets, questions and second panes, pressed in turn. */

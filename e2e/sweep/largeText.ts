@@ -62,7 +62,11 @@ export function findLayoutFaults(): string[] {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       const { left, right } = range.getBoundingClientRect();
-      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) {
+      // An email address has no better place to break.
+      if (
+        !node.data.includes('@') &&
+        new Set([...range.getClientRects()].map(({ top }) => top)).size > 1
+      ) {
         faults.add(`"${word}" is broken in "${node.data}"`);
       } else if (key && (left < key.left - SLACK || right > key.right + SLACK)) {
         faults.add(`"${node.data}" leaves its key`);
@@ -71,12 +75,11 @@ export function findLayoutFaults(): string[] {
       }
     }
   }
-  for (const scroller of document.querySelectorAll('[tabindex="0"]')) {
-    const { clientHeight, scrollHeight } = scroller;
-    const scrolls = getComputedStyle(scroller).overflowY === 'auto' && scrollHeight > clientHeight;
-    if (scrolls && scroller.checkVisibility() && clientHeight < innerHeight / 5) {
-      faults.add(`Only ${clientHeight} px are left for the content`);
-    }
+  const heights = [...document.querySelectorAll('[tabindex="0"]')]
+    .filter(each => each.checkVisibility() && getComputedStyle(each).overflowY === 'auto')
+    .map(scroller => scroller.clientHeight);
+  if (heights.length > 0 && Math.max(...heights) < innerHeight / 5) {
+    faults.add(`Only ${Math.max(...heights)} px are left for the content`);
   }
   return [...faults];
 }

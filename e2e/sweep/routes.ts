@@ -7,7 +7,7 @@ export interface Route {
 }
 
 const AREAS = join(__dirname, '../../src/navigation/areas');
-const ENTRY = /^ {2}(\w+): \{\s*(?:\/\/.*\s*)*link: [^']*'([^']*)'/gm;
+const ENTRY = /^ {2}(\w+): \{\s*(?:\/\/.*\s*)*link: [^']*'([^']*)'([^]*?)screen:/gm;
 
 /** Read as text, since importing an area would load React Native. */
 function routesIn(file: string): Route[] {
@@ -16,7 +16,7 @@ function routesIn(file: string): Route[] {
   if (entries.length !== source.match(/\bscreen:/g)?.length) {
     throw new Error(`Some routes in ${file} were not found: each must begin with its link`);
   }
-  return entries.flatMap(([, name, path]) => {
+  return entries.flatMap(([, name, path, options]) => {
     // With record 1, and also without it where it is optional.
     const paths = [path.replace(/:\w*id\??/gi, '1'), path].map(each =>
       each.replace(/\/:\w+\?/g, ''),
@@ -25,7 +25,11 @@ function routesIn(file: string): Route[] {
     if (usable.length === 0) {
       throw new Error(`No value is known for the parameters of ${path}`);
     }
-    return usable.map(each => ({ name, address: `/${each}` }));
+    const inQuery = path.includes(':') ? [] : [...options.matchAll(/(\w+Id): Number/g)];
+    return [...usable, ...inQuery.map(([, id]) => `${path}?${id}=1`)].map(each => ({
+      name,
+      address: `/${each}`,
+    }));
   });
 }
 
@@ -33,5 +37,8 @@ export const ROUTES: Route[] = readdirSync(AREAS).sort().flatMap(routesIn);
 
 /** The routes dealt into `count` hands, so that a few tests share the cost of setting up a shop. */
 export function dealRoutes(count: number): Route[][] {
-  return Array.from({ length: count }, (_, hand) => ROUTES.filter((__, at) => at % count === hand));
+  const names = [...new Set(ROUTES.map(route => route.name))];
+  return Array.from({ length: count }, (_, hand) =>
+    ROUTES.filter(({ name }) => names.indexOf(name) % count === hand),
+  );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { Books } from '../../api/books';
 import type { Page } from '../../api/database/page';
 import { useBooks } from '../books/books';
@@ -56,13 +56,14 @@ export function PagedList<Row extends { id: number | string }, Cursor>({
   columns = 1,
 }: Props<Row, Cursor>): ReactElement {
   const books = useBooks();
+  const focused = useIsFocused();
   const { data, error, isError, isPlaceholderData, refetch, hasNextPage, fetchNextPage } =
     useInfiniteQuery({
       queryKey,
       queryFn: ({ pageParam }) => read(books, pageParam as Cursor | null),
       initialPageParam: null as Cursor | null,
       getNextPageParam: page => page.next,
-      enabled: useIsFocused(),
+      enabled: focused,
       placeholderData: keepPreviousData,
     });
   const rows = useMemo(() => data?.pages.flatMap(page => page.rows), [data]);
@@ -70,12 +71,24 @@ export function PagedList<Row extends { id: number | string }, Cursor>({
   const list = useRef<FlashListRef<Row>>(null);
   const filter = JSON.stringify(queryKey);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter]);
+  // A browser hides a covered screen, whose rows then measure nothing and lose the list its place.
+  const place = useRef(0);
+  useEffect(() => {
+    const offset = place.current;
+    if (focused && offset > 0 && Platform.OS === 'web') {
+      const timers = [0, 50, 150].map(delay =>
+        setTimeout(() => list.current?.scrollToOffset({ offset, animated: false }), delay),
+      );
+      return () => timers.forEach(clearTimeout);
+    }
+  }, [focused]);
 
   return (
     <Column fill>
       <Rows
         {...listDefaults}
         ref={list}
+        onScroll={({ nativeEvent }) => focused && (place.current = nativeEvent.contentOffset.y)}
         // A header holds controls, which must answer at once.
         waiting={isPlaceholderData && !header}
         data={isError ? [] : rows}
