@@ -52,7 +52,10 @@ test("a line goes to the item that the owner chooses, and the supplier's code is
   expect(plan.steps.map(step => step.action)).toEqual(['ask', 'add']);
   const answered = await openDelivery(file, { ...SKIP, answers: { 2: 1, 3: 1 } });
   expect(answered.plan.steps).toMatchObject([
-    { existing: { id: 1 }, problems: ['Its total is not its quantity times its cost. The total is used.'] },
+    {
+      existing: { id: 1 },
+      problems: ['Its total is not its quantity times its cost. The total is used.'],
+    },
     { existing: { id: 1 }, problems: [] },
   ]);
 });

@@ -139,10 +139,14 @@ Candle,B,,7,,,${(await item(candle)).uuid}`;
 
   test('is decided again at the import, if the books changed after the preview', async () => {
     const { books, addItem } = await openShop();
+    const id = await addItem({ name: 'Soap' });
     const { reading, plan } = await preview(books, 'Name\nCandle');
-    await addItem();
+    await updateItem(books, id, { name: 'Candle' });
     expect(plan.counts.add).toBe(1);
-    expect(await importRows(books, reading, SKIP)).toMatchObject({ add: 0, skip: 1 });
+    expect(await importRows(books, reading, { ...SKIP, seen: plan.known })).toMatchObject({
+      add: 0,
+      skip: 1,
+    });
   });
 });
 
@@ -196,12 +200,12 @@ describe('the free limit', () => {
   });
 });
 
-test('a held file is refused, and one over 20 MB is not even read', async () => {
+test('a held file is refused, and one over 12 MB is not even read', async () => {
   const { books } = await openShop();
   await expect(load(books, 'Name;Price\nPeg;1,250')).rejects.toThrow('could be 1250 or 1.25');
   const read = jest.fn();
-  const size = 20 * 1024 * 1024 + 1;
-  await expect(openPreview(books, { name: 'big.csv', size, read })).rejects.toThrow('over 20 MB');
+  const size = 12 * 1024 * 1024 + 1;
+  await expect(openPreview(books, { name: 'big.csv', size, read })).rejects.toThrow('over 12 MB');
   expect(read).not.toHaveBeenCalled();
 });
 

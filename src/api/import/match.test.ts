@@ -20,10 +20,30 @@ test.each([
   ['a new barcode beside the SKU', ['Honey,H,A'], ['Honey,H,B'], [1]],
   ['a new SKU beside the barcode', ['Honey,H,A'], ['Honey,K,A'], [1]],
   ['a new name', ['Honey,H', 'Jam,,B'], ['Set honey,H', 'Plum jam,,b'], [1, 2]],
-  ['twins with new prices', ['Candle,,,20,2,5', 'Candle,,,3,4,6'], ['Candle,,,20,2,6', 'Candle,,,3,4,7'], [1, 2]],
-  ['twins in another order', ['Candle,,,20,2,5', 'Candle,,,3,4,6'], ['Candle,L,,3,4,7', 'Candle,S,,20,2,6'], [2, 1]],
-  ['a third twin', ['Candle,,,1,2', 'Candle,,,1,4'], ['Candle,,,1,9', 'Candle,,,1,4', 'Candle,,,1,2'], ['add', 2, 1]],
-  ['a new size that shares its SKU', ['Cap S,C', 'Cap L,C'], ['Cap XL,C', 'Cap L,C', 'Cap S,C'], ['add', 2, 1]],
+  [
+    'twins with new prices',
+    ['Candle,,,20,2,5', 'Candle,,,3,4,6'],
+    ['Candle,,,20,2,6', 'Candle,,,3,4,7'],
+    [1, 2],
+  ],
+  [
+    'twins in another order',
+    ['Candle,,,20,2,5', 'Candle,,,3,4,6'],
+    ['Candle,L,,3,4,7', 'Candle,S,,20,2,6'],
+    [2, 1],
+  ],
+  [
+    'a third twin',
+    ['Candle,,,1,2', 'Candle,,,1,4'],
+    ['Candle,,,1,9', 'Candle,,,1,4', 'Candle,,,1,2'],
+    ['add', 2, 1],
+  ],
+  [
+    'a new size that shares its SKU',
+    ['Cap S,C', 'Cap L,C'],
+    ['Cap XL,C', 'Cap L,C', 'Cap S,C'],
+    ['add', 2, 1],
+  ],
   ['one barcode on two rows, reordered', ['Honey,,A', 'Jam,,A'], ['Jam,,A', 'Honey,,A'], [2, 1]],
 ])('%s is matched with no question', async (_, before, after, expected) => {
   expect(await outcome(before, after)).toEqual(expected);
@@ -31,8 +51,16 @@ test.each([
 
 test.each([
   ['its only code has changed', ['Candle,C-1'], ['Candle,C-2']],
-  ['only prices tell twins apart', ['Candle,,,,,5', 'Candle,,,,,6'], ['Candle,,,,,6', 'Candle,,,,,7']],
-  ['count and cost point different ways', ['Candle,,,1,2', 'Candle,,,3,4'], ['Candle,,,1,4', 'Candle,,,3,2']],
+  [
+    'only prices tell twins apart',
+    ['Candle,,,,,5', 'Candle,,,,,6'],
+    ['Candle,,,,,6', 'Candle,,,,,7'],
+  ],
+  [
+    'count and cost point different ways',
+    ['Candle,,,1,2', 'Candle,,,3,4'],
+    ['Candle,,,1,4', 'Candle,,,3,2'],
+  ],
   ['two items have traded codes', ['Honey,1', 'Jam,2'], ['Honey,2', 'Jam,1']],
   ['a code and a name point different ways', ['Honey,,A', 'Jam'], ['Jam,,A']],
   ['it has a shared SKU and a new name', ['Cap S,C', 'Cap L,C'], ['Cap XL,C']],
@@ -41,7 +69,10 @@ test.each([
 });
 
 test('an open question holds the import, and one answer settles its twin', async () => {
-  const [before, after] = [['Candle,,,,,5', 'Candle,,,,,6'], ['Candle,,,,,6', 'Candle,,,,,7']];
+  const [before, after] = [
+    ['Candle,,,,,5', 'Candle,,,,,6'],
+    ['Candle,,,,,6', 'Candle,,,,,7'],
+  ];
   expect(await outcome(before, after, { 2: 1 })).toEqual([1, 2]);
   const { books } = await openShop();
   await load(books, sheet(before));
@@ -72,7 +103,7 @@ test('items trade barcodes once the owner says that they are the same', async ()
   ]);
 });
 
-test("a copied row of our own export is a new item, wherever it is sorted to", async () => {
+test('a copied row of our own export is a new item, wherever it is sorted to', async () => {
   const { books, addItem, item } = await openShop();
   const { uuid } = await item(await addItem());
   const head = 'ID,Name,Unit cost,Sale price,Low-stock threshold,Currency';
@@ -89,41 +120,61 @@ test('an exported catalogue, edited in ordinary ways, keeps every item as it was
     place: fc.nat(),
   });
   const identities = () =>
-    dumpTables().item.map(({ id, uuid, name, quantity, unitCost, worth }) => [id, uuid, name, quantity, unitCost, worth]);
+    dumpTables().item.map(({ id, uuid, name, quantity, unitCost, worth }) => [
+      id,
+      uuid,
+      name,
+      quantity,
+      unitCost,
+      worth,
+    ]);
 
   await fc.assert(
-    fc.asyncProperty(fc.array(item, { minLength: 1, maxLength: 8 }), fc.boolean(), async (all, keepsIds) => {
-      const { books, addItem } = await openShop();
-      for (const [n, { name, codes, price }] of all.entries()) {
-        const code = field => (codes.includes(field) ? `${field}-${n}` : '');
-        await addItem({ name, sku: code('sku'), barcode: code('barcode'), quantity: (n + 1) * 1500, unitCost: cost(33.3333 * (n + 1)), salePrice: price * 100 });
-      }
-      const [before, table] = [identities(), await exportedItems(books)];
-      const rows = before.map(([, uuid], n) => {
-        const { edit, price, place } = all[n];
-        const row = table.find(({ ID }) => ID === uuid);
-        const cells = {
-          ...row,
-          ID: keepsIds ? uuid : '',
-          ...(edit.includes('sku') && { SKU: `new-${n}` }),
-          ...(edit.includes('barcode') && { Barcode: `mended-${n}` }),
-          ...(edit.includes('price') && { 'Sale price': price + 1 }),
-        };
-        return { place, cells, id: n + 1 };
-      });
-      rows.sort((a, b) => a.place - b.place);
-      const file = [Object.keys(table[0]), ...rows.map(row => Object.values(row.cells))].join('\n');
+    fc.asyncProperty(
+      fc.array(item, { minLength: 1, maxLength: 8 }),
+      fc.boolean(),
+      async (all, keepsIds) => {
+        const { books, addItem } = await openShop();
+        for (const [n, { name, codes, price }] of all.entries()) {
+          const code = field => (codes.includes(field) ? `${field}-${n}` : '');
+          await addItem({
+            name,
+            sku: code('sku'),
+            barcode: code('barcode'),
+            quantity: (n + 1) * 1500,
+            unitCost: cost(33.3333 * (n + 1)),
+            salePrice: price * 100,
+          });
+        }
+        const [before, table] = [identities(), await exportedItems(books)];
+        const rows = before.map(([, uuid], n) => {
+          const { edit, price, place } = all[n];
+          const row = table.find(({ ID }) => ID === uuid);
+          const cells = {
+            ...row,
+            ID: keepsIds ? uuid : '',
+            ...(edit.includes('sku') && { SKU: `new-${n}` }),
+            ...(edit.includes('barcode') && { Barcode: `mended-${n}` }),
+            ...(edit.includes('price') && { 'Sale price': price + 1 }),
+          };
+          return { place, cells, id: n + 1 };
+        });
+        rows.sort((a, b) => a.place - b.place);
+        const file = [Object.keys(table[0]), ...rows.map(row => Object.values(row.cells))].join(
+          '\n',
+        );
 
-      const { plan } = await preview(books, file, WITH_STOCK);
-      expect(keepsIds ? plan.counts.ask : 0).toBe(0);
-      // Any question is one that "Same items" answers.
-      await load(books, file, answerAll(plan, WITH_STOCK, 'same'));
-      expect(identities()).toEqual(before);
-      const stored = dumpTables().item;
-      expect(rows.map(({ id }) => stored[id - 1]).map(one => [one.sku, one.barcode, one.salePrice])).toEqual(
-        rows.map(({ cells }) => [cells.SKU, cells.Barcode, cells['Sale price'] * 100]),
-      );
-    }),
+        const { plan } = await preview(books, file, WITH_STOCK);
+        expect(keepsIds ? plan.counts.ask : 0).toBe(0);
+        // Any question is one that "Same items" answers.
+        await load(books, file, answerAll(plan, WITH_STOCK, 'same'));
+        expect(identities()).toEqual(before);
+        const stored = dumpTables().item;
+        expect(
+          rows.map(({ id }) => stored[id - 1]).map(one => [one.sku, one.barcode, one.salePrice]),
+        ).toEqual(rows.map(({ cells }) => [cells.SKU, cells.Barcode, cells['Sale price'] * 100]));
+      },
+    ),
     { numRuns: 120 },
   );
 });

@@ -45,19 +45,23 @@ type Key = (side: Side<unknown>) => string;
 const MOST_CANDIDATES = 12;
 const CODES = ['sure', 'other'] as const;
 
-/** Makes a look-up of those with a key that are still free. It is built when first asked. */
-function indexOf<S extends Side<unknown>>(sides: readonly S[], key: Key) {
+/** Makes a look-up of those with a key. It is built when first asked, from those still free. */
+function indexOf<S extends Side<unknown>>(sides: readonly S[], key: Key, takenToo = false) {
   let groups: Map<string, S[]> | undefined;
   return (value: string): readonly S[] => {
-    groups ??= groupBy(sides, key);
+    groups ??= groupBy(sides, key, takenToo);
     return groups.get(value) ?? [];
   };
 }
 
-function groupBy<S extends Side<unknown>>(sides: readonly S[], key: Key): Map<string, S[]> {
+function groupBy<S extends Side<unknown>>(
+  sides: readonly S[],
+  key: Key,
+  takenToo = false,
+): Map<string, S[]> {
   const groups = new Map<string, S[]>();
   for (const side of sides) {
-    const value = side.taken ? '' : key(side);
+    const value = side.taken && !takenToo ? '' : key(side);
     if (value && !groups.get(value)?.push(side)) {
       groups.set(value, [side]);
     }
@@ -125,7 +129,6 @@ export async function matchRows(
       take(row, held);
     }
   }
-  const sharing = groupBy(books, side => side.other);
   // A row that was copied in a spreadsheet has the ID of the one that it was copied from.
   await pass(side => side.uuid && `${side.uuid}\n${side.name}`);
   await pass(side => side.uuid);
@@ -136,6 +139,8 @@ export async function matchRows(
     sure: indexOf(books, side => side.sure),
     other: indexOf(books, side => side.other),
   };
+  // Those that are taken count here: a code that several have says little.
+  const sharing = indexOf(books, side => side.other, true);
   const rowsNamed = indexOf(rows, side => side.name);
   const rivals = (sides: readonly Side<unknown>[], side: Side<unknown>) =>
     sides.some(one => one !== side && !one.taken);
@@ -158,7 +163,7 @@ export async function matchRows(
         !rivals(by.name(row.name), held) &&
         !rivals(rowsNamed(held.name), row) &&
         strays(row, held).length === 0 &&
-        (code === 'sure' || (!clash(row, held, 'sure') && sharing.get(row.other)?.length === 1)),
+        (code === 'sure' || (!clash(row, held, 'sure') && sharing(row.other).length === 1)),
     );
   }
   await pass(

@@ -23,8 +23,8 @@ export interface ImportPlan extends Findings {
   /** The steps that have problems or a question. */
   toCheck: Step[];
   counts: Counts;
-  /** The books hold something that a row could stand for. */
-  canMatch: boolean;
+  /** All that a row could stand for. */
+  known: readonly Known[];
 }
 
 /** The books keep one spelling of these, whatever a file has. */
@@ -63,9 +63,10 @@ export async function planImport(
   { kind, rows, source }: Pick<Reading, 'kind' | 'rows' | 'source'>,
   choices: ImportChoices,
   job: Job,
+  seen: readonly Known[] = [],
 ): Promise<ImportPlan> {
   const target = TARGETS[kind.name];
-  const known = await readKnown(db, target, job);
+  const known = await readKnown(db, target, seen, job);
   const { found, doubts } = await target.match(rows, known, choices.answers, stage(job, 0.2, 0.7));
 
   const decide = (row: ImportRow): Step => {
@@ -122,7 +123,7 @@ export async function planImport(
     counts[step.action] += 1;
   }
   const toCheck = steps.filter(step => step.problems.length > 0 || step.action === 'ask');
-  return { ...findings, steps, toCheck, counts, canMatch: known.length > 0 };
+  return { ...findings, steps, toCheck, counts, known };
 }
 
 /** Answers every open question at once. `same` settles only the rows that have a likely match. */

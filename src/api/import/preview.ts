@@ -73,6 +73,7 @@ async function build(books: Books, next: Opened, last: Preview | null, job: Job)
     reading,
     choices,
     stage(job, same ? 0 : 0.8, 1),
+    kept?.plan.known,
   );
   return { ...opened, sheet, reading, plan };
 }

@@ -7,7 +7,7 @@ import { cellsOf, findHeadings, HEAD_ROWS, MAX_COLUMNS, MAX_ROWS, TOO_LONG } fro
 import type { Table } from './lines';
 import { readWorkbook } from './workbook';
 
-export const MAX_BYTES = 20 * 1024 * 1024;
+const MAX_BYTES = 12 * 1024 * 1024;
 const ZIP = 'PK\x03\x04';
 const A_BACKUP = 'This is a backup. To bring it back, open Settings and choose Restore.';
 /** How other files start that an owner may pick, and what to say to each. */
@@ -49,7 +49,7 @@ export async function readContents(
     throw new Refusal(
       file.name.endsWith('.backup')
         ? A_BACKUP
-        : 'This file is over 20 MB. Delete the columns that you do not need, or split it.',
+        : 'This file is over 12 MB. Delete the columns and pictures that you do not need, or split it.',
     );
   }
   const bytes = await file.read();

@@ -1,7 +1,7 @@
 import type { Db } from '../database/tables';
 import type { Job } from '../job';
 import type { Money } from '../value/units';
-import type { Values } from './fields';
+import { keysOf, type Values } from './fields';
 import type { Answer, Doubt, Known, Matches } from './match';
 import { breathe } from './pace';
 import type { ImportRow } from './row';
@@ -67,17 +67,32 @@ export interface Target {
   /** Applies its own rules to steps that so far only follow the file. */
   refine: (db: Db, steps: Step[], known: readonly Known[], terms: Terms) => Promise<Findings>;
   /** Gets only the steps that write. */
-  carryOut: (tx: Db, steps: Step[], choices: ImportChoices, now: number, job: Job) => Promise<unknown>;
+  carryOut: (
+    tx: Db,
+    steps: Step[],
+    choices: ImportChoices,
+    now: number,
+    job: Job,
+  ) => Promise<unknown>;
 }
 
 export const PAGE = 1000;
 
-export async function readKnown(db: Db, target: Target, job: Job): Promise<Known[]> {
+/** Whatever is still as it was in `seen` is taken from there, so that memory holds it only once. */
+export async function readKnown(
+  db: Db,
+  target: Target,
+  seen: readonly Known[],
+  job: Job,
+): Promise<Known[]> {
   const known: Known[] = [];
   for (let full = true; full;) {
     await breathe(job, 0);
     const page = await target.readPage(db, known.at(-1)?.id ?? 0);
-    known.push(...page);
+    for (const one of page) {
+      const old: Known | undefined = seen[known.length];
+      known.push(old && keysOf(one).every(field => one[field] === old[field]) ? old : one);
+    }
     full = page.length === PAGE;
   }
   return known;

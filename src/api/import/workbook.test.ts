@@ -20,20 +20,45 @@ const withRows = (...rows) => makeWorkbook([{ name: 'Stock', rows }]);
 
 test.each([
   ['a plain sheet', [stock]],
-  ['a title, gaps and a margin', [{ ...stock, rows: [['May'], [], ...stock.rows.flatMap(row => [[null, ...row], []])] }]],
-  ['a cover and an empty sheet first', [{ name: 'Read me', rows: [['Hello']] }, { name: 'Blank', rows: [] }, stock]],
+  [
+    'a title, gaps and a margin',
+    [{ ...stock, rows: [['May'], [], ...stock.rows.flatMap(row => [[null, ...row], []])] }],
+  ],
+  [
+    'a cover and an empty sheet first',
+    [{ name: 'Read me', rows: [['Hello']] }, { name: 'Blank', rows: [] }, stock],
+  ],
   ['a hidden sheet first', [{ name: 'Old', hidden: true, rows: [HEAD, ['Gone']] }, stock]],
-  ['formatting down to the last row', [{ ...stock, tail: '<row r="1048576"><c r="XFD1048576" s="0"/></row>' }]],
-  ['a part too large to inflate without a Worker', [stock, { name: 'Log', rows: Array(20_000).fill([1, 2]) }]],
+  [
+    'formatting down to the last row',
+    [{ ...stock, tail: '<row r="1048576"><c r="XFD1048576" s="0"/></row>' }],
+  ],
+  [
+    'a part too large to inflate without a Worker',
+    [stock, { name: 'Log', rows: Array(20_000).fill([1, 2]) }],
+  ],
 ])('%s gives the same items as its CSV', async (_, sheets) => {
   const { items, problems, hold } = await read(CSV);
   expect(items[0]).toMatchObject({ quantity: 2375, taxRate: 200_000 });
   const fromWorkbook = await read(makeWorkbook(sheets));
-  expect([fromWorkbook.items, fromWorkbook.problems, fromWorkbook.hold]).toEqual([items, problems, hold]);
+  expect([fromWorkbook.items, fromWorkbook.problems, fromWorkbook.hold]).toEqual([
+    items,
+    problems,
+    hold,
+  ]);
 });
 
 test('another sheet can be chosen', async () => {
-  const file = makeWorkbook([stock, { name: 'Van', rows: [['Name', 'Price'], ['Peg', 1]] }]);
+  const file = makeWorkbook([
+    stock,
+    {
+      name: 'Van',
+      rows: [
+        ['Name', 'Price'],
+        ['Peg', 1],
+      ],
+    },
+  ]);
   const { sheet, items } = await read(file, { sheetName: 'Van' });
   expect(sheet.tables.map(table => table.name)).toEqual(['Stock', 'Van']);
   expect(items).toEqual([{ name: 'Peg', salePrice: 100 }]);
@@ -62,7 +87,11 @@ test('errors, formulas that were never worked out and rounded codes are named', 
 
 test.each([
   ['unpacks to over', () => zipSync({ 'xl/workbook.xml': new Uint8Array(MAX_UNPACKED + 1) })],
-  ['spreads over more than', () => makeWorkbook([{ ...stock, tail: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }])],
+  [
+    'spreads over more than',
+    () =>
+      makeWorkbook([{ ...stock, tail: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }]),
+  ],
   ['another kind of workbook', () => zipSync({ 'content.xml': new Uint8Array(9) })],
   ['save it again', () => makeWorkbook([{ ...stock, tail: '<row><c><v>1</v></c></row>' }])],
   ['save it again', () => makeWorkbook([stock]).slice(0, 200)],
@@ -74,10 +103,16 @@ test.each([
 test('a damaged workbook gives rows or a refusal', async () => {
   const good = makeWorkbook([stock]);
   await fc.assert(
-    fc.asyncProperty(fc.integer({ min: 4, max: good.length - 1 }), fc.nat(255), async (at, byte) => {
-      const result = await read(good.map((old, index) => (index === at ? byte : old))).catch(error => error);
-      expect(result instanceof Refusal || Array.isArray(result.rows)).toBe(true);
-    }),
+    fc.asyncProperty(
+      fc.integer({ min: 4, max: good.length - 1 }),
+      fc.nat(255),
+      async (at, byte) => {
+        const result = await read(good.map((old, index) => (index === at ? byte : old))).catch(
+          error => error,
+        );
+        expect(result instanceof Refusal || Array.isArray(result.rows)).toBe(true);
+      },
+    ),
     { numRuns: 200 },
   );
 });

@@ -75,7 +75,7 @@ function RowForm({ preview, step, job, revise }: Props) {
           ))}
         </Column>
       )}
-      {preview.plan.canMatch && !leftOut && !chosenOut && (
+      {preview.plan.known.length > 0 && !leftOut && !chosenOut && (
         <MatchChoice step={step} kind={kind} onAnswer={answer => finish({ answer })} />
       )}
       <Section title="What the file says">

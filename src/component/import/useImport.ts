@@ -69,7 +69,7 @@ export function useImport(kind: KindName): Importer {
       const counts = await importRows(
         books,
         reading,
-        { ...choices, onlyWhatFits },
+        { ...choices, onlyWhatFits, seen: plan.known },
         progress,
       ).finally(() => setWriting(false));
       toast(doneText(counts, kind, format));
