@@ -59,7 +59,7 @@ export const DELIVERY_HEADINGS: Headings = {
     units, ordered, qty ordered, order qty`,
   unitCost: `${ITEM_HEADINGS.unitCost}, net price, unit price, price each, price, each, rate,
     precio, prix unitaire, prix, einzelpreis, preis, preco, prezzo, prijs, цена, 単価`,
-  total: `line total, net amount, net total, net, total, amount, total cost, total price, extended,
+  total: `line total, net amount, net total, total, amount, total cost, total price, extended,
     extended price, ext price, subtotal, importe, montant, gesamt, betrag, сумма, 金額`,
   salePrice: `rrp, srp, msrp, pvp, uvp, recommended retail price, suggested retail price,
     retail price, retail, sale price, selling price`,
