@@ -56,3 +56,24 @@ test('books from a newer version are reported and left as they are', async () =>
   expect(await text(/saved by a newer version/)).toBeOnTheScreen();
   expect(sqlite.file.run('select name from settings')).toEqual([{ name: 'Corner Crafts' }]);
 });
+
+test('Back during a slow save leaves no question behind', async () => {
+  await openShop();
+  const { open } = sqlite;
+  let held = null;
+  jest.spyOn(sqlite, 'open').mockImplementationOnce((...options) => {
+    const file = open(...options);
+    return { ...file, execute: async (...statement) => (await held) ?? file.execute(...statement) };
+  });
+  const { press, fill, figure, text } = await launchApp();
+  await press('Add your first item');
+  await fill('Name', 'Candle');
+  let release;
+  held = new Promise(resolve => (release = resolve));
+  await press('Save');
+  await press('Back');
+  await text('Discard your changes?');
+  release();
+  await figure('Net profit $0.00');
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+});

@@ -22,6 +22,8 @@ export interface Question<Answer extends string> {
   /** Each becomes a key, and its label is the answer. */
   answers: readonly { label: Answer; tone?: KeyProps['tone'] }[];
   cancel?: string;
+  /** Withdraws the question, once there is nothing left to ask about. */
+  signal?: AbortSignal;
 }
 
 /** Resolves with the answer chosen, or null if the owner backs out. */
@@ -49,6 +51,7 @@ export function AskProvider({ children }: { children: ReactNode }): ReactElement
           setOpen(undefined);
           resolve(question.answers[index]?.label ?? null);
         };
+        question.signal?.addEventListener('abort', () => waiting.current === resolve && pick(-1));
         setOpen({ ...question, pick });
       }),
     [],

@@ -1,17 +1,25 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useContext, useEffect, useRef, type RefObject } from 'react';
 import { Platform } from 'react-native';
-import { useAsk, type Ask } from './ask';
+import { useAsk } from './ask';
 import { PaneContext, useClose } from './pane';
 
-async function mayDiscard(ask: Ask): Promise<boolean> {
-  const answer = await ask({
-    title: 'Discard your changes?',
-    text: "What you typed here hasn't been saved.",
-    answers: [{ label: 'Discard', tone: 'danger' }],
-    cancel: 'Keep editing',
-  });
-  return answer !== null;
+/** A save that was under way can end while the question is open, and must then withdraw it. */
+function useDiscardQuestion(): { mayDiscard: () => Promise<boolean>; withdraw: () => void } {
+  const ask = useAsk();
+  const asking = useRef<AbortController>(null);
+  const mayDiscard = useCallback(async () => {
+    asking.current = new AbortController();
+    const answer = await ask({
+      title: 'Discard your changes?',
+      text: "What you typed here hasn't been saved.",
+      answers: [{ label: 'Discard', tone: 'danger' }],
+      cancel: 'Keep editing',
+      signal: asking.current.signal,
+    });
+    return answer !== null;
+  }, [ask]);
+  return { mayDiscard, withdraw: useCallback(() => asking.current?.abort(), []) };
 }
 
 /** The attempts to leave that a sheet has dealt with, so that the form under it asks nothing. */
@@ -36,15 +44,16 @@ export function usePaneGuard(): {
   changed: RefObject<boolean>;
   whenFree: (action: () => void) => void;
 } {
-  const ask = useAsk();
+  const { mayDiscard, withdraw } = useDiscardQuestion();
   const changed = useRef(false);
   const whenFree = useCallback(
     async (action: () => void) => {
-      if (!changed.current || (await mayDiscard(ask))) {
+      withdraw();
+      if (!changed.current || (await mayDiscard())) {
         action();
       }
     },
-    [ask],
+    [mayDiscard, withdraw],
   );
   return { changed, whenFree };
 }
@@ -55,7 +64,7 @@ export function usePaneGuard(): {
  */
 export function useLeaveGuard(isChanged: boolean): (go?: () => void) => void {
   const navigation = useNavigation();
-  const ask = useAsk();
+  const { mayDiscard, withdraw } = useDiscardQuestion();
   const close = useClose();
   const pane = useContext(PaneContext);
   const paneChanged = pane?.changed;
@@ -66,7 +75,7 @@ export function useLeaveGuard(isChanged: boolean): (go?: () => void) => void {
     const mayLeave = async () => {
       // A sheet's listener may come after this one.
       await Promise.resolve();
-      return !takenBySheet.has(data.action) && mayDiscard(ask);
+      return !takenBySheet.has(data.action) && mayDiscard();
     };
     if (finished.current || (await mayLeave())) {
       navigation.dispatch(data.action);
@@ -83,6 +92,7 @@ export function useLeaveGuard(isChanged: boolean): (go?: () => void) => void {
 
   return (go = close) => {
     finished.current = true;
+    withdraw();
     if (paneChanged) {
       paneChanged.current = false;
     }
