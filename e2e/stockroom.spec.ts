@@ -112,6 +112,30 @@ test('count 100 of 100, sell 30, save the count: 70 are left and nothing is lost
   await app.see('Net profit $90.00', 'Inventory value $162.00');
 });
 
+test('low stock is ordered, and the order opens as a delivery that the Scanner adds to', async ({
+  app,
+  page,
+}) => {
+  await app.setUp();
+  await app.addItem({ Quantity: '2', 'Low-stock threshold': '5' });
+  await app.addItem({ Name: 'Soap', Barcode: codeOf(1) });
+  await app.tap('Stock', 'Reorder');
+  await expect(app.text(/^Too little history to forecast/)).toBeVisible();
+  await app.tap('Order these', 'Share order', /^Order, .*1 item/);
+  await app.answer('Open as delivery');
+  await expect(app.field('Quantity of Candle')).toHaveValue('4');
+  await app.tap('Scan');
+  await app.fill({ 'Type a code': codeOf(1) });
+  await app.tap('Enter');
+  await app.fill({ 'Quantity of Soap': '3' });
+  await app.tap('Done', 'Save');
+  await expect(app.button('Reverse')).toBeVisible();
+  await app.see('Total $14.00');
+  await app.tap('Back');
+  await expect(app.text('Nothing to order')).toBeVisible();
+  await expect(app.text('On order')).toBeHidden();
+});
+
 test('labels printed from the app scan back to their items', async ({ app, page, context }) => {
   await app.setUp();
   await app.addItem({ Barcode: codeOf(1) });
