@@ -114,7 +114,6 @@ test('count 100 of 100, sell 30, save the count: 70 are left and nothing is lost
 
 test('low stock is ordered, and the order opens as a delivery that the Scanner adds to', async ({
   app,
-  page,
 }) => {
   await app.setUp();
   await app.addItem({ Quantity: '2', 'Low-stock threshold': '5' });
