@@ -55,6 +55,8 @@ test('a free export opens the Paywall, and after buying, everything is seven fil
     .poll(() => names.sort())
     .toEqual(['customers', 'expenses', 'items', 'journal', 'payments', 'sale-lines', 'sales']);
 
+  // Chromium drops the downloads of one page after the tenth in a second.
+  await openExport(app);
   await app.tap('For the accountant', 'Last year', 'Share all files');
   await expect.poll(() => names.length).toBe(14);
   await expect(app.page.locator('iframe[name=print]')).toHaveAttribute('srcdoc', /Closing stock/);
