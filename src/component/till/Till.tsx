@@ -37,7 +37,9 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
     useTill(initial);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [wantsCart, setWantsCart] = useState(false);
-  const { wide, tight, dockHeight } = useTillLayout();
+  // The last line that needed typing in, for which the cart was brought into view.
+  const [shown, setShown] = useState(opened);
+  const { wide, tight, cramped, dockHeight } = useTillLayout();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const settings = useSettings();
@@ -81,6 +83,10 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
   if (cartId !== cart.id) {
     setCartId(cart.id);
     uncover();
+  }
+  if (cramped && !wantsCart && (opened.asks || opened.atFault) && opened !== shown) {
+    setShown(opened);
+    setWantsCart(true);
   }
   const expanded = wantsCart && !wide;
   const docked = !wide && !expanded;
@@ -173,7 +179,11 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
           style={
             wide
               ? plain.pane
-              : [styles.dock, docked && styles.underTiles, { flexBasis: dockHeight }]
+              : [
+                  styles.dock,
+                  docked && (cramped ? plain.hidden : styles.underTiles),
+                  { flexBasis: dockHeight },
+                ]
           }
         >
           <CartList lines={lines} opened={opened} actions={actions} docked={docked}>
@@ -205,6 +215,7 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
 }
 
 const plain = StyleSheet.create({
+  hidden: { display: 'none' },
   panes: { flexDirection: 'row' },
   // The goods' own margin is the gap between the panes.
   pane: { width: CART_WIDTH + space.lg, marginLeft: -space.lg },

@@ -11,12 +11,14 @@ export const TILL_SCALE = 1.3;
 const OPEN_LINE = 2 * TARGET + space.sm;
 
 export const TILE_GAP = space.sm - 2;
-const SMALLEST_TILE = { phone: 94, tablet: 124 };
+const SMALLEST_TILE = { narrow: 94, roomy: 124 };
 
 export interface TillLayout {
   wide: boolean;
   /** There is no height to pin the row of options, so it shows with the whole cart. */
   tight: boolean;
+  /** There is none for a cart line either, so a phone shows its tiles or its cart. */
+  cramped: boolean;
   /** The least that a phone keeps under its tiles, filled or not, so that no tile is ever covered. */
   dockHeight: number;
   columns: number;
@@ -31,15 +33,16 @@ export function useTillLayout(): TillLayout {
   const wide = useWide();
   const { width, height, fontScale } = useWindowDimensions();
   const room = (wide ? width - CART_WIDTH : Math.min(width, COLUMN)) - 2 * space.lg;
-  const smallest = SMALLEST_TILE[wide ? 'tablet' : 'phone'] * Math.min(fontScale, 1.7);
+  const smallest = SMALLEST_TILE[room < CART_WIDTH ? 'narrow' : 'roomy'] * Math.min(fontScale, 1.7);
   const columns = Math.max(1, Math.floor(room / smallest));
   const { top, bottom } = useSafeAreaInsets();
   const tall = (height - top - bottom) / Math.min(fontScale, TILL_SCALE);
-  const tight = tall < (wide ? 480 : 630);
+  const tight = tall < (wide ? 480 : 690);
   const closedLines = tall >= 820 ? 1 : 0;
   return {
     wide,
     tight,
+    cramped: !wide && tall < 460,
     dockHeight:
       OPEN_LINE +
       (fontScale > 1 ? space.xl : space.lg + 1) +
