@@ -108,6 +108,7 @@ test.each(['stockMove', 'payment'])(
     const drop = `create temp trigger dropped before insert on ${table} begin select raise(ignore); end`;
     const id = await shop.addItem();
     run(drop);
+    await shop.receive(id, 1, 200);
     await shop.sell([[id, 1]], { customerId: 1 });
     run('drop trigger dropped');
     const { left, right } = await identities(shop.books, ALL_DAYS);

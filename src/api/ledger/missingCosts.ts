@@ -88,6 +88,12 @@ export async function fillCosts(tx: Db, itemId: number, unitCost: UnitCost): Pro
     unitCost,
     entered: move.sold + move.lost,
   }));
+  await sql`update stockDocument set total = total - loss
+    from (select documentId, sum(value ->> 1) as loss
+      from json_each(${JSON.stringify(moves.map(move => [move.number, move.lost]))})
+      cross join stockMove on itemId = ${itemId} and number = value ->> 0
+      where not reversal group by documentId)
+    where stockDocument.id = documentId`.execute(tx);
   // Added, since a move may have entered something already.
   await sql`update stockMove set entered = entered + (value ->> 1)
     from json_each(${JSON.stringify(moves.map(move => [move.number, move.entered]))})
