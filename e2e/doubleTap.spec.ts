@@ -3,7 +3,7 @@ import { expect, test } from './app';
 import { axeFaults } from './sweep/axe';
 import { FILL, takeFinger, type Finger } from './sweep/finger';
 import type { Scene } from './sweep/probe';
-import { dealRoutes, type Route } from './sweep/routes';
+import { dealRoutes, ROUTES, type Route } from './sweep/routes';
 import { forEachRoute, SWEEP_OPTIONS } from './sweep/shop';
 
 /** Each key gets the next in turn. DOUBLE_TAP_GAP=350 gives them all one. */
@@ -39,8 +39,11 @@ async function sweep(page: Page, finger: Finger, route: Route, seen: Set<string>
     }
     const filled = trail.at(-1) === FILL;
     const fill = scene.hasBlanks ? [{ name: FILL, repeats: false }] : [];
+    // So is a choice that several of one route's sheets offer, such as what a column holds.
     const found = [...scene.controls, ...fill].filter(({ name }) =>
-      isNew(`${place} ${name} ${filled && READS_FORM.test(name)}`),
+      READS_FORM.test(name) || name === FILL
+        ? isNew(`${place} ${name} ${filled && name !== FILL}`)
+        : isNew(`${place} ${name}`) && (!dialog || isNew(`${route.name} sheet ${name}`)),
     );
     pending.unshift(...found.map(control => ({ ...control, dialog, trail })));
   }
@@ -105,7 +108,14 @@ async function sweep(page: Page, finger: Finger, route: Route, seen: Set<string>
 
 test.use(SWEEP_OPTIONS);
 
-dealRoutes(6).forEach((routes, hand) => {
+// Nearly every key of the till writes to the cart, so it takes longest, and starts first.
+const isTill = ({ name }: Route) => name === 'NewSale';
+const PARTS = [
+  ROUTES.filter(isTill),
+  ...dealRoutes(6).map(hand => hand.filter(route => !isTill(route))),
+];
+
+PARTS.forEach((routes, hand) => {
   test(`a double tap changes the books no more than one tap, part ${hand + 1}`, async ({ app }) => {
     test.setTimeout(15 * 60_000);
     const finger = await takeFinger(app.page);
