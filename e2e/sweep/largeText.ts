@@ -75,8 +75,8 @@ export function findLayoutFaults(): string[] {
       }
     }
   }
-  const heights = [...document.querySelectorAll('[tabindex="0"]')]
-    .filter(each => each.checkVisibility() && getComputedStyle(each).overflowY === 'auto')
+  const heights = [...document.querySelectorAll('div')]
+    .filter(each => each.checkVisibility() && /auto|scroll/.test(getComputedStyle(each).overflowY))
     .map(scroller => scroller.clientHeight);
   if (heights.length > 0 && Math.max(...heights) < innerHeight / 5) {
     faults.add(`Only ${Math.max(...heights)} px are left for the content`);
