@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import { countRows } from '../database/countRows';
+import { TOTALS } from '../database/derived/totals';
+import { total } from '../database/fragments';
 import type { Db } from '../database/tables';
 
 /** Whether the books agree with themselves in what no constraint can check, since it spans rows. */
@@ -10,6 +12,24 @@ export async function addsUp(db: Db): Promise<boolean> {
     (select coalesce(sum(quantity), 0), coalesce(sum(entered - sold - lost - correction), 0)
       from stockMove where itemId = item.id)`;
   return (await countRows(db, salesAtOddsWithLines)) + (await countRows(db, stockAtOddsWithMoves)) === 0;
+}
+
+/** How many totals differ from the rows that they add up. A changed payment or sale upsets two. */
+export async function countWrongTotals(db: Db): Promise<number> {
+  let wrong = 0;
+  for (const { name, sources } of TOTALS) {
+    const columns = [...new Set(sources.flatMap(source => Object.keys(source.sums)))];
+    const fresh = new Map(columns.map(column => [column, 0]));
+    for (const { table, where = 'true', sums } of sources) {
+      const each = Object.entries(sums).map(([column, sum]) => `coalesce(sum(${sum}), 0) as ${column}`);
+      const query = `select ${each.join()} from ${table} where ${where}`.replaceAll('$', table);
+      const { rows } = await sql.raw<Record<string, number>>(query).execute(db);
+      Object.entries(rows[0]).forEach(([column, sum]) => fresh.set(column, (fresh.get(column) ?? 0) + sum));
+    }
+    const { rows } = await sql<Record<string, number>>`select ${sql.join(columns.map(total))} from ${sql.id(name)}`.execute(db);
+    wrong += Number(columns.some(column => rows[0][column] !== fresh.get(column)));
+  }
+  return wrong;
 }
 
 /** SQLite's own check of tables and their indexes. One at a time, so that other work gets its turn. */

@@ -52,3 +52,18 @@ export async function listCopies({ files }: Keeper): Promise<Copy[]> {
   }
   return copies.sort((a, b) => b.madeAt - a.madeAt);
 }
+
+const READ_BYTES = 2 ** 20;
+
+/** The newest automatic copy may be all that is left of lost books, so it is kept as their last. */
+export async function keepLastOfLostBooks({ files }: Keeper, unless?: Copy): Promise<void> {
+  const newest = (await listCopies({ files })).find(copy => copy.kind === 'daily');
+  const file = newest && newest.name !== unless?.name && (await files.openKept(newest.name));
+  if (file) {
+    await files.keep(`replaced-lost-${newest.madeAt}.backup`, async append => {
+      for (let at = 0; at < file.size; at += READ_BYTES) {
+        await append(await file.read(at, at + READ_BYTES));
+      }
+    });
+  }
+}

@@ -1,5 +1,5 @@
 import { disk } from 'react-native-blob-util';
-import { backUp } from '../../../test/backupFiles';
+import { backUp, restore } from '../../../test/backupFiles';
 import { recount } from '../../../test/kit/recount';
 import { damagePage, dumpTables, openShop } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
@@ -9,6 +9,7 @@ import { getPlan } from '../pro/limits';
 import { getDashboard } from '../report/dashboard';
 import { getSale } from '../sale/findSales';
 import { recordSale } from '../sale/recordSale';
+import { updateSettings } from '../settings/saveSettings';
 import { hasOpenCart, keepCart } from '../till/openCart';
 import { ALL_DAYS } from '../value/day';
 import { listCopies } from './copies';
@@ -89,7 +90,7 @@ test('the owner can start again, and the file and the copies stay', async () => 
   await expect(launchBooks(place)).rejects.toMatchObject({ how: 'damaged' });
   await startAfresh(place);
   expect(await getSettings(await launchBooks(place))).toBeNull();
-  expect([setAside().length, (await listCopies(place.device)).length]).toEqual([1, 1]);
+  expect([setAside().length, (await listCopies(place.device)).length]).toEqual([1, 2]);
 });
 
 test('a copy is made on each day with a change, and renewed hourly', async () => {
@@ -119,4 +120,67 @@ test.each([
   expect(copies.length).toBeGreaterThanOrEqual(fewest);
   expect(copies.length).toBeLessThanOrEqual(most);
   expect(365 - copies.at(-1).madeAt / DAY_MS).toBeGreaterThanOrEqual(oldestDays);
+});
+
+describe('the last copy of books outlives what follows', () => {
+  const salesInCopies = async place => (await listCopies(place.device)).map(copy => copy.contents.sales);
+
+  async function shopAheadOfBackup() {
+    const { books, clock, addItem, sell } = await openShop();
+    const candle = await addItem();
+    const bytes = new Uint8Array(await backUp(books));
+    await sell([[candle, 1]]);
+    await keepUp(books, 'change');
+    const place = { storage, device: books.device, now: books.now };
+    const carryOn = async next => {
+      clock.now += 3_600_000;
+      await updateSettings(next, { phone: '1' });
+      await keepUp(next, 'change');
+    };
+    return { bytes, place, clock, carryOn };
+  }
+
+  test('recovery from an older backup', async () => {
+    const { bytes, place, carryOn } = await shopAheadOfBackup();
+    damagePage('sale');
+    await recoverFrom(place, await checkFile({ size: bytes.length, read: async (from, to) => bytes.subarray(from, to) }));
+    await carryOn(await launchBooks(place));
+    expect(await salesInCopies(place)).toContain(1);
+  });
+
+  test('a repair and several restores', async () => {
+    const { bytes, place, clock, carryOn } = await shopAheadOfBackup();
+    damagePage('dayTotal');
+    await mendBooks(place);
+    const books = await launchBooks(place);
+    for (let count = 0; count < 4; count++) {
+      clock.now += 1000;
+      await restore(books, bytes);
+    }
+    await carryOn(books);
+    expect(await salesInCopies(place)).toContain(1);
+  });
+});
+
+test("a lost sale's number is not issued again after the shop was renamed", async () => {
+  const { books, place, candle, cartOf } = await shopWithCopy();
+  const cart = await cartOf([[candle, 1]]);
+  await updateSettings(books, { name: 'New name' });
+  await keepUp(books, 'change');
+  await recoverFrom(place, await checkCopyFile(place.device, (await listCopies(place.device))[0]));
+  const next = await launchBooks(place);
+  expect((await getSale(next, await recordSale(next, cart))).number).toBe('INV-0003');
+});
+
+test.each([
+  ['update dayTotal set revenue = 756', true],
+  ['update payment set amount = 756', false],
+  ['update saleLine set revenue = 756', false],
+])('a value that changes unseen, as by "%s", fails the check. Mended unasked: %s', async (change, mended) => {
+  const { books, place } = await shopWithCopy();
+  const triggers = sqlite.file.run(`select name, sql from sqlite_schema where type = 'trigger'`);
+  [...triggers.map(({ name }) => `drop trigger ${name}`), change, ...triggers.map(({ sql }) => sql)].forEach(statement => sqlite.file.run(statement));
+  await expect(keepUp(books, 'launch')).rejects.toThrow('CORRUPT');
+  const outcome = await mendBooks(place).then(async () => revenue(await launchBooks(place)), error => error.how);
+  expect([outcome, (await listCopies(place.device)).length]).toEqual(mended ? [1500, 2] : ['damaged', 1]);
 });

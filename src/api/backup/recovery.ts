@@ -1,14 +1,16 @@
-import type { Books } from '../books';
+import { write, type Books } from '../books';
 import { getSettings } from '../business/settings';
 import { causeOf } from '../cause';
 import { createDatabase } from '../database/dialect';
+import { MIGRATIONS, schemaVersion } from '../database/migrate';
+import type { Db } from '../database/tables';
 import type { Storage } from '../device/storageTypes';
 import type { Device } from '../device/types';
 import { stage, type Job } from '../job';
 import { Refusal } from '../refusal';
-import { areSound } from './checks';
+import { addsUp, areSound, countWrongTotals } from './checks';
 import { readContents } from './contents';
-import { keepCopy, listCopies } from './copies';
+import { keepCopy, keepLastOfLostBooks, listCopies } from './copies';
 import { openBooks, type OpenOptions } from './openBooks';
 import { checkCopyFile, restoreBackup, type CheckedFile } from './restoreBackup';
 import { isDerivedTable, readTables } from './schema';
@@ -30,30 +32,54 @@ export class BooksLost extends Error {
 
 const isDamage = (error: unknown) => causeOf(error) === 'damagedBooks';
 
+/** Books from a copy that will be thinned away are not a spare of anything. */
+function countAsChanged(books: Books): Promise<unknown> {
+  return write(books, tx => tx.updateTable('settings').set({ id: 1 }).execute());
+}
+
 function setAside({ storage, now }: Place): Promise<void> {
   return storage.setAside(`damaged-${now()}-${Math.random().toString(36).slice(2, 8)}`);
 }
 
-/** With the books closed: sets their file aside, and starts a new one from a backup or a copy. */
-export async function recoverFrom(place: Place, checked: CheckedFile, job: Job = {}): Promise<void> {
+async function startFrom(place: Place, checked: CheckedFile, job: Job, then?: (books: Books) => Promise<unknown>): Promise<void> {
   const { storage, device, now } = place;
   const witness = await readWitness(device);
   // If this is cut short, the empty file must not pass for a new shop.
-  const counters = { nextInvoiceNo: 1, nextCreditNo: 1, nextQuoteNo: 1 };
-  await storeWitness(device, { ...witness, books: witness.books ?? { contents: checked.contents, counters } });
+  const unknown = { contents: checked.contents, counters: { nextInvoiceNo: 1, nextCreditNo: 1, nextQuoteNo: 1 }, setUpAt: 0 };
+  await storeWitness(device, { ...witness, books: witness.books ?? unknown });
   await setAside(place);
   const books = await openBooks(await storage.connect(), device, { now });
   try {
     await restoreBackup(books, checked, job);
+    await then?.(books);
   } finally {
     await books.db.destroy();
   }
 }
 
+/** With the books closed: sets their file aside, and starts a new one from a backup or a copy. */
+export async function recoverFrom(place: Place, checked: CheckedFile, job: Job = {}): Promise<void> {
+  await keepLastOfLostBooks(place.device, checked.copy);
+  await startFrom(place, checked, job, checked.copy && countAsChanged);
+}
+
 /** With the books closed: sets their file aside, for a shop that starts again from nothing. */
 export async function startAfresh(place: Place): Promise<void> {
+  await keepLastOfLostBooks(place.device);
   await setAside(place);
   await storeWitness(place.device, { ...(await readWitness(place.device)), books: null });
+}
+
+/** Whether nothing but derived tables is damaged. A derived table that cannot be read proves nothing. */
+async function areRowsWhole(db: Db): Promise<boolean> {
+  const own = (await readTables(db)).filter(table => !isDerivedTable(table));
+  if (own.length === 0 || !(await areSound(db, own)) || !(await readContents(db))) {
+    return false;
+  }
+  const isOlder = (await schemaVersion(db)) < MIGRATIONS.length;
+  const derived = (await readTables(db)).filter(isDerivedTable);
+  const canCompare = await areSound(db, derived).catch(() => false);
+  return isOlder || ((await addsUp(db)) && !(canCompare && (await countWrongTotals(db)) > 1));
 }
 
 /** Copies the books if the damage is only in what is derived. Returns the copy's name. */
@@ -61,8 +87,7 @@ async function salvage({ storage, device, now }: Place, job: Job): Promise<strin
   const connection = await storage.connect();
   try {
     const db = createDatabase(connection);
-    const own = (await readTables(db)).filter(table => !isDerivedTable(table));
-    if (own.length > 0 && (await areSound(db, own)) && (await readContents(db))) {
+    if (await areRowsWhole(db)) {
       return await keepCopy(device, db, { kind: 'spare', id: 'mended', madeAt: now() }, job);
     }
   } finally {
@@ -78,7 +103,7 @@ export async function mendBooks(place: Place, job: Job = {}): Promise<void> {
     if (!copy) {
       throw new BooksLost('damaged');
     }
-    await recoverFrom(place, await checkCopyFile(place.device, copy), stage(job, 0.3, 1));
+    await startFrom(place, await checkCopyFile(place.device, copy), stage(job, 0.3, 1), countAsChanged);
   } catch (error) {
     throw isDamage(error) || error instanceof Refusal ? new BooksLost('damaged') : error;
   }

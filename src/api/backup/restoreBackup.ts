@@ -1,4 +1,5 @@
 import type { Books } from '../books';
+import { readSettings } from '../business/settings';
 import { eraseCustomers } from '../customer/customers';
 import { MIGRATIONS, restructure } from '../database/migrate';
 import type { Db, Instant } from '../database/tables';
@@ -82,7 +83,8 @@ export async function restoreBackup(books: Books, { file, copy }: CheckedFile, j
       const sameShop = witness.books?.contents.business === backup.contents.business;
       const state = await takeDeviceState(tx, { sameShop, now });
       await replaceBooks(tx, backup, { now, job: stage(job, 0.6, 0.95) }, migrations);
-      const counters = sameShop ? witness.books?.counters : undefined;
+      const { createdAt } = await readSettings(tx);
+      const counters = createdAt === witness.books?.setUpAt ? witness.books.counters : undefined;
       await settleDeviceState(tx, { state, isCopy: copy !== undefined, madeAt: backup.madeAt, now, counters });
       if (copy) {
         await eraseCustomers(tx, witness.erased);

@@ -2,7 +2,7 @@ import { read, today, type Books } from '../books';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db } from '../database/tables';
 import type { Job } from '../job';
-import { addsUp, areSound, sizeOfBooks } from './checks';
+import { addsUp, areSound, countWrongTotals, sizeOfBooks } from './checks';
 import { keepCopy, listCopies } from './copies';
 import { markSchema, readMark } from './lastBackup';
 import { readTables } from './schema';
@@ -15,7 +15,8 @@ const SMALL_BYTES = 20_000_000;
 
 /** Throws what SQLite would, so that every kind of damage takes one path. */
 async function checkForDamage(db: Db): Promise<void> {
-  if (!(await areSound(db, [{ name: 'sqlite_schema' }, ...(await readTables(db))])) || !(await addsUp(db))) {
+  const tables = [{ name: 'sqlite_schema' }, ...(await readTables(db))];
+  if (!(await areSound(db, tables)) || !(await addsUp(db)) || (await countWrongTotals(db)) > 0) {
     throw new Error('SQLITE_CORRUPT: the books failed their check');
   }
 }

@@ -127,8 +127,7 @@ export async function changeItems(
   const low = await stock.save();
   await saveDetails(0);
   for (const { item, columns, fill = true } of moving) {
-    // Until it has moved again, an item has nothing to fill in.
-    if (fill && item.unitCost === null && columns.unitCost !== null && item.moves > 1) {
+    if (fill && item.unitCost === null && columns.unitCost !== null && item.moves > 0) {
       await fillCosts(tx, item.id, columns.unitCost);
     }
   }

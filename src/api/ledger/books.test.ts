@@ -263,3 +263,29 @@ test('a return is saved whole or not at all, and once', async () => {
   await recordReturn(books, input);
   expect((await item(id)).quantity).toBe(qty(8));
 });
+
+test('a payment taken while a sale is being re-entered is not cancelled unseen', async () => {
+  const { books, addItem, sell, pay } = await open();
+  const sale = await sell([[await addItem(), 2]], { paid: false });
+  await reenterSale(books, sale.id);
+  await pay({ saleId: sale.id, amount: 1000 });
+  await expect(recordSale(books, await resumeCart(books))).rejects.toThrow('payments of INV-0001 have changed');
+});
+
+test('a service that became tracked has its first sale filled in', async () => {
+  const { books, addItem, sell, profit } = await open();
+  const id = await addItem({ tracked: false, unitCost: null });
+  await updateItem(books, id, { tracked: true });
+  await sell([[id, 1]]);
+  await updateItem(books, id, { unitCost: cost(200) });
+  expect(await profit()).toMatchObject({ uncosted: 0, cost: 200 });
+});
+
+test('goods worth less than a cent each can come back one at a time', async () => {
+  const { addItem, sell, takeBack, profit } = await open({ taxRate: percent(20) });
+  const sale = await sell([[await addItem({ salePrice: 1 }), 40]], { discount: 22 });
+  for (let count = 0; count < 40; count++) {
+    await takeBack(sale, 1);
+  }
+  expect(await profit()).toMatchObject({ revenue: 0, tax: 0, cost: 0 });
+});

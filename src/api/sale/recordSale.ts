@@ -76,7 +76,7 @@ async function storeCartAsSale(
   if (back) {
     till = await openTill(tx, cart.id);
   }
-  const old = cart.replaces && (await replaceSale(tx, cart.replaces.id, cart, now));
+  const old = cart.replaces && (await replaceSale(tx, cart.replaces, cart, now));
   if (cart.customerId !== old?.sale.customerId) {
     await checkCustomer(tx, cart.customerId);
   }
@@ -131,6 +131,7 @@ async function storeCartAsSale(
   const onTerms =
     owing && !old && till.termsDays !== null ? addDays(source.day, till.termsDays) : null;
   const { customerId, discountRate, paymentMethod, note } = cart;
+  const exchangeId = back?.id ?? old?.sale.exchangeId;
   await storeSale(
     tx,
     {
@@ -141,7 +142,7 @@ async function storeCartAsSale(
       day: source.day,
       customerId,
       returnOf: null,
-      ...(back && { exchangeId: back.id }),
+      ...(exchangeId && { exchangeId }),
       discountRate,
       taxed: flag(cart.taxed),
       pricesIncludeTax,

@@ -2,7 +2,7 @@ import type { Db } from '../database/tables';
 import { comingBack, costComingBack } from '../ledger/movements';
 import type { Movement, StockLedger } from '../ledger/stock';
 import { Refusal } from '../refusal';
-import { mulDiv } from '../value/exact';
+import { mulDiv, sum } from '../value/exact';
 import type { Quantity } from '../value/units';
 import { requireSale, type SaleDetail, type SaleLine } from './findSales';
 import type { SaleFields } from './saleInput';
@@ -31,13 +31,17 @@ function matchLines(sale: SaleDetail, cart: SaleFields): (SaleLine | undefined)[
 /** Voids a sale inside the write that saves its replacement. Unchanged, the two cancel exactly. */
 export async function replaceSale(
   tx: Db,
-  id: number,
+  { id, paid }: NonNullable<SaleFields['replaces']>,
   cart: SaleFields,
   now: number,
 ): Promise<Replaced> {
   const sale = await requireSale(tx, id);
   if (sale.status === 'void' || sale.kind !== 'sale') {
     throw new Refusal(`${sale.number} has been voided, so it can't be re-entered. Clear this sale`);
+  }
+  const standing = sale.payments.filter(payment => payment.cancelledAt === null);
+  if (paid !== undefined && paid !== sum(standing.map(payment => payment.amount))) {
+    throw new Refusal(`The payments of ${sale.number} have changed. Clear this sale, and re-enter it again`);
   }
   await markVoid(tx, sale, now);
   const matches = matchLines(sale, cart);

@@ -78,8 +78,8 @@ export const saleSchema = pricedSchema.extend({
   paidOn: dayRule.nullable().default(null),
   /** Null takes the business's terms. */
   dueDay: dayRule.nullable().default(null),
-  /** The sale that is voided as this one is saved. */
-  replaces: z.object({ id: z.int() }).nullable().default(null),
+  /** The sale that is voided as this one is saved, and what had been paid on it when it was copied. */
+  replaces: z.object({ id: z.int(), paid: z.int().optional() }).nullable().default(null),
   /** A return that is saved with this sale, and whose refund pays towards it first. */
   exchange: returnSchema.nullable().default(null),
 });

@@ -105,7 +105,7 @@ export async function receiveStock(books: Books, input: DeliveryInput): Promise<
       // A missing cost is not zero, so it must not pull the average down.
       if (item.unitCost === null) {
         const cost = costOfEach(total, quantity);
-        if (item.moves > 1) {
+        if (item.moves > 0) {
           firstCosts.set(item.id, cost);
         }
         post(revaluation(cost));

@@ -33,7 +33,7 @@ export function firstCostsOf(draft: Draft): [itemId: number, cost: number][] {
   const costs = new Map<number, number>();
   for (const line of draft.lines) {
     const [total, pieces] = [totalOf(line), piecesOf(line)];
-    if (line.item.unitCost === null && line.item.moves > 1 && total !== null && pieces > 0) {
+    if (line.item.unitCost === null && line.item.moves > 0 && total !== null && pieces > 0) {
       costs.set(line.item.id, costOfEach(total, pieces));
     }
   }

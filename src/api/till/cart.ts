@@ -46,7 +46,7 @@ export interface Cart {
   dueDay: Day | null;
   soldAt: number | null;
   note: string;
-  replaces: { id: number; number: string; pricesIncludeTax: Flag } | null;
+  replaces: { id: number; number: string; pricesIncludeTax: Flag; paid?: number } | null;
   exchange: ReturnFields | null;
   /** The number of the quote that it was picked up from. */
   quote: string | null;

@@ -67,6 +67,7 @@ export function startSession(place: Place, report: (session: Session) => void, r
       await first();
       books = await launchBooks(place, { onChange, onDamage, upgrade: working('upgrade') });
       tell({ is: 'open', books });
+      moment = 'launch';
       planUpkeep();
       // Shared files can hold customers' details, so they do not stay in the cache.
       place.device.files.clearOld();
