@@ -1,11 +1,10 @@
 import { rememberIssuedNumbers } from '../business/invoiceNumber';
 import { insertRows } from '../database/bulk';
-import { readLocal, writeLocal } from '../database/localState';
+import { belongingOf } from '../database/localSchema';
+import { readLocal, setAsideUnreadable, writeLocal } from '../database/localState';
 import type { Db, Instant, Tables } from '../database/tables';
 import { rememberCountedPdfs } from '../pro/pdfCount';
-import { dropDrafts } from '../stock/openDraft';
-import { startCart, storeCart } from '../till/openCart';
-import { markSchema, readMark } from './lastBackup';
+import { readMark } from './lastBackup';
 import type { Counters } from './witness';
 
 // What of the device's own state outlasts a restore.
@@ -15,22 +14,26 @@ export interface DeviceState {
   entitlement: Tables['entitlement'][];
 }
 
-/** Facts about what this device has done, which going back to a copy must not undo. */
-const HISTORY = /^(issuedNumbers|countedPdfs|revision)/;
-
 /** Whether nothing has changed the books since they were restored. */
 export async function isAsRestored(db: Db): Promise<boolean> {
-  return (await readLocal(db, 'restored', markSchema))?.revision === (await readMark(db, 0)).revision;
+  return (await readLocal(db, 'restored'))?.revision === (await readMark(db, 0)).revision;
 }
 
 /**
  * Call just before the books are dropped, since it spoils them. Another shop's backup may have come
  * with PDFs that this device never made, and those are not held against the next books.
  */
-export async function takeDeviceState(tx: Db, { sameShop, now }: { sameShop: boolean; now: Instant }): Promise<DeviceState> {
-  const restored = sameShop ? undefined : await readLocal(tx, 'restored', markSchema);
+export async function takeDeviceState(
+  tx: Db,
+  { sameShop, now }: { sameShop: boolean; now: Instant },
+): Promise<DeviceState> {
+  const restored = sameShop ? undefined : await readLocal(tx, 'restored');
   const since = restored?.madeAt ?? -1;
-  await tx.updateTable('sale').set({ invoiceGeneratedAt: null }).where('invoiceGeneratedAt', '<=', since).execute();
+  await tx
+    .updateTable('sale')
+    .set({ invoiceGeneratedAt: null })
+    .where('invoiceGeneratedAt', '<=', since)
+    .execute();
   await rememberCountedPdfs(tx, now);
   await rememberIssuedNumbers(tx);
   return {
@@ -49,13 +52,20 @@ interface Arrival {
   counters: Counters | undefined;
 }
 
-export async function settleDeviceState(tx: Db, { state, isCopy, madeAt, now, counters }: Arrival): Promise<void> {
+export async function settleDeviceState(
+  tx: Db,
+  { state, isCopy, madeAt, now, counters }: Arrival,
+): Promise<void> {
   // The copies that release 1.0.0 made hold none.
-  const fromCopy = isCopy && (await tx.selectFrom('localState').select('key').executeTakeFirst()) !== undefined;
-  const kept = fromCopy ? state.localState.filter(row => HISTORY.test(row.key)) : state.localState;
+  const fromCopy =
+    isCopy && (await tx.selectFrom('localState').select('key').executeTakeFirst()) !== undefined;
+  const kept = state.localState.filter(({ key }) =>
+    fromCopy ? belongingOf(key) === 'history' : belongingOf(key) !== 'books',
+  );
   if (!fromCopy) {
     await tx.deleteFrom('localState').execute();
   }
+  await setAsideUnreadable(tx);
   for (const row of kept) {
     await tx.replaceInto('localState').values(row).execute();
   }
@@ -67,15 +77,16 @@ export async function settleDeviceState(tx: Db, { state, isCopy, madeAt, now, co
   // The commit is the next revision.
   const revision = (await readMark(tx, now)).revision + 1;
   if (!fromCopy) {
-    // Their items and customers were rows of the old books.
-    await storeCart(tx, await startCart(tx));
-    await dropDrafts(tx);
     // A copy never left the device, so it does not count as a backup.
     await writeLocal(tx, 'lastBackup', isCopy ? null : { madeAt, revision });
   }
   await writeLocal(tx, 'restored', { madeAt: now, revision });
   await writeLocal(tx, 'lastCopy', { madeAt: 0, revision });
   for (const [name, counter] of Object.entries(counters ?? {}) as [keyof Counters, number][]) {
-    await tx.updateTable('settings').set({ [name]: counter }).where(name, '<', counter).execute();
+    await tx
+      .updateTable('settings')
+      .set({ [name]: counter })
+      .where(name, '<', counter)
+      .execute();
   }
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { write, type Books } from '../books';
 import { readSettings } from '../business/settings';
+import type { Local } from '../database/localSchema';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db, Instant } from '../database/tables';
 import type { Storage } from '../device/storageTypes';
@@ -10,33 +10,41 @@ import { sizeOfBooks } from './checks';
 const DAY_MS = 86_400_000;
 const REMIND_AFTER_DAYS = { usually: 7, atRisk: 2 };
 
-/** Release 1.0.0 kept no revision, so its record reads as one that the books have moved past. */
-export const markSchema = z.object({ madeAt: z.number(), revision: z.number().default(-1) });
-
 /** Which state of the books a file holds, and when it was made. */
-export type Mark = z.output<typeof markSchema>;
+export type Mark = Local<'lastCopy'>;
 
 export async function readMark(db: Db, madeAt: Instant): Promise<Mark> {
-  return { madeAt, revision: (await readLocal(db, 'revision', z.number())) ?? 0 };
+  return { madeAt, revision: (await readLocal(db, 'revision')) ?? 0 };
 }
 
 /** The latest backup of these books that has left the app. Null if there has been none. */
 export async function getLastBackup({ db }: Pick<Books, 'db'>): Promise<Mark | null> {
-  return (await readLocal(db, 'lastBackup', markSchema.nullable())) ?? null;
+  return (await readLocal(db, 'lastBackup')) ?? null;
 }
 
 async function holdsAnything(db: Db): Promise<boolean> {
-  const each = ['item', 'sale', 'expense', 'customer'].map(table => sql`exists (select 1 from ${sql.id(table)})`);
+  const each = ['item', 'sale', 'expense', 'customer'].map(
+    table => sql`exists (select 1 from ${sql.id(table)})`,
+  );
   return (await sql`select 1 where ${sql.join(each, sql` or `)}`.execute(db)).rows.length > 0;
 }
 
 /** Whether to remind: `atRisk` if nothing else keeps the books safe, and null if it is not time. */
-export async function readReminder(books: Books, storage: Pick<Storage, 'isAtRisk'>): Promise<keyof typeof REMIND_AFTER_DAYS | null> {
+export async function readReminder(
+  books: Books,
+  storage: Pick<Storage, 'isAtRisk'>,
+): Promise<keyof typeof REMIND_AFTER_DAYS | null> {
   const { db } = books;
   const [last, now] = [await getLastBackup(books), await readMark(db, books.now())];
-  const snoozedAt = await readLocal(db, 'backupReminderSnoozedAt', z.number());
-  const waited = Math.min(now.madeAt - (last?.madeAt ?? (await readSettings(db)).createdAt), Math.abs(now.madeAt - (snoozedAt ?? 0)));
-  if (waited < REMIND_AFTER_DAYS.atRisk * DAY_MS || !(last ? last.revision < now.revision : await holdsAnything(db))) {
+  const snoozedAt = await readLocal(db, 'backupReminderSnoozedAt');
+  const waited = Math.min(
+    now.madeAt - (last?.madeAt ?? (await readSettings(db)).createdAt),
+    Math.abs(now.madeAt - (snoozedAt ?? 0)),
+  );
+  if (
+    waited < REMIND_AFTER_DAYS.atRisk * DAY_MS ||
+    !(last ? last.revision < now.revision : await holdsAnything(db))
+  ) {
     return null;
   }
   if (await storage.isAtRisk(await sizeOfBooks(db))) {

@@ -2,6 +2,7 @@ import type { Books } from '../books';
 import { causeOf } from '../cause';
 import { isDerivedCurrent } from '../database/derived';
 import { createDatabase, type Connection } from '../database/dialect';
+import { setAsideUnreadable } from '../database/localState';
 import { migrate, MIGRATIONS, readFormat, restructure } from '../database/migrate';
 import { snapshotsOf } from '../database/snapshot';
 import type { Device } from '../device/types';
@@ -21,7 +22,13 @@ export interface OpenOptions extends Partial<Pick<Books, 'now' | 'onChange'>> {
 export async function openBooks(
   connection: Connection,
   device: Device,
-  { now = Date.now, onChange = () => {}, onDamage, upgrade = {}, migrations = MIGRATIONS }: OpenOptions = {},
+  {
+    now = Date.now,
+    onChange = () => {},
+    onDamage,
+    upgrade = {},
+    migrations = MIGRATIONS,
+  }: OpenOptions = {},
 ): Promise<Books> {
   let isOpen = false;
   const onError = (error: unknown) => isOpen && causeOf(error) === 'damagedBooks' && onDamage?.();
@@ -33,11 +40,17 @@ export async function openBooks(
       const job = format > 0 ? upgrade : {};
       await restructure(db, async tx => {
         if (isOlder && (await readContents(tx))) {
-          await keepCopy(device, tx, { kind: 'upgraded', id: `format-${format}`, madeAt: now() }, stage(job, 0, 0.15));
+          await keepCopy(
+            device,
+            tx,
+            { kind: 'upgraded', id: `format-${format}`, madeAt: now() },
+            stage(job, 0, 0.15),
+          );
         }
         await migrate(tx, { now: now(), job: stage(job, 0.15, 1) }, migrations);
       });
     }
+    await setAsideUnreadable(db);
   } catch (error) {
     await connection.close();
     throw error;

@@ -4,7 +4,7 @@ import type { Db } from '../database/tables';
 import type { Job } from '../job';
 import { addsUp, areSound, countWrongTotals, sizeOfBooks } from './checks';
 import { keepCopy, listCopies } from './copies';
-import { markSchema, readMark } from './lastBackup';
+import { readMark } from './lastBackup';
 import { readTables } from './schema';
 import { unwantedCopies } from './thinning';
 import { storeWitness, witnessOf } from './witness';
@@ -22,7 +22,10 @@ async function checkForDamage(db: Db): Promise<void> {
 }
 
 async function isCopyDue(books: Books, isSmall: boolean): Promise<boolean> {
-  const [last, now] = [await readLocal(books.db, 'lastCopy', markSchema), await readMark(books.db, books.now())];
+  const [last, now] = [
+    await readLocal(books.db, 'lastCopy'),
+    await readMark(books.db, books.now()),
+  ];
   const age = Math.abs(now.madeAt - (last?.madeAt ?? 0));
   return last?.revision !== now.revision && age >= (isSmall ? HOUR_MS : 20 * HOUR_MS);
 }
@@ -31,7 +34,11 @@ async function isCopyDue(books: Books, isSmall: boolean): Promise<boolean> {
  * The care that the books get unasked, after launch and after changes: the witness, a check for
  * damage, and today's copy. Only checked books are copied, so damage never replaces a good copy.
  */
-export async function keepUp(books: Books, moment: 'launch' | 'change', job: Job = {}): Promise<void> {
+export async function keepUp(
+  books: Books,
+  moment: 'launch' | 'change',
+  job: Job = {},
+): Promise<void> {
   const { device, db } = books;
   const witness = await read(books, held => witnessOf(device, held));
   if (!witness.books) {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
-import { writeLocal } from '../database/localState';
+import type { Local } from '../database/localSchema';
+import { localText, parseLocal, writeLocal } from '../database/localState';
 import { precompiled } from '../database/precompiled';
 import type { Db } from '../database/tables';
 import { fileNameOf } from '../print/fileName';
@@ -22,25 +22,32 @@ const keyOfStart = (start: string) => keyOf(invoiceNumber(start, 0)).slice(0, -P
 
 // Numbers that were issued from books which a restore has since replaced. They are kept for each
 // shop, known by the moment it was set up, so that another shop's backup takes none of this one's.
-const REMEMBERED = 'issuedNumbers ';
-const rememberedShape = z.object({
-  /** Each is all of a key but its last four digits, and a first and last value of those. */
-  runs: z.array(z.tuple([z.string(), z.number(), z.number()])),
-  quotes: z.number(),
-});
-type Remembered = z.output<typeof rememberedShape>;
+type Issued = Local<'issuedNumbers'>;
+type Remembered = Issued['shops'][string];
 const NONE: Remembered = { runs: [], quotes: 0 };
 
-function rememberedIn(stored: string | null | undefined): Remembered {
-  return (stored && rememberedShape.safeParse(JSON.parse(stored)).data) || NONE;
+/** For a query on `settings`. */
+const STORED = ['createdAt', localText('issuedNumbers').as('stored')] as const;
+type Stored = { createdAt: number; stored: string | null };
+
+const issuedIn = ({ stored }: Stored): Issued =>
+  parseLocal('issuedNumbers', stored) ?? { shops: {}, lasts: [] };
+
+/** Release 1.0.0 noted neither the shop nor the gaps, so all up to each of its `lasts` is taken. */
+function rememberedIn(row: Stored): Remembered {
+  const { shops, lasts } = issuedIn(row);
+  const { runs, quotes } = shops[row.createdAt] ?? NONE;
+  const older = lasts.map((last): Remembered['runs'][number] => [
+    keyOfStart(last.slice(0, -PADDED)),
+    0,
+    Number(last.slice(-PADDED)),
+  ]);
+  return { runs: [...runs, ...older], quotes };
 }
 
-/** For a query on `settings`. */
-const STORED = sql<string | null>`(select value from localState
-  where key = ${sql.lit(REMEMBERED)} || settings.createdAt)`.as('stored');
-
 async function readRemembered(db: Db): Promise<Remembered> {
-  return rememberedIn((await db.selectFrom('settings').select(STORED).executeTakeFirst())?.stored);
+  const row = await db.selectFrom('settings').select(STORED).executeTakeFirst();
+  return row ? rememberedIn(row) : NONE;
 }
 
 function isRemembered({ runs }: Remembered, key: string): boolean {
@@ -66,12 +73,13 @@ function joined(runs: Remembered['runs']): Remembered['runs'] {
 export async function rememberIssuedNumbers(tx: Db): Promise<void> {
   const shop = await tx
     .selectFrom('settings')
-    .select(['createdAt', 'nextQuoteNo'])
+    .select(['nextQuoteNo', ...STORED])
     .executeTakeFirst();
   if (!shop) {
     return;
   }
-  const before = await readRemembered(tx);
+  const { shops, lasts } = issuedIn(shop);
+  const before = shops[shop.createdAt] ?? NONE;
   const { rows } = await sql<{ head: string; tails: string }>`
     select substr(number, 1, length(number) - ${sql.lit(PADDED)}) as head,
       json_group_array(cast(substr(number, ${sql.lit(-PADDED)}) as integer)) as tails
@@ -80,10 +88,11 @@ export async function rememberIssuedNumbers(tx: Db): Promise<void> {
     const start = keyOfStart(head);
     return joined((JSON.parse(tails) as number[]).map(tail => [start, tail, tail]));
   });
-  await writeLocal(tx, REMEMBERED + shop.createdAt, {
+  shops[shop.createdAt] = {
     runs: joined([...before.runs, ...runs]),
     quotes: Math.max(before.quotes, shop.nextQuoteNo - 1),
-  });
+  };
+  await writeLocal(tx, 'issuedNumbers', { shops, lasts });
 }
 
 /**
@@ -151,7 +160,7 @@ function series(column: 'nextInvoiceNo' | 'nextCreditNo' | 'nextQuoteNo', prefix
     db
       .updateTable('settings')
       .set(eb => ({ [column]: eb(column, '+', steps) }))
-      .returning(['invoicePrefix', sql<number>`${sql.ref(column)} - 1`.as('counter'), STORED])
+      .returning(['invoicePrefix', sql<number>`${sql.ref(column)} - 1`.as('counter'), ...STORED])
       .compile(),
   );
   return { countOn, prefix };
@@ -166,7 +175,7 @@ const SERIES = {
 /** The next number of a series that has never been issued. It moves the counter past it. */
 export async function takeNumber(tx: Db, name: keyof typeof SERIES): Promise<string> {
   const { countOn, prefix: fixed } = SERIES[name];
-  const [{ invoicePrefix, counter, stored }] = await countOn(tx, 1);
+  const [{ invoicePrefix, counter, ...stored }] = await countOn(tx, 1);
   const prefix = fixed ?? invoicePrefix;
   const remembered = rememberedIn(stored);
   // A quote that was deleted leaves no row, so all up to the last count as issued.

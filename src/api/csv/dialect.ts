@@ -1,11 +1,8 @@
-import { z } from 'zod';
 import { write, type Books } from '../books';
+import type { Local } from '../database/localSchema';
 import { readLocal, writeLocal } from '../database/localState';
 
-const KEY = 'csvDialect';
-const dialect = z.enum(['comma', 'semicolon']);
-
-export type Dialect = z.output<typeof dialect>;
+export type Dialect = Local<'csvDialect'>;
 
 export const DIALECTS: Record<Dialect, { delimiter: string; mark: string }> = {
   comma: { delimiter: ',', mark: '.' },
@@ -14,21 +11,19 @@ export const DIALECTS: Record<Dialect, { delimiter: string; mark: string }> = {
 
 /** The owner's choice, or else what a spreadsheet in the device's locale expects. */
 export async function getDialect({ db, device }: Pick<Books, 'db' | 'device'>): Promise<Dialect> {
-  const chosen = await readLocal(db, KEY, dialect);
+  const chosen = await readLocal(db, 'csvDialect');
   return chosen ?? (device.locale.marks.decimal === ',' ? 'semicolon' : 'comma');
 }
 
 export function chooseDialect(books: Books, chosen: Dialect): Promise<void> {
-  return write(books, tx => writeLocal(tx, KEY, chosen));
+  return write(books, tx => writeLocal(tx, 'csvDialect', chosen));
 }
-
-const KEEP_ZEROS = 'csvKeepsZeros';
 
 /** Whether codes are written in the form that a spreadsheet shows whole. Other programs want them plain. */
 export async function keepsZeros({ db }: Pick<Books, 'db'>): Promise<boolean> {
-  return (await readLocal(db, KEEP_ZEROS, z.boolean())) ?? false;
+  return (await readLocal(db, 'csvKeepsZeros')) ?? false;
 }
 
 export function chooseKeepZeros(books: Books, keep: boolean): Promise<void> {
-  return write(books, tx => writeLocal(tx, KEEP_ZEROS, keep));
+  return write(books, tx => writeLocal(tx, 'csvKeepsZeros', keep));
 }

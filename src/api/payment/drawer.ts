@@ -30,8 +30,6 @@ export interface Drawer {
   closed: CashUp | null;
 }
 
-const FLOAT_KEY = 'openingFloat';
-const keptFloat = z.object({ day: z.string(), float: z.int() });
 const RECENT_COUNTS = 7;
 
 export const closeDaySchema = z.object({
@@ -78,7 +76,7 @@ export async function readDrawer(db: Db, day: Day): Promise<Drawer> {
   );
   const [{ sales, expenses }] = rows;
   const closed = last?.day === day ? last : null;
-  const kept = await readLocal(db, FLOAT_KEY, keptFloat);
+  const kept = await readLocal(db, 'openingFloat');
   const float = !closed && kept?.day === day ? kept.float : (last?.float ?? 0);
   const cash = takings.find(taking => taking.method === 'cash');
   const cashTaken = cash ? cash.taken - cash.refunded : 0;
@@ -89,7 +87,7 @@ export async function readDrawer(db: Db, day: Day): Promise<Drawer> {
 /** Whether the shop has ever closed a day, or set a float in order to. */
 export async function countsDrawer(db: Db): Promise<boolean> {
   const count = await db.selectFrom('cashUp').select('id').limit(1).executeTakeFirst();
-  return (count ?? (await readLocal(db, FLOAT_KEY, keptFloat))) !== undefined;
+  return (count ?? (await readLocal(db, 'openingFloat'))) !== undefined;
 }
 
 export function getDrawer(books: Books, day: Day): Promise<Drawer> {
@@ -116,7 +114,7 @@ export function listCounts(books: Books): Promise<(CashUp & { changed: boolean }
 /** Remembers a float that is typed in the morning, until the day is closed. */
 export async function keepFloat(books: Books, day: Day, float: Money): Promise<void> {
   const kept = { day, float: check(closeDaySchema.shape.float, float) };
-  await write(books, tx => writeLocal(tx, FLOAT_KEY, kept));
+  await write(books, tx => writeLocal(tx, 'openingFloat', kept));
 }
 
 /** Keeps any count. A day has one, so counting again replaces it and no difference counts twice. */
@@ -142,7 +140,7 @@ export async function reopenDay(books: Books, day: Day): Promise<void> {
     const count = tx.deleteFrom('cashUp').where('day', '=', day).returning(['day', 'float']);
     const removed = await count.executeTakeFirst();
     if (removed) {
-      await writeLocal(tx, FLOAT_KEY, removed);
+      await writeLocal(tx, 'openingFloat', removed);
     }
   });
 }

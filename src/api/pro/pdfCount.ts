@@ -1,18 +1,13 @@
 import moment from 'moment';
-import { z } from 'zod';
+import type { Local } from '../database/localSchema';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db } from '../database/tables';
 
-const KEY = 'countedPdfs';
 // Well past the free limit, where the count no longer matters.
 const MOST = 20;
-const countedSchema = z.array(z.object({ uuid: z.string(), at: z.number() }));
 
 /** The sales that had their first PDF this month, in these books or in ones they replaced. */
-export async function readCountedPdfs(
-  db: Db,
-  now: number,
-): Promise<z.output<typeof countedSchema>> {
+export async function readCountedPdfs(db: Db, now: number): Promise<Local<'countedPdfs'>> {
   const [from, to] = [+moment(now).startOf('month'), +moment(now).endOf('month')];
   const inBooks = await db
     .selectFrom('sale')
@@ -22,7 +17,7 @@ export async function readCountedPdfs(
     .limit(MOST)
     .$narrowType<{ at: number }>()
     .execute();
-  const replaced = ((await readLocal(db, KEY, countedSchema)) ?? []).filter(
+  const replaced = ((await readLocal(db, 'countedPdfs')) ?? []).filter(
     ({ uuid, at }) => at >= from && at <= to && !inBooks.some(sale => sale.uuid === uuid),
   );
   return [...inBooks, ...replaced].slice(0, MOST);
@@ -30,5 +25,5 @@ export async function readCountedPdfs(
 
 /** Call before a restore drops the sales, or an older backup would give the PDFs back. */
 export async function rememberCountedPdfs(tx: Db, now: number): Promise<void> {
-  await writeLocal(tx, KEY, await readCountedPdfs(tx, now));
+  await writeLocal(tx, 'countedPdfs', await readCountedPdfs(tx, now));
 }

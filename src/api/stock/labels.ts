@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { write, type Books } from '../books';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db } from '../database/tables';
@@ -20,7 +19,6 @@ import { checkLines } from './lines';
 import { addToDraft } from './openDraft';
 
 export const MAX_LABELS = 2000;
-const SHEET_KEY = 'labelSheet';
 
 export interface LabelOptions {
   sheet: SheetId;
@@ -71,7 +69,8 @@ export function firstLabelProblem({ sheet, first }: LabelOptions): string | unde
 
 /** The sheet that was printed on last, or the usual one here. */
 export async function getLabelSheet({ db, device }: Books): Promise<SheetId> {
-  return (await readLocal(db, SHEET_KEY, z.enum(SHEET_IDS))) ?? usualSheet(device.locale.country);
+  const last = await readLocal(db, 'labelSheet');
+  return SHEET_IDS.find(id => id === last) ?? usualSheet(device.locale.country);
 }
 
 /** Gives the codes that are wanted, and lays out the labels in the order that they are listed. */
@@ -94,7 +93,7 @@ export async function prepareLabels(
     if (options.giveCodes) {
       await giveInStoreCodes(tx, ids, books.now());
     }
-    await writeLocal(tx, SHEET_KEY, options.sheet);
+    await writeLocal(tx, 'labelSheet', options.sheet);
     return new Map((await readItems(tx, ids)).map(item => [item.id, item]));
   });
   const labels = draft.lines.map(line => {

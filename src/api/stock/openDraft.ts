@@ -1,50 +1,16 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { read, write, type Books } from '../books';
 import { listOf } from '../database/fragments';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db } from '../database/tables';
 import { newUuid } from '../database/uuid';
-import { FALL_REASONS, RISE_REASONS } from '../ledger/movements';
 import { Refusal } from '../refusal';
 import type { UnitCost } from '../value/units';
 import { MAX_DOCUMENT_LINES, TOO_MANY_LINES } from './documents';
 import { BLANK_DETAILS, DRAFT_KINDS, newLine, nextKey } from './draft';
 import type { Draft, DraftDetails, DraftKind, LineFields, ListedItem } from './draft';
 
-const keyOf = (kind: DraftKind) => `stockDraft.${kind}`;
-
-const entry = z.union([z.number(), z.null(), z.object({ text: z.string(), problem: z.string() })]);
-
-// The shape alone: a draft may hold what a document may not.
-const storedDraft = z.object({
-  id: z.string(),
-  revision: z.number(),
-  lines: z.array(
-    z.object({
-      key: z.number(),
-      itemId: z.number(),
-      quantity: entry,
-      inCases: z.boolean(),
-      caseSize: entry,
-      cost: entry,
-      total: entry,
-      salePrice: z.number().nullable(),
-      expected: z.number(),
-      reason: z.enum([...FALL_REASONS, ...RISE_REASONS]).nullable(),
-    }),
-  ),
-  supplier: z.string(),
-  reference: z.string(),
-  day: z.string().nullable(),
-  invoiceTotal: entry,
-  tax: entry,
-  fill: z.boolean(),
-  orderIds: z.array(z.number()),
-  reason: z.enum(FALL_REASONS),
-  categoryId: z.number().nullable(),
-  unknown: z.array(z.string()),
-});
+const keyOf = (kind: DraftKind) => `stockDraft.${kind}` as const;
 
 /** For a query on `item`: its latest standing delivery's cost, unless a cost has been typed since. */
 const LAST_COST = sql<UnitCost | null>`iif(item.unitCost is null, null, coalesce(
@@ -91,7 +57,7 @@ function listable(kind: DraftKind, item?: ListedItem | null): ListedItem {
 
 /** The stored draft, unless it has been saved: the app may have died just after the commit. */
 async function readStored(db: Db, kind: DraftKind) {
-  const stored = await readLocal(db, keyOf(kind), storedDraft);
+  const stored = await readLocal(db, keyOf(kind));
   const saved =
     stored &&
     (await db
@@ -125,11 +91,10 @@ async function readDraft(db: Db, kind: DraftKind): Promise<Draft> {
 }
 
 function storeDraft(db: Db, { kind, lines, ...draft }: Draft): Promise<void> {
-  const stored: z.infer<typeof storedDraft> = {
+  return writeLocal(db, keyOf(kind), {
     ...draft,
     lines: lines.map(({ item, ...line }) => ({ ...line, itemId: item.id })),
-  };
-  return writeLocal(db, keyOf(kind), stored);
+  });
 }
 
 /** The list that was left open, with its items as they are now, or a new one. */
@@ -144,11 +109,6 @@ export function keepDraft(books: Books, draft: Draft): Promise<void> {
 
 export function discardDraft(books: Books, kind: DraftKind): Promise<Draft> {
   return write(books, tx => startDraft(tx, kind));
-}
-
-/** For a restore, after which their items' ids would mean other items. */
-export async function dropDrafts(tx: Db): Promise<void> {
-  await tx.deleteFrom('localState').where('key', 'in', DRAFT_KINDS.map(keyOf)).execute();
 }
 
 /** How many lines each kind of list has open. */

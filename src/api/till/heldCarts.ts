@@ -2,12 +2,12 @@ import { sql, type Selectable } from 'kysely';
 import { read, write, type Books } from '../books';
 import { readSettings } from '../business/settings';
 import { findCustomer } from '../customer/findCustomers';
+import { cartShape } from '../database/localShapes';
 import type { Db } from '../database/tables';
 import type { HeldCartTable } from '../database/tables/till';
 import { Refusal } from '../refusal';
 import { cartTotals, hasGoods, type Cart, type CartTotals } from './cart';
 import { readOpenCart, refreshCart, startCart, storeCart } from './openCart';
-import { storedCart } from './storedCart';
 
 export const MAX_HELD = 200;
 
@@ -37,7 +37,7 @@ async function countWaiting(db: Db): Promise<number> {
 }
 
 async function unpack(db: Db, row: HeldRow): Promise<HeldCart> {
-  const stored = { ...storedCart.parse(JSON.parse(row.cart)), id: row.uuid };
+  const stored = { ...cartShape.parse(JSON.parse(row.cart)), id: row.uuid };
   // What was promised is still sold at its price, though its item has been deleted since.
   const fresh = await refreshCart(db, stored, line => [{ ...line, itemId: null, unit: '' }]);
   const cart = { ...fresh, quote: row.quoteNumber };

@@ -8,9 +8,6 @@ import type { Db } from '../database/tables';
 import { NEW_UUID } from '../database/uuid';
 import type { Money } from '../value/units';
 import { cartTotals, EMPTY_CART, hasGoods, isBlank, type Cart, type CartLine } from './cart';
-import { storedCart } from './storedCart';
-
-const KEY = 'cart';
 
 export async function startCart(db: Db): Promise<Cart> {
   const { id, method } = await db
@@ -34,12 +31,12 @@ function findSaleOfCart(db: Db, cartId: string): Promise<{ id: number } | undefi
 
 /** The stored cart, unless it has been sold or is blank. */
 export async function readOpenCart(db: Db): Promise<Cart | null> {
-  const cart = await readLocal(db, KEY, storedCart);
+  const cart = await readLocal(db, 'cart');
   return cart && !isBlank(cart) && !(await findSaleOfCart(db, cart.id)) ? cart : null;
 }
 
 export function storeCart(db: Db, cart: Cart): Promise<void> {
-  return writeLocal(db, KEY, cart);
+  return writeLocal(db, 'cart', cart);
 }
 
 /** Brings a stored cart up to date with its items and customer. Its prices stay as they were. */

@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+// Shapes alone, since unfinished work may hold what saving would refuse.
+
+const entry = z.union([z.number(), z.null(), z.object({ text: z.string(), problem: z.string() })]);
+const numberOrNull = z.number().nullable();
+const textOrNull = z.string().nullable();
+
+const refunds = z.array(z.object({ method: z.string(), amount: numberOrNull, day: textOrNull }));
+const anyReturn = z.object({ id: z.string(), soldAt: numberOrNull, note: z.string(), refunds });
+const returnedLine = z.object({ quantity: z.number(), damaged: z.boolean() });
+
+const exchange = z.discriminatedUnion('from', [
+  anyReturn.extend({
+    from: z.literal('sale'),
+    saleId: z.number(),
+    lines: z.array(returnedLine.extend({ position: z.number() })),
+  }),
+  anyReturn.extend({
+    from: z.literal('none'),
+    customerId: numberOrNull,
+    discount: z.number(),
+    discountRate: numberOrNull,
+    taxed: z.boolean(),
+    lines: z.array(
+      returnedLine.extend({
+        itemId: numberOrNull,
+        name: z.string(),
+        description: z.string(),
+        unitCost: numberOrNull,
+        taxRate: numberOrNull,
+        unitPrice: z.number(),
+        keeps: numberOrNull,
+      }),
+    ),
+  }),
+]);
+
+/** The defaults fill a cart of release 1.0.0. Its costs are read again from its items. */
+export const cartShape = z.object({
+  id: z.string(),
+  lines: z.array(
+    z.object({
+      key: z.number(),
+      itemId: numberOrNull,
+      name: z.string(),
+      description: z.string().default(''),
+      unit: z.string(),
+      unitCost: numberOrNull,
+      taxRate: numberOrNull.default(null),
+      quantity: entry,
+      unitPrice: entry,
+      keeps: numberOrNull.default(null),
+    }),
+  ),
+  customerId: numberOrNull,
+  discount: entry,
+  discountRate: entry.default(null),
+  taxed: z.boolean(),
+  parts: z.array(z.object({ method: z.string(), amount: entry, day: textOrNull })).default([]),
+  paymentMethod: z.string(),
+  paid: z.boolean(),
+  usesCredit: z.boolean().default(false),
+  paidOn: textOrNull.default(null),
+  dueDay: textOrNull.default(null),
+  soldAt: numberOrNull,
+  note: z.string(),
+  replaces: z
+    .object({
+      id: z.number(),
+      number: z.string(),
+      pricesIncludeTax: z.literal([0, 1]),
+      paid: z.number().optional(),
+    })
+    .nullable()
+    .default(null),
+  exchange: exchange.nullable().default(null),
+  quote: textOrNull.default(null),
+});
+
+const fall = z.enum(['missing', 'damaged', 'expired', 'ownUse', 'mistake']);
+
+export const draftShape = z.object({
+  id: z.string(),
+  revision: z.number(),
+  lines: z.array(
+    z.object({
+      key: z.number(),
+      itemId: z.number(),
+      quantity: entry,
+      inCases: z.boolean(),
+      caseSize: entry,
+      cost: entry,
+      total: entry,
+      salePrice: numberOrNull,
+      expected: z.number(),
+      reason: z.enum([...fall.options, 'surplus', 'found']).nullable(),
+    }),
+  ),
+  supplier: z.string(),
+  reference: z.string(),
+  day: textOrNull,
+  invoiceTotal: entry,
+  tax: entry,
+  fill: z.boolean(),
+  orderIds: z.array(z.number()),
+  reason: fall,
+  categoryId: numberOrNull,
+  unknown: z.array(z.string()),
+});
+
+/** Release 1.0.0 kept no revision, so its record reads as one that the books have moved past. */
+export const markShape = z.object({ madeAt: z.number(), revision: z.number().default(-1) });
+
+const issuedByShop = z.object({
+  /** Each is all of a number's key but its last four digits, and a first and last value of those. */
+  runs: z.array(z.tuple([z.string(), z.number(), z.number()])),
+  quotes: z.number(),
+});
+
+/** Release 1.0.0 stored `lasts` alone: the last number of each ten thousand, for whatever shop. */
+export const issuedNumbersShape = z.preprocess(
+  stored => (Array.isArray(stored) ? { shops: {}, lasts: stored } : stored),
+  z.object({ shops: z.record(z.string(), issuedByShop), lasts: z.array(z.string()) }),
+);
