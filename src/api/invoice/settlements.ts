@@ -56,6 +56,11 @@ export function isPaidAtOnce(sale: SaleDetail, settlements: readonly Settlement[
   );
 }
 
+/** Nothing is left to pay on such a sale, though nothing may ever have been paid. */
+export function isAllReturned({ total, returns }: Pick<SaleDetail, 'total' | 'returns'>): boolean {
+  return total > 0 && sum(returns.map(back => -back.total)) === total;
+}
+
 /** The steps from a document's total to what is left of it. None if nothing has happened. */
 export function settlementFacts(
   sale: SaleDetail,

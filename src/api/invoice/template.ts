@@ -2,11 +2,10 @@ import type { Printable } from '../device/pdfTypes';
 import type { Fact } from '../print/document';
 import { printable } from '../print/printable';
 import { countDays, dayOf } from '../value/day';
-import { sum } from '../value/exact';
 import { createFormat, type Format, type Locale } from '../value/format';
 import { goodsTable, totalsFacts } from './goods';
 import type { Invoice } from './invoice';
-import { isPaidAtOnce, settlementFacts, settlementWords } from './settlements';
+import { isAllReturned, isPaidAtOnce, settlementFacts, settlementWords } from './settlements';
 
 export function titleOf({ sale }: Invoice): string {
   return sale.kind === 'return' ? 'Credit note' : 'Invoice';
@@ -22,8 +21,7 @@ function statusOf({ sale, today }: Invoice): Fact | null {
     return null;
   }
   if (sale.status === 'paid') {
-    const allBack = sale.total > 0 && sum(sale.returns.map(back => -back.total)) === sale.total;
-    return allBack ? status('Returned', 'strong') : status('Paid', 'good');
+    return isAllReturned(sale) ? status('Returned', 'strong') : status('Paid', 'good');
   }
   if (sale.dueDay !== null && sale.dueDay < today) {
     return status('Overdue', 'bad');

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { taxLabel } from '../../api/business/settings';
 import { listCategories } from '../../api/expense/categories';
 import {
   listExpenses,
@@ -9,7 +10,7 @@ import {
 } from '../../api/expense/findExpenses';
 import type { ScreenProps } from '../../navigation/routes';
 import { useRead } from '../books/books';
-import { useFormat } from '../books/business';
+import { useFormat, useSettings } from '../books/business';
 import { PeriodKeys } from '../date/PeriodKeys';
 import { EmptyState } from '../ui/EmptyState';
 import { Figure } from '../ui/Figure';
@@ -28,6 +29,7 @@ import { RepeatsKey } from './RepeatsKey';
 
 export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactElement {
   const format = useFormat();
+  const taxName = taxLabel(useSettings(), 'midSentence');
   const [period, setPeriod] = usePeriod('all');
   const dates = usePeriodText(period);
   const categories = useRead(['categories'], listCategories).data ?? [];
@@ -59,7 +61,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactEl
           />
           {sum.tax > 0 && (
             <Text variant="caption" color="glowMuted">
-              {`Includes ${format.money(sum.tax)} of tax to reclaim`}
+              {`Includes ${format.money(sum.tax)} of ${taxName} to reclaim`}
             </Text>
           )}
         </Display>

@@ -42,16 +42,23 @@ export function DayCount({ drawer, onDay }: DayProps): ReactElement {
   const expected = orZero(float) + added;
   const over = floatError || countedError ? null : orZero(counted) - expected;
 
+  // A float typed in the morning must still be there in the evening.
+  const keepsFloat = day === today && !closed;
+
   const changeFloat = (entry: Entry) => {
     setTyped(all => ({ ...all, float: entry }));
-    // A float typed in the morning must still be there in the evening.
-    if (day === today && !closed && !problemWith('float', entry)) {
+    if (keepsFloat && !problemWith('float', entry)) {
       keepFloat(books, day, orZero(entry)).catch(error =>
         toast(explain(error, "Couldn't keep the float")),
       );
     }
   };
   const submit = () => {
+    // In the morning, Save is for the float, and there is nothing to count yet.
+    if (keepsFloat && typed.float !== undefined && counted === null && !floatError) {
+      toast('Float saved. Count the cash when you close');
+      return;
+    }
     setTried(true);
     if (over !== null) {
       save(async () => closeDay(books, { id: await requestId(), day, float, counted }));

@@ -42,7 +42,7 @@ function outcome(draft: PaymentDraft, amount: Money, format: Format): string | u
     return undefined;
   }
   if (left === 0) {
-    return 'Nothing will be owed.';
+    return `Nothing will be owed.${refund || corrects ? '' : ' Type less for a part or a deposit.'}`;
   }
   return `Leaves ${format.money(Math.abs(left))} ${left > 0 ? 'owed' : 'as their credit'}.`;
 }

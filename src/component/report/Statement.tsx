@@ -1,11 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
+import { taxLabel } from '../../api/business/settings';
 import type { ProfitAndLoss } from '../../api/report/profit';
 import { getTakings, type Report } from '../../api/report/report';
 import { statementLines, type StatementLine } from '../../api/report/statement';
 import type { DayRange } from '../../api/value/day';
 import { sum } from '../../api/value/exact';
 import { useRead } from '../books/books';
-import { useFormat } from '../books/business';
+import { useFormat, useSettings } from '../books/business';
 import { useMethods } from '../payment/useMethods';
 import { FigureRow } from '../ui/Figure';
 import { Column, Panel } from '../ui/Layout';
@@ -38,7 +39,7 @@ function Takings({ range }: { range: DayRange }) {
         </Fragment>
       ))}
       <Total label="All takings" amount={sum(takings.map(row => row.taken - row.refunded))} />
-      <Note>Money received on these dates, with tax, whenever the sale was made.</Note>
+      <Note>All money received on these dates, whenever the sale was made.</Note>
     </Account>
   );
 }
@@ -46,7 +47,9 @@ function Takings({ range }: { range: DayRange }) {
 /** Profit and loss, and beneath it the sums that are not profit. */
 export function Statement({ report: { statement, range } }: { report: Report }): ReactElement {
   const format = useFormat();
+  const settings = useSettings();
   const { unpaidSales } = statement;
+  const taxed = statement.tax !== 0 || settings.taxRate > 0;
   return (
     <Column gap="sm">
       <Account title="Profit and loss">
@@ -55,13 +58,13 @@ export function Statement({ report: { statement, range } }: { report: Report }):
         ))}
       </Account>
       <Panel gap="sm">
-        <FigureRow label="Tax collected" amount={statement.tax} />
+        {taxed && <FigureRow label={`${taxLabel(settings)} collected`} amount={statement.tax} />}
         <FigureRow
           label="Unpaid"
           detail={unpaidSales > 0 ? `· ${format.count(unpaidSales, 'sale')}` : undefined}
           amount={statement.unpaid}
         />
-        <Note>Revenue leaves out tax, and includes unpaid sales.</Note>
+        <Note>{`Revenue ${taxed ? `leaves out ${taxLabel(settings, 'midSentence')}, and ` : ''}includes unpaid sales.`}</Note>
       </Panel>
       <Takings range={range} />
     </Column>

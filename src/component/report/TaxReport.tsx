@@ -34,8 +34,10 @@ export function TaxReport({ range }: { range: DayRange }): ReactElement {
           {(settings.reclaimsTax === 1 || tax.taxPaid > 0) && (
             <>
               <FigureRow label={`${name} paid`} amount={tax.taxPaid} />
-              <Part label="On expenses" amount={tax.paidOnExpenses} />
-              <Part label="On deliveries" amount={tax.paidOnDeliveries} />
+              {tax.paidOnExpenses !== 0 && <Part label="On expenses" amount={tax.paidOnExpenses} />}
+              {tax.paidOnDeliveries !== 0 && (
+                <Part label="On deliveries" amount={tax.paidOnDeliveries} />
+              )}
               <Total
                 label="Difference"
                 detail={tax.difference < 0 ? '· to reclaim' : '· to pay'}

@@ -44,11 +44,13 @@ function Taxes({ sale }: Props) {
 
 function Totals({ sale }: Props) {
   const { shown } = useProfitShown();
+  const { taxRate, taxName } = useSettings();
+  const taxed = taxRate > 0 || taxName !== '' || sale.lines.some(line => line.taxRate > 0);
   return (
     <Panel gap="sm">
-      <FigureRow label="Subtotal" amount={sale.subtotal} />
+      {(taxed || sale.discount !== 0) && <FigureRow label="Subtotal" amount={sale.subtotal} />}
       {sale.discount !== 0 && <FigureRow label="Discount" amount={-sale.discount} />}
-      <Taxes sale={sale} />
+      {taxed && <Taxes sale={sale} />}
       <FigureRow
         label={sale.kind === 'sale' ? 'Charged' : 'Credited'}
         amount={sale.total}
@@ -59,6 +61,11 @@ function Totals({ sale }: Props) {
           <Divider />
           <FigureRow label="Cost of goods" amount={sale.costTotal} />
           <FigureRow label="Profit" amount={sale.profit} variant="strong" />
+          {sale.lines.some(line => line.damaged && line.lineCost !== 0) && (
+            <Text variant="caption" color="muted">
+              The cost of the damaged goods also comes off your net profit, as a stock loss.
+            </Text>
+          )}
           {sale.uncosted > 0 && (
             <Text variant="caption" color="muted">
               Some of these goods have no cost yet, so the profit is too high.

@@ -43,6 +43,15 @@ function Top({ sale }: { sale: SaleDetail }) {
   const { id, customerId, customerName } = sale;
   const { navigate } = useNavigation();
   const send = useSend();
+  const customer = customerId !== null && !!customerName && (
+    <Key
+      label={customerName}
+      name={`Customer ${customerName}`}
+      icon="account-outline"
+      shape="small"
+      onPress={() => navigate('CustomerDetail', { id: customerId })}
+    />
+  );
   return (
     <Column gap="sm" style={styles.header}>
       <SaleHeadline key={id} sale={sale} withCustomer={!customerName} />
@@ -59,19 +68,11 @@ function Top({ sale }: { sale: SaleDetail }) {
         <Key
           label="Send receipt"
           icon="message-text-outline"
-          shape={sale.owed > 0 ? 'small' : 'regular'}
+          shape={sale.owed > 0 || customer ? 'small' : 'regular'}
           onPress={() => send(books => sendReceipt(books, id))}
         />
+        {customer}
       </Cells>
-      {customerId !== null && customerName ? (
-        <Key
-          label={customerName}
-          name={`Customer ${customerName}`}
-          icon="account-outline"
-          shape="small"
-          onPress={() => navigate('CustomerDetail', { id: customerId })}
-        />
-      ) : null}
       {sale.status !== 'void' && <SaleActions sale={sale} />}
     </Column>
   );

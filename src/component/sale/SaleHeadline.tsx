@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { customerLabel } from '../../api/customer/label';
+import { isAllReturned } from '../../api/invoice/settlements';
 import { cashAtTill } from '../../api/sale/change';
 import type { SaleDetail } from '../../api/sale/findSales';
 import { dayOf } from '../../api/value/day';
 import { orZero, type Entry } from '../../api/value/entry';
+import { sum } from '../../api/value/exact';
 import { useFormat, useToday } from '../books/business';
 import { BadgedFigure } from '../payment/BadgedFigure';
 import { useMethods } from '../payment/useMethods';
+import type { BadgeProps } from '../ui/Badge';
 import { Figure, FigureRow } from '../ui/Figure';
 import { Cells, Display } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -27,16 +30,21 @@ export function SaleHeadline({ sale, withCustomer }: Props): ReactElement {
   const [given, setGiven] = useState<Entry>(null);
   const cash = sale.kind === 'sale' && sale.day === today ? cashAtTill(sale) : 0;
   const change = cash > 0 && orZero(given) >= cash ? orZero(given) - cash : null;
-  const methods = sale.payments
-    .filter(payment => payment.cancelledAt === sale.voidedAt)
-    .map(payment => labelOf(payment.method));
+  const standing = sale.payments.filter(payment => payment.cancelledAt === sale.voidedAt);
+  const methods = standing.map(payment => labelOf(payment.method));
+  const paid = sum(standing.map(payment => payment.amount));
+  const badge: BadgeProps =
+    sale.status === 'paid' && isAllReturned(sale)
+      ? { label: 'Returned', tone: 'neutral' }
+      : badgeOf(sale, today);
   const when = `${format.day(sale.day)}, ${format.time(sale.soldAt)}`;
   const facts = [
     [when, [...new Set(methods)].join(' and ')].filter(Boolean).join(' · '),
     sale.paidOn && sale.paidOn !== sale.day && `Paid on ${format.day(sale.paidOn)}`,
     sale.owed > 0 &&
       sale.dueDay &&
-      `${isOverdue(sale, today) ? 'Overdue. It was due' : 'Due'} on ${format.day(sale.dueDay)}`,
+      `${isOverdue(sale, today) ? 'Was due' : 'Due'} on ${format.day(sale.dueDay)}`,
+    sale.exchange && `In exchange for ${sale.exchange.number}`,
     sale.voidedAt && `Voided on ${format.day(dayOf(sale.voidedAt))}`,
     sale.invoiceGeneratedAt && `PDF made on ${format.day(dayOf(sale.invoiceGeneratedAt))}`,
   ];
@@ -44,7 +52,7 @@ export function SaleHeadline({ sale, withCustomer }: Props): ReactElement {
     <>
       <Display gap="xs">
         {change === null ? (
-          <BadgedFigure label="Total" amount={sale.total} badge={badgeOf(sale)} />
+          <BadgedFigure label="Total" amount={sale.total} badge={badge} />
         ) : (
           <Cells min={110}>
             <Figure label="Total" amount={sale.total} onDisplay />
@@ -58,6 +66,9 @@ export function SaleHeadline({ sale, withCustomer }: Props): ReactElement {
             variant="strong"
             onDisplay
           />
+        )}
+        {sale.kind === 'return' && paid !== 0 && paid !== sale.total && (
+          <FigureRow label="Refunded" amount={-paid} variant="strong" onDisplay />
         )}
         {sale.owed > 0 && sale.owed !== sale.total && (
           <FigureRow label="Left to pay" amount={sale.owed} variant="strong" onDisplay />

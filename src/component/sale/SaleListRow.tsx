@@ -5,7 +5,7 @@ import type { Format } from '../../api/value/format';
 import { ONE } from '../../api/value/units';
 import { useFormat, useToday } from '../books/business';
 import { ListRow } from '../ui/ListRow';
-import { badgeOf, isOverdue, lineName } from './labels';
+import { badgeOf, lineName } from './labels';
 
 const LONGEST_NAME = 28;
 
@@ -39,7 +39,7 @@ export const SaleListRow = memo(function SaleListRow({
   onOpen,
 }: Props) {
   const format = useFormat();
-  const late = isOverdue(sale, useToday());
+  const today = useToday();
   const voided = sale.status === 'void';
   const ordinary = sale.status === 'paid' && sale.kind === 'sale';
   const profit = voided || hideProfit ? undefined : `Profit ${format.money(sale.profit)}`;
@@ -49,7 +49,7 @@ export const SaleListRow = memo(function SaleListRow({
         .filter(Boolean)
         .join(' · ')}
       detail={`${soldText(sale, format)}\n${format.day(sale.day)}, ${format.time(sale.soldAt)}`}
-      badge={late ? { label: 'Overdue', tone: 'danger' } : ordinary ? undefined : badgeOf(sale)}
+      badge={ordinary ? undefined : badgeOf(sale, today)}
       value={format.money(sale.total)}
       valueDetail={
         sale.owed > 0 && sale.owed !== sale.total ? `${format.money(sale.owed)} left` : profit

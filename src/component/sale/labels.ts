@@ -16,10 +16,13 @@ export function isOverdue({ owed, dueDay }: Standing, today: Day): boolean {
   return owed > 0 && dueDay !== null && dueDay < today;
 }
 
-export function badgeOf({ kind, status }: Standing): BadgeProps {
-  return kind === 'return' && status !== 'void'
+export function badgeOf(sale: Standing, today: Day): BadgeProps {
+  if (isOverdue(sale, today)) {
+    return { label: 'Overdue', tone: 'danger' };
+  }
+  return sale.kind === 'return' && sale.status !== 'void'
     ? { label: 'Return', tone: 'neutral' }
-    : STATUS_BADGES[status];
+    : STATUS_BADGES[sale.status];
 }
 
 /** A custom amount may have been given no name. */

@@ -1,0 +1,175 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test, type App } from './app';
+
+// Every figure asserted here is worked out in the comment above it, not read from the app.
+
+// The test clock tries to run inside the document previews, which allow no script.
+test.use({ expectedError: 'Blocked script execution' });
+
+/** Opens the app at noon on a day of 2026, such as '03-23'. */
+async function on(app: App, day: string) {
+  await app.page.clock.setSystemTime(`2026-${day}T12:00-04:00`);
+  await app.page.goto('/');
+}
+
+/** Fills a form in, and waits until its Save has closed it. */
+async function enter(app: App, fields: Record<string, string>, ...keys: string[]) {
+  await app.fill(fields);
+  await app.tap(...keys);
+  await expect(app.field(Object.keys(fields)[0])).toBeHidden();
+}
+
+async function sold(app: App, number: string) {
+  await app.tap(/^Save/);
+  await expect(app.heading(number)).toBeVisible();
+}
+
+test('a freelancer quotes, takes a deposit, chases the rest and hands over the quarter', async ({
+  app,
+  page,
+}) => {
+  await on(app, '03-23');
+  await app.setUp({ 'Business name': 'Mara Design', 'Tax rate': '19' });
+  await app.tap('Settings');
+  await app.toggle('I reclaim tax').click();
+  await enter(app, { Address: '4 Dock Road', 'Tax name': 'VAT', 'Days to pay': '14' }, 'Save');
+  await app.tap('Add expense');
+  await app.toggle('Repeat every month').click();
+  await enter(app, { Amount: '595', 'VAT to reclaim': '95' }, 'Rent', 'Save');
+  await app.tap('New Sale', 'Custom amount');
+  await enter(app, { Amount: '2000', Name: 'Brand design' }, 'Add');
+  await app.tap('Choose customer', 'Add customer');
+  await enter(app, { Name: 'Acme', 'Tax number': 'DE123' }, 'Save customer');
+  await app.tap(/^Payment/, 'Pay later', 'Hold', '1 held', /^Share as quote/, 'Share');
+  await page.locator('iframe[name=print]').waitFor({ state: 'attached' });
+
+  await on(app, '03-24');
+  await app.see('Revenue $0.00');
+  await app.tap('New Sale', '1 held', 'Make Q-0001 a sale', 'Mark paid');
+  await enter(app, { Amount: '800' }, 'Transfer', 'Save');
+  // 2,000 and 19% is 2,380, less the deposit.
+  await app.see('Total $2,380.00', 'Left to pay $1,580.00');
+  await app.tap('Create PDF invoice');
+  const preview = page
+    .getByTitle(/^Preview of/)
+    .contentFrame()
+    .locator('body');
+  await expect(preview).toContainText(/DE123.*Apr 7, 2026.*\$1,580\.00/s);
+
+  await on(app, '03-27');
+  await app.tap('New Sale', 'Custom amount');
+  await enter(app, { Amount: '333.33', Name: 'Flyer' }, 'Add');
+  await app.tap(/^Payment/, 'Pay later', 'Add customer');
+  await enter(app, { Name: 'Bo' }, 'Save customer');
+  await sold(app, 'INV-0002');
+
+  // Acme was due on the 7th. Bo's 333.33 and 63.33 of VAT are due on the 10th.
+  await on(app, '04-09');
+  await app.tap(/overdue/);
+  await app.see('Owed $1,976.66', 'Overdue $1,580.00');
+  await app.tap(/^Acme/, 'Take payment');
+  await enter(app, { Amount: '1580' }, 'Save');
+  await app.tap('Statement');
+  await expect(preview).toContainText(/\$800\.00.*\$1,580\.00.*\$0\.00/s);
+  await on(app, '04-10');
+  await app.tap('Sales', /^INV-0002/, 'Return', 'Flyer', 'Save');
+  await app.see('Total -$396.66');
+  await app.tap('Credit note PDF');
+  await expect(preview).toContainText('INV-0002');
+  await app.tap('Back', /^INV-0002, The sale/);
+  await expect(app.text(/^Returned$/)).toBeVisible();
+
+  // April has the credit note and a rent of 500 that was added while the app was closed.
+  await on(app, '05-04');
+  await app.tap('Expenses', 'Back', 'Last month');
+  await app.see('Net profit -$833.33');
+  await app.tap('Reports', 'Last quarter', 'Upgrade', 'Buy');
+  await app.see(
+    'Revenue $2,333.33',
+    'Net profit $1,833.33',
+    'VAT collected $443.33',
+    'Transfer $800.00',
+  );
+  await app.tap('VAT');
+  await app.see('VAT charged $443.33', 'VAT paid $95.00', 'Difference $348.33');
+  await app.tap('All records for your accountant');
+  const journal = page.waitForEvent('download', file => /^journal/.test(file.suggestedFilename()));
+  await app.tap('Share all files');
+  expect(await readFile(await (await journal).path(), 'utf8')).toContain(
+    '2026-03-24,J20260324,Day total,Assets:Customers,1580.00,,USD',
+  );
+  await expect(page.locator('iframe[name=print]')).toHaveAttribute(
+    'srcdoc',
+    /1,833\.33.*1,976\.66/s,
+  );
+});
+
+test('a kiosk gives credit, is paid by mobile money, takes goods back and closes each day', async ({
+  app,
+}) => {
+  await on(app, '03-27');
+  await app.setUp({ 'Business name': 'Juma Kiosk', 'Tax rate': '0' });
+  await app.addItem({ Name: 'Flour', Quantity: '50', 'Unit cost': '140', 'Sale price': '180' });
+  await app.addItem({ Name: 'Oil', Quantity: '20', 'Unit cost': '250', 'Sale price': '320' });
+  await app.tap('Settings', 'Add payment method');
+  await app.fill({ Name: 'M-Pesa' });
+  await app.answer('Save');
+  await app.tap('Edit M-Pesa', 'Close', 'Back', 'Customers', 'Add customer');
+  await enter(app, { Name: 'Amina', Phone: '0712 345678' }, 'Save');
+  await app.tap('Opening balance');
+  await enter(app, { Amount: '300' }, 'Save');
+  await app.home();
+  await app.tap('Close the day');
+  await app.fill({ 'Opening float': '500' });
+  await app.tap('Save');
+  await expect(app.text('Float saved')).toBeVisible();
+  await app.tap('Back', 'New Sale', 'Flour', 'Flour');
+  await sold(app, 'INV-0001');
+  await expect(app.text(/^Tax/)).toBeHidden();
+  await app.tap('New Sale', 'Flour', 'Oil', 'Payment Cash', 'Split or pay part');
+  await app.fill({ Amount: '100' });
+  await app.tap('M-Pesa', 'Pay later', /^Amina/);
+  await sold(app, 'INV-0002');
+  await app.tap('Back', 'Close the day');
+  await app.fill({ 'Counted cash': '850' });
+  await app.tap('Save');
+  await app.see('Expected cash $860.00', 'Shortage -$10.00', 'M-Pesa $100.00');
+
+  // Amina owes 300 from the paper book and 400 of her 500.
+  await on(app, '03-28');
+  await app.tap(/\$700\.00 owed/, /^Amina/, 'Take payment');
+  await enter(app, { Amount: '450' }, 'M-Pesa', 'Save');
+  await app.see('Owes $250.00');
+  await app.home();
+  await app.tap('Sales', /^INV-0001/, 'Return', 'Flour', 'Exchange', 'Oil');
+  await sold(app, 'INV-0003');
+  await app.home();
+  await app.tap('Close the day', 'Expense from the drawer');
+  await enter(app, { Amount: '60' }, 'Transport', 'Save');
+  // The float, 320 less 180 for the exchange, and the fare.
+  await app.see('Expected cash $580.00');
+  await enter(app, { 'Counted cash': '580' }, 'Save');
+
+  // Her oil leaks: 250 of its 320 clears her debt, and the rest is paid back.
+  await on(app, '04-01');
+  await app.tap('Sales');
+  await app.fill({ 'Search sales': 'amina' });
+  await app.tap(/^INV-0002/, 'Return', 'Oil', 'Damaged');
+  await app.see('Refund $70.00');
+  await app.tap('Cash', 'Save');
+  await app.see('Total -$320.00', 'Refunded $70.00');
+  await app.home();
+  await app.tap('Close the day');
+  await app.see('Expected cash $430.00');
+  await enter(app, { 'Counted cash': '435' }, 'Save');
+
+  // March sold 2 flour (80 of profit) and 2 oil (140), less the fare and the shortage.
+  await app.home();
+  await app.tap('Last month');
+  await app.see('Revenue $1,000.00', 'Net profit $150.00');
+  // April loses the 320 and keeps the surplus. The oil's cost moves to stock losses.
+  await app.tap('Reports', 'This month');
+  await app.see('Stock losses $250.00', 'Net profit -$315.00');
+  await app.tap('30 days');
+  await app.see('Cash $430.00', 'M-Pesa $550.00');
+});
