@@ -76,8 +76,10 @@ export async function readItems(db: Db, ids: readonly number[]): Promise<Item[]>
 }
 
 /** A product's variants are neighbours by name. Among themselves they take the owner's order. */
-function inVariantOrder(items: readonly Item[]): Item[] {
-  const runs: Item[][] = [];
+export function inVariantOrder<Row extends Pick<Item, 'productId' | 'variantOrder'>>(
+  items: readonly Row[],
+): Row[] {
+  const runs: Row[][] = [];
   for (const item of items) {
     const run = runs.at(-1);
     if (item.productId !== null && run?.[0].productId === item.productId) {
@@ -89,19 +91,28 @@ function inVariantOrder(items: readonly Item[]): Item[] {
   return runs.flatMap(run => run.sort((one, other) => one.variantOrder - other.variantOrder));
 }
 
+/** A page of `names` that `text` finds. An item that it finds both ways comes twice. */
+export async function matchesIn<Row extends NameCursor>(
+  names: SelectQueryBuilder<Tables, 'item', Row>,
+  text = '',
+  cursor: NameCursor | null = null,
+): Promise<Page<Row, NameCursor>> {
+  const term = text.trim();
+  const { rows, next } = await pageByName(names, term, cursor);
+  // A product's code may be written in a form that shares no digits in a row with the stored one.
+  const key = barcodeKey(isProductCode(term) ? term : (productCodeIn(term) ?? ''));
+  const coded = key && !cursor && !next ? await names.where('barcodeKey', '=', key).execute() : [];
+  return { rows: [...rows, ...(coded as Row[])], next };
+}
+
 /** Items in name order whose name, SKU or barcode holds every word of `term`. */
 export async function listItems(
   books: Books,
   query: ItemQuery = {},
   cursor: NameCursor | null = null,
 ): Promise<Page<Item, NameCursor>> {
-  const term = query.term?.trim() ?? '';
-  const names = namesIn(books.db, query);
-  const { rows, next } = await pageByName(names, term, cursor);
-  // A product's code may be written in a form that shares no digits in a row with the stored one.
-  const key = barcodeKey(isProductCode(term) ? term : (productCodeIn(term) ?? ''));
-  const coded = key && !cursor && !next ? await names.where('barcodeKey', '=', key).execute() : [];
-  const ids = [...rows, ...coded].map(row => row.id);
+  const { rows, next } = await matchesIn(namesIn(books.db, query), query.term, cursor);
+  const ids = rows.map(row => row.id);
   return { rows: inVariantOrder(await readItems(books.db, ids)), next };
 }
 

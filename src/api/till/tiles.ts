@@ -1,13 +1,12 @@
 import { sql } from 'kysely';
 import type { Books } from '../books';
-import { listOf, type NameCursor } from '../database/fragments';
+import type { NameCursor } from '../database/fragments';
 import type { Page } from '../database/page';
-import type { Db } from '../database/tables';
-import { listItems, listWithMatch } from '../item/findItems';
-import type { Item } from '../item/item';
+import { listWithMatch } from '../item/findItems';
 import { nearMatches } from '../item/nearMatches';
 import type { Money, Quantity, Rate } from '../value/units';
 import { bestSellers } from './bestSellers';
+import { pageOfShelf, pinnedItems, shelved, type ShelvedItem, type TileItem } from './tileItems';
 
 /** One key of the till: an item, or a product that opens its variants. */
 export interface Tile {
@@ -16,7 +15,7 @@ export interface Tile {
   name: string;
   /** Set on a variant's own tile, where a long name must not push its size out of sight. */
   parts: { product: string; variant: string } | null;
-  item: Item;
+  item: TileItem;
   /** Set when it stands for several variants. */
   productId: number | null;
   itemIds: number[];
@@ -41,7 +40,7 @@ export type TilePage = Page<Tile, NameCursor> & {
 
 const BEST_SELLERS = 12;
 
-export function tileOf(item: Item, product = ''): Tile {
+export function tileOf(item: TileItem, product = ''): Tile {
   return {
     id: `item ${item.id}`,
     name: item.name,
@@ -55,30 +54,6 @@ export function tileOf(item: Item, product = ''): Tile {
   };
 }
 
-interface ProductSums {
-  id: number;
-  name: string;
-  itemIds: string;
-  lowest: Money | null;
-  highest: Money | null;
-  stock: Quantity | null;
-}
-
-async function sumProducts(db: Db, items: readonly Item[]): Promise<Map<number, ProductSums>> {
-  const ids = [...new Set(items.flatMap(item => item.productId ?? []))];
-  if (ids.length === 0) {
-    return new Map();
-  }
-  const { rows } = await sql<ProductSums>`
-    select product.id, product.name, json_group_array(item.id) as itemIds,
-      min(salePrice) filter (where not openPrice) as lowest,
-      max(salePrice) filter (where not openPrice) as highest,
-      sum(max(quantity, 0)) filter (where tracked) as stock
-    from product cross join item on item.productId = product.id
-    where product.id in ${listOf(ids)} and not archived group by product.id`.execute(db);
-  return new Map(rows.map(row => [row.id, row]));
-}
-
 /** Keeps each tile where it first comes. */
 export function withoutRepeats(tiles: readonly Tile[]): Tile[] {
   const seen = new Set<string>();
@@ -86,20 +61,19 @@ export function withoutRepeats(tiles: readonly Tile[]): Tile[] {
 }
 
 /** A search that picks out only some of a product's variants shows those, to save a tap. */
-async function tilesOf(db: Db, items: readonly Item[], searching: boolean): Promise<Tile[]> {
-  const products = await sumProducts(db, items);
+function tilesOf(items: readonly ShelvedItem[], searching: boolean): Tile[] {
   const found = new Set(items.map(item => item.id));
   const tiles = items.map(item => {
-    const product = products.get(item.productId ?? 0);
-    const itemIds: number[] = product ? JSON.parse(product.itemIds) : [];
+    const { product, productId } = item;
+    const itemIds = product?.itemIds ?? [];
     if (!product || itemIds.length < 2 || (searching && !itemIds.every(id => found.has(id)))) {
       return tileOf(item, product?.name);
     }
     return {
       ...tileOf(item),
-      id: `product ${product.id}`,
+      id: `product ${productId}`,
       name: product.name,
-      productId: product.id,
+      productId,
       itemIds,
       price: product.lowest,
       pricesDiffer: product.lowest !== product.highest,
@@ -109,16 +83,9 @@ async function tilesOf(db: Db, items: readonly Item[], searching: boolean): Prom
   return withoutRepeats(tiles);
 }
 
-async function frontOf(books: Books, categoryId: number | null): Promise<Item[]> {
-  const pinned = books.db
-    .selectFrom('item')
-    .selectAll()
-    .where('archived', '=', sql.lit(0))
-    .where('pinned', '=', sql.lit(1))
-    .$if(categoryId !== null, query => query.where(sql`+categoryId`, '=', categoryId))
-    .orderBy('search');
-  const best = categoryId === null ? bestSellers(books, BEST_SELLERS) : [];
-  return (await Promise.all([pinned.execute(), best])).flat();
+async function frontOf(books: Books, categoryId: number | null): Promise<ShelvedItem[]> {
+  const best = categoryId === null ? await bestSellers(books, BEST_SELLERS) : [];
+  return [...(await pinnedItems(books.db, categoryId)), ...(await shelved(books.db, best))];
 }
 
 /**
@@ -133,12 +100,14 @@ export async function listTiles(
   const searching = term.trim() !== '';
   const [front, { rows, next }] = await Promise.all([
     searching || cursor ? [] : frontOf(books, categoryId),
-    listItems(books, searching || categoryId === null ? { term } : { categoryId }, cursor),
+    pageOfShelf(books, searching || categoryId === null ? { term } : { categoryId }, cursor),
   ]);
   const near = searching && !cursor && rows.length === 0;
   const archived = near && (await listWithMatch(books, term)) === 'archived';
-  const items = near ? await nearMatches(books, term) : [...front, ...rows];
-  return { rows: await tilesOf(books.db, items, searching), next, near, archived };
+  const items = near
+    ? await shelved(books.db, await nearMatches(books, term))
+    : [...front, ...rows];
+  return { rows: tilesOf(items, searching), next, near, archived };
 }
 
 /** The rates that items have of their own, for a custom amount to choose from. */

@@ -1,8 +1,7 @@
 import { memo, useCallback, useMemo, useState, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Category } from '../../api/item/categories';
-import type { Item } from '../../api/item/item';
-import { customLine, type NewLine } from '../../api/till/changeCart';
+import { customLine, type NewLine, type Sellable } from '../../api/till/changeCart';
 import type { Tile } from '../../api/till/tiles';
 import type { Listener } from '../form/scannerFocus';
 import { CategoryChoices } from '../item/CategoryChoices';
@@ -21,7 +20,7 @@ interface Props {
   /** The cart has taken the tiles' place. The search stays, for a Bluetooth scanner. */
   covered: boolean;
   onUncover: () => void;
-  onItem: (item: Item, scanned: boolean) => void;
+  onItem: (item: Sellable, scanned: boolean) => void;
   onLine: (line: NewLine) => void;
   search: Ref<Listener>;
   finder: Ref<Finder>;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Item } from '../../api/item/item';
 import { listVariants } from '../../api/item/variants';
+import type { Sellable } from '../../api/till/changeCart';
 import { tileOf, type Tile } from '../../api/till/tiles';
 import { useRead } from '../books/books';
 import { Screen } from '../screen/Screen';
@@ -14,7 +15,7 @@ import { useTillLayout } from './layout';
 interface Props {
   product: Tile;
   colours: ReadonlyMap<number | null, number>;
-  onChoose: (item: Item) => void;
+  onChoose: (item: Sellable) => void;
   onClose: () => void;
 }
 

@@ -1,9 +1,8 @@
 import { useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Books } from '../../api/books';
-import type { Item } from '../../api/item/item';
 import type { Cart, CartLine } from '../../api/till/cart';
-import { askedFor, endsWithLine, type NewLine } from '../../api/till/changeCart';
+import { askedFor, endsWithLine, type NewLine, type Sellable } from '../../api/till/changeCart';
 import { clearCart, holdCart, pickUpCart } from '../../api/till/heldCarts';
 import type { Listener } from '../form/scannerFocus';
 import { useSave } from '../form/useSave';
@@ -25,7 +24,7 @@ export interface Opened {
 
 interface TillActions extends LineActions {
   edit: (changes: Partial<Cart>) => void;
-  addItem: (item: Item, scanned: boolean) => void;
+  addItem: (item: Sellable, scanned: boolean) => void;
   addLine: (line: NewLine) => void;
   showFault: (line: CartLine) => void;
   clear: () => void;
@@ -138,7 +137,7 @@ export function useTill(initial: Cart): TillState {
       clear,
       edit: (changes: Partial<Cart>) => dispatch({ type: 'edit', changes }),
       showFault: ({ key }: CartLine) => open(key, null, true),
-      addItem: (item: Item, scanned: boolean) =>
+      addItem: (item: Sellable, scanned: boolean) =>
         inTurn(() => {
           const asks = askedFor(item, scanned);
           dispatch({ type: 'add', item, scanned });

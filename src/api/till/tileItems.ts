@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import type { Books } from '../books';
+import { listOf, type NameCursor } from '../database/fragments';
+import type { Page } from '../database/page';
+import type { Db } from '../database/tables';
+import { inVariantOrder, matchesIn, namesIn, type ItemQuery } from '../item/findItems';
+import type { Item } from '../item/item';
+import type { Money, Quantity } from '../value/units';
+
+const FIELDS = [
+  'id',
+  'name',
+  'unit',
+  'unitCost',
+  'taxRate',
+  'salePrice',
+  'openPrice',
+  'tracked',
+  'quantity',
+  'low',
+  'categoryId',
+  'productId',
+  'variant',
+  'variantOrder',
+] as const;
+
+/** What a tile shows and sells of an item. */
+export type TileItem = Pick<Item, (typeof FIELDS)[number]>;
+
+/** Over a product's variants that are not archived. */
+interface ProductSums {
+  name: string;
+  itemIds: number[];
+  lowest: Money | null;
+  highest: Money | null;
+  stock: Quantity | null;
+}
+
+export type ShelvedItem = TileItem & { product: ProductSums | null };
+
+// A keystroke waits for this. One statement and one value a row cross from SQLite fastest.
+const AS_JSON = sql
+  .raw<string>(
+    `json_object(${FIELDS.map(field => `'${field}', item.${field}`).join()}, 'product', json((
+      select json_object('name', product.name, 'itemIds', json_group_array(sibling.id),
+        'lowest', min(salePrice) filter (where not openPrice),
+        'highest', max(salePrice) filter (where not openPrice),
+        'stock', sum(max(quantity, 0)) filter (where tracked))
+      from product cross join item as sibling on sibling.productId = product.id
+      where product.id = item.productId and not archived group by product.id)))`,
+  )
+  .as('json');
+
+const parsed = (rows: { json: string }[]): ShelvedItem[] => rows.map(row => JSON.parse(row.json));
+
+/** The page that `listItems` would give. */
+export async function pageOfShelf(
+  { db }: Books,
+  query: ItemQuery,
+  cursor: NameCursor | null,
+): Promise<Page<ShelvedItem, NameCursor>> {
+  const { rows, next } = await matchesIn(namesIn(db, query).select(AS_JSON), query.term, cursor);
+  return { rows: inVariantOrder(parsed(rows)), next };
+}
+
+export async function pinnedItems(db: Db, categoryId: number | null): Promise<ShelvedItem[]> {
+  const pinned = namesIn(db, {})
+    .select(AS_JSON)
+    .where('pinned', '=', sql.lit(1))
+    .$if(categoryId !== null, query => query.where(sql`+categoryId`, '=', categoryId))
+    .orderBy('search');
+  return parsed(await pinned.execute());
+}
+
+/** The same items in the same order, each with its product. */
+export async function shelved(db: Db, items: readonly Item[]): Promise<ShelvedItem[]> {
+  const ids = items.map(item => item.id);
+  const query = db.selectFrom('item').select(AS_JSON).where('id', 'in', listOf(ids));
+  const rows = ids.length === 0 ? [] : parsed(await query.execute());
+  return rows.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
+}
