@@ -135,6 +135,14 @@ const CHECKS: Record<string, string> = {
     'lines, quantity, revenue, cost',
     `select coalesce(itemId, 0), unit, day, count(*), sum(quantity), sum(revenue), sum(lineCost) from ${LINES} group by 1, 2, 3`,
   ),
+  'item totals of all time': total(
+    'itemSold',
+    'itemId, unit',
+    'lines, quantity, revenue, cost',
+    `select coalesce(itemId, 0), unit, count(*), sum(quantity), sum(revenue), sum(lineCost) from ${LINES} group by 1, 2`,
+  ),
+  'an item sold between its first and last days': `select * from itemDay join itemSold using (itemId, unit)
+    where day not between firstDay and lastDay`,
   'foreign keys': 'select * from pragma_foreign_key_check',
   'the file is sound': `select * from pragma_integrity_check where integrity_check <> 'ok'`,
 };

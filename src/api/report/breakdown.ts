@@ -4,7 +4,7 @@ import { PAGE_SIZE, toPage, type Page } from '../database/page';
 import type { Db } from '../database/tables';
 import { inOrder, type Day, type DayRange } from '../value/day';
 import type { Money, Quantity } from '../value/units';
-import { revenueDuring, soldDuring } from './soldDuring';
+import { revenueDuring, soldDuring } from '../database/derived/soldDuring';
 
 const DAYS_IN_PAGE = 366;
 
@@ -38,8 +38,8 @@ export async function readItemRows(
   const rest = after
     ? sql`(-revenue, itemId, unit) > (${-after.revenue}, ${after.itemId}, ${after.unit})`
     : sql`true`;
-  const kept = sql`(select itemId, unit from ${revenueDuring(range)} where ${rest}
-    order by revenue desc, itemId, unit limit ${limit})`;
+  const kept = sql`(select itemSold.* from (select itemId, unit from ${revenueDuring(range)} where ${rest}
+    order by revenue desc, itemId, unit limit ${limit}) cross join itemSold using (itemId, unit))`;
   const { rows } = await sql<ItemSales>`
     select itemId || ' ' || unit as id, itemId, unit, quantity, revenue, cost, ${profit},
       coalesce((select name from item where id = itemId), '') as name

@@ -4,7 +4,7 @@ import type { Db } from '../database/tables';
 import type { DayRange } from '../value/day';
 import type { Quantity } from '../value/units';
 import type { Earnings } from './breakdown';
-import { soldDuring } from './soldDuring';
+import { soldDuring } from '../database/derived/soldDuring';
 
 export type Grouping = 'product' | 'category';
 

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
+import { amountDuring } from '../database/derived/soldDuring';
 import type { Db } from '../database/tables';
-import { addDays, calendarRange, countDays, type Day, type DayRange } from '../value/day';
+import { addDays, countDays, type Day, type DayRange } from '../value/day';
 
 // An item's pace is what it sold in the last six weeks, over the days on which it was in stock.
 // Of the spans that `npm run backtest` tries on a real shop's sales, it errs least two weeks ahead.
@@ -32,24 +33,6 @@ export async function readHistory(db: Db, today: Day): Promise<History> {
 
 const OF_ITEM = sql`itemDay.itemId = item.id and itemDay.unit = item.unit`;
 
-/** What the item sold from the start of a month to a day in it. */
-const monthUpTo = (day: Day) =>
-  sql`coalesce((select itemDay.quantity from itemDay
-    where ${OF_ITEM} and day between ${day.slice(0, 7)} and ${day} order by day desc limit 1), 0)`;
-
-/** At most four running totals an item, however much it sold. */
-function soldIn({ from, to }: DayRange): RawBuilder<number> {
-  const terms = [sql`${monthUpTo(to)}`];
-  for (let end = calendarRange('month', from).to; end < to;) {
-    terms.push(sql`+ ${monthUpTo(end)}`);
-    end = calendarRange('month', addDays(end, 1)).to;
-  }
-  if (!from.endsWith('-01')) {
-    terms.push(sql`- ${monthUpTo(addDays(from, -1))}`);
-  }
-  return sql.join(terms, sql` `) as RawBuilder<number>;
-}
-
 /**
  * The whole days without stock before `back`, the day it returned with the move `number`. Goods
  * that sell are on the shelf whatever the books say, so the gap starts after the last sale.
@@ -67,7 +50,9 @@ export function paceColumns(history: History): RawBuilder<unknown> {
   const outEarlier = sql`(select coalesce(sum(${daysOutBefore(sql`back.day`, sql`back.number`, from)}), 0)
     from stockMove as back indexed by stockMoveTurns
     where back.itemId = item.id and back.turn <> 0 and back.turn > 0 and back.day > ${from})`;
+  const sold = sql`coalesce((select ${amountDuring('quantity', history)} from itemSold as sold
+    where sold.itemId = item.id and sold.unit = item.unit), 0)`;
   const outNow = daysOutBefore(sql`${today}`, sql`item.moves + 1`, from);
-  return sql`${days < FEWEST_DAYS ? sql`0` : sql`max(0, ${soldIn(history)})`} as sold,
+  return sql`${days < FEWEST_DAYS ? sql`0` : sql`max(0, ${sold})`} as sold,
     max(${FEWEST_DAYS}, ${days} - ${outEarlier} - iif(item.quantity > 0, 0, ${outNow})) as days`;
 }

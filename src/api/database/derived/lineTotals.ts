@@ -4,29 +4,31 @@ import type { Day } from '../../value/day';
 import { precompiled } from '../precompiled';
 import type { Db } from '../tables';
 
-// Totals of sale lines. An item's run within each month, and its months run from the start. So any
-// range is a subtraction, and a backdated sale changes at most a month of days and one row a month.
+// Totals of sale lines. An item has a total of all time, its total before each month, and totals that
+// run within each month. So any range is a subtraction, and a backdated sale changes at most a month
+// of days and one row a month.
 
-const NAMES = ['lines', 'quantity', 'revenue', 'cost'];
+export const MEASURES = ['lines', 'quantity', 'revenue', 'cost'] as const;
 const ITEMS_AT_ONCE = 50;
 
+const FIGURES = MEASURES.map(name => `${name} integer not null`).join();
+
 const running = (name: string, key: string) => `create table ${name} (
-  itemId integer, unit text, ${key} text, ${NAMES.map(measure => `${measure} integer not null`).join()},
+  itemId integer, unit text, ${key} text, ${FIGURES},
   primary key (itemId, unit, ${key})) strict, without rowid`;
 
 export const LINE_SCHEMA = [
-  'create table itemSold (itemId integer, unit text, primary key (itemId, unit)) strict, without rowid',
+  `create table itemSold (itemId integer, unit text, firstDay text not null, lastDay text not null,
+    ${FIGURES}, primary key (itemId, unit)) strict, without rowid`,
   running('itemMonth', 'month'),
   running('itemDay', 'day'),
-  `create trigger itemMonthAdded after insert on itemMonth
-    begin insert or ignore into itemSold values (new.itemId, new.unit); end`,
   `create table taxDay (day text, rate integer, net integer not null, tax integer not null,
     returnedNet integer not null, returnedTax integer not null,
     primary key (day, rate)) strict, without rowid`,
 ];
 
 const each = (write: (name: RawBuilder<unknown>) => RawBuilder<unknown>) =>
-  sql.join(NAMES.map(name => write(sql.raw(name))));
+  sql.join(MEASURES.map(name => write(sql.raw(name))));
 
 const SUMS = sql`coalesce(itemId, 0) as itemId, unit, count(*) as lines, sum(quantity) as quantity,
   sum(revenue) as revenue, sum(lineCost) as cost`;
@@ -34,25 +36,21 @@ const SUMS = sql`coalesce(itemId, 0) as itemId, unit, count(*) as lines, sum(qua
 const linesOf = (saleId: number) =>
   sql`(select ${SUMS} from saleLine where saleId = ${saleId} group by 1, 2) as sold`;
 
-const sameItem = (row: string) =>
+/** Ties the table `row` to the item and unit of `sold`. */
+export const sameItem = (row: string): RawBuilder<unknown> =>
   sql.raw(`${row}.itemId = sold.itemId and ${row}.unit = sold.unit`);
 
-/** Joins, as `name`, the latest day of the item `sold` among `days`. */
-export const latestDay = (name: string, days: RawBuilder<unknown>): RawBuilder<unknown> =>
-  sql`itemDay as ${sql.raw(name)} on ${sameItem(name)} and ${sql.raw(name)}.day =
-    (select max(day) from itemDay where ${sameItem('itemDay')} and ${days})`;
-
-/** Joins, as `name`, what the item had sold before the month of the row `day`. */
-export const monthBefore = (name: string, day: string): RawBuilder<unknown> =>
-  sql`itemMonth as ${sql.raw(name)} on ${sameItem(name)}
-    and ${sql.raw(`${name}.month = substr(${day}.day, 1, 7)`)}`;
-
-const openMonth = precompiled((db, saleId: number, month: string) =>
-  sql`insert or ignore into itemMonth
-    select sold.itemId, sold.unit, ${month}, ${each(name => sql`coalesce(last.${name} + base.${name}, 0)`)}
-    from (select coalesce(itemId, 0) as itemId, unit from saleLine where saleId = ${saleId}) as sold
-    left join ${latestDay('last', sql`day < ${month}`)}
-    left join ${monthBefore('base', 'last')}`.compile(db),
+const changeItem = precompiled((db, saleId: number, month: string, day: Day, sign: number) =>
+  sql<{ lastDay: Day; hasMonth: 0 | 1 }>`insert into itemSold
+    select coalesce(itemId, 0), unit, ${day}, ${day}, ${sign}, ${sign} * quantity, ${sign} * revenue,
+      ${sign} * lineCost
+    from saleLine where saleId = ${saleId}
+    on conflict do update set firstDay = min(firstDay, excluded.firstDay),
+      lastDay = max(lastDay, excluded.lastDay), ${each(name => sql`${name} = ${name} + excluded.${name}`)}
+    returning lastDay, exists (select 1 from itemMonth
+      where itemId = itemSold.itemId and unit = itemSold.unit and month = ${month}) as hasMonth`.compile(
+    db,
+  ),
 );
 
 const changeDay = precompiled((db, saleId: number, month: string, day: Day, sign: number) =>
@@ -60,8 +58,20 @@ const changeDay = precompiled((db, saleId: number, month: string, day: Day, sign
     select sold.itemId, sold.unit, ${day},
       ${each(name => sql`coalesce(last.${name}, 0) + ${sign} * sold.${name}`)}
     from ${linesOf(saleId)}
-    left join ${latestDay('last', sql`day between ${month} and ${day}`)}`.compile(db),
+    left join itemDay as last on ${sameItem('last')} and last.day =
+      (select max(day) from itemDay where ${sameItem('itemDay')} and day between ${month} and ${day})`.compile(
+    db,
+  ),
 );
+
+/** What came before an item's first sale of a month is what comes after it, less that sale. */
+const openMonth = (saleId: number, month: string) =>
+  sql`insert or ignore into itemMonth
+    select sold.itemId, sold.unit, ${month},
+      ${each(name => sql`coalesce(next.${name}, total.${name}) - sold.${name}`)}
+    from ${linesOf(saleId)} cross join itemSold as total on ${sameItem('total')}
+    left join itemMonth as next on ${sameItem('next')} and next.month =
+      (select min(month) from itemMonth where ${sameItem('itemMonth')} and month > ${month})`;
 
 const addTax = (sales: RawBuilder<unknown>, sign: number) =>
   sql`insert into taxDay
@@ -75,10 +85,6 @@ const changeTax = precompiled((db, saleId: number, sign: number) =>
   addTax(sql`id = ${saleId}`, sign).compile(db),
 );
 
-const findLaterDay = precompiled((db, day: Day) =>
-  db.selectFrom('taxDay').select('day').where('day', '>', day).limit(1).compile(),
-);
-
 /** Adds a sale's lines to the totals by item and by rate; -1 takes them out. */
 export async function countLines(
   tx: Db,
@@ -86,10 +92,10 @@ export async function countLines(
   sign: 1 | -1,
 ): Promise<void> {
   const month = day.slice(0, 7);
-  await openMonth(tx, id, month);
+  const items = await changeItem(tx, id, month, day, sign);
   await changeDay(tx, id, month, day, sign);
   await changeTax(tx, id, sign);
-  if ((await findLaterDay(tx, day)).length > 0) {
+  if (items.some(item => item.lastDay > day)) {
     const carry = (table: string, later: RawBuilder<unknown>) =>
       sql`update ${sql.raw(table)} as later
         set ${each(name => sql`${name} = later.${name} + ${sign} * sold.${name}`)}
@@ -97,13 +103,17 @@ export async function countLines(
     await carry('itemDay', sql`day > ${day} and day <= ${`${month}-31`}`);
     await carry('itemMonth', sql`month > ${month}`);
   }
+  if (items.some(item => !item.hasMonth)) {
+    await openMonth(id, month).execute(tx);
+  }
 }
 
 /** Works out afresh the totals of the items with ids from `first` to `last`. */
 export async function recountItems(tx: Db, first: number, last: number): Promise<void> {
   const those = sql`itemId between ${first} and ${last}`;
-  await sql`delete from itemDay where ${those}`.execute(tx);
-  await sql`delete from itemMonth where ${those}`.execute(tx);
+  for (const table of ['itemDay', 'itemMonth', 'itemSold']) {
+    await sql`delete from ${sql.raw(table)} where ${those}`.execute(tx);
+  }
   await sql`insert into itemDay
     select itemId, unit, day, ${each(name => sql`sum(${name}) over run`)}
     from (select ${SUMS}, day from saleLine cross join sale on id = saleId
@@ -115,6 +125,12 @@ export async function recountItems(tx: Db, first: number, last: number): Promise
     from (select itemId, unit, max(day) as last, ${each(name => name)} from itemDay
       where ${those} group by itemId, unit, substr(day, 1, 7))
     window run as (partition by itemId, unit order by last)`.execute(tx);
+  await sql`insert into itemSold
+    select sold.itemId, sold.unit, (select min(day) from itemDay where ${sameItem('itemDay')}), last,
+      ${each(name => sql`base.${name} + sold.${name}`)}
+    from (select itemId, unit, max(day) as last, ${each(name => name)} from itemDay
+      where ${those} group by itemId, unit) as sold
+    cross join itemMonth as base on ${sameItem('base')} and month = substr(last, 1, 7)`.execute(tx);
 }
 
 export async function fillLineTotals(tx: Db, job: Job): Promise<void> {

@@ -60,7 +60,8 @@ export interface DerivedTables {
     /** What money on the customer's account leaves of that. */
     owed: Money;
   };
-  itemSold: Sold;
+  /** An item's sales of all time. None is outside its two days, whose own may since be void. */
+  itemSold: Running & { firstDay: Day; lastDay: Day };
   /** An item's sales before a month. */
   itemMonth: Running & { month: string };
   /** An item's sales from the start of a month up to and including a day. */
