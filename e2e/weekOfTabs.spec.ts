@@ -143,6 +143,7 @@ test('a kiosk gives credit, is paid by mobile money, takes goods back and closes
   await app.home();
   await app.tap('Sales', /^INV-0001/, 'Return', 'Flour', 'Exchange', 'Oil');
   await sold(app, 'INV-0003');
+  await expect(app.text('The value of CN-0001. No money moved')).toBeVisible();
   await app.home();
   await app.tap('Close the day', 'Expense from the drawer');
   await enter(app, { Amount: '60' }, 'Transport', 'Save');
@@ -154,6 +155,7 @@ test('a kiosk gives credit, is paid by mobile money, takes goods back and closes
   await on(app, '04-01');
   await app.tap('Sales');
   await app.fill({ 'Search sales': 'amina' });
+  await expect(app.button(/^INV-0001/)).toBeHidden();
   await app.tap(/^INV-0002/, 'Return', 'Oil', 'Damaged');
   await app.see('Refund $70.00');
   await app.tap('Cash', 'Save');

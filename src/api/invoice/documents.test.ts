@@ -82,6 +82,28 @@ describe('payments on an invoice', () => {
   });
 });
 
+test.each([
+  [
+    2,
+    'Paid with credit note CN-0001, Mar 10, 2026 -$9.60 Paid by card, Mar 10, 2026 -$9.60',
+    '$9.60 CN-0001',
+  ],
+  [0.5, 'Paid with credit note CN-0001 Mar 10, 2026', '$4.80 Refunded by card, Mar 10, 2026 $4.80'],
+])(
+  'an exchange for %s of the same names only the money that moved',
+  async (quantity, onInvoice, onNote) => {
+    const { books, sellBasket, sell, wine } = await openGrocer();
+    const saleId = await sellBasket();
+    const lines = [{ position: 1, quantity: qty(1) }];
+    const exchange = { id: await newRequestId(books), from: 'sale', saleId, lines, refunds: [] };
+    const { id } = await sell([[wine, quantity]], { exchange, paymentMethod: 'card' });
+    await shareInvoice(books, id);
+    expect(lastPdf()).toContain(onInvoice);
+    await shareInvoice(books, id - 1);
+    expect(lastPdf()).toContain(`Total credit $9.60 Put towards INV-0002, Mar 10, 2026 ${onNote}`);
+  },
+);
+
 describe('a credit note', () => {
   test('names its invoice, gives its rates, says where the money went, and is free', async () => {
     const { books, sellBasket, on, returnWine } = await openGrocer({ invoiceFooter: 'Pay us' });

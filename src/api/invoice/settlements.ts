@@ -1,4 +1,5 @@
 import type { Db, PaymentMethod } from '../database/tables';
+import { readExchanged } from '../payment/exchanged';
 import { labelsOf, listPaymentMethods } from '../payment/methods';
 import type { Fact } from '../print/document';
 import type { SaleDetail } from '../sale/findSales';
@@ -13,6 +14,8 @@ export interface Settlement {
   label: string;
   day: Day;
   amount: Money;
+  /** In an exchange, where no money moved: the number of the other document. */
+  exchange?: string;
 }
 
 /** A sale's payments and the refunds of its returns, oldest first. */
@@ -28,10 +31,22 @@ export async function readSettlements(db: Db, sale: SaleDetail): Promise<Settlem
           )
           .execute();
   const labelOf = labelsOf(await listPaymentMethods({ db }));
-  return [...sale.payments, ...refunds]
+  const standing = [...sale.payments, ...refunds]
     .filter(payment => payment.cancelledAt === null)
-    .sort((a, b) => a.day.localeCompare(b.day) || a.id - b.id)
-    .map(({ method, day, amount }) => ({ method, label: labelOf(method), day, amount }));
+    .sort((a, b) => a.day.localeCompare(b.day) || a.id - b.id);
+  const exchanges = await readExchanged(db, standing);
+  return standing.flatMap(({ id, method, day, amount }): Settlement[] => {
+    const how = { method, label: labelOf(method), day };
+    const swap = exchanges.find(({ refundId, paymentId }) => id === refundId || id === paymentId);
+    if (!swap) {
+      return [{ ...how, amount }];
+    }
+    const part = Math.sign(amount) * swap.amount;
+    return [
+      { ...how, amount: part, exchange: amount < 0 ? swap.invoice : swap.creditNote },
+      ...(part === amount ? [] : [{ ...how, amount: amount - part }]),
+    ];
+  });
 }
 
 const HOW: Record<PaymentMethod, string> = {
@@ -42,7 +57,10 @@ const HOW: Record<PaymentMethod, string> = {
 };
 
 /** Such as "Paid in cash" or "Refunded by card". */
-export function settlementWords({ method, label, amount }: Settlement): string {
+export function settlementWords({ method, label, amount, exchange }: Settlement): string {
+  if (exchange) {
+    return `${amount < 0 ? 'Put towards' : 'Paid with credit note'} ${isolate(exchange)}`;
+  }
   return (amount < 0 ? 'Refunded' : 'Paid') + (HOW[method] ?? ` by ${isolate(label)}`);
 }
 

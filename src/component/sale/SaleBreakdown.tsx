@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { taxLabel } from '../../api/business/settings';
+import { readExchanged } from '../../api/payment/exchanged';
 import type { SaleDetail } from '../../api/sale/findSales';
 import { byRate } from '../../api/sale/totals';
 import { sum } from '../../api/value/exact';
+import { useRead } from '../books/books';
 import { useFormat, useSettings } from '../books/business';
 import { PaymentRow } from '../payment/PaymentRow';
 import { useMethods } from '../payment/useMethods';
@@ -91,9 +93,24 @@ function Totals({ sale }: Props) {
   );
 }
 
+/** What a payment row says of the part of it that was goods, not money. */
+function useExchangeWords(sale: SaleDetail) {
+  const format = useFormat();
+  const payments = sale.exchange || sale.kind === 'return' ? sale.payments : [];
+  const ids = payments.map(payment => payment.id);
+  const swaps = useRead(['exchanged', ids], ({ db }) => readExchanged(db, payments)).data ?? [];
+  return new Map(
+    swaps.flatMap(({ paymentId, refundId, amount, creditNote, invoice }) => [
+      [paymentId, `The value of ${creditNote}. No money moved`],
+      [refundId, `${format.money(amount)} of it paid for ${invoice}`],
+    ]),
+  );
+}
+
 function Payments({ sale }: Props) {
   const format = useFormat();
   const { labelOf } = useMethods();
+  const exchangeWords = useExchangeWords(sale);
   const standing = sale.payments.filter(payment => payment.cancelledAt === null);
   const credited =
     sale.kind === 'return' && sale.status !== 'void'
@@ -106,7 +123,12 @@ function Payments({ sale }: Props) {
     <Section title={sale.kind === 'sale' ? 'Payments' : 'Refund'}>
       <Column>
         {sale.payments.map(payment => (
-          <PaymentRow key={payment.id} payment={payment} method={labelOf(payment.method)} />
+          <PaymentRow
+            key={payment.id}
+            payment={payment}
+            method={labelOf(payment.method)}
+            purpose={exchangeWords.get(payment.id)}
+          />
         ))}
         {sale.fromAccount > 0 && (
           <ListRow

@@ -21,6 +21,7 @@ import { Figure } from '../ui/Figure';
 import { HeaderKey } from '../ui/HeaderKey';
 import { Key } from '../ui/Key';
 import { Column, Display } from '../ui/Layout';
+import { Text } from '../ui/Text';
 import { Toolbar } from '../ui/Toolbar';
 import { SaleView } from './SaleDetailScreen';
 import { SaleListRow } from './SaleListRow';
@@ -97,6 +98,9 @@ function Taken({
         variant="hero"
         onDisplay
       />
+      <Text variant="caption" color="glowMuted">
+        With money paid on account, which is not listed here
+      </Text>
     </Display>
   ) : null;
 }
