@@ -39,7 +39,8 @@ test('a delivery shows its average before saving, and the history explains the s
   await app.tap('Back', 'Items', /^Candle/, 'Receive stock');
   await app.fill({ 'Quantity received': '10', 'Cost of each': '3' });
   await app.see('New average cost $2.50');
-  await app.tap('Save');
+  // A second tap must receive nothing more.
+  await app.button('Save').dblclick();
   await expect(app.field('Quantity')).toHaveValue('20');
   await expect(app.field('Unit cost')).toHaveValue('2.50');
 

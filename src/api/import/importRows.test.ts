@@ -67,6 +67,12 @@ describe('a row that matches an item', () => {
     expect(await load(books, HEAD + row)).toMatchObject(matches ? { skip: 1 } : { add: 1 });
   });
 
+  test('by its barcode in any case', async () => {
+    const { books, addItem } = await openShop();
+    await addItem({ barcode: 'MUG-042' });
+    expect(await load(books, `${HEAD}Other,,mug-042`)).toMatchObject({ skip: 1, add: 0 });
+  });
+
   test('is updated only from cells that hold a good value', async () => {
     const { books, addItem, item } = await openShop();
     const id = await addItem({ sku: '0042', barcode: '012345000065', unit: 'kg', notes: 'Mine' });

@@ -30,7 +30,8 @@ export function Attention({ dashboard }: { dashboard: Dashboard }): ReactElement
   const toTill = () => navigate('NewSale');
   const late = overdue > 0 ? ` · ${format.money(overdue)} overdue` : '';
   const prompts: (Prompt | false)[] = [
-    activeItems === 0 && ['Add your first item', 'tag-plus-outline', () => navigate('ItemEdit')],
+    activeItems === 0 &&
+      !hasSales && ['Add your first item', 'tag-plus-outline', () => navigate('ItemEdit')],
     !hasSales && ['Record a sale', 'cash-register', toTill],
     openCart !== null && [`Open sale · ${format.money(openCart.total)}`, 'cart-outline', toTill],
     heldCarts > 0 && [`${format.count(heldCarts, 'sale')} on hold`, 'pause', toTill],

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Key } from '../ui/Key';
-import { Row } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { useColors } from '../ui/theme';
+import { space, useColors } from '../ui/theme';
 
 const DESTINATIONS = [
   ['Items', 'Items', 'tag-outline'],
@@ -40,9 +40,12 @@ export function Destinations({ wide }: { wide: boolean }): ReactElement {
           onPress={() => navigate(route)}
         >
           <Icon name={icon} size={26} color={colors.main} />
-          <Text variant={variant} align="center">
-            {label}
-          </Text>
+          {/* It takes the spare height, so that a label of two lines leaves the icons level. */}
+          <Column style={styles.words}>
+            <Text variant={variant} align="center">
+              {label}
+            </Text>
+          </Column>
         </Key>
       ))}
     </Row>
@@ -51,5 +54,13 @@ export function Destinations({ wide }: { wide: boolean }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  key: { flexGrow: 1, minHeight: 72, gap: 0, paddingHorizontal: 0, paddingVertical: 2 },
+  key: {
+    flexGrow: 1,
+    minHeight: 72,
+    gap: 0,
+    paddingHorizontal: 0,
+    paddingTop: space.sm - 2,
+    paddingBottom: 0,
+  },
+  words: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -7,12 +7,13 @@ import { useFormat } from '../books/business';
 import { Labelled } from '../form/Field';
 import { Choices } from '../ui/Choices';
 import { Key } from '../ui/Key';
-import { Cells, Column, Display, Panel, Row } from '../ui/Layout';
+import { Cells, Column, Display, Panel } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { EncodingKey } from './EncodingKey';
 import { Doubts, Existing } from './Matches';
+import { Beside } from './Beside';
 import type { Revise } from './useImport';
 import { columnsText, fieldsInUse, planText, WORDS } from './words';
 
@@ -131,20 +132,15 @@ function MatchedColumns({ reading }: Pick<Readable, 'reading'>) {
   return (
     <Column gap="xs">
       {fieldsInUse(reading).map(field => (
-        <Row key={field} accessible>
-          <Text variant="caption" color="muted">
-            {FIELDS[field].label}
+        <Beside key={field} label={FIELDS[field].label} accessible>
+          <Text
+            variant="label"
+            align="right"
+            color={columnsText(reading, field) ? 'ink' : 'warning'}
+          >
+            {columnsText(reading, field) || 'No column'}
           </Text>
-          <Column fill>
-            <Text
-              variant="label"
-              align="right"
-              color={columnsText(reading, field) ? 'ink' : 'warning'}
-            >
-              {columnsText(reading, field) || 'No column'}
-            </Text>
-          </Column>
-        </Row>
+        </Beside>
       ))}
       {names.length > 0 && (
         <Text variant="caption" color="warning">

@@ -12,6 +12,7 @@ import { Column, Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { radius, space, themed, useColors } from '../ui/theme';
+import { Beside } from './Beside';
 import { factsOf, figuresOf, valueText } from './words';
 
 const BADGES: Partial<Record<Action, BadgeProps>> = {
@@ -88,23 +89,19 @@ function Changes({ step: { existing, values } }: { step: Step }) {
       valueText(values, field, format),
     ];
     return (
-      <Row
+      <Beside
+        label={label}
         key={field}
         accessible
         role="group"
         aria-label={`${label} from ${old} to ${next}`}
         style={styles.change}
       >
-        <Text variant="caption" color="muted">
-          {label}
+        <Text variant="caption" color="muted" align="right">
+          {`${old}  ›  `}
+          <Text variant="label">{next}</Text>
         </Text>
-        <Column fill>
-          <Text variant="caption" color="muted" align="right">
-            {`${old}  ›  `}
-            <Text variant="label">{next}</Text>
-          </Text>
-        </Column>
-      </Row>
+      </Beside>
     );
   });
 }

@@ -82,10 +82,7 @@ export function MissingCostsScreen(): ReactElement {
   return (
     <Screen title="Missing costs" scroll={false}>
       <Toolbar>
-        <Text color="muted">
-          When goods sell with no cost, the whole price counts as profit. Give each a cost to put
-          that right.
-        </Text>
+        <Text color="muted">When goods sell with no cost, the whole price counts as profit.</Text>
       </Toolbar>
       <PagedList<Item, NameCursor>
         queryKey={['uncostedItems']}

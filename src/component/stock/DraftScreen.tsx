@@ -136,6 +136,15 @@ export function DraftScreen({
     />
   );
   const display = <Display style={styles.display}>{figure}</Display>;
+  // Goods with no barcode would otherwise each have to be typed.
+  const browse = (
+    <Key
+      label="Choose from your items"
+      icon="format-list-bulleted"
+      onPress={() => setBrowsing(true)}
+      style={styles.browse}
+    />
+  );
   const choosing = !wide && (lines.term !== '' || browsing);
 
   return (
@@ -143,9 +152,14 @@ export function DraftScreen({
       title={DRAFT_TITLES[kind]}
       scroll={false}
       full={wide}
-      actions={draft.lines.length > 0 && <HeaderKey label="Clear" icon="broom" onPress={clear} />}
+      actions={
+        draft.lines.length > 0 && (
+          <HeaderKey label="Clear" icon="delete-sweep-outline" onPress={clear} />
+        )
+      }
       footer={
-        <Cells>
+        // Side by side with large text too, since the lines need the height.
+        <Cells min={70}>
           {display}
           <Key
             label={action.label}
@@ -181,15 +195,15 @@ export function DraftScreen({
             </WhileScanning>
           }
         />
-        {scope && !wide && lines.term === '' && (
+        {(scope || browsing) && !wide && lines.term === '' && (
           <Choices
             label="Show"
             choices={[
-              { value: 'counted', label: 'Counted' },
-              { value: 'left', label: 'Left to count' },
+              { value: 'lines', label: scope ? 'Counted' : 'On the list' },
+              { value: 'items', label: scope ? 'Left to count' : 'Your items' },
             ]}
-            value={browsing ? 'left' : 'counted'}
-            onChange={value => setBrowsing(value === 'left')}
+            value={browsing ? 'items' : 'lines'}
+            onChange={value => setBrowsing(value === 'items')}
           />
         )}
       </Toolbar>
@@ -217,6 +231,7 @@ export function DraftScreen({
                 </Column>
               }
               ListEmptyComponent={newItem ? null : empty}
+              ListFooterComponent={wide || scope ? null : browse}
             />
           </Column>
         )}
@@ -230,4 +245,5 @@ const styles = StyleSheet.create({
   header: { paddingBottom: space.sm },
   display: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xs },
   main: { flexGrow: 1 },
+  browse: { marginTop: space.sm },
 });

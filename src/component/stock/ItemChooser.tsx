@@ -6,8 +6,10 @@ import type { Item } from '../../api/item/item';
 import { listUncounted } from '../../api/stock/countScope';
 import { ItemListRow } from '../scanner/ItemListRow';
 import { PagedList } from '../screen/PagedList';
+import { useWide } from '../screen/pane';
 import { EmptyState } from '../ui/EmptyState';
 import { Key } from '../ui/Key';
+import { Text } from '../ui/Text';
 
 interface Props {
   term: string;
@@ -19,6 +21,7 @@ interface Props {
 /** The items that can be tapped onto a list. */
 export function ItemChooser({ term, scope, onPick }: Props): ReactElement {
   const { navigate } = useNavigation();
+  const wide = useWide();
   const left = term ? undefined : scope;
   return (
     <PagedList<Item, NameCursor>
@@ -26,6 +29,7 @@ export function ItemChooser({ term, scope, onPick }: Props): ReactElement {
       read={(books, cursor) =>
         left ? listUncounted(books, left, cursor) : listItems(books, { term }, cursor)
       }
+      header={left && wide ? <Text variant="heading">Left to count</Text> : undefined}
       row={item => <ItemListRow item={item} selected={false} onOpen={onPick} />}
       empty={
         left?.counted.length ? (

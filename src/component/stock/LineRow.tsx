@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import type { DraftKind, DraftLine } from '../../api/stock/draft';
-import { doubtAbout, lineProblem, totalOf } from '../../api/stock/lines';
+import { doubtAbout, lineProblem, totalOf, typedCostOf } from '../../api/stock/lines';
 import { differenceOf, worthOf } from '../../api/stock/saveDraft';
 import { orZero } from '../../api/value/entry';
 import type { Format } from '../../api/value/format';
@@ -13,8 +13,14 @@ function figuresOf(kind: DraftKind, line: DraftLine, format: Format) {
   const { item } = line;
   const quantity = lineQuantityText(line, format);
   switch (kind) {
-    case 'delivery':
-      return { detail: `Quantity ${quantity}`, value: format.money(totalOf(line) ?? 0) };
+    case 'delivery': {
+      const each = typedCostOf(line) ?? item.lastCost;
+      return {
+        detail:
+          each === null ? `Quantity ${quantity}` : `${quantity} at ${format.cost(each, 'list')}`,
+        value: format.money(totalOf(line) ?? 0),
+      };
+    }
     case 'writeOff':
       return { detail: `Quantity ${quantity}`, value: format.money(worthOf(line)) };
     case 'order':

@@ -7,12 +7,14 @@ import { findByCode } from '../../api/item/lookUp';
 import { createItem } from '../../api/item/saveItem';
 import { FormNumber, FormText } from '../form/form';
 import { useSave } from '../form/useSave';
+import { TaxRateField } from '../item/TaxRateField';
+import { useNeeds } from '../item/useNeeds';
 import { Key } from '../ui/Key';
 import { Cells, Panel } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { space } from '../ui/theme';
 
-const schema = itemSchema.pick({ name: true, salePrice: true });
+const schema = itemSchema.pick({ name: true, salePrice: true, taxRate: true });
 
 interface Props {
   code: string;
@@ -24,9 +26,10 @@ interface Props {
 export function NewItemPanel({ code, onDone }: Props): ReactElement {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name: '', salePrice: null },
+    defaultValues: { name: '', salePrice: null, taxRate: null },
   });
   const { save, saving } = useSave();
+  const { rates } = useNeeds();
   const submit = handleSubmit(fields =>
     save(async books => {
       // The code may have been given to an item while this list waited.
@@ -37,9 +40,10 @@ export function NewItemPanel({ code, onDone }: Props): ReactElement {
   return (
     <Panel gap="sm" style={styles.panel}>
       <Notice tone="warning" text={`No item has the code ${code}`} />
+      <FormText control={control} name="name" label="Name" />
       <Cells min={120}>
-        <FormText control={control} name="name" label="Name" />
         <FormNumber control={control} name="salePrice" kind="money" label="Sale price" />
+        {rates && <TaxRateField control={control} name="taxRate" />}
       </Cells>
       <Cells min={100}>
         <Key label="Skip" onPress={() => onDone(null)} />

@@ -22,7 +22,9 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { moveTitle } from './moveWords';
-import { DOCUMENT_NAMES, joined, signedQuantity } from './words';
+import { DOCUMENT_NAMES, joined, signedMoney, signedQuantity } from './words';
+
+const TOTAL_LABELS = { delivery: 'Total', count: 'Difference', writeOff: 'Written off' };
 
 function Actions({ document }: { document: StockDocument }) {
   const { id, kind, day } = document;
@@ -57,12 +59,18 @@ function Document({ document }: { document: StockDocument }) {
   const [format, settings] = [useFormat(), useSettings()];
   const { navigate } = useNavigation();
   const party = joined(document.supplier, document.reference);
+  const money = (amount: number) =>
+    kind === 'count' ? signedMoney(amount, format) : format.money(amount);
+  const size =
+    kind === 'count'
+      ? `${format.count(document.lines, 'item')} counted`
+      : format.count(document.lines, 'line');
   const row = (line: DocumentLine) => (
     <ListRow
       title={line.name}
       detail={moveTitle({ ...line, reversal: 0, saleNumber: null }, format)}
       value={signedQuantity(line.quantity, line.unit, format)}
-      valueDetail={line.unitCost === null ? 'No cost' : format.money(line.amount)}
+      valueDetail={line.unitCost === null ? 'No cost' : money(line.amount)}
       onPress={line.deleted ? undefined : () => navigate('StockHistory', { id: line.itemId })}
     />
   );
@@ -75,12 +83,7 @@ function Document({ document }: { document: StockDocument }) {
         header={
           <Column gap="sm">
             <Display gap="xs">
-              <Figure
-                label={kind === 'delivery' ? 'Total' : 'Difference'}
-                amount={total + tax}
-                variant="hero"
-                onDisplay
-              />
+              <Figure label={TOTAL_LABELS[kind]} amount={total + tax} variant="hero" onDisplay />
               {tax > 0 && (
                 <>
                   <FigureRow label="Goods" amount={total} onDisplay />
@@ -89,7 +92,7 @@ function Document({ document }: { document: StockDocument }) {
               )}
               <Text variant="label" color="glowMuted">
                 {party && `${party}\n`}
-                {joined(format.day(document.day), format.count(document.lines, 'line'))}
+                {joined(format.day(document.day), size)}
               </Text>
             </Display>
             {reversedAt === null ? (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { listDocuments } from '../../api/stock/findDocuments';
 import type { DocumentCursor, DocumentKind, StockDocument } from '../../api/stock/findDocuments';
 import { countOpenLines } from '../../api/stock/openDraft';
@@ -18,11 +19,16 @@ import { OpenOrders } from './OpenOrders';
 import { DocumentDetail } from './StockDocumentScreen';
 import { DOCUMENT_NAMES, joined } from './words';
 
+// In pairs, which stay pairs with large text.
 const JOBS = [
-  ['Count stock', 'Count', 'clipboard-check-outline'],
-  ['Write off', 'WriteOff', 'package-variant-remove'],
-  ['Reorder', 'Reorder', 'cart-outline'],
-  ['Labels', 'Labels', 'tag-outline'],
+  [
+    ['Count stock', 'Count', 'clipboard-check-outline'],
+    ['Write off', 'WriteOff', 'package-variant-remove'],
+  ],
+  [
+    ['Reorder', 'Reorder', 'cart-outline'],
+    ['Labels', 'Labels', 'tag-outline'],
+  ],
 ] as const;
 
 const LISTS = [
@@ -95,17 +101,20 @@ function Hub({ open, opened }: { open: (id: number) => void; opened: number | nu
         header={
           <Column gap="lg">
             <Column gap="sm">
-              <Cells min={130}>
-                {JOBS.map(([label, route, icon]) => (
-                  <Key
-                    key={route}
-                    label={label}
-                    icon={icon}
-                    shape="stacked"
-                    onPress={() => navigate(route)}
-                  />
-                ))}
-              </Cells>
+              {JOBS.map((pair, at) => (
+                <Cells key={at} min={65}>
+                  {pair.map(([label, route, icon]) => (
+                    <Key
+                      key={route}
+                      label={label}
+                      icon={icon}
+                      shape="stacked"
+                      onPress={() => navigate(route)}
+                      style={styles.job}
+                    />
+                  ))}
+                </Cells>
+              ))}
               <Unfinished />
             </Column>
             <OpenOrders />
@@ -142,3 +151,5 @@ export function StockScreen({ navigation }: ScreenProps<'Stock'>): ReactElement 
     />
   );
 }
+
+const styles = StyleSheet.create({ job: { flexGrow: 1 } });
