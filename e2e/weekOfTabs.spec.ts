@@ -174,4 +174,5 @@ test('a kiosk gives credit, is paid by mobile money, takes goods back and closes
   await app.see('Stock losses $250.00', 'Net profit -$315.00');
   await app.tap('30 days');
   await app.see('Cash $430.00', 'M-Pesa $550.00');
+  await expect(app.text(/^(Cash|M-Pesa)$/)).toHaveText(['Cash', 'M-Pesa']);
 });

@@ -81,7 +81,7 @@ export function TrendChart({ trend }: { trend: Trend }): ReactElement {
             <Column fill>
               <Text variant="label" color="muted" align="center">
                 {bucketName(marked, format)}
-                {marked === best && buckets.length > 1 && ` · best ${unit}`}
+                {marked === best && best.revenue > 0 && buckets.length > 1 && ` · best ${unit}`}
               </Text>
             </Column>
             {buckets.length > 1 && step('Next', 'chevron-right', 1)}

@@ -23,3 +23,8 @@ test('the description says when there were no sales', () => {
     'Sales trend by day, Mar 1, 2026. No sales',
   );
 });
+
+test('a day of returns alone is not the best', () => {
+  const buckets = [{ from: '2026-03-01', to: '2026-03-01', sales: 0, revenue: -320, profit: -70 }];
+  expect(describeTrend({ unit: 'day', buckets }, format)).not.toMatch(/Best/);
+});

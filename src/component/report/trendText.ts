@@ -32,7 +32,7 @@ export function describeTrend({ unit, buckets }: Trend, format: Format): string 
   return [
     `Sales trend by ${unit}, ${span}`,
     best ? `Sales in ${sold.length} of ${format.count(buckets.length, unit)}` : 'No sales',
-    best && `Best: ${figures(best)}`,
+    best && best.revenue > 0 && `Best: ${figures(best)}`,
     losses[0] && `${format.count(losses.length, unit)} at a loss. Worst: ${figures(losses[0])}`,
   ]
     .filter(Boolean)

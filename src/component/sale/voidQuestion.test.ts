@@ -18,3 +18,8 @@ test('a return is never offered a return or a copy, and names its refund', () =>
   const asked = text('return', { pastMonth: true, paid: -550 });
   expect(asked).toMatch(/\$5\.50 refunded.*figures for Dec 2026\.$/s);
 });
+
+test('voiding half of an exchange says that the other half stays', () => {
+  const sale = { kind: 'sale', exchange: { number: 'CN-0001' } };
+  expect(voidText(sale, NOTHING, format)).toContain('The return, CN-0001, stays.');
+});

@@ -22,6 +22,8 @@ export function voidText(sale: SaleDetail, effects: VoidEffects, format: Format)
       'It leaves your figures.',
       paid !== 0 && `The ${money(paid)} ${isSale ? 'paid' : 'refunded'} leaves your takings.`,
       fromAccount > 0 && `The ${money(fromAccount)} from their account stays theirs.`,
+      sale.exchange &&
+        `The return, ${sale.exchange.number}, stays. To undo the whole exchange, void that too.`,
       "This can't be undone.",
     ],
     [
