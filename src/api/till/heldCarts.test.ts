@@ -1,6 +1,7 @@
 import { dumpTables, failAtEachStatement, openShop, qty } from '../../../test/shop';
 import { updateItem } from '../item/saveItem';
 import { getSale } from '../sale/findSales';
+import { updateSettings } from '../settings/saveSettings';
 import { sellCart } from './checkout';
 import {
   clearCart,
@@ -70,6 +71,15 @@ test('a quote sells once, at the quoted price', async () => {
   expect(await getSale(books, id)).toMatchObject({ total: 1650 });
   expect(await item(candle)).toMatchObject({ quantity: qty(7) });
   expect(await listHeldCarts(books)).toEqual([]);
+});
+
+test('where customers get days to pay, a quote is sold unpaid and a plain held cart is not', async () => {
+  const { books, candle, cartOf } = await shopWithHeld({ quoted: true });
+  await holdCart(books, await cartOf([[candle, 1]]));
+  await updateSettings(books, { termsDays: 14 });
+  const [plain, quote] = await listHeldCarts(books);
+  expect(await getSale(books, await sellCart(books, quote.cart))).toMatchObject({ owed: 1650 });
+  expect(await getSale(books, await sellCart(books, plain.cart))).toMatchObject({ owed: 0 });
 });
 
 test('a quote that is picked up and cleared waits again, under its number', async () => {

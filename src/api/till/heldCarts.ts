@@ -40,9 +40,12 @@ async function unpack(db: Db, row: HeldRow): Promise<HeldCart> {
   const stored = { ...cartShape.parse(JSON.parse(row.cart)), id: row.uuid };
   // What was promised is still sold at its price, though its item has been deleted since.
   const fresh = await refreshCart(db, stored, line => [{ ...line, itemId: null, unit: '' }]);
-  const cart = { ...fresh, quote: row.quoteNumber };
+  const settings = await readSettings(db);
+  // Where customers get days to pay, an accepted quote is an invoice and not money in hand.
+  const onTerms = row.quoteNumber !== null && settings.termsDays !== null;
+  const cart = { ...fresh, quote: row.quoteNumber, paid: fresh.paid && !onTerms };
   const customer = cart.customerId === null ? null : await findCustomer(db, cart.customerId);
-  const totals = cartTotals(cart, await readSettings(db));
+  const totals = cartTotals(cart, settings);
   return { ...row, cart, totals, customerName: customer?.name ?? null };
 }
 

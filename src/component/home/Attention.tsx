@@ -28,13 +28,14 @@ export function Attention({ dashboard }: { dashboard: Dashboard }): ReactElement
   }
   const { openCart, heldCarts, overdue, missingCosts } = data;
   const toTill = () => navigate('NewSale');
+  const toHeld = () => navigate('NewSale', { held: true });
   const late = overdue > 0 ? ` · ${format.money(overdue)} overdue` : '';
   const prompts: (Prompt | false)[] = [
     activeItems === 0 &&
       !hasSales && ['Add your first item', 'tag-plus-outline', () => navigate('ItemEdit')],
     !hasSales && ['Record a sale', 'cash-register', toTill],
     openCart !== null && [`Open sale · ${format.money(openCart.total)}`, 'cart-outline', toTill],
-    heldCarts > 0 && [`${format.count(heldCarts, 'sale')} on hold`, 'pause', toTill],
+    heldCarts > 0 && [`${format.count(heldCarts, 'sale')} on hold`, 'pause', toHeld],
     lowItems > 0 && [
       `${format.count(lowItems, 'item')} low`,
       'alert-outline',

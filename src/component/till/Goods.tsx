@@ -11,6 +11,7 @@ import { space } from '../ui/theme';
 import { LineSheet } from './LineSheet';
 import { SaleSearch, type Finder } from './SaleSearch';
 import { Tiles } from './Tiles';
+import { useReadAhead } from './useShelf';
 import { VariantSheet } from './VariantSheet';
 
 interface Props {
@@ -19,6 +20,8 @@ interface Props {
   fills: boolean;
   /** The cart has taken the tiles' place. The search stays, for a Bluetooth scanner. */
   covered: boolean;
+  /** A sale is being saved. Reading the tiles again would only hold up its receipt. */
+  saving: boolean;
   onUncover: () => void;
   onItem: (item: Sellable, scanned: boolean) => void;
   onLine: (line: NewLine) => void;
@@ -26,11 +29,26 @@ interface Props {
   finder: Ref<Finder>;
 }
 
+const AllItemsKey = memo(function AllItemsKey({ onChoose }: { onChoose: (id: null) => void }) {
+  return (
+    <Column style={styles.keys}>
+      <Key
+        label="All items"
+        icon="arrow-left"
+        shape="small"
+        onPress={() => onChoose(null)}
+        style={styles.back}
+      />
+    </Column>
+  );
+});
+
 /** Search, categories and tiles. It knows nothing of the cart, so neither redraws the other. */
 export const Goods = memo(function Goods({
   categories,
   fills,
   covered,
+  saving,
   onUncover,
   onItem,
   onLine,
@@ -48,13 +66,20 @@ export const Goods = memo(function Goods({
   );
   const searching = term.trim() !== '';
   const hasShelves = searching || categories.length > 0;
+  const readAhead = useReadAhead(categories, saving);
 
-  const onTerm = (text: string) => {
-    setSearch({ typed: text, term: text });
-    if (covered && /\D/.test(text)) {
-      onUncover();
-    }
-  };
+  const onTerm = useCallback(
+    (text: string) => {
+      if (text.trim()) {
+        readAhead({ term: text, categoryId: null });
+      }
+      setSearch({ typed: text, term: text });
+      if (covered && /\D/.test(text)) {
+        onUncover();
+      }
+    },
+    [covered, onUncover, readAhead],
+  );
   const choose = useCallback((id: number | null) => {
     setSearch({ typed: '', term: '' });
     setCategoryId(id);
@@ -86,19 +111,10 @@ export const Goods = memo(function Goods({
         <Column style={[styles.keys, (searching || !hasShelves) && styles.covered]}>
           <CategoryChoices value={categoryId} onChange={choose} />
         </Column>
-        {searching && (
-          <Column style={styles.keys}>
-            <Key
-              label="All items"
-              icon="arrow-left"
-              shape="small"
-              onPress={() => choose(null)}
-              style={styles.back}
-            />
-          </Column>
-        )}
+        {searching && <AllItemsKey onChoose={choose} />}
         <Tiles
           shelf={searching ? { term, categoryId: null } : { term: '', categoryId }}
+          paused={saving}
           colours={colours}
           onTile={onTile}
           onCustom={setCustomName}

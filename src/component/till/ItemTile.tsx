@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import type { Tile } from '../../api/till/tiles';
 import { useFormat } from '../books/business';
-import { useCategoryColour } from '../ui/categoryColours';
+import { useCategoryGround } from '../ui/categoryColours';
 import { Key } from '../ui/Key';
 import { mostScaleOf } from '../ui/largeText';
 import { radius, space, themed, typography } from '../ui/theme';
@@ -33,7 +33,7 @@ export const ItemTile = memo(function ItemTile({
 }: Props) {
   const styles = useStyles();
   const format = useFormat();
-  const colourOf = useCategoryColour();
+  const groundOf = useCategoryGround();
   const count = useInCart(tile.itemIds);
   const { name, price, left } = tile;
   const { unit, low } = tile.item;
@@ -55,7 +55,7 @@ export const ItemTile = memo(function ItemTile({
       label={title ?? name}
       repeats={tile.productId === null && title === undefined}
       onPress={() => onPress(tile)}
-      style={[styles.tile, colour !== undefined && { backgroundColor: colourOf(colour).ground }]}
+      style={[styles.tile, colour !== undefined && groundOf(colour)]}
     >
       <Text
         numberOfLines={parts ? 1 : 2}

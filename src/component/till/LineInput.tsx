@@ -74,6 +74,7 @@ const useStyles = themed(colors => ({
     borderWidth: 1,
     borderRadius: radius.sm,
     borderColor: colors.outline,
+    outlineColor: colors.main,
     color: colors.ink,
     fontFamily: fonts.regular,
     fontSize: 16,

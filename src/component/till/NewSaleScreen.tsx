@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { Cart } from '../../api/till/cart';
 import { resumeCart } from '../../api/till/openCart';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,12 +16,20 @@ export function NewSaleScreen({ navigation, route }: ScreenProps<'NewSale'>): Re
     initial: (opened.current ??= await resumeCart(books)),
   }));
   const used = useMemo(() => categories?.filter(category => category.used) ?? [], [categories]);
+  // Asked for once, so that a reload in the middle of a sale does not bring the list back.
+  const [showsHeld] = useState(route.params?.held ?? false);
+  useEffect(() => {
+    if (showsHeld) {
+      navigation.setParams({ held: undefined });
+    }
+  }, [showsHeld, navigation]);
   return (
     <RecordScreen noun="New Sale" query={query}>
       {till => (
         <Till
           {...till}
           categories={used}
+          firstSheet={showsHeld ? 'held' : null}
           onSaved={id => navigation.replace('SaleDetail', { id })}
         />
       )}

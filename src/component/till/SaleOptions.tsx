@@ -159,5 +159,5 @@ export const SaleOptions = memo(function SaleOptions({
 });
 
 const styles = StyleSheet.create({
-  key: { flexGrow: 1, maxWidth: 132, paddingHorizontal: space.xs },
+  key: { flexGrow: 1, maxWidth: 132, paddingHorizontal: space.xs - 1 },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { memo, useState, type Ref } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import type { Item } from '../../api/item/item';
 import type { NewLine } from '../../api/till/changeCart';
@@ -62,7 +62,7 @@ interface Props {
 }
 
 /** New Sale's search and Scan. Each code that is found adds to the cart, and nothing here saves. */
-export function SaleSearch({ onItem, onLine, ...search }: Props): ReactElement {
+export const SaleSearch = memo(function SaleSearch({ onItem, onLine, ...search }: Props) {
   const books = useBooks();
   // The next label may be scanned before the answer has been saved and read back.
   const [answered, setAnswered] = useState<LabelKind | null>(null);
@@ -110,7 +110,7 @@ export function SaleSearch({ onItem, onLine, ...search }: Props): ReactElement {
       {question}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingBottom: space.sm },

@@ -1,12 +1,8 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { NameCursor } from '../../api/database/fragments';
-import { listTiles, withoutRepeats } from '../../api/till/tiles';
-import type { Shelf, Tile, TilePage } from '../../api/till/tiles';
+import { withoutRepeats, type Shelf, type Tile } from '../../api/till/tiles';
 import { MAX_NAME } from '../../api/value/rules';
-import { useBooks } from '../books/books';
 import { Key } from '../ui/Key';
 import { Cells, Column } from '../ui/Layout';
 import { ReadFailed } from '../ui/Loaded';
@@ -15,6 +11,7 @@ import { space } from '../ui/theme';
 import { ItemTile } from './ItemTile';
 import { useTillLayout } from './layout';
 import { TileGrid } from './TileGrid';
+import { useShelf, type ShelfPage } from './useShelf';
 
 interface Props {
   colours: ReadonlyMap<number | null, number>;
@@ -57,13 +54,11 @@ function NothingYet() {
   const { navigate } = useNavigation();
   return (
     <Column gap="sm" style={styles.words}>
-      <Text color="muted">Nothing to sell yet. Add an item, and it appears here as a key.</Text>
+      <Text color="muted">Items that you add appear here as keys.</Text>
       <Key label="Add item" icon="plus" onPress={() => navigate('ItemEdit')} />
     </Column>
   );
 }
-
-type Loaded = TilePage & { shelf: Shelf };
 
 const Grid = memo(function Grid({
   pages,
@@ -71,7 +66,7 @@ const Grid = memo(function Grid({
   colours,
   onTile,
   onCustom,
-}: Props & { pages: Loaded[]; onNearEnd: (() => void) | undefined }) {
+}: Props & { pages: ShelfPage[]; onNearEnd: (() => void) | undefined }) {
   const { letters } = useTillLayout();
   const [{ shelf, near, archived }] = pages;
   const tiles = useMemo(() => withoutRepeats(pages.flatMap(page => page.rows)), [pages]);
@@ -128,18 +123,12 @@ const Grid = memo(function Grid({
 });
 
 /** A shelf's tiles. While the next shelf is read, the last stays as it is and is not drawn again. */
-export function Tiles({ shelf, ...grid }: Props & { shelf: Shelf }): ReactElement | null {
-  const books = useBooks();
-  const { data, isError, refetch, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['tiles', shelf],
-    queryFn: async ({ pageParam }) => ({ ...(await listTiles(books, shelf, pageParam)), shelf }),
-    initialPageParam: null as NameCursor | null,
-    getNextPageParam: page => page.next,
-    enabled: useIsFocused(),
-    placeholderData: keepPreviousData,
-    // Comparing fifty items field by field takes longer than drawing a screenful of them.
-    structuralSharing: false,
-  });
+export function Tiles({
+  shelf,
+  paused,
+  ...grid
+}: Props & { shelf: Shelf; paused: boolean }): ReactElement | null {
+  const { data, isError, refetch, fetchNextPage } = useShelf(shelf, paused);
   const next = data?.pages.at(-1)?.next;
   const onNearEnd = useCallback(() => {
     if (next) {
@@ -154,5 +143,5 @@ export function Tiles({ shelf, ...grid }: Props & { shelf: Shelf }): ReactElemen
 
 const styles = StyleSheet.create({
   words: { paddingBottom: space.sm },
-  custom: { flex: 1, gap: 0, paddingHorizontal: space.sm - 2 },
+  custom: { flex: 1, paddingHorizontal: space.sm - 2 },
 });

@@ -29,13 +29,14 @@ import { useTill } from './useTill';
 interface Props {
   initial: Cart;
   categories: readonly Category[];
+  firstSheet: SheetName | null;
   onSaved: (saleId: number) => void;
 }
 
-export function Till({ initial, categories, onSaved }: Props): ReactElement {
+export function Till({ initial, categories, firstSheet, onSaved }: Props): ReactElement {
   const { cart, opened, editing, described, closeDetails, search, finder, actions } =
     useTill(initial);
-  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const [sheet, setSheet] = useState(firstSheet);
   const [wantsCart, setWantsCart] = useState(false);
   // The last line that needed typing in, for which the cart was brought into view.
   const [shown, setShown] = useState(opened);
@@ -166,6 +167,7 @@ export function Till({ initial, categories, onSaved }: Props): ReactElement {
             categories={categories}
             fills={wide}
             covered={expanded}
+            saving={saving}
             onUncover={uncover}
             onItem={actions.addItem}
             onLine={actions.addLine}

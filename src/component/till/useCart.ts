@@ -1,15 +1,23 @@
-import { useEffect, useReducer, useRef, type Dispatch } from 'react';
+import { useCallback, useEffect, useReducer, useRef, type Dispatch } from 'react';
 import { logError } from '../../api/log/log';
 import type { Cart } from '../../api/till/cart';
 import { changeCart, type CartAction } from '../../api/till/changeCart';
 import { keepCart } from '../../api/till/openCart';
 import { useBooks } from '../books/books';
 
-/** The cart being rung up. Each change is stored, so that it survives a restart. */
-export function useCart(initial: Cart): [Cart, Dispatch<CartAction>] {
+/**
+ * The cart being rung up. Each change is stored, so that it survives a restart. The last of the
+ * three resolves once no change is waiting to be stored.
+ */
+export function useCart(initial: Cart): [Cart, Dispatch<CartAction>, () => Promise<void>] {
   const books = useBooks();
   const [cart, dispatch] = useReducer(changeCart, initial);
-  const queue = useRef({ stored: initial, latest: initial, storing: false });
+  const queue = useRef({
+    stored: initial,
+    latest: initial,
+    storing: false,
+    done: Promise.resolve(),
+  });
 
   useEffect(() => {
     const state = queue.current;
@@ -27,9 +35,9 @@ export function useCart(initial: Cart): [Cart, Dispatch<CartAction>] {
       state.storing = false;
     };
     if (!state.storing) {
-      store();
+      state.done = store();
     }
   }, [books, cart]);
 
-  return [cart, dispatch];
+  return [cart, dispatch, useCallback(() => queue.current.done, [])];
 }

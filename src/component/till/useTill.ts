@@ -57,7 +57,7 @@ function clearedText({ replaces, exchange, quote }: Cart): string {
 
 /** The cart, and all that can be done to it. `actions` keeps its identity as the cart changes. */
 export function useTill(initial: Cart): TillState {
-  const [cart, dispatch] = useCart(initial);
+  const [cart, dispatch, untilStored] = useCart(initial);
   const [opened, setOpened] = useState<Opened>({
     key: 'newest',
     asks: null,
@@ -86,6 +86,8 @@ export function useTill(initial: Cart): TillState {
     const swap = (next: (books: Books, old: Cart) => Promise<Cart>, then?: (old: Cart) => void) => {
       const { cart: old, save: run } = latest.current;
       swapping ??= run(async books => {
+        // A write that came late would make the old cart the open one again, and hide it among the held.
+        await untilStored();
         dispatch({ type: 'replace', cart: await next(books, old) });
         open('newest');
         then?.(old);
@@ -155,7 +157,7 @@ export function useTill(initial: Cart): TillState {
       hold: () => swap(holdCart, () => AccessibilityInfo.announceForAccessibility('Sale held')),
       pickUp: (id: number) => swap((books, old) => pickUpCart(books, id, old)),
     };
-  }, [dispatch, toast]);
+  }, [dispatch, toast, untilStored]);
 
   const closeDetails = () => setDescribed(undefined);
   return { cart, opened, editing, described, closeDetails, search, finder, actions };

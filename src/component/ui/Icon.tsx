@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -13,6 +13,6 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the name. */
-export function Icon({ name, size = 22, color }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 22, color }: Props) {
   return <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />;
-}
+});

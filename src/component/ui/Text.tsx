@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { themed, typography, type Colors } from './theme';
 
@@ -10,18 +10,19 @@ export interface Props extends TextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({
+// When a figure changes, most of the words around it do not.
+export const Text = memo(function Text({
   variant = 'body',
   color = 'ink',
   align,
   style,
   ...rest
-}: Props): ReactElement {
+}: Props) {
   const inks = useInks();
   return (
     <NativeText {...rest} style={[styles[variant], inks[color], align && styles[align], style]} />
   );
-}
+});
 
 // Every row of every list draws text, so none of its styles is built while rendering.
 const styles = StyleSheet.create({

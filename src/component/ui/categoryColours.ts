@@ -1,3 +1,4 @@
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useScheme } from './theme';
 
 export interface CategoryColour {
@@ -35,4 +36,18 @@ const PICKERS = { light: pickFor('light'), dark: pickFor('dark') };
 
 export function useCategoryColour(): (colour: number) => CategoryColour {
   return PICKERS[useScheme()];
+}
+
+function groundsFor(scheme: 'light' | 'dark') {
+  const grounds = CATEGORY_COLOURS.map(
+    each => StyleSheet.create({ ground: { backgroundColor: each[scheme].ground } }).ground,
+  );
+  return (index: number): ViewStyle => grounds[index % grounds.length] ?? grounds[0];
+}
+
+const GROUNDS = { light: groundsFor('light'), dark: groundsFor('dark') };
+
+/** The ground as a ready-made style, for what is drawn by the screenful. */
+export function useCategoryGround(): (colour: number) => ViewStyle {
+  return GROUNDS[useScheme()];
 }

@@ -1,13 +1,14 @@
 import { onDemand } from '../../component/ui/onDemand';
-import type { Area } from '../area';
+import { isTrue, type Area } from '../area';
 
 export type TillRoutes = {
-  NewSale: undefined;
+  /** `held` opens it on the list of held carts. */
+  NewSale: { held?: boolean } | undefined;
 };
 
 export const till = {
   NewSale: {
-    link: 'new-sale',
+    link: { path: 'new-sale', parse: { held: isTrue } },
     screen: onDemand(
       async () => (await import('../../component/till/NewSaleScreen')).NewSaleScreen,
     ),
