@@ -40,7 +40,8 @@ test('a freelancer quotes, takes a deposit, chases the rest and hands over the q
   await enter(app, { Amount: '2000', Name: 'Brand design' }, 'Add');
   await app.tap('Choose customer', 'Add customer');
   await enter(app, { Name: 'Acme', 'Tax number': 'DE123' }, 'Save customer');
-  await app.tap(/^Payment/, 'Pay later', 'Hold', '1 held', /^Share as quote/, 'Share');
+  await app.button('Customer Acme').waitFor();
+  await app.tap('Hold', '1 held', /^Share as quote/, 'Share');
   await page.locator('iframe[name=print]').waitFor({ state: 'attached' });
 
   await on(app, '03-24');
