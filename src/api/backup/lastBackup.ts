@@ -5,9 +5,9 @@ import type { Local } from '../database/localSchema';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db, Instant } from '../database/tables';
 import type { Storage } from '../device/storageTypes';
+import { DAY_MS } from '../value/zone';
 import { sizeOfBooks } from './checks';
 
-const DAY_MS = 86_400_000;
 const REMIND_AFTER_DAYS = { usually: 7, atRisk: 2 };
 
 /** Which state of the books a file holds, and when it was made. */

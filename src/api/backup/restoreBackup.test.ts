@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { disk } from 'react-native-blob-util';
 import { backUp, pickAndCheck, restore } from '../../../test/backupFiles';
+import { released } from '../../../test/released';
 import { dumpTables, failAtEachStatement, openEmptyBooks, openShop } from '../../../test/shop';
 import { shareInvoice } from '../invoice/shareInvoice';
 import { getPlan, LimitReached } from '../pro/limits';
@@ -178,7 +177,7 @@ test("a deleted customer's details do not come back with a copy", async () => {
 
 test('a safety copy of 1.0.0 is found by its file alone, and one that is gone is refused', async () => {
   const { books } = await shopAheadOfBackup();
-  const old = readFileSync(join(__dirname, '../../../test/releases/format-1.backup'));
+  const old = released('format-1.backup');
   disk.put('/app/files/kept/f7d1f006-62c7-412f-be46-b91f73dbad9c', old);
   const [copy] = await listCopies(books.device);
   expect(copy).toMatchObject({ kind: 'replaced', contents: { business: 'Café Crème' } });

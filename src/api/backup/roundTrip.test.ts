@@ -1,7 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { recount } from '../../../test/kit/recount';
 import { backUp, pickAndCheck, restore } from '../../../test/backupFiles';
+import { released } from '../../../test/released';
 import { cost, dumpTables, openEmptyBooks, openShop, qty } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
 import { deleteCustomer } from '../customer/customers';
@@ -16,7 +15,8 @@ import { ROWS_PER_LINE } from './writeBackup';
 
 const NOT_CARRIED = ['entitlement', 'localState', 'sqlite_sequence', ...DERIVED_TABLES];
 
-const rowsOfBooks = () => Object.entries(dumpTables()).filter(([name]) => !NOT_CARRIED.includes(name));
+const rowsOfBooks = () =>
+  Object.entries(dumpTables()).filter(([name]) => !NOT_CARRIED.includes(name));
 const schema = () => sqlite.file.run('select name, sql from sqlite_schema order by name');
 const figures = books =>
   Promise.all([
@@ -24,25 +24,36 @@ const figures = books =>
     profitAndLoss(books, ALL_DAYS),
   ]);
 
-const AWKWARD = ['"\\\n\r\t\u2028', '[1]', '{"end":true}', 'null', '007', "'); drop table item; --", '👩‍👧 شاي'];
+const AWKWARD = [
+  '"\\\n\r\t\u2028',
+  '[1]',
+  '{"end":true}',
+  'null',
+  '007',
+  "'); drop table item; --",
+  '👩‍👧 شاي',
+];
 
-test.each([1, 2, 3, 4, 5, 6])('any shop comes back on a new phone with the same rows and figures: %i', async seed => {
-  const shop = await openRandomShop(seed);
-  for (const notes of AWKWARD) {
-    await shop.addItem({ name: `A${notes}`, notes });
-  }
-  for (let count = 0; count < 60; count++) {
-    await shop.step();
-  }
-  await deleteCustomer(shop.books, 2);
-  const before = [rowsOfBooks(), schema(), await figures(shop.books)];
-  const bytes = await backUp(shop.books);
+test.each([1, 2, 3, 4, 5, 6])(
+  'any shop comes back on a new phone with the same rows and figures: %i',
+  async seed => {
+    const shop = await openRandomShop(seed);
+    for (const notes of AWKWARD) {
+      await shop.addItem({ name: `A${notes}`, notes });
+    }
+    for (let count = 0; count < 60; count++) {
+      await shop.step();
+    }
+    await deleteCustomer(shop.books, 2);
+    const before = [rowsOfBooks(), schema(), await figures(shop.books)];
+    const bytes = await backUp(shop.books);
 
-  const { books } = await openEmptyBooks(shop.clock.now);
-  await restore(books, bytes);
-  expect([rowsOfBooks(), schema(), await figures(books)]).toEqual(before);
-  expect(await recount(books.db)).toEqual([]);
-});
+    const { books } = await openEmptyBooks(shop.clock.now);
+    await restore(books, bytes);
+    expect([rowsOfBooks(), schema(), await figures(books)]).toEqual(before);
+    expect(await recount(books.db)).toEqual([]);
+  },
+);
 
 test('tables longer than a line, and lines longer than a read, come back whole', async () => {
   const { books, addItem, sell } = await openShop();
@@ -62,11 +73,12 @@ test('tables longer than a line, and lines longer than a read, come back whole',
 test("an older backup goes through the database's own migrations", async () => {
   const later = [
     ...MIGRATIONS,
-    tx => runAll(tx, [
-      'alter table item rename column notes to remarks',
-      'create table shelf (itemId integer primary key references item, label text) strict',
-      'insert into shelf select id, upper(name) from item',
-    ]),
+    tx =>
+      runAll(tx, [
+        'alter table item rename column notes to remarks',
+        'create table shelf (itemId integer primary key references item, label text) strict',
+        'insert into shelf select id, upper(name) from item',
+      ]),
   ];
   const upgrade = ({ db }) => restructure(db, tx => migrate(tx, { now: 0, job: {} }, later));
   const shop = await openShop();
@@ -89,7 +101,7 @@ test("an older backup goes through the database's own migrations", async () => {
 
 // Owners hold files like this one. Never remake it: add another beside it for each new format.
 test('a backup made by the first release restores', async () => {
-  const bytes = readFileSync(join(__dirname, '../../../test/releases/format-1.backup'));
+  const bytes = released('format-1.backup');
   const { books } = await openEmptyBooks();
   await restore(books, bytes);
 

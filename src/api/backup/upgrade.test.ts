@@ -1,9 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { disk } from 'react-native-blob-util';
 import { restore } from '../../../test/backupFiles';
 import { recount } from '../../../test/kit/recount';
+import { installFormatOne, released } from '../../../test/released';
 import { cost, dumpTables, openEmptyBooks } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
 import { getCustomerDetail } from '../customer/findCustomers';
@@ -26,17 +24,25 @@ import { openBooks } from './openBooks';
 import { checkCopy, restoreBackup } from './restoreBackup';
 
 // Release 1.0.0 wrote these files, and the figures that it showed for them. Never remake them.
-const released = name => readFileSync(join(__dirname, '../../../test/releases', name));
 const SHOWN = JSON.parse(released('format-1.shown.json'));
 
-const install = () => sqlite.reset(gunzipSync(released('format-1.sqlite.gz')));
-const open = async upgrade => openBooks(await connect(), createDevice(), { now: () => SHOWN.now, upgrade });
+const open = async upgrade =>
+  openBooks(await connect(), createDevice(), { now: () => SHOWN.now, upgrade });
 
 async function expectFiguresAsShown(books) {
   for (const { range, byItem, byDay, ...dashboard } of SHOWN.periods) {
     expect(await getDashboard(books, range)).toMatchObject(dashboard);
-    expect((await readItemRows(books.db, range)).map(row => [row.name, row.quantity, row.revenue, row.cost])).toEqual(byItem);
-    expect((await readDayRows(books.db, range)).map(row => [row.id, row.sales, row.revenue, row.cost])).toEqual(byDay);
+    expect(
+      (await readItemRows(books.db, range)).map(row => [
+        row.name,
+        row.quantity,
+        row.revenue,
+        row.cost,
+      ]),
+    ).toEqual(byItem);
+    expect(
+      (await readDayRows(books.db, range)).map(row => [row.id, row.sales, row.revenue, row.cost]),
+    ).toEqual(byDay);
   }
   for (const customer of SHOWN.customers) {
     expect(await getCustomerDetail(books, customer.id)).toMatchObject(customer);
@@ -49,13 +55,28 @@ async function expectAllAsShown(books) {
   for (const { lines, parties, method, ...figures } of SHOWN.sales) {
     const sale = await getSale(books, figures.id);
     expect(sale).toMatchObject(figures);
-    expect(sale.lines.map(line => [line.itemName, line.quantity, line.unitPrice, line.lineTotal, line.revenue])).toEqual(lines);
+    expect(
+      sale.lines.map(line => [
+        line.itemName,
+        line.quantity,
+        line.unitPrice,
+        line.lineTotal,
+        line.revenue,
+      ]),
+    ).toEqual(lines);
     expect(JSON.parse(sale.invoiceParties)).toEqual(parties);
-    expect(sale.payments.map(payment => [payment.day, payment.method, payment.amount])).toEqual(figures.paidOn ? [[figures.paidOn, method, figures.total]] : []);
+    expect(sale.payments.map(payment => [payment.day, payment.method, payment.amount])).toEqual(
+      figures.paidOn ? [[figures.paidOn, method, figures.total]] : [],
+    );
   }
   for (const { id, quantity, unitCost, entered } of SHOWN.items) {
-    expect(await getItem(books, id)).toMatchObject({ quantity, unitCost: unitCost === 0 ? null : cost(unitCost) });
-    const history = (await listHistory(books, id)).rows.filter(row => ['opened', 'received', 'corrected'].includes(row.kind));
+    expect(await getItem(books, id)).toMatchObject({
+      quantity,
+      unitCost: unitCost === 0 ? null : cost(unitCost),
+    });
+    const history = (await listHistory(books, id)).rows.filter(row =>
+      ['opened', 'received', 'corrected'].includes(row.kind),
+    );
     expect(history.map(row => [row.kind, row.quantity, row.balance])).toEqual(entered);
   }
 }
@@ -67,14 +88,17 @@ beforeEach(() => {
 afterEach(() => setTimeZone('UTC'));
 
 test('books of 1.0.0 open with every figure and issued invoice as it was', async () => {
-  install();
+  installFormatOne();
   const progress = [];
   const books = await open({ onProgress: done => progress.push(done) });
   await expectAllAsShown(books);
   expect(progress.length).toBeGreaterThan(5);
   expect(progress).toEqual([...progress].sort((a, b) => a - b));
   expect((await getPlan(books)).isPro).toBe(true);
-  expect(await resumeCart(books)).toMatchObject({ customerId: 1, lines: [{ name: 'Candle', quantity: 2000, unitPrice: 450 }] });
+  expect(await resumeCart(books)).toMatchObject({
+    customerId: 1,
+    lines: [{ name: 'Candle', quantity: 2000, unitPrice: 450 }],
+  });
   // The ninth item was deleted, and its id stays used.
   expect(await createItem(books, { ...BLANK_ITEM, name: 'New' })).toBe(10);
 });
@@ -86,7 +110,7 @@ test('so does its backup', async () => {
 });
 
 test('the books are copied first, and the copy restores', async () => {
-  install();
+  installFormatOne();
   const books = await open();
   await voidSale(books, 1);
   const copies = await listCopies(books.device);
@@ -96,7 +120,7 @@ test('the books are copied first, and the copy restores', async () => {
 });
 
 test('old sales can be re-entered without moving a cent, and voided', async () => {
-  install();
+  installFormatOne();
   const books = await open();
   for (const { id } of SHOWN.sales.filter(sale => sale.status !== 'void')) {
     await reenterSale(books, id);
@@ -106,12 +130,16 @@ test('old sales can be re-entered without moving a cent, and voided', async () =
   for (const { id } of dumpTables().sale) {
     await voidSale(books, id);
   }
-  expect((await getDashboard(books, SHOWN.periods.at(-1).range)).profit).toMatchObject({ revenue: 0, cost: 0, unpaid: 0 });
+  expect((await getDashboard(books, SHOWN.periods.at(-1).range)).profit).toMatchObject({
+    revenue: 0,
+    cost: 0,
+    unpaid: 0,
+  });
   expect(await recount(books.db)).toEqual([]);
 });
 
 test('a failure anywhere in the upgrade leaves the old books whole, and one copy', async () => {
-  install();
+  installFormatOne();
   const before = dumpTables();
   let failures = 0;
   for (let opened = null; !opened; failures++) {

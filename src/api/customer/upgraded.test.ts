@@ -1,15 +1,11 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { restore } from '../../../test/backupFiles';
+import { released } from '../../../test/released';
 import { openEmptyBooks } from '../../../test/shop';
 import { listCustomers } from './findCustomers';
 
 test('customers from 1.0.0, which did not search addresses, are found by address', async () => {
   const { books } = await openEmptyBooks();
-  await restore(
-    books,
-    readFileSync(join(__dirname, '../../../test/releases/format-1-shop.backup')),
-  );
+  await restore(books, released('format-1-shop.backup'));
   const found = async term => (await listCustomers(books, term)).rows.map(row => row.name);
 
   expect(await found('MILL lane')).toEqual(['North School', 'Quay Café']);

@@ -1,8 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
 import { disk } from 'react-native-blob-util';
 import { backUp, restore } from '../../../test/backupFiles';
+import { installFormatOne, released } from '../../../test/released';
 import { dumpTables, openShop } from '../../../test/shop';
 import { sqlite } from '../../../test/sqlite';
 import { listCopies } from '../backup/copies';
@@ -19,7 +17,6 @@ import { connect } from './connect';
 import { LOCAL_KEYS } from './localSchema';
 import { readLocal, writeLocal } from './localState';
 
-const released = name => readFileSync(join(__dirname, '../../../test/releases', name));
 const NOW = JSON.parse(released('format-1.shown.json')).now;
 const DAY = 86_400_000;
 
@@ -32,7 +29,7 @@ const setAside = () =>
     .sort();
 
 async function upgradedWith(values) {
-  sqlite.reset(gunzipSync(released('format-1.sqlite.gz')));
+  installFormatOne();
   Object.entries(values).forEach(([key, value]) => put(key, JSON.stringify(value)));
   const books = await open();
   expect(setAside()).toEqual([]);

@@ -1,6 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 import { files, moveToOutbox } from './files';
 import type { MadePdf, Pdf, Printable } from './pdfTypes';
+import { within } from './timeLimit';
 
 // iOS never answers if its page fails to load. Android gives up at 30 s, and is busy until then.
 export const PDF_TIMEOUT_MS = 35_000;
@@ -17,18 +18,13 @@ async function clearDrafts(): Promise<void> {
   await Promise.all(names.map(name => fs.unlink(`${fs.dirs.CacheDir}/${name}`)));
 }
 
-function inTime<T>(work: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The PDF timed out')), PDF_TIMEOUT_MS);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
-
 async function convert({ html, name, paper }: Printable): Promise<MadePdf> {
   // Loaded late, because on iOS the module starts a web view of its own.
   const { generatePDF } = await import('react-native-html-to-pdf');
   await Promise.all([files.clearOld(), clearDrafts().catch(() => {})]);
-  const { filePath, numberOfPages } = await inTime(
+  const { filePath, numberOfPages } = await within(
+    PDF_TIMEOUT_MS,
+    'The PDF',
     generatePDF({
       html,
       ...paper,

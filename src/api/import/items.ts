@@ -3,6 +3,7 @@ import { readSettings } from '../business/settings';
 import { listOf } from '../database/fragments';
 import type { Db } from '../database/tables';
 import { isWorthTooMuch } from '../item/item';
+import { FROM_DELIVERIES } from '../ledger/deliveries';
 import { planFilling } from '../ledger/missingCosts';
 import type { Rate } from '../value/units';
 import { matchRows, type Known, type Matching } from './match';
@@ -105,10 +106,7 @@ export function keepBarcodesApart(steps: readonly Step[], known: readonly Known[
 
 /** Those whose cost has come from a delivery since it was last typed. */
 async function readDelivered(db: Db, ids: readonly number[]): Promise<Set<number>> {
-  const delivered = sql<boolean>`exists (select 1 from stockMove as move
-    left join stockDocument on stockDocument.id = documentId
-    where itemId = item.id and move.kind = 'received' and number > item.typedAtMove
-      and reversedAt is null)`;
+  const delivered = sql<boolean>`exists (select 1 ${FROM_DELIVERIES})`;
   const items = db.selectFrom('item').select('id').where('id', 'in', listOf(ids));
   return new Set((await items.where(delivered).execute()).map(item => item.id));
 }

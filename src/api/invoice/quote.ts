@@ -10,6 +10,7 @@ import { sharePdf } from '../print/sharePdf';
 import { check, Refusal } from '../refusal';
 import { saleSchema } from '../sale/saleInput';
 import { totalsProblem } from '../sale/totals';
+import { taxRateOf } from '../till/cart';
 import { findHeldCart, type HeldCart } from '../till/heldCarts';
 import { addDays, type Day } from '../value/day';
 import { orZero } from '../value/entry';
@@ -59,7 +60,7 @@ async function readQuote(db: Db, id: number, day: Day): Promise<Quote | null> {
     itemName: line.name,
     quantity: orZero(line.quantity),
     unitPrice: orZero(line.unitPrice),
-    taxRate: cart.taxed ? (line.taxRate ?? settings.taxRate) : 0,
+    taxRate: taxRateOf(line, cart, settings),
   }));
   return {
     number: held.quoteNumber,

@@ -1,9 +1,9 @@
 import { willPick } from '@react-native-documents/picker';
-import { readFileSync } from 'node:fs';
 import { backUp, restore } from '../../../test/backupFiles';
 import PRINTED from '../../../test/releases/format-1.invoices.json';
 import { wordsOn } from '../../../test/sampleInvoices';
 import { sampleLogo } from '../../../test/samplePictures';
+import { released } from '../../../test/released';
 import { openEmptyBooks, openShop } from '../../../test/shop';
 import { chooseLogo, getLogo } from '../business/logo';
 import { updateSettings } from '../settings/saveSettings';
@@ -20,7 +20,7 @@ function addLogo(books, width) {
 test('the invoices that 1.0.0 issued print the same words, whatever has been set since', async () => {
   global.setTimeZone('UTC');
   const { books } = await openEmptyBooks(Date.UTC(2027, 0, 1, 18));
-  await restore(books, readFileSync(`${__dirname}/../../../test/releases/format-1-shop.backup`));
+  await restore(books, released('format-1-shop.backup'));
   await addLogo(books, 30);
   await updateSettings(books, { taxName: 'VAT', termsDays: 7, paymentLink: 'example.com/pay' });
   const printed = {};

@@ -1,6 +1,7 @@
 import type { EventSubscription, Purchase, PurchaseAndroid } from 'react-native-iap';
 import type { Books } from '../books';
 import { causeOf } from '../cause';
+import { within } from '../device/timeLimit';
 import { logError } from '../log/log';
 import { PRODUCT_ID } from './config';
 import { saveNoTerm, saveTerm, termOf } from './entitlement';
@@ -27,12 +28,7 @@ export interface Billing {
   stop: () => void;
 }
 
-function within<T>(ms: number, work: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('The store timed out')), ms);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
+const inTime = <T>(ms: number, work: Promise<T>) => within(ms, 'The store', work);
 
 const isPending = ({ productId, purchaseState }: Purchase) =>
   productId === PRODUCT_ID && purchaseState === 'pending';
@@ -66,7 +62,7 @@ export function createBilling(books: Books): Billing {
     }
   }
 
-  const ask = <T>(question: () => Promise<T>) => within(STORE_WAIT_MS, connect().then(question));
+  const ask = <T>(question: () => Promise<T>) => inTime(STORE_WAIT_MS, connect().then(question));
 
   /** Google Play refunds what is not finished in three days. The next check retries a failure. */
   function finish(purchase: Purchase) {
@@ -138,7 +134,7 @@ export function createBilling(books: Books): Billing {
 
   async function requestPurchase({ token }: Offer): Promise<Outcome> {
     try {
-      await within(STORE_WAIT_MS, connect());
+      await inTime(STORE_WAIT_MS, connect());
       const outcome = new Promise<Outcome>(resolve => (endPurchase = resolve));
       const sku = PRODUCT_ID;
       const subscriptionOffers = token ? [{ sku, offerToken: token }] : [];
@@ -149,7 +145,7 @@ export function createBilling(books: Books): Billing {
           request: { apple: { sku }, google: { skus: [sku], subscriptionOffers } },
         })
         .catch(onError);
-      const ended = await within(OWNER_WAIT_MS, outcome).catch(check);
+      const ended = await inTime(OWNER_WAIT_MS, outcome).catch(check);
       if (ended.kind === 'pending' && store.platform === 'ios') {
         await notePending(books).catch(note);
       }
@@ -172,8 +168,8 @@ export function createBilling(books: Books): Billing {
         }),
     buy: offer => (buying ??= requestPurchase(offer).finally(() => (buying = null))),
     restore: () =>
-      within(STORE_WAIT_MS, connect())
-        .then(() => within(OWNER_WAIT_MS, store.restorePurchases()))
+      inTime(STORE_WAIT_MS, connect())
+        .then(() => inTime(OWNER_WAIT_MS, store.restorePurchases()))
         .then(check, failed),
     async manage() {
       try {

@@ -2,7 +2,7 @@ import type { Books } from '../books';
 import { readLocal, writeLocal } from '../database/localState';
 
 /** How long Apple keeps a request for approval open. It never says that one was declined. */
-export const PENDING_MS = 24 * 60 * 60 * 1000;
+const PENDING_MS = 24 * 60 * 60 * 1000;
 
 const readSince = (books: Books) => readLocal(books.db, 'paymentPendingSince');
 

@@ -1,7 +1,7 @@
 import { sql, type Insertable } from 'kysely';
 import { z } from 'zod';
 import { write, type Books } from '../books';
-import type { Db, StockDocumentTable, StockMoveTable } from '../database/tables';
+import type { Db, Flag, StockDocumentTable, StockMoveTable } from '../database/tables';
 import { alertLowStock } from '../item/alerts';
 import { readPastMoves, reversal } from '../ledger/reversal';
 import { openStock, type Movement, type Stock } from '../ledger/stock';
@@ -11,6 +11,12 @@ import { sum } from '../value/exact';
 
 export const MAX_DOCUMENT_LINES = 50_000;
 export const TOO_MANY_LINES = 'Use at most 50,000 lines';
+
+export function checkTracked(item: { name: string; tracked: Flag }): void {
+  if (!item.tracked) {
+    throw new Refusal(`The stock of ${item.name} isn't tracked`);
+  }
+}
 
 export function linesRule<Line extends z.ZodType>(line: Line): z.ZodArray<Line> {
   return z.array(line).min(1, 'Add at least one item').max(MAX_DOCUMENT_LINES, TOO_MANY_LINES);
@@ -71,9 +77,7 @@ export async function recordDocument<Line extends { itemId: number }>(
     const moves: StockMoveTable[] = [];
     plan.lines.forEach((line, position) => {
       const item = stock.get(line.itemId);
-      if (!item.tracked) {
-        throw new Refusal(`The stock of ${item.name} isn't tracked`);
-      }
+      checkTracked(item);
       plan.move(line, item, movement => {
         // A first cost belongs to the item, and stays if the document is reversed.
         const source = movement.kind === 'revalued' ? { day } : { day, documentId, position };

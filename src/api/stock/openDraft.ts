@@ -4,9 +4,10 @@ import { listOf } from '../database/fragments';
 import { readLocal, writeLocal } from '../database/localState';
 import type { Db } from '../database/tables';
 import { newUuid } from '../database/uuid';
+import { FROM_DELIVERIES } from '../ledger/deliveries';
 import { Refusal } from '../refusal';
 import type { UnitCost } from '../value/units';
-import { MAX_DOCUMENT_LINES, TOO_MANY_LINES } from './documents';
+import { checkTracked, MAX_DOCUMENT_LINES, TOO_MANY_LINES } from './documents';
 import { BLANK_DETAILS, DRAFT_KINDS, newLine, nextKey } from './draft';
 import type { Draft, DraftDetails, DraftKind, LineFields, ListedItem } from './draft';
 
@@ -14,11 +15,7 @@ const keyOf = (kind: DraftKind) => `stockDraft.${kind}` as const;
 
 /** For a query on `item`: its latest standing delivery's cost, unless a cost has been typed since. */
 const LAST_COST = sql<UnitCost | null>`iif(item.unitCost is null, null, coalesce(
-  (select move.unitCost from stockMove as move indexed by stockMoveReceived
-    left join stockDocument on stockDocument.id = documentId
-    where itemId = item.id and move.kind = 'received' and number > item.typedAtMove
-      and reversedAt is null
-    order by number desc limit 1),
+  (select move.unitCost ${FROM_DELIVERIES} order by number desc limit 1),
   item.unitCost))`;
 
 async function readListedItems(db: Db, ids: readonly number[]): Promise<Map<number, ListedItem>> {
@@ -49,8 +46,8 @@ function listable(kind: DraftKind, item?: ListedItem | null): ListedItem {
   if (!item) {
     throw new Refusal('This item has been deleted');
   }
-  if (!item.tracked && kind !== 'labels') {
-    throw new Refusal(`The stock of ${item.name} isn't tracked`);
+  if (kind !== 'labels') {
+    checkTracked(item);
   }
   return item;
 }

@@ -102,6 +102,10 @@ export function quantitiesIn(lines: readonly CartLine[]): Map<number, Quantity> 
   return quantities;
 }
 
+export function taxRateOf(line: CartLine, cart: Cart, settings: Pick<Settings, 'taxRate'>): Rate {
+  return cart.taxed ? (line.taxRate ?? settings.taxRate) : 0;
+}
+
 export type CartTotals = Totals & { rates: RateTotal[] };
 
 export function cartTotals(
@@ -112,7 +116,7 @@ export function cartTotals(
     quantity: quantityIn(line.quantity),
     unitPrice: amountIn(line.unitPrice),
     unitCost: line.unitCost,
-    taxRate: cart.taxed ? (line.taxRate ?? settings.taxRate) : 0,
+    taxRate: taxRateOf(line, cart, settings),
   }));
   const totals = saleTotals({
     lines,

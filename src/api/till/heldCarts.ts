@@ -55,10 +55,6 @@ export async function findHeldCart(db: Db, id: number): Promise<HeldCart | null>
   return row ? unpack(db, row) : null;
 }
 
-export function getHeldCart(books: Books, id: number): Promise<HeldCart | null> {
-  return read(books, db => findHeldCart(db, id));
-}
-
 /** The carts that wait to be picked up, the latest first. */
 export function listHeldCarts(books: Books): Promise<HeldCart[]> {
   return read(books, async db => {

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { instantAt, wallTime } from './zone';
+import { DAY_MS, instantAt, wallTime } from './zone';
 
 /** A calendar date, `YYYY-MM-DD`. It belongs to no time zone, and sorts as text. */
 export type Day = string;
@@ -29,7 +29,6 @@ export type Preset = (typeof PRESETS)[number];
 export type Period = Preset | DayRange;
 
 const FORMAT = 'YYYY-MM-DD';
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const ALL_DAYS: DayRange = { from: '0001-01-01', to: '9999-12-31' };
 

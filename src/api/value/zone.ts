@@ -2,7 +2,7 @@
 // moment read the wrong clock. Intl still converts to any zone that it is given by name.
 
 const MINUTE = 60_000;
-const DAY = 24 * 60 * MINUTE;
+export const DAY_MS = 24 * 60 * MINUTE;
 
 let followed: { name: string; clock: Intl.DateTimeFormat } | null = null;
 
@@ -49,6 +49,6 @@ export function wallTime(instant: number): number {
 
 /** The reverse of `wallTime`. A time that comes twice is the first, and a skipped one moves on. */
 export function instantAt(wall: number): number {
-  const [early, late] = [wall - offsetAt(wall - DAY), wall - offsetAt(wall + DAY)];
+  const [early, late] = [wall - offsetAt(wall - DAY_MS), wall - offsetAt(wall + DAY_MS)];
   return wallTime(early) !== wall && wallTime(late) === wall ? late : early;
 }
