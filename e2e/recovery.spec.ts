@@ -71,12 +71,12 @@ test('a reload during the very first launch leaves an app that works', async ({ 
 });
 
 test('Try again recovers from storage that failed to start', async ({ app }) => {
-  await app.page.route(
-    /worker/,
-    route => route.fulfill({ contentType: 'text/javascript', body: 'export {' }),
-    { times: 1 },
+  await app.page.route(/worker/, route =>
+    route.fulfill({ contentType: 'text/javascript', body: 'export {' }),
   );
   await app.page.goto('/');
+  await expect(app.button('Try again')).toBeVisible();
+  await app.page.unroute(/worker/);
   await app.tap('Try again');
   await expect(app.button('Get started')).toBeVisible();
 });

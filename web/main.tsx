@@ -1,3 +1,4 @@
+import './startStorage';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
 import { keepOffline } from './updates';

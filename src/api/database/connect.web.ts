@@ -18,7 +18,9 @@ function lockToThisTab(): Promise<void> {
         resolve();
         return new Promise(() => {});
       })
-      .catch(() => reject(new Refusal('The app is open in another tab. Use that tab, or close it first.')));
+      .catch(() =>
+        reject(new Refusal('The app is open in another tab. Use that tab, or close it first.')),
+      );
   });
 }
 
@@ -38,6 +40,10 @@ function startWorker(): Worker {
   return started;
 }
 
+export function runningWorker(): Worker {
+  return (worker ??= startWorker());
+}
+
 function ask(request: Request): Promise<unknown[]> {
   const id = ++lastId;
   return new Promise((resolve, reject) => {
@@ -45,7 +51,7 @@ function ask(request: Request): Promise<unknown[]> {
       waiting.delete(id);
       return error === undefined ? resolve(rows) : reject(new Error(error));
     });
-    (worker ??= startWorker()).postMessage({ id, request });
+    runningWorker().postMessage({ id, request });
   });
 }
 

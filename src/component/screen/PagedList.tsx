@@ -8,12 +8,14 @@ import type { Page } from '../../api/database/page';
 import { useBooks } from '../books/books';
 import { Column } from '../ui/Layout';
 import { ReadFailed } from '../ui/Loaded';
+import { ListCell } from './ListCell';
 import { Scroll } from './Scroll';
 import { space } from '../ui/theme';
 
 /** What every FlashList here shares. Rows that are added must push others down, not hide above. */
 export const listDefaults = {
   renderScrollComponent: Scroll,
+  CellRendererComponent: Platform.OS === 'web' ? ListCell : undefined,
   // Without it the browser reports only the start and end of a scroll, and rows go blank between.
   scrollEventThrottle: 16,
   // The phones' default. The browser's is twice this, which each search result would redraw.
