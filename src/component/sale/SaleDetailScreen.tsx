@@ -92,7 +92,7 @@ export function SaleView({ id }: { id: number }): ReactElement {
           actions={
             <Key
               label={shown ? 'Hide profit' : 'Show profit'}
-              icon={shown ? 'eye-off-outline' : 'eye-outline'}
+              icon={shown ? 'eye-outline' : 'eye-off-outline'}
               shape="icon"
               tone="quiet"
               onPress={toggle}
