@@ -140,12 +140,24 @@ describe('an exchange', () => {
     expect(await item(candle)).toMatchObject({ quantity: qty(10 - count) });
   });
 
-  test('of goods that were never paid for gives no credit', async () => {
+  test('of goods that were never paid for gives no credit, and stays on the tab', async () => {
     const { check, taking } = await exchangeTwo({ paid: false });
     expect(await check(await taking(1))).toMatchObject({
-      said: { ...NOTHING, now: 500 },
+      said: { ...NOTHING, later: 500 },
+      owed: 500,
+    });
+  });
+
+  test('of goods that were partly paid for still refunds what is over', async () => {
+    const parts = [{ method: 'cash', amount: 800, day: null }];
+    const { books, check, taking } = await exchangeTwo({ paid: false, parts });
+    expect(await check(await taking(1))).toMatchObject({
+      said: { ...NOTHING, returned: 500, refund: 300 },
+      owed: 0,
       balance: 0,
     });
+    const payments = await books.db.selectFrom('payment').select('amount').execute();
+    expect(payments.reduce((all, { amount }) => all + amount, 0)).toBe(500);
   });
 
   test('says so once its sale has been voided', async () => {

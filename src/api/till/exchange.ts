@@ -43,8 +43,10 @@ export async function priceExchange(db: Db, back: ReturnFields): Promise<Exchang
 export async function startExchange(books: Books, input: ReturnInput): Promise<void> {
   const exchange = { ...check(returnSchema, input), refunds: [] };
   await write(books, async tx => {
-    const { customerId } = await priceExchange(tx, exchange);
+    const { customerId, credit, value } = await priceExchange(tx, exchange);
+    // Goods that are still owed for are swapped on the same tab.
+    const paid = credit === value;
     await makeWay(tx, books.now(), open => open.exchange?.id === exchange.id);
-    await storeCart(tx, { ...(await startCart(tx)), customerId, exchange });
+    await storeCart(tx, { ...(await startCart(tx)), customerId, paid, exchange });
   });
 }
