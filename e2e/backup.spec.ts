@@ -54,7 +54,12 @@ test('a bad file is refused, and a restore can be undone after a restart', async
   await app.see('Revenue $15.00');
 
   await app.home();
-  await app.tap('Settings', 'Restore a backup', /^Go back to this: before a restore/, 'Restore this backup');
+  await app.tap(
+    'Settings',
+    'Restore a backup',
+    /^Go back to this: before a restore/,
+    'Restore this backup',
+  );
   await app.see('Revenue $20.00');
 });
 

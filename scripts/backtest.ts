@@ -59,8 +59,16 @@ runCommand(async () => {
   if (days < fewest) {
     throw new Error(`A back-test takes ${fewest} days of sales, and the file has ${days}`);
   }
-  const print = (cells: string[]) => console.log(cells.map(cell => cell.padEnd(26)).join('').trimEnd());
-  console.log(`${items.length} items, ${days} days. Absolute error (and bias), as a share of units sold.`);
+  const print = (cells: string[]) =>
+    console.log(
+      cells
+        .map(cell => cell.padEnd(26))
+        .join('')
+        .trimEnd(),
+    );
+  console.log(
+    `${items.length} items, ${days} days. Absolute error (and bias), as a share of units sold.`,
+  );
   print(['Method', ...HORIZONS.map(horizon => `Next ${horizon} days`)]);
   for (const span of SPANS) {
     const name = span === 7 ? 'The same as last week' : `${span}-day mean`;

@@ -16,7 +16,12 @@ export async function pickAndCheck(books, bytes, job = {}, newest = undefined) {
 }
 
 export async function restore(books, bytes, job = {}, migrations = undefined) {
-  await restoreBackup(books, await pickAndCheck(books, bytes, {}, migrations?.length), job, migrations);
+  await restoreBackup(
+    books,
+    await pickAndCheck(books, bytes, {}, migrations?.length),
+    job,
+    migrations,
+  );
 }
 
 /** Changes the parsed lines after the title, and gives them right checksums again. */
@@ -34,7 +39,9 @@ export function rewrite(bytes, change) {
   const signed = records.map((record, index) => {
     const text = ` ${index + 2} ${JSON.stringify(record)}`;
     const covered = title.endsWith(' 1') ? text : checksum + text;
-    checksum = crc32(new Uint8Array(Buffer.from(covered))).toString(16).padStart(8, '0');
+    checksum = crc32(new Uint8Array(Buffer.from(covered)))
+      .toString(16)
+      .padStart(8, '0');
     return checksum + text;
   });
   return Buffer.from([title, ...signed, ''].join('\n'));

@@ -133,6 +133,9 @@ export const settle = () => new Promise(resolve => setTimeout(resolve, 20));
 
 /** Overwrites the first page of a table in the books' file. Open the books again afterwards. */
 export function damagePage(table) {
-  const [{ rootpage, size }] = sqlite.file.run('select rootpage, page_size as size from sqlite_schema, pragma_page_size where name = ?', [table]);
+  const [{ rootpage, size }] = sqlite.file.run(
+    'select rootpage, page_size as size from sqlite_schema, pragma_page_size where name = ?',
+    [table],
+  );
   sqlite.replace(sqlite.file.bytes().fill(0xff, (rootpage - 1) * size, rootpage * size));
 }

@@ -123,7 +123,9 @@ describe('with right checksums', () => {
 });
 
 test('the start of one backup joined to the end of another is damage', async () => {
-  const [first, second] = [good, await backUp(books)].map(bytes => bytes.toString().split(/(?<=\n)/));
+  const [first, second] = [good, await backUp(books)].map(bytes =>
+    bytes.toString().split(/(?<=\n)/),
+  );
   for (let at = 2; at < first.length; at++) {
     expect(await checked([...first.slice(0, at), ...second.slice(at)].join(''))).toBe(DAMAGED);
   }

@@ -11,7 +11,9 @@ export async function addsUp(db: Db): Promise<boolean> {
   const stockAtOddsWithMoves = sql`item where (quantity, worth) is not
     (select coalesce(sum(quantity), 0), coalesce(sum(entered - sold - lost - correction), 0)
       from stockMove where itemId = item.id)`;
-  return (await countRows(db, salesAtOddsWithLines)) + (await countRows(db, stockAtOddsWithMoves)) === 0;
+  return (
+    (await countRows(db, salesAtOddsWithLines)) + (await countRows(db, stockAtOddsWithMoves)) === 0
+  );
 }
 
 /** How many totals differ from the rows that they add up. A changed payment or sale upsets two. */
@@ -21,12 +23,18 @@ export async function countWrongTotals(db: Db): Promise<number> {
     const columns = [...new Set(sources.flatMap(source => Object.keys(source.sums)))];
     const fresh = new Map(columns.map(column => [column, 0]));
     for (const { table, where = 'true', sums } of sources) {
-      const each = Object.entries(sums).map(([column, sum]) => `coalesce(sum(${sum}), 0) as ${column}`);
+      const each = Object.entries(sums).map(
+        ([column, sum]) => `coalesce(sum(${sum}), 0) as ${column}`,
+      );
       const query = `select ${each.join()} from ${table} where ${where}`.replaceAll('$', table);
       const { rows } = await sql.raw<Record<string, number>>(query).execute(db);
-      Object.entries(rows[0]).forEach(([column, sum]) => fresh.set(column, (fresh.get(column) ?? 0) + sum));
+      Object.entries(rows[0]).forEach(([column, sum]) =>
+        fresh.set(column, (fresh.get(column) ?? 0) + sum),
+      );
     }
-    const { rows } = await sql<Record<string, number>>`select ${sql.join(columns.map(total))} from ${sql.id(name)}`.execute(db);
+    const { rows } = await sql<
+      Record<string, number>
+    >`select ${sql.join(columns.map(total))} from ${sql.id(name)}`.execute(db);
     wrong += Number(columns.some(column => rows[0][column] !== fresh.get(column)));
   }
   return wrong;
@@ -35,7 +43,9 @@ export async function countWrongTotals(db: Db): Promise<number> {
 /** SQLite's own check of tables and their indexes. One at a time, so that other work gets its turn. */
 export async function areSound(db: Db, tables: readonly { name: string }[]): Promise<boolean> {
   for (const { name } of tables) {
-    const { rows } = await sql<{ integrity_check: string }>`pragma integrity_check(${sql.lit(name)})`.execute(db);
+    const { rows } = await sql<{
+      integrity_check: string;
+    }>`pragma integrity_check(${sql.lit(name)})`.execute(db);
     if (rows[0].integrity_check !== 'ok') {
       return false;
     }

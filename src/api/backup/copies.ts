@@ -31,7 +31,12 @@ const NAME = new RegExp(`^(?:(${KINDS.join('|')})-.+\\.backup|[0-9a-f-]{36})$`);
 type Keeper = Pick<Device, 'files'>;
 
 /** Replaces any copy of the same kind and `id`, once the new one is whole. Returns its name. */
-export async function keepCopy({ files }: Keeper, db: Db, copy: { kind: CopyKind; id: string; madeAt: Instant }, job: Job): Promise<string> {
+export async function keepCopy(
+  { files }: Keeper,
+  db: Db,
+  copy: { kind: CopyKind; id: string; madeAt: Instant },
+  job: Job,
+): Promise<string> {
   const name = `${copy.kind}-${copy.id}.backup`;
   await files.keep(name, backupOf(db, copy.madeAt, job, { withDeviceState: true }));
   return name;
@@ -41,7 +46,9 @@ async function describe(name: string, file: ReadableFile | null): Promise<Copy[]
   // One that cannot be read is left where it is.
   const header = file && (await openBackup(file, Infinity, {}).catch(() => null));
   const kind = (NAME.exec(name)?.[1] ?? 'replaced') as CopyKind;
-  return header ? [{ name, kind, madeAt: header.madeAt, bytes: file.size, contents: header.contents }] : [];
+  return header
+    ? [{ name, kind, madeAt: header.madeAt, bytes: file.size, contents: header.contents }]
+    : [];
 }
 
 /** Newest first. */

@@ -49,17 +49,24 @@ test.each([
 ])('a backup to a file counts only when the system confirms it: %s', async (answer, outcome) => {
   const { books } = await openShop();
   Object.assign(saveDialog, { answer, saved: [] });
-  expect(String(await makeBackup(books, {}, { by: 'saving' }).catch(String))).toContain(String(outcome));
-  expect([(await getLastBackup(books)) !== null, saveDialog.saved.length]).toEqual(outcome === true ? [true, 1] : [false, 0]);
+  expect(String(await makeBackup(books, {}, { by: 'saving' }).catch(String))).toContain(
+    String(outcome),
+  );
+  expect([(await getLastBackup(books)) !== null, saveDialog.saved.length]).toEqual(
+    outcome === true ? [true, 1] : [false, 0],
+  );
 });
 
-test.each([true, false])('when Android cannot say whether it was sent, the owner does: %s', async sent => {
-  const { books } = await openShop();
-  jest.replaceProperty(Platform, 'OS', 'android');
-  shareSheet.silent = true;
-  expect(await makeBackup(books, {}, { wasSent: async () => sent })).toBe(sent);
-  expect((await getLastBackup(books)) !== null).toBe(sent);
-});
+test.each([true, false])(
+  'when Android cannot say whether it was sent, the owner does: %s',
+  async sent => {
+    const { books } = await openShop();
+    jest.replaceProperty(Platform, 'OS', 'android');
+    shareSheet.silent = true;
+    expect(await makeBackup(books, {}, { wasSent: async () => sent })).toBe(sent);
+    expect((await getLastBackup(books)) !== null).toBe(sent);
+  },
+);
 
 test('the till goes on during a backup, which holds the books as they were at its start', async () => {
   const { books, clock, addItem, sell } = await openShop();
@@ -96,7 +103,12 @@ test('the reminder comes a week after the last backup, for any kind of change', 
   await makeBackup(books);
   await updateItem(books, candle, { notes: 'Top shelf' });
   const atRisk = async () => true;
-  expect([await dueAfter(1, atRisk), await dueAfter(1, atRisk), await dueAfter(4), await dueAfter(1)]).toEqual([null, 'atRisk', null, 'usually']);
+  expect([
+    await dueAfter(1, atRisk),
+    await dueAfter(1, atRisk),
+    await dueAfter(4),
+    await dueAfter(1),
+  ]).toEqual([null, 'atRisk', null, 'usually']);
 });
 
 test('restored books count as backed up when their file was made', async () => {

@@ -15,14 +15,20 @@ interface Options {
 }
 
 /** Makes one file with all the books, and hands it over. Resolves with whether it left the app. */
-export async function makeBackup(books: Books, job: Job = {}, { by = 'sharing', wasSent }: Options = {}): Promise<boolean> {
+export async function makeBackup(
+  books: Books,
+  job: Job = {},
+  { by = 'sharing', wasSent }: Options = {},
+): Promise<boolean> {
   const { files } = books.device;
   const madeAt = books.now();
   const { file, mark } = await books.snapshot(async db => ({
     mark: await readMark(db, madeAt),
     file: await files.write(`inventory-${today(books)}.backup`, backupOf(db, madeAt, job)),
   }));
-  const answer = await (by === 'saving' ? files.save(file, BACKUP_TYPE) : files.share([file], BACKUP_TYPE));
+  const answer = await (by === 'saving'
+    ? files.save(file, BACKUP_TYPE)
+    : files.share([file], BACKUP_TYPE));
   const left = answer === 'unknown' ? ((await wasSent?.()) ?? false) : answer;
   if (left) {
     await write(books, tx => writeLocal(tx, 'lastBackup', mark));

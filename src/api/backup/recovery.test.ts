@@ -50,7 +50,11 @@ test.each([
 
   await recoverFrom(place, await checkCopyFile(place.device, (await listCopies(place.device))[0]));
   const books = await launchBooks(place);
-  expect([await revenue(books), (await getPlan(books)).isPro, setAside().length]).toEqual([500, true, 1]);
+  expect([await revenue(books), (await getPlan(books)).isPro, setAside().length]).toEqual([
+    500,
+    true,
+    1,
+  ]);
   // The lost sale was INV-0002.
   expect((await getSale(books, await recordSale(books, cart))).number).toBe('INV-0003');
 });
@@ -66,7 +70,11 @@ test('a damaged derived table is noticed, and rebuilt with nothing lost', async 
   await mendBooks(place);
   const books = await launchBooks(place);
   expect(dumpTables()).toMatchObject({ sale, item, payment });
-  expect([await revenue(books), await hasOpenCart(books), setAside().length]).toEqual([1500, true, 1]);
+  expect([await revenue(books), await hasOpenCart(books), setAside().length]).toEqual([
+    1500,
+    true,
+    1,
+  ]);
   expect(await recount(books.db)).toEqual([]);
 });
 
@@ -80,7 +88,14 @@ test('damage that no screen has met is found by the check, never copied, and a b
   expect(await listCopies(place.device)).toMatchObject([{ contents: { sales: 1 } }]);
   await expect(mendBooks(place)).rejects.toMatchObject({ how: 'damaged' });
 
-  await recoverFrom(place, await checkFile({ name: 'a', size: bytes.length, read: async (from, to) => bytes.subarray(from, to) }));
+  await recoverFrom(
+    place,
+    await checkFile({
+      name: 'a',
+      size: bytes.length,
+      read: async (from, to) => bytes.subarray(from, to),
+    }),
+  );
   expect(await revenue(await launchBooks(place))).toBe(1500);
 });
 
@@ -108,22 +123,26 @@ test('a copy is made on each day with a change, and renewed hourly', async () =>
 test.each([
   [100_000, 14, 19, 150],
   [70_000_000, 2, 2, 1],
-])('a year of daily copies of %i bytes thins to between %i and %i', (bytes, fewest, most, oldestDays) => {
-  const replaced = { name: 'replaced', kind: 'replaced', madeAt: 0, bytes };
-  let copies = [replaced];
-  for (let day = 1; day <= 365; day++) {
-    copies.unshift({ name: String(day), kind: 'daily', madeAt: day * DAY_MS, bytes });
-    const unwanted = unwantedCopies(copies, day * DAY_MS);
-    copies = copies.filter(copy => !unwanted.includes(copy));
-  }
-  expect(copies.pop()).toBe(replaced);
-  expect(copies.length).toBeGreaterThanOrEqual(fewest);
-  expect(copies.length).toBeLessThanOrEqual(most);
-  expect(365 - copies.at(-1).madeAt / DAY_MS).toBeGreaterThanOrEqual(oldestDays);
-});
+])(
+  'a year of daily copies of %i bytes thins to between %i and %i',
+  (bytes, fewest, most, oldestDays) => {
+    const replaced = { name: 'replaced', kind: 'replaced', madeAt: 0, bytes };
+    let copies = [replaced];
+    for (let day = 1; day <= 365; day++) {
+      copies.unshift({ name: String(day), kind: 'daily', madeAt: day * DAY_MS, bytes });
+      const unwanted = unwantedCopies(copies, day * DAY_MS);
+      copies = copies.filter(copy => !unwanted.includes(copy));
+    }
+    expect(copies.pop()).toBe(replaced);
+    expect(copies.length).toBeGreaterThanOrEqual(fewest);
+    expect(copies.length).toBeLessThanOrEqual(most);
+    expect(365 - copies.at(-1).madeAt / DAY_MS).toBeGreaterThanOrEqual(oldestDays);
+  },
+);
 
 describe('the last copy of books outlives what follows', () => {
-  const salesInCopies = async place => (await listCopies(place.device)).map(copy => copy.contents.sales);
+  const salesInCopies = async place =>
+    (await listCopies(place.device)).map(copy => copy.contents.sales);
 
   async function shopAheadOfBackup() {
     const { books, clock, addItem, sell } = await openShop();
@@ -143,7 +162,10 @@ describe('the last copy of books outlives what follows', () => {
   test('recovery from an older backup', async () => {
     const { bytes, place, carryOn } = await shopAheadOfBackup();
     damagePage('sale');
-    await recoverFrom(place, await checkFile({ size: bytes.length, read: async (from, to) => bytes.subarray(from, to) }));
+    await recoverFrom(
+      place,
+      await checkFile({ size: bytes.length, read: async (from, to) => bytes.subarray(from, to) }),
+    );
     await carryOn(await launchBooks(place));
     expect(await salesInCopies(place)).toContain(1);
   });
@@ -176,11 +198,23 @@ test.each([
   ['update dayTotal set revenue = 756', true],
   ['update payment set amount = 756', false],
   ['update saleLine set revenue = 756', false],
-])('a value that changes unseen, as by "%s", fails the check. Mended unasked: %s', async (change, mended) => {
-  const { books, place } = await shopWithCopy();
-  const triggers = sqlite.file.run(`select name, sql from sqlite_schema where type = 'trigger'`);
-  [...triggers.map(({ name }) => `drop trigger ${name}`), change, ...triggers.map(({ sql }) => sql)].forEach(statement => sqlite.file.run(statement));
-  await expect(keepUp(books, 'launch')).rejects.toThrow('CORRUPT');
-  const outcome = await mendBooks(place).then(async () => revenue(await launchBooks(place)), error => error.how);
-  expect([outcome, (await listCopies(place.device)).length]).toEqual(mended ? [1500, 2] : ['damaged', 1]);
-});
+])(
+  'a value that changes unseen, as by "%s", fails the check. Mended unasked: %s',
+  async (change, mended) => {
+    const { books, place } = await shopWithCopy();
+    const triggers = sqlite.file.run(`select name, sql from sqlite_schema where type = 'trigger'`);
+    [
+      ...triggers.map(({ name }) => `drop trigger ${name}`),
+      change,
+      ...triggers.map(({ sql }) => sql),
+    ].forEach(statement => sqlite.file.run(statement));
+    await expect(keepUp(books, 'launch')).rejects.toThrow('CORRUPT');
+    const outcome = await mendBooks(place).then(
+      async () => revenue(await launchBooks(place)),
+      error => error.how,
+    );
+    expect([outcome, (await listCopies(place.device)).length]).toEqual(
+      mended ? [1500, 2] : ['damaged', 1],
+    );
+  },
+);

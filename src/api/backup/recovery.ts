@@ -41,11 +41,20 @@ function setAside({ storage, now }: Place): Promise<void> {
   return storage.setAside(`damaged-${now()}-${Math.random().toString(36).slice(2, 8)}`);
 }
 
-async function startFrom(place: Place, checked: CheckedFile, job: Job, then?: (books: Books) => Promise<unknown>): Promise<void> {
+async function startFrom(
+  place: Place,
+  checked: CheckedFile,
+  job: Job,
+  then?: (books: Books) => Promise<unknown>,
+): Promise<void> {
   const { storage, device, now } = place;
   const witness = await readWitness(device);
   // If this is cut short, the empty file must not pass for a new shop.
-  const unknown = { contents: checked.contents, counters: { nextInvoiceNo: 1, nextCreditNo: 1, nextQuoteNo: 1 }, setUpAt: 0 };
+  const unknown = {
+    contents: checked.contents,
+    counters: { nextInvoiceNo: 1, nextCreditNo: 1, nextQuoteNo: 1 },
+    setUpAt: 0,
+  };
   await storeWitness(device, { ...witness, books: witness.books ?? unknown });
   await setAside(place);
   const books = await openBooks(await storage.connect(), device, { now });
@@ -58,7 +67,11 @@ async function startFrom(place: Place, checked: CheckedFile, job: Job, then?: (b
 }
 
 /** With the books closed: sets their file aside, and starts a new one from a backup or a copy. */
-export async function recoverFrom(place: Place, checked: CheckedFile, job: Job = {}): Promise<void> {
+export async function recoverFrom(
+  place: Place,
+  checked: CheckedFile,
+  job: Job = {},
+): Promise<void> {
   await keepLastOfLostBooks(place.device, checked.copy);
   await startFrom(place, checked, job, checked.copy && countAsChanged);
 }
@@ -103,7 +116,12 @@ export async function mendBooks(place: Place, job: Job = {}): Promise<void> {
     if (!copy) {
       throw new BooksLost('damaged');
     }
-    await startFrom(place, await checkCopyFile(place.device, copy), stage(job, 0.3, 1), countAsChanged);
+    await startFrom(
+      place,
+      await checkCopyFile(place.device, copy),
+      stage(job, 0.3, 1),
+      countAsChanged,
+    );
   } catch (error) {
     throw isDamage(error) || error instanceof Refusal ? new BooksLost('damaged') : error;
   }

@@ -39,9 +39,17 @@ async function loadRows(tx: Db, backup: Backup): Promise<void> {
  * Builds the schema as it was at the backup's format, fills it, and migrates it to the present, as
  * opening older books does. The device's tables are left as the file has them. Call it inside `restructure`.
  */
-export async function replaceBooks(tx: Db, backup: Backup, upgrade: Upgrade, migrations: typeof MIGRATIONS): Promise<void> {
+export async function replaceBooks(
+  tx: Db,
+  backup: Backup,
+  upgrade: Upgrade,
+  migrations: typeof MIGRATIONS,
+): Promise<void> {
   await dropDerived(tx);
-  await dropTables(tx, (await readTables(tx)).map(table => table.name));
+  await dropTables(
+    tx,
+    (await readTables(tx)).map(table => table.name),
+  );
   await sql`pragma user_version = 0`.execute(tx);
   await migrateTables(tx, { ...upgrade, job: {} }, migrations.slice(0, backup.format));
   await loadRows(tx, backup);

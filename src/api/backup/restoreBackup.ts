@@ -36,13 +36,21 @@ export interface CheckedBackup extends CheckedFile {
 }
 
 /** Changes nothing. Refuses a foreign, newer, cut-off or damaged file, with the cause. */
-export async function checkFile(file: ReadableFile, job: Job = {}, newest = MIGRATIONS.length): Promise<CheckedFile> {
+export async function checkFile(
+  file: ReadableFile,
+  job: Job = {},
+  newest = MIGRATIONS.length,
+): Promise<CheckedFile> {
   const { madeAt, contents, readTables } = await openBackup(file, newest, job);
   await readTables(() => async () => {});
   return { file, madeAt, contents };
 }
 
-export async function checkCopyFile({ files }: Device, copy: Copy, job: Job = {}): Promise<CheckedFile> {
+export async function checkCopyFile(
+  { files }: Device,
+  copy: Copy,
+  job: Job = {},
+): Promise<CheckedFile> {
   const file = await files.openKept(copy.name);
   if (!file) {
     throw new Refusal('That copy is no longer on this device.');
@@ -51,10 +59,19 @@ export async function checkCopyFile({ files }: Device, copy: Copy, job: Job = {}
 }
 
 async function besideBooks(books: Books, checked: CheckedFile): Promise<CheckedBackup> {
-  return { ...checked, replaces: await readContents(books.db), hasOpenCart: await hasOpenCart(books) };
+  return {
+    ...checked,
+    replaces: await readContents(books.db),
+    hasOpenCart: await hasOpenCart(books),
+  };
 }
 
-export async function checkBackup(books: Books, file: ReadableFile, job: Job = {}, newest?: number): Promise<CheckedBackup> {
+export async function checkBackup(
+  books: Books,
+  file: ReadableFile,
+  job: Job = {},
+  newest?: number,
+): Promise<CheckedBackup> {
   return besideBooks(books, await checkFile(file, job, newest));
 }
 
@@ -71,7 +88,12 @@ async function copyBeforeReplacing(books: Books, tx: Db, job: Job): Promise<stri
 }
 
 /** Replaces the books in one transaction, keeping a copy of what was there. */
-export async function restoreBackup(books: Books, { file, copy }: CheckedFile, job: Job = {}, migrations = MIGRATIONS): Promise<void> {
+export async function restoreBackup(
+  books: Books,
+  { file, copy }: CheckedFile,
+  job: Job = {},
+  migrations = MIGRATIONS,
+): Promise<void> {
   const { device } = books;
   let kept: string | undefined;
   try {
@@ -85,7 +107,13 @@ export async function restoreBackup(books: Books, { file, copy }: CheckedFile, j
       await replaceBooks(tx, backup, { now, job: stage(job, 0.6, 0.95) }, migrations);
       const { createdAt } = await readSettings(tx);
       const counters = createdAt === witness.books?.setUpAt ? witness.books.counters : undefined;
-      await settleDeviceState(tx, { state, isCopy: copy !== undefined, madeAt: backup.madeAt, now, counters });
+      await settleDeviceState(tx, {
+        state,
+        isCopy: copy !== undefined,
+        madeAt: backup.madeAt,
+        now,
+        counters,
+      });
       if (copy) {
         await eraseCustomers(tx, witness.erased);
       }

@@ -9,7 +9,8 @@ export interface Table {
 }
 
 /** A backup leaves these out. A copy on the device holds them. */
-export const isDeviceTable = ({ name }: Table): boolean => ['entitlement', 'localState'].includes(name);
+export const isDeviceTable = ({ name }: Table): boolean =>
+  ['entitlement', 'localState'].includes(name);
 
 export const isDerivedTable = ({ name }: Table): boolean => DERIVED_TABLES.includes(name);
 
@@ -19,7 +20,13 @@ export async function readTables(db: Db): Promise<Table[]> {
       (select json_group_array(name order by cid) from pragma_table_info(own.name)) as columns,
       (select json_group_array(name order by pk) from pragma_table_info(own.name) where pk > 0)
         as primaryKey
-    from sqlite_schema as own where type = 'table' and name not glob 'sqlite_*' order by name`.execute(db);
+    from sqlite_schema as own where type = 'table' and name not glob 'sqlite_*' order by name`.execute(
+    db,
+  );
   const names = (json: string) => JSON.parse(json) as string[];
-  return rows.map(({ name, columns, primaryKey }) => ({ name, columns: names(columns), primaryKey: names(primaryKey) }));
+  return rows.map(({ name, columns, primaryKey }) => ({
+    name,
+    columns: names(columns),
+    primaryKey: names(primaryKey),
+  }));
 }

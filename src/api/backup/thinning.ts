@@ -24,7 +24,12 @@ export function unwantedCopies(copies: readonly Copy[], now: Instant): Copy[] {
   for (const copy of daily) {
     const span = SPANS.find(({ youngerThan }) => now - copy.madeAt < youngerThan * DAY_MS);
     if (span) {
-      spans.set(span.days === 1 ? copy.name : `${span.days} ${Math.floor(copy.madeAt / DAY_MS / span.days)}`, copy);
+      spans.set(
+        span.days === 1
+          ? copy.name
+          : `${span.days} ${Math.floor(copy.madeAt / DAY_MS / span.days)}`,
+        copy,
+      );
     }
   }
   const spares = copies.filter(copy => copy.kind === 'spare');

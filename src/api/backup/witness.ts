@@ -7,11 +7,17 @@ import { contentsSchema, readContents } from './contents';
 
 const NAME = 'witness.json';
 
-const countersSchema = z.object({ nextInvoiceNo: z.int(), nextCreditNo: z.int(), nextQuoteNo: z.int() });
+const countersSchema = z.object({
+  nextInvoiceNo: z.int(),
+  nextCreditNo: z.int(),
+  nextQuoteNo: z.int(),
+});
 
 const witnessSchema = z.object({
   /** What the books last held. Null once the owner has chosen to start again. */
-  books: z.object({ contents: contentsSchema, counters: countersSchema, setUpAt: z.number() }).nullable(),
+  books: z
+    .object({ contents: contentsSchema, counters: countersSchema, setUpAt: z.number() })
+    .nullable(),
   /** The UUID of every customer who has been deleted on this device. */
   erased: z.array(z.string()),
 });
@@ -41,7 +47,13 @@ export async function witnessOf(device: Books['device'], db: Db): Promise<Witnes
   if (!contents) {
     return stored;
   }
-  const { createdAt: setUpAt, ...counters } = await db.selectFrom('settings').select(['createdAt', ...countersSchema.keyof().options]).executeTakeFirstOrThrow();
+  const { createdAt: setUpAt, ...counters } = await db
+    .selectFrom('settings')
+    .select(['createdAt', ...countersSchema.keyof().options])
+    .executeTakeFirstOrThrow();
   const deleted = await db.selectFrom('customer').select('uuid').where('deleted', '=', 1).execute();
-  return { books: { contents, counters, setUpAt }, erased: [...new Set([...stored.erased, ...deleted.map(row => row.uuid)])] };
+  return {
+    books: { contents, counters, setUpAt },
+    erased: [...new Set([...stored.erased, ...deleted.map(row => row.uuid)])],
+  };
 }

@@ -31,13 +31,22 @@ async function readChunk(tx: Db, { name, columns, primaryKey }: Table, last?: Sq
 }
 
 /** The content of a backup file. `tx` must be a transaction or a snapshot, so that the tables agree. */
-export function backupOf(tx: Db, madeAt: Instant, job: Job, { withDeviceState = false } = {}): Fill {
+export function backupOf(
+  tx: Db,
+  madeAt: Instant,
+  job: Job,
+  { withDeviceState = false } = {},
+): Fill {
   return async append => {
     const format = await schemaVersion(tx);
-    const tables = (await readTables(tx)).filter(table => !isDerivedTable(table) && (withDeviceState || !isDeviceTable(table)));
+    const tables = (await readTables(tx)).filter(
+      table => !isDerivedTable(table) && (withDeviceState || !isDeviceTable(table)),
+    );
     const total = sum(await Promise.all(tables.map(({ name }) => countRows(tx, sql.id(name)))));
     const addLine = await startLines(append, format);
-    await addLine(JSON.stringify({ format, madeAt, id: await newUuid(tx), contents: await readContents(tx) }));
+    await addLine(
+      JSON.stringify({ format, madeAt, id: await newUuid(tx), contents: await readContents(tx) }),
+    );
     let done = 0;
     for (const table of tables) {
       await addLine(JSON.stringify({ table: table.name, columns: table.columns }));

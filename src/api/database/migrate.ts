@@ -45,7 +45,9 @@ export function restructure<T>(db: Db, work: (tx: Db) => Promise<T>): Promise<T>
       });
     } finally {
       // The log has grown as large as the books. Neither step may report a commit as a failure.
-      await runAll(held, ['pragma foreign_keys = on', 'pragma wal_checkpoint(truncate)']).catch(() => {});
+      await runAll(held, ['pragma foreign_keys = on', 'pragma wal_checkpoint(truncate)']).catch(
+        () => {},
+      );
     }
   });
 }

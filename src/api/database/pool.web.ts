@@ -30,7 +30,8 @@ async function readPoolFile(handle: FileSystemFileHandle): Promise<PoolFile> {
   const header = await file.slice(0, FLAGS_AT + 4).arrayBuffer();
   const [path] = new TextDecoder().decode(header).split('\0');
   // eslint-disable-next-line no-bitwise
-  const kept = file.size > HEADER_BYTES && !(new DataView(header).getUint32(FLAGS_AT) & DELETE_ON_CLOSE);
+  const kept =
+    file.size > HEADER_BYTES && !(new DataView(header).getUint32(FLAGS_AT) & DELETE_ON_CLOSE);
   const known = [BOOKS, `${BOOKS}-journal`].includes(path) || path.startsWith(SNAPSHOT);
   return { handle, size: file.size, path: kept && known ? path : null };
 }
@@ -41,7 +42,9 @@ async function readPool(): Promise<PoolFile[]> {
   for await (const handle of (await folderAt(`.${POOL}`, '.opaque')).values()) {
     reads.push(readPoolFile(handle as FileSystemFileHandle));
   }
-  return (await Promise.all(reads)).filter(file => file.size > HEADER_BYTES).sort((a, b) => b.size - a.size);
+  return (await Promise.all(reads))
+    .filter(file => file.size > HEADER_BYTES)
+    .sort((a, b) => b.size - a.size);
 }
 
 /** The pool would empty or lose a file whose header is damaged, so the books get theirs back first. */

@@ -1,6 +1,7 @@
 import type { Connection } from './dialect';
 
-const CHANGES_BOOKS = /^\s*(insert|update|delete|replace)\b(?!(\s+(into|from))?\s+"?(localState|entitlement)\b)/;
+const CHANGES_BOOKS =
+  /^\s*(insert|update|delete|replace)\b(?!(\s+(into|from))?\s+"?(localState|entitlement)\b)/;
 
 const COUNT = `insert into localState values ('revision', '1')
   on conflict do update set value = cast(value + 1 as text)`;

@@ -5,7 +5,11 @@ import type { Db } from './tables';
 /** Runs long reading on the books as they are at its start. Writes go on meanwhile, unseen by it. */
 export type Snapshot = <T>(work: (db: Db) => Promise<T>) => Promise<T>;
 
-export function snapshotsOf(live: Db, connection: Connection, onError: (error: unknown) => void): Snapshot {
+export function snapshotsOf(
+  live: Db,
+  connection: Connection,
+  onError: (error: unknown) => void,
+): Snapshot {
   return async work => {
     // In its turn, so that it falls between two writes.
     const second = await live.connection().execute(connection.openAgain);

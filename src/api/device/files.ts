@@ -1,5 +1,11 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  saveDocuments,
+} from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
@@ -98,10 +104,16 @@ async function pickFile(): Promise<ReadableFile> {
   };
 }
 
-const urlOf = (file: OutboxFile) => `file://${absolute(pathOf(file)).split('/').map(encodeURIComponent).join('/')}`;
+const urlOf = (file: OutboxFile) =>
+  `file://${absolute(pathOf(file)).split('/').map(encodeURIComponent).join('/')}`;
 
 async function saveFile(file: OutboxFile, mimeType: string): Promise<true> {
-  const [{ error }] = await saveDocuments({ sourceUris: [urlOf(file)], fileName: file.name, mimeType, copy: true });
+  const [{ error }] = await saveDocuments({
+    sourceUris: [urlOf(file)],
+    fileName: file.name,
+    mimeType,
+    copy: true,
+  });
   // Android resolves even when the writing failed.
   if (error) {
     throw new Error(error);

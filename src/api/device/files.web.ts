@@ -87,7 +87,9 @@ export const files: Files = {
       }
     } catch (error) {
       // The dialog opens only just after a tap, which a large backup outlasts.
-      if (!(error instanceof DOMException && ['AbortError', 'SecurityError'].includes(error.name))) {
+      if (!(
+        error instanceof DOMException && ['AbortError', 'SecurityError'].includes(error.name)
+      )) {
         throw error;
       }
       if (error.name === 'AbortError') {

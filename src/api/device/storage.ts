@@ -24,5 +24,6 @@ export const storage: Storage = {
     }
   },
   // Android 7 and 8 back up nothing, since they cannot encrypt it.
-  isAtRisk: async bytes => Platform.OS === 'android' && (bytes > ANDROID_BACKUP_BYTES || Platform.Version < 28),
+  isAtRisk: async bytes =>
+    Platform.OS === 'android' && (bytes > ANDROID_BACKUP_BYTES || Platform.Version < 28),
 };

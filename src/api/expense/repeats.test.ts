@@ -7,7 +7,8 @@ import { isRepeatDue, listRepeats, postRepeats, stopRepeating } from './repeats'
 import { createExpense, deleteExpense, updateExpense } from './saveExpense';
 
 const RENT = { amount: 600, tax: 100, categoryId: 1, description: 'Stall', repeats: true };
-const posted = () => sqlite.file.run('select day, amount from expense order by day').map(Object.values);
+const posted = () =>
+  sqlite.file.run('select day, amount from expense order by day').map(Object.values);
 const days = () => posted().map(([day]) => day);
 
 async function renting(day) {
@@ -49,7 +50,9 @@ test('a month is posted once through a failure, a race, a clock set back and a r
 
 test('one that starts in the past catches up at once, but not from years ago', async () => {
   const { books } = await openShop();
-  await expect(createExpense(books, { ...RENT, day: '2016-01-05' })).rejects.toThrow('at most 24 months');
+  await expect(createExpense(books, { ...RENT, day: '2016-01-05' })).rejects.toThrow(
+    'at most 24 months',
+  );
   await createExpense(books, { ...RENT, day: '2026-01-05' });
   expect(days()).toEqual(['2026-01-05', '2026-02-05', '2026-03-05']);
 });
@@ -58,7 +61,12 @@ test('a change reaches the coming months only when asked, and skips none', async
   const { books, id, openOn } = await renting('2026-01-15');
   await updateExpense(books, id, { ...RENT, day: '2026-01-15', amount: 300 });
   await openOn('2026-02-15');
-  await updateExpense(books, 2, { ...RENT, day: '2026-02-20', amount: 700 }, { comingMonths: true });
+  await updateExpense(
+    books,
+    2,
+    { ...RENT, day: '2026-02-20', amount: 700 },
+    { comingMonths: true },
+  );
   await openOn('2026-03-31');
   expect(posted()).toEqual([
     ['2026-01-15', 300],
@@ -68,7 +76,10 @@ test('a change reaches the coming months only when asked, and skips none', async
 });
 
 test.each([
-  ['its switch', (books, id) => updateExpense(books, id, { ...RENT, day: '2026-01-15', repeats: false })],
+  [
+    'its switch',
+    (books, id) => updateExpense(books, id, { ...RENT, day: '2026-01-15', repeats: false }),
+  ],
   ['the list', books => stopRepeating(books, 1)],
   ['deleting', (books, id) => deleteExpense(books, id, { comingMonths: true })],
 ])('it is stopped by %s', async (_, stop) => {

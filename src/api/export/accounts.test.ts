@@ -72,13 +72,17 @@ test('a journal of many days holds each of them once', async () => {
     await sell([[id, 1]]);
   }
   const sales = (await exported(books, 'journal')).filter(row => row.Account === 'Income:Sales');
-  expect([new Set(sales.map(row => row.Date)).size, addUp(sales, 'Credit')]).toEqual([200, 100_000]);
+  expect([new Set(sales.map(row => row.Date)).size, addUp(sales, 'Credit')]).toEqual([
+    200, 100_000,
+  ]);
 });
 
 test('the statement stands beside the month before', async () => {
   const { books } = await twoMonths();
   const { parts } = await readStatementDocument(books.db, APRIL, books.device.locale, '2026-05-01');
-  const cells = parts.flatMap(part => part.rows ?? []).map(row => [row.cells[0], row.cells.slice(1)]);
+  const cells = parts
+    .flatMap(part => part.rows ?? [])
+    .map(row => [row.cells[0], row.cells.slice(1)]);
   expect(Object.fromEntries(cells)).toMatchObject({
     Revenue: ['-$5.00', '$15.00'],
     Returns: ['-$5.00', '$0.00'],
@@ -136,7 +140,12 @@ test('a sale on a tab is paid on the day that the money on account covered it', 
   for (let count = 0; count < 3; count++) {
     await sell([[itemId, 1]], { customerId, paid: false });
   }
-  for (const [day, amount] of [['11', 900], ['12', 700], ['13', 200], ['14', 450]]) {
+  for (const [day, amount] of [
+    ['11', 900],
+    ['12', 700],
+    ['13', 200],
+    ['14', 450],
+  ]) {
     clock.now = +noonOf(`2026-03-${day}`);
     await takePayment(books, { id: await newRequestId(books), customerId, method, amount });
   }
@@ -165,12 +174,25 @@ test('codes can be written so that a spreadsheet keeps their zeros, and only dig
 });
 
 test.each([
-  ['sales', 'Invoice,Date,Customer,Status,Payment method,Subtotal,Discount,Tax,Total,Revenue,Cost,Profit,Currency,Tax rate (%),Prices include tax,Paid on,Voided on,Voided total,Note,ID'],
-  ['saleLines', 'Invoice,Date,Status,Item,SKU,Quantity,Unit,Unit price,Unit cost,Line total,Revenue,Cost,Profit,Currency,Voided quantity'],
+  [
+    'sales',
+    'Invoice,Date,Customer,Status,Payment method,Subtotal,Discount,Tax,Total,Revenue,Cost,Profit,Currency,Tax rate (%),Prices include tax,Paid on,Voided on,Voided total,Note,ID',
+  ],
+  [
+    'saleLines',
+    'Invoice,Date,Status,Item,SKU,Quantity,Unit,Unit price,Unit cost,Line total,Revenue,Cost,Profit,Currency,Voided quantity',
+  ],
   ['expenses', 'Date,Category,Description,Amount,Currency,ID'],
-  ['items', 'Name,SKU,Barcode,Track stock,Unit,Quantity,Unit cost,Sale price,Low-stock threshold,Notes,Archived,Currency,ID'],
+  [
+    'items',
+    'Name,SKU,Barcode,Track stock,Unit,Quantity,Unit cost,Sale price,Low-stock threshold,Notes,Archived,Currency,ID',
+  ],
   ['customers', 'Name,Phone,Email,Address,Notes,Added,ID'],
 ])("the %s file starts with the first release's columns", async (name, headers) => {
   const [row] = await exported((await twoMonths()).books, name);
-  expect(Object.keys(row).join().slice(0, headers.length + 1)).toBe(`${headers},`);
+  expect(
+    Object.keys(row)
+      .join()
+      .slice(0, headers.length + 1),
+  ).toBe(`${headers},`);
 });

@@ -37,12 +37,17 @@ async function trade(seed) {
 /** The figures as the documents themselves give them, with no total that the app keeps. */
 function fromDocuments({ from, to }) {
   const total = (figure, source) =>
-    rows(`select coalesce(sum(${figure}), 0) as n from ${source} and day between ? and ?`, from, to)[0].n;
+    rows(
+      `select coalesce(sum(${figure}), 0) as n from ${source} and day between ? and ?`,
+      from,
+      to,
+    )[0].n;
   const SALES = 'sale where voidedAt is null';
   const [revenue, gross] = [total('total - tax', SALES), total('profit', SALES)];
   const expenses = total('amount - tax', 'expense where true');
   const lost = total('lost', 'stockMove where true');
-  const others = total('correction', 'stockMove where true') + total('expected - counted', 'cashUp where true');
+  const others =
+    total('correction', 'stockMove where true') + total('expected - counted', 'cashUp where true');
   const onExpenses = total('tax', 'expense where true');
   return {
     revenue,
@@ -76,7 +81,11 @@ async function everyView(books, range) {
   await exportReport(books, range);
   const report = rowsOf(shareSheet.sent.pop());
   const section = name => report.filter(row => row.Section === name);
-  const amountOf = name => addUp(report.filter(row => row.Name === name), 'Amount');
+  const amountOf = name =>
+    addUp(
+      report.filter(row => row.Name === name),
+      'Amount',
+    );
   const credit = account => 0 - balance(file.journal, account);
 
   const ofStatement = s => ({
@@ -103,17 +112,27 @@ async function everyView(books, range) {
     tax: { revenue: added(tax.rates, 'net'), tax: tax.charged, taxPaid: tax.taxPaid },
     lossReasons: { lost: added(stock.reasons, 'amount') },
     lossItems: { lost: added((await reports.lossesByItem(books, range)).rows, 'amount') },
-    salesFile: { ...columns(file.sales), tax: addUp(file.sales, 'Tax'), unpaid: addUp(file.sales, 'Owed') },
+    salesFile: {
+      ...columns(file.sales),
+      tax: addUp(file.sales, 'Tax'),
+      unpaid: addUp(file.sales, 'Owed'),
+    },
     linesFile: { ...columns(file.saleLines), tax: addUp(file.saleLines, 'Tax') },
     paymentsFile: { takings: addUp(file.payments, 'Amount') },
-    expensesFile: { expenses: addUp(file.expenses, 'Amount'), onExpenses: addUp(file.expenses, 'Tax reclaimed') },
+    expensesFile: {
+      expenses: addUp(file.expenses, 'Amount'),
+      onExpenses: addUp(file.expenses, 'Tax reclaimed'),
+    },
     reportFile: {
       net: amountOf('Net profit'),
       lost: amountOf('Stock losses'),
       takings: addUp(section('Takings'), 'Amount'),
     },
     ...Object.fromEntries(
-      ['item', 'day', 'product', 'category'].map(by => [`file by ${by}`, columns(section(`Sales by ${by}`))]),
+      ['item', 'day', 'product', 'category'].map(by => [
+        `file by ${by}`,
+        columns(section(`Sales by ${by}`)),
+      ]),
     ),
     journal: {
       revenue: credit('Income'),
@@ -141,7 +160,9 @@ test('Home, the statement, the tax report, every export and the journal agree', 
         expect({ seed, view, ...right }).toMatchObject({ seed, view, ...figures });
       }
 
-      const entries = [...new Set(journal.map(row => row.Entry))].map(name => journal.filter(row => row.Entry === name));
+      const entries = [...new Set(journal.map(row => row.Entry))].map(name =>
+        journal.filter(row => row.Entry === name),
+      );
       expect(entries.filter(entry => addUp(entry, 'Debit') !== addUp(entry, 'Credit'))).toEqual([]);
       const { owed, credit } = await debtsOn(books.db, range.to);
       expect([balance(journal, 'Assets:Stock'), balance(journal, 'Assets:Customers')]).toEqual([
@@ -152,7 +173,9 @@ test('Home, the statement, the tax report, every export and the journal agree', 
         stock.sold + stock.lost + stock.correction + stock.closing,
       );
       seen.add(unit).add(tax.rates.length > 2 && 'rates');
-      ['returns', 'lost', 'correction', 'cashShortage'].forEach(key => seen.add(statement[key] !== 0 && key));
+      ['returns', 'lost', 'correction', 'cashShortage'].forEach(key =>
+        seen.add(statement[key] !== 0 && key),
+      );
     }
 
     const journal = await exported(books, 'journal');
@@ -166,6 +189,15 @@ test('Home, the statement, the tax report, every export and the journal agree', 
     expect((await debtsOn(books.db, ALL_DAYS.to)).owed).toBe(owed.unpaid);
   }
   expect([...seen]).toEqual(
-    expect.arrayContaining(['day', 'week', 'month', 'rates', 'returns', 'lost', 'correction', 'cashShortage']),
+    expect.arrayContaining([
+      'day',
+      'week',
+      'month',
+      'rates',
+      'returns',
+      'lost',
+      'correction',
+      'cashShortage',
+    ]),
   );
 });

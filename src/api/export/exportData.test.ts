@@ -11,7 +11,10 @@ import { Cancelled } from '../job';
 import { CHUNK_ROWS } from './dataset';
 import { DATASETS, exportData } from './exportData';
 
-const EVERYTHING = { datasets: Object.keys(DATASETS).filter(name => name !== 'journal'), range: ALL_DAYS };
+const EVERYTHING = {
+  datasets: Object.keys(DATASETS).filter(name => name !== 'journal'),
+  range: ALL_DAYS,
+};
 const MARCH = { from: '2026-03-01', to: '2026-03-31' };
 
 const many = make => Array.from({ length: CHUNK_ROWS * 2 + 1 }, (_, index) => make(index));

@@ -35,7 +35,7 @@ export const journal: Dataset = {
     const { db, range } = scope;
     await take(rowsOf(await readOpeningEntry(db, range), 'Opening balances', scope));
     // Pieces end on days that had trade, so that "all time" is not thousands of empty years.
-    for (let from = range.from, more = true; more; ) {
+    for (let from = range.from, more = true; more;) {
       const [last] = await db
         .selectFrom('dayTotal')
         .select('day')

@@ -8,7 +8,9 @@ import { CHUNK_ROWS, defineDataset, yesOrNo } from './dataset';
 
 const GROUPS = ['category', 'product', 'supplier'] as const;
 const GROUP_NAMES = GROUPS.map(table =>
-  sql<string | null>`(select name from ${sql.table(table)} where id = ${sql.ref(`${table}Id`)})`.as(table),
+  sql<string | null>`(select name from ${sql.table(table)} where id = ${sql.ref(`${table}Id`)})`.as(
+    table,
+  ),
 );
 
 type Item = Selectable<ItemTable> & Record<(typeof GROUPS)[number], string | null>;

@@ -25,9 +25,29 @@ const counted = ({ status }: Pick<Sale, 'status'>, amount: Money) => ({
 /** The column keeps its three values. What is left on a part-paid sale is under Owed. */
 const statusOf = ({ status }: Pick<Sale, 'status'>) => (status === 'partPaid' ? 'unpaid' : status);
 
-const SALE_COLUMNS = ['sale.id', 'sale.uuid', 'kind', 'number', 'day', 'soldAt', 'subtotal', 'discount', 'tax', 'total', 'costTotal', 'profit', 'pricesIncludeTax', 'dueDay', 'note', 'voidedAt'] as const;
+const SALE_COLUMNS = [
+  'sale.id',
+  'sale.uuid',
+  'kind',
+  'number',
+  'day',
+  'soldAt',
+  'subtotal',
+  'discount',
+  'tax',
+  'total',
+  'costTotal',
+  'profit',
+  'pricesIncludeTax',
+  'dueDay',
+  'note',
+  'voidedAt',
+] as const;
 
-type SaleRow = Pick<Sale, Exclude<(typeof SALE_COLUMNS)[number], `sale.${string}`> | 'id' | 'uuid' | 'status'> & {
+type SaleRow = Pick<
+  Sale,
+  Exclude<(typeof SALE_COLUMNS)[number], `sale.${string}`> | 'id' | 'uuid' | 'status'
+> & {
   owed: Money;
   paidOn: Day | null;
   customer: string | null;
@@ -45,7 +65,9 @@ async function readSales(scope: Scope, last?: Place): Promise<SaleRow[]> {
     .select([
       sql<Rate | null>`(select iif(min(taxRate) = max(taxRate), min(taxRate), null)
         from saleLine where saleId = sale.id)`.as('taxRate'),
-      sql<string | null>`(select number from sale as sold where sold.id = sale.returnOf)`.as('returned'),
+      sql<string | null>`(select number from sale as sold where sold.id = sale.returnOf)`.as(
+        'returned',
+      ),
     ])
     .where(sql<boolean>`(day, soldAt, sale.id) > ${placeOf(scope, last)}`)
     .where('day', '<=', scope.range.to)
@@ -56,7 +78,10 @@ async function readSales(scope: Scope, last?: Place): Promise<SaleRow[]> {
     .execute();
   const undated = rows.filter(row => row.status === 'paid' && row.paidOn === null);
   if (undated.length > 0) {
-    const days = await readSettledDays(scope.db, undated.map(row => row.id));
+    const days = await readSettledDays(
+      scope.db,
+      undated.map(row => row.id),
+    );
     undated.forEach(row => (row.paidOn = days.get(row.id) ?? null));
   }
   return rows;

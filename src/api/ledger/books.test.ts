@@ -269,7 +269,9 @@ test('a payment taken while a sale is being re-entered is not cancelled unseen',
   const sale = await sell([[await addItem(), 2]], { paid: false });
   await reenterSale(books, sale.id);
   await pay({ saleId: sale.id, amount: 1000 });
-  await expect(recordSale(books, await resumeCart(books))).rejects.toThrow('payments of INV-0001 have changed');
+  await expect(recordSale(books, await resumeCart(books))).rejects.toThrow(
+    'payments of INV-0001 have changed',
+  );
 });
 
 test('a service that became tracked has its first sale filled in', async () => {

@@ -29,9 +29,22 @@ test('the tax report gives each rate after returns, what was paid, and the diffe
   const { books, addItem, sell, receive } = await openShop({ taxRate: percent(20) });
   const wine = await addItem({ name: 'Wine', salePrice: 800 });
   const bread = await addItem({ name: 'Bread', salePrice: 330, taxRate: 0 });
-  await giveBack(books, await sell([[wine, 3], [bread, 1]]), 1);
+  await giveBack(
+    books,
+    await sell([
+      [wine, 3],
+      [bread, 1],
+    ]),
+    1,
+  );
   await receive(wine, 1, 200, { tax: 40 });
-  await createExpense(books, { amount: 600, tax: 100, categoryId: 1, day: MARCH.to, description: '' });
+  await createExpense(books, {
+    amount: 600,
+    tax: 100,
+    categoryId: 1,
+    day: MARCH.to,
+    description: '',
+  });
   expect(await reports.getTaxReport(books, MARCH)).toEqual({
     rates: [
       { rate: 0, net: 330, tax: 0, returnedNet: 0, returnedTax: 0 },
@@ -70,11 +83,15 @@ test('stock value stays as it stood on each day, and is unknown before an upgrad
   await sell([[id, 3]]);
   clock.now = +noonOf('2026-03-14');
   await receive(id, 10, 300);
-  const values = () => Promise.all(['09', '10', '12', '14'].map(day => stockValueOn(books.db, `2026-03-${day}`)));
+  const values = () =>
+    Promise.all(['09', '10', '12', '14'].map(day => stockValueOn(books.db, `2026-03-${day}`)));
   expect(await values()).toEqual([0, 2000, 1400, 4400]);
   run(`update stockMove set kind = 'carried' where number = 1`);
   expect(await values()).toEqual([null, 2000, 1400, 4400]);
-  expect(await reports.getStockReport(books, MARCH)).toMatchObject({ opening: null, closing: 4400 });
+  expect(await reports.getStockReport(books, MARCH)).toMatchObject({
+    opening: null,
+    closing: 4400,
+  });
 });
 
 test('sales add up by product and category, keep their unit, and give custom amounts a row', async () => {
@@ -87,11 +104,20 @@ test('sales add up by product and category, keep their unit, and give custom amo
   run(`insert into category (name, nameKey) values ('Clothes', 'clothes')`);
   run(`insert into product (name, nameKey) values ('Shirt', 'shirt')`);
   run('update item set categoryId = 1, productId = 1 where id < 3');
-  await sell([[ids[0], 2], [ids[1], 3], [ids[2], 4]]);
+  await sell([
+    [ids[0], 2],
+    [ids[1], 3],
+    [ids[2], 4],
+  ]);
   await updateItem(books, ids[2], { unit: 'kg' });
   await sell([[ids[2], 0.5]]);
   const lines = [{ itemId: null, quantity: qty(1), unitPrice: 70 }];
-  await recordSale(books, { id: await newRequestId(books), lines, paymentMethod: 'cash', paid: true });
+  await recordSale(books, {
+    id: await newRequestId(books),
+    lines,
+    paymentMethod: 'cash',
+    paid: true,
+  });
 
   const shown = ({ rows }) => rows.map(row => [rowName(row), row.quantity, row.unit, row.revenue]);
   const rest = [
@@ -158,6 +184,8 @@ test.each(['getTaxReport', 'getStockReport', 'getTakings', 'lossesByItem', 'sale
   '%s keeps to the free 30 days',
   async name => {
     const { books } = await openShop({ pro: false });
-    await expect(reports[name](books, { ...MARCH, from: '2026-01-01' })).rejects.toThrow(LimitReached);
+    await expect(reports[name](books, { ...MARCH, from: '2026-01-01' })).rejects.toThrow(
+      LimitReached,
+    );
   },
 );

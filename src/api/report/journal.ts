@@ -122,7 +122,11 @@ export async function readJournal(db: Db, range: DayRange): Promise<Entry[]> {
   return entriesOf(async move => {
     await postTrade(db, range, cash, move);
     await postSpending(db, range, cash, move);
-    for (const row of await db.selectFrom('takingsDay').selectAll().where(during(range)).execute()) {
+    for (const row of await db
+      .selectFrom('takingsDay')
+      .selectAll()
+      .where(during(range))
+      .execute()) {
       move(row.day, moneyBy(row.method), ACCOUNTS.customers, row.taken - row.refunded);
     }
     for (const row of await db.selectFrom('cashMove').selectAll().where(during(range)).execute()) {

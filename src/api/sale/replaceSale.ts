@@ -41,7 +41,9 @@ export async function replaceSale(
   }
   const standing = sale.payments.filter(payment => payment.cancelledAt === null);
   if (paid !== undefined && paid !== sum(standing.map(payment => payment.amount))) {
-    throw new Refusal(`The payments of ${sale.number} have changed. Clear this sale, and re-enter it again`);
+    throw new Refusal(
+      `The payments of ${sale.number} have changed. Clear this sale, and re-enter it again`,
+    );
   }
   await markVoid(tx, sale, now);
   const matches = matchLines(sale, cart);

@@ -42,7 +42,9 @@ export function returnPieces(
     const [paid, tax] = [take('paid', line.revenue + line.tax), take('tax', line.tax)];
     const charged = sale.pricesIncludeTax ? paid : paid - tax;
     const lineTotal =
-      sale.discount === 0 || charged < 0 ? charged : Math.max(charged, take('lineTotal', line.lineTotal));
+      sale.discount === 0 || charged < 0
+        ? charged
+        : Math.max(charged, take('lineTotal', line.lineTotal));
     return {
       line,
       quantity,

@@ -56,7 +56,14 @@ export async function reenterSale(books: Books, id: number): Promise<void> {
           unitPrice,
         }),
       ),
-      replaces: { id, number, pricesIncludeTax, paid: sum(sale.payments.map(payment => (payment.cancelledAt === null ? payment.amount : 0))) },
+      replaces: {
+        id,
+        number,
+        pricesIncludeTax,
+        paid: sum(
+          sale.payments.map(payment => (payment.cancelledAt === null ? payment.amount : 0)),
+        ),
+      },
       customerId,
       discount: (discountRate === null && sale.discount) || null,
       discountRate,

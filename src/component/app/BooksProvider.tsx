@@ -32,13 +32,20 @@ function createClient(): QueryClient {
 /** Opens the books, and gives its children the books, the settings and the day. */
 export function BooksProvider({ children }: { children: ReactNode }): ReactElement | null {
   const [client] = useState(createClient);
-  const [place] = useState<Place>(() => ({ storage, device: createDevice(), now: () => Date.now() }));
+  const [place] = useState<Place>(() => ({
+    storage,
+    device: createDevice(),
+    now: () => Date.now(),
+  }));
   const [session, setSession] = useState<Session>({ is: 'opening' });
   const [attempt, setAttempt] = useState(0);
 
   useEffect(
     // A read that began before the write would otherwise pass for a fresh one.
-    () => startSession(place, setSession, () => client.cancelQueries().then(() => client.invalidateQueries())),
+    () =>
+      startSession(place, setSession, () =>
+        client.cancelQueries().then(() => client.invalidateQueries()),
+      ),
     [client, place, attempt],
   );
 

@@ -19,7 +19,11 @@ const UPKEEP_AFTER_MS = 2500;
 let closing: Promise<unknown> = Promise.resolve();
 
 /** Opens the books, looks after them, and mends them if damage shows. Returns how to close them. */
-export function startSession(place: Place, report: (session: Session) => void, refresh: () => void): () => void {
+export function startSession(
+  place: Place,
+  report: (session: Session) => void,
+  refresh: () => void,
+): () => void {
   const stop = new AbortController();
   let books: Books | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -28,7 +32,9 @@ export function startSession(place: Place, report: (session: Session) => void, r
   let mended = false;
 
   const tell = (session: Session) => stop.signal.aborted || report(session);
-  const working = (on: 'upgrade' | 'mending') => ({ onProgress: (done: number) => tell({ is: 'working', on, done }) });
+  const working = (on: 'upgrade' | 'mending') => ({
+    onProgress: (done: number) => tell({ is: 'working', on, done }),
+  });
 
   async function close(): Promise<void> {
     const open = books;

@@ -32,8 +32,18 @@ export function BackupSection(): ReactElement {
       </Loaded>
       <JobProgress job={job}>
         <Cells min={150}>
-          <Key label="Back up now" icon="tray-arrow-up" shape="small" onPress={() => backUp('sharing')} />
-          <Key label="Save to a file" icon="content-save-outline" shape="small" onPress={() => backUp('saving')} />
+          <Key
+            label="Back up now"
+            icon="tray-arrow-up"
+            shape="small"
+            onPress={() => backUp('sharing')}
+          />
+          <Key
+            label="Save to a file"
+            icon="content-save-outline"
+            shape="small"
+            onPress={() => backUp('saving')}
+          />
           <Key
             label="Restore a backup"
             icon="backup-restore"

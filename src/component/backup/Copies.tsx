@@ -37,13 +37,31 @@ export function Copies({ copies, disabled, onChoose, onDelete }: Props): ReactEl
             <Column accessible>
               <Text variant="strong">{moment(copy.madeAt)}</Text>
               <Text variant="caption" color="muted">
-                {[KINDS[copy.kind], business, format.count(sales, 'sale'), format.count(items, 'item')].join(' · ')}
+                {[
+                  KINDS[copy.kind],
+                  business,
+                  format.count(sales, 'sale'),
+                  format.count(items, 'item'),
+                ].join(' · ')}
               </Text>
             </Column>
             <Cells min={110}>
-              <Key label="Go back to this" name={`Go back to this: ${name}`} shape="small" disabled={disabled} onPress={() => onChoose(copy)} />
+              <Key
+                label="Go back to this"
+                name={`Go back to this: ${name}`}
+                shape="small"
+                disabled={disabled}
+                onPress={() => onChoose(copy)}
+              />
               {onDelete && (
-                <Key label="Delete" name={`Delete: ${name}`} shape="small" tone="danger" disabled={disabled} onPress={() => onDelete(copy)} />
+                <Key
+                  label="Delete"
+                  name={`Delete: ${name}`}
+                  shape="small"
+                  tone="danger"
+                  disabled={disabled}
+                  onPress={() => onDelete(copy)}
+                />
               )}
             </Cells>
           </Panel>

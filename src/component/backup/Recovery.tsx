@@ -19,8 +19,14 @@ import { useBareJob, useRemains } from './useRecovery';
 import { CHECKING, RESTORING } from './words';
 
 const WHAT_HAPPENED = {
-  damaged: { title: 'Your books are damaged', text: "Part of their file can't be read, so its figures can't be trusted." },
-  missing: { title: 'Your books are missing', text: 'This device had books, but their file is now empty.' },
+  damaged: {
+    title: 'Your books are damaged',
+    text: "Part of their file can't be read, so its figures can't be trusted.",
+  },
+  missing: {
+    title: 'Your books are missing',
+    text: 'This device had books, but their file is now empty.',
+  },
 };
 
 interface Props {
@@ -49,15 +55,25 @@ function Choose({ place, how, onDone }: Props) {
       const file = await place.device.files.pick();
       return file ? checkFile(file, progress) : undefined;
     });
-  const restore = (file: CheckedFile) => job.run(RESTORING, progress => recoverFrom(place, file, progress).then(onDone));
+  const restore = (file: CheckedFile) =>
+    job.run(RESTORING, progress => recoverFrom(place, file, progress).then(onDone));
   const startAgain = async () => {
     const text = 'The app starts empty. The damaged file and your copies stay on this device.';
-    if (await ask({ title: 'Start with new books?', text, answers: [{ label: 'Start again', tone: 'danger' }] })) {
-      await job.run({ label: 'Starting again', failure: "Couldn't start again." }, () => startAfresh(place).then(onDone));
+    if (
+      await ask({
+        title: 'Start with new books?',
+        text,
+        answers: [{ label: 'Start again', tone: 'danger' }],
+      })
+    ) {
+      await job.run({ label: 'Starting again', failure: "Couldn't start again." }, () =>
+        startAfresh(place).then(onDone),
+      );
     }
   };
 
-  const ways = copies.length > 0 ? 'Go back to a copy, or restore a backup.' : 'Restore a backup to carry on.';
+  const ways =
+    copies.length > 0 ? 'Go back to a copy, or restore a backup.' : 'Restore a backup to carry on.';
   return (
     <Column fill style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -67,12 +83,21 @@ function Choose({ place, how, onDone }: Props) {
         {chosen ? (
           <>
             <RecoveryPreview backup={chosen} held={held} />
-            <Key label="Choose another" tone="quiet" disabled={busy} onPress={() => setChosen(undefined)} />
+            <Key
+              label="Choose another"
+              tone="quiet"
+              disabled={busy}
+              onPress={() => setChosen(undefined)}
+            />
           </>
         ) : (
           <>
             <Text color="muted">{`${WHAT_HAPPENED[how].text} ${ways} You'll see what would be lost first, and nothing is deleted.`}</Text>
-            <Copies copies={copies} disabled={busy} onChoose={copy => check(progress => checkCopyFile(place.device, copy, progress))} />
+            <Copies
+              copies={copies}
+              disabled={busy}
+              onChoose={copy => check(progress => checkCopyFile(place.device, copy, progress))}
+            />
             <Key label="Try opening them again" tone="quiet" disabled={busy} onPress={onDone} />
             <ShareLogKey tone="quiet" />
             <Key label="Start with new books" tone="danger" disabled={busy} onPress={startAgain} />
@@ -81,7 +106,12 @@ function Choose({ place, how, onDone }: Props) {
       </ScrollView>
       <Column gap="sm" style={styles.footer}>
         <JobProgress job={job}>
-          <Key label={chosen ? 'Restore this backup' : 'Choose a backup'} tone="main" shape="large" onPress={() => (chosen ? restore(chosen) : pick())} />
+          <Key
+            label={chosen ? 'Restore this backup' : 'Choose a backup'}
+            tone="main"
+            shape="large"
+            onPress={() => (chosen ? restore(chosen) : pick())}
+          />
         </JobProgress>
       </Column>
     </Column>
@@ -104,5 +134,10 @@ export function Recovery(props: Props): ReactElement {
 const useStyles = themed(colors => ({
   page: { width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
   content: { padding: space.lg, paddingTop: space.xl, gap: space.lg },
-  footer: { padding: space.lg, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.line },
+  footer: {
+    padding: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
 }));

@@ -102,7 +102,12 @@ export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElem
   return (
     <>
       <Comparison backup={backup} replaces={replaces} />
-      {replaces && <Notice tone="warning" text={`This replaces ${replaced}. A copy is kept, so you can go back.`} />}
+      {replaces && (
+        <Notice
+          tone="warning"
+          text={`This replaces ${replaced}. A copy is kept, so you can go back.`}
+        />
+      )}
       <Text variant="caption" color="muted">
         {replaces
           ? 'Your plan stays as it is, and no invoice number is issued twice.'
@@ -113,7 +118,13 @@ export function RestorePreview({ backup }: { backup: CheckedBackup }): ReactElem
 }
 
 /** What a backup holds, beside what the lost books last `held`. */
-export function RecoveryPreview({ backup, held }: { backup: CheckedFile; held: Contents | null }): ReactElement {
+export function RecoveryPreview({
+  backup,
+  held,
+}: {
+  backup: CheckedFile;
+  held: Contents | null;
+}): ReactElement {
   const format = useFormat();
   const moment = useMoment();
   const sales = (held?.sales ?? 0) - backup.contents.sales;
@@ -121,7 +132,10 @@ export function RecoveryPreview({ backup, held }: { backup: CheckedFile; held: C
   return (
     <>
       <Comparison backup={backup} replaces={held} />
-      <Notice tone="warning" text={`Anything saved after ${moment(backup.madeAt)} is not in this${including}. The old file is set aside, not deleted.`} />
+      <Notice
+        tone="warning"
+        text={`Anything saved after ${moment(backup.madeAt)} is not in this${including}. The old file is set aside, not deleted.`}
+      />
     </>
   );
 }

@@ -86,7 +86,12 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
             title="Bring your books back"
             text="Choose a .backup file made in Settings, on this device or another. You'll see what it holds before anything changes."
           />
-          <Copies copies={copies} disabled={busy} onChoose={copy => check(progress => checkCopy(books, copy, progress))} onDelete={remove} />
+          <Copies
+            copies={copies}
+            disabled={busy}
+            onChoose={copy => check(progress => checkCopy(books, copy, progress))}
+            onDelete={remove}
+          />
         </>
       )}
     </Screen>

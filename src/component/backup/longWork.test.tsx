@@ -77,7 +77,9 @@ test('a backup goes on when Settings is left, and its file waits for the owner',
   let finishWrite;
   const slowWrite = new Promise(resolve => (finishWrite = resolve));
   const { appendFile } = BlobUtil.fs;
-  jest.spyOn(BlobUtil.fs, 'appendFile').mockImplementation((...args) => slowWrite.then(() => appendFile(...args)));
+  jest
+    .spyOn(BlobUtil.fs, 'appendFile')
+    .mockImplementation((...args) => slowWrite.then(() => appendFile(...args)));
   await app.press('Back up now');
   await app.press('Back');
   await app.text('Backing up · 0%');

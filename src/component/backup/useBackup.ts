@@ -6,7 +6,10 @@ import { useToast } from '../screen/toast';
 
 const WORDS = { label: 'Backing up', failure: "Couldn't finish the backup. Try again." };
 
-export function useBackup(): { job: JobState; backUp: (by: 'sharing' | 'saving') => Promise<void> } {
+export function useBackup(): {
+  job: JobState;
+  backUp: (by: 'sharing' | 'saving') => Promise<void>;
+} {
   const job = useBackgroundJob('backup');
   const toast = useToast();
   const ask = useAsk();

@@ -26,20 +26,28 @@ export function useRemains({ device }: Place): Remains | undefined {
 }
 
 export type BareJob = Omit<JobState, 'run'> & {
-  run: (words: Parameters<JobState['run']>[0], work: (job: Job) => Promise<unknown>) => Promise<void>;
+  run: (
+    words: Parameters<JobState['run']>[0],
+    work: (job: Job) => Promise<unknown>,
+  ) => Promise<void>;
 };
 
 /** `useJob` needs open books and a route, and recovery has neither. */
 export function useBareJob(): BareJob {
   const explain = useFailure();
   const stop = useRef<AbortController>(null);
-  const [state, setState] = useState<Pick<JobState, 'label' | 'percent' | 'problem'>>({ label: null, percent: 0, problem: null });
+  const [state, setState] = useState<Pick<JobState, 'label' | 'percent' | 'problem'>>({
+    label: null,
+    percent: 0,
+    problem: null,
+  });
   const run: BareJob['run'] = async ({ label, failure }, work) => {
     if (stop.current) {
       return;
     }
     const { signal } = (stop.current = new AbortController());
-    const onProgress = (done: number) => setState({ label, percent: Math.floor(done * 100), problem: null });
+    const onProgress = (done: number) =>
+      setState({ label, percent: Math.floor(done * 100), problem: null });
     onProgress(0);
     const problem = await work({ signal, onProgress }).then(
       () => null,

@@ -5,4 +5,7 @@ export const CHECKING = {
   failure: "Couldn't read that file. Save it to this device and choose it again.",
 };
 
-export const RESTORING = { label: 'Restoring', failure: "Couldn't restore, so nothing has changed. Try again." };
+export const RESTORING = {
+  label: 'Restoring',
+  failure: "Couldn't restore, so nothing has changed. Try again.",
+};

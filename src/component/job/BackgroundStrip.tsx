@@ -17,7 +17,13 @@ function Strip({ job, top }: { job: BackgroundJob; top: number }) {
         </Text>
       </Column>
       {handOver && <Key label="Get the file" shape="small" onPress={handOver} />}
-      <Key label={problem ? 'Dismiss' : 'Stop'} icon="close" shape="icon" tone="quiet" onPress={dismiss} />
+      <Key
+        label={problem ? 'Dismiss' : 'Stop'}
+        icon="close"
+        shape="icon"
+        tone="quiet"
+        onPress={dismiss}
+      />
     </Row>
   );
 }
@@ -37,5 +43,10 @@ export function WithBackgroundStrip({ children }: { children: ReactNode }): Reac
 }
 
 const useStyles = themed(colors => ({
-  strip: { backgroundColor: colors.tint, paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.xs },
+  strip: {
+    backgroundColor: colors.tint,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingBottom: space.xs,
+  },
 }));

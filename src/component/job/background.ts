@@ -76,7 +76,14 @@ export function useBackgroundJob(kind: string): JobState {
     }
     await save(async books => {
       const stop = new AbortController();
-      const running: BackgroundJob = { kind, label, percent: 0, problem: null, handOver: null, dismiss: () => stop.abort() };
+      const running: BackgroundJob = {
+        kind,
+        label,
+        percent: 0,
+        problem: null,
+        handOver: null,
+        dismiss: () => stop.abort(),
+      };
       const onProgress = (done: number) => {
         const percent = Math.floor(done * 100);
         return percent !== find(kind)?.percent && put(kind, { ...running, percent });
@@ -85,7 +92,12 @@ export function useBackgroundJob(kind: string): JobState {
         new Promise<void>((handOver, reject) =>
           watched.includes(kind)
             ? handOver()
-            : put(kind, { ...running, percent: 100, handOver, dismiss: () => reject(new Cancelled()) }),
+            : put(kind, {
+                ...running,
+                percent: 100,
+                handOver,
+                dismiss: () => reject(new Cancelled()),
+              }),
         );
       put(kind, running);
       try {
@@ -93,7 +105,17 @@ export function useBackgroundJob(kind: string): JobState {
         put(kind, null);
       } catch (error) {
         const quiet = error instanceof Cancelled || error instanceof LimitReached;
-        put(kind, quiet ? null : { ...running, label: null, problem: explain(error, failure), dismiss: () => put(kind, null) });
+        put(
+          kind,
+          quiet
+            ? null
+            : {
+                ...running,
+                label: null,
+                problem: explain(error, failure),
+                dismiss: () => put(kind, null),
+              },
+        );
         if (error instanceof LimitReached) {
           throw error;
         }

@@ -21,7 +21,9 @@ export const stock = {
   },
   Delivery: {
     link: 'stock/delivery',
-    screen: onDemand(async () => (await import('../../component/stock/DeliveryScreen')).DeliveryScreen),
+    screen: onDemand(
+      async () => (await import('../../component/stock/DeliveryScreen')).DeliveryScreen,
+    ),
   },
   Count: {
     link: 'stock/count',
@@ -29,11 +31,15 @@ export const stock = {
   },
   WriteOff: {
     link: 'stock/write-off',
-    screen: onDemand(async () => (await import('../../component/stock/WriteOffScreen')).WriteOffScreen),
+    screen: onDemand(
+      async () => (await import('../../component/stock/WriteOffScreen')).WriteOffScreen,
+    ),
   },
   Reorder: {
     link: 'stock/reorder',
-    screen: onDemand(async () => (await import('../../component/stock/ReorderScreen')).ReorderScreen),
+    screen: onDemand(
+      async () => (await import('../../component/stock/ReorderScreen')).ReorderScreen,
+    ),
   },
   Order: {
     link: 'stock/order',
@@ -45,14 +51,20 @@ export const stock = {
   },
   StockDocument: {
     link: withId('stock/history/:id'),
-    screen: onDemand(async () => (await import('../../component/stock/StockDocumentScreen')).StockDocumentScreen),
+    screen: onDemand(
+      async () => (await import('../../component/stock/StockDocumentScreen')).StockDocumentScreen,
+    ),
   },
   ReceiveStock: {
     link: withId('item/:id/receive'),
-    screen: onDemand(async () => (await import('../../component/stock/ReceiveStockScreen')).ReceiveStockScreen),
+    screen: onDemand(
+      async () => (await import('../../component/stock/ReceiveStockScreen')).ReceiveStockScreen,
+    ),
   },
   StockHistory: {
     link: withId('item/:id/history'),
-    screen: onDemand(async () => (await import('../../component/stock/StockHistoryScreen')).StockHistoryScreen),
+    screen: onDemand(
+      async () => (await import('../../component/stock/StockHistoryScreen')).StockHistoryScreen,
+    ),
   },
 } satisfies Area<StockRoutes>;

@@ -43,9 +43,13 @@ export const saveDocuments = jest.fn(async ({ sourceUris: [uri], fileName: name 
   if (saveDialog.answer === 'cancel') {
     throw Object.assign(new Error('user canceled'), { code: errorCodes.OPERATION_CANCELED });
   }
-  const error = saveDialog.answer === 'fail' ? 'write failed: ENOSPC (No space left on device)' : null;
+  const error =
+    saveDialog.answer === 'fail' ? 'write failed: ENOSPC (No space left on device)' : null;
   if (!error) {
-    saveDialog.saved.push({ name, bytes: disk.read(decodeURIComponent(uri.replace('file://', ''))) });
+    saveDialog.saved.push({
+      name,
+      bytes: disk.read(decodeURIComponent(uri.replace('file://', ''))),
+    });
   }
   return [{ uri: `content://documents/${name}`, name, error }];
 });
