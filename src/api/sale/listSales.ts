@@ -20,10 +20,10 @@ export type SaleCursor = Pick<Sale, 'day' | 'soldAt' | 'id'>;
 /** How many lines a row names. */
 export const NAMED_LINES = 3;
 
-const SOLD = sql<string>`(select json_group_array(json_array(itemName, abs(quantity), unit))
-  from (select * from saleLine where saleId = sale.id order by position limit ${sql.lit(NAMED_LINES + 1)}))`.as(
-  'sold',
-);
+const SOLD = sql`(select json_group_array(json_array(itemName, abs(quantity), unit))
+  from saleLine where saleId = sale.id and position <= ${sql.lit(NAMED_LINES)}) as sold`;
+
+const COLUMNS = sql.join([sql.raw(ROW.join()), CUSTOMER_NAME, SOLD, ...STANDING]);
 
 const DEBTS = sql`(select saleId as id, customerId, day, soldAt, owed from debt where owed > 0)`;
 
@@ -53,12 +53,9 @@ export function listSales(
       filter.term?.trim() || filter.method
         ? await searchSales(db, filter, cursor?.id ?? null)
         : null;
-    const rows = await db
-      .selectFrom('sale')
-      .select([...ROW, CUSTOMER_NAME, SOLD, ...STANDING])
-      .where('id', 'in', found ? listOf(found) : pageByDay(filter, cursor))
-      .orderBy(found ? sql`id desc` : NEWEST_FIRST)
-      .execute();
+    const { rows } = await sql<Omit<SaleRow, 'sold'> & { sold: string }>`
+      select ${COLUMNS} from sale where id in ${found ? listOf(found) : pageByDay(filter, cursor)}
+      order by ${found ? sql`id desc` : NEWEST_FIRST}`.execute(db);
     return toPage(
       rows.map(row => ({ ...row, sold: JSON.parse(row.sold) as SaleRow['sold'] })),
       ({ day, soldAt, id }) => ({ day, soldAt, id }),

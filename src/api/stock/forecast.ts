@@ -44,15 +44,19 @@ const daysOutBefore = (back: RawBuilder<unknown>, number: RawBuilder<unknown>, f
       where itemId = item.id and turn <> 0 and number < ${number} order by number desc limit 1), '')
   )) as integer))`;
 
-/** For a query on `item`: what it sold, and on how many days it was in stock. */
-export function paceColumns(history: History): RawBuilder<unknown> {
-  const { today, from, days } = history;
+/** For a query on `item`: what it sold. */
+export function soldIn(history: History): RawBuilder<unknown> {
+  return history.days < FEWEST_DAYS
+    ? sql`0`
+    : sql`coalesce((select max(0, ${amountDuring('quantity', history)}) from itemSold as sold
+      where sold.itemId = item.id and sold.unit = item.unit), 0)`;
+}
+
+/** For a query on `item`: on how many days it was in stock, from `FEWEST_DAYS` to `PACE_DAYS`. */
+export function daysInStock({ today, from, days }: History): RawBuilder<unknown> {
   const outEarlier = sql`(select coalesce(sum(${daysOutBefore(sql`back.day`, sql`back.number`, from)}), 0)
     from stockMove as back indexed by stockMoveTurns
     where back.itemId = item.id and back.turn <> 0 and back.turn > 0 and back.day > ${from})`;
-  const sold = sql`coalesce((select ${amountDuring('quantity', history)} from itemSold as sold
-    where sold.itemId = item.id and sold.unit = item.unit), 0)`;
   const outNow = daysOutBefore(sql`${today}`, sql`item.moves + 1`, from);
-  return sql`${days < FEWEST_DAYS ? sql`0` : sql`max(0, ${sold})`} as sold,
-    max(${FEWEST_DAYS}, ${days} - ${outEarlier} - iif(item.quantity > 0, 0, ${outNow})) as days`;
+  return sql`max(${FEWEST_DAYS}, ${days} - ${outEarlier} - iif(item.quantity > 0, 0, ${outNow}))`;
 }

@@ -5,7 +5,7 @@ import type { Db } from '../database/tables';
 import { Refusal } from '../refusal';
 import type { Day } from '../value/day';
 import { MAX_QUANTITY, ONE, type Money, type Quantity } from '../value/units';
-import { FEWEST_DAYS, paceColumns, readHistory, type History } from './forecast';
+import { daysInStock, FEWEST_DAYS, PACE_DAYS, readHistory, soldIn, type History } from './forecast';
 
 export const MAX_COVER_DAYS = 365;
 /** Stock is slow once it has been there this long, and would last more than `SLOW_LASTS` days. */
@@ -67,15 +67,19 @@ async function readDue(
   if (!Number.isInteger(cover) || cover < 1 || cover > MAX_COVER_DAYS) {
     throw new Refusal(`Cover from 1 to ${MAX_COVER_DAYS} days`);
   }
-  // Materialised, or each use of a column would work it out again.
+  // Materialised, or each use of a column would work it out again. Days in stock cost the most, so
+  // they are counted only for items that the fewest days would make due.
   const { rows } = await sql<Due>`
     with ordered as (select itemId, sum(quantity) as onOrder from stockOrderLine group by itemId),
-    paced as materialized (
+    selling as materialized (
       select wanted.key as place, item.id, item.quantity as stock, coalesce(onOrder, 0) as onOrder,
         iif(caseSize, caseSize, ${ONE}) as step, iif(low, lowStockThreshold + 1, 0) as least,
-        ${paceColumns(history)}
+        ${soldIn(history)} as sold
       from json_each(${JSON.stringify(ids)}) as wanted cross join item on item.id = wanted.value
-      left join ordered on ordered.itemId = item.id)
+      left join ordered on ordered.itemId = item.id),
+    paced as materialized (
+      select selling.*, ${daysInStock(history)} as days from selling cross join item using (id)
+      where least > 0 or sold * ${cover} > (max(stock, 0) + onOrder) * ${FEWEST_DAYS})
     select place, item.id, item.name, unit, caseSize, supplierId, supplier.name as supplier,
       stock, sold, days, onOrder, ${DAYS_LEFT} as daysLeft,
       min((short + days * step - 1) / (days * step), ${MAX_QUANTITY} / step) * step as suggested
@@ -96,7 +100,7 @@ export function listReorder(
     const [history, ids] = [await readHistory(db, today(books)), await readOrderable(db)];
     const due: Due[] = [];
     let [start, size] = [cursor?.offset ?? 0, 4 * PAGE_SIZE];
-    for (; start < ids.length && due.length < PAGE_SIZE; start += size, size *= 2) {
+    for (; start < ids.length && due.length < PAGE_SIZE; start += size, size *= 4) {
       const some = ids.slice(start, start + size);
       for (const row of await readDue(db, history, cover, some, PAGE_SIZE - due.length)) {
         due.push({ ...row, place: start + row.place });
@@ -124,9 +128,12 @@ export async function readDueFrom(
 export type SlowRow = Paced & { worth: Money };
 
 const slow = (history: History) =>
-  sql`paced as materialized (
-      select id, quantity as stock, worth, ${paceColumns(history)}
+  sql`selling as materialized (
+      select id, quantity as stock, worth, ${soldIn(history)} as sold
       from item not indexed where archived = 0 and quantity > 0),
+    paced as materialized (
+      select selling.*, ${daysInStock(history)} as days from selling cross join item using (id)
+      where stock * ${PACE_DAYS} > sold * ${SLOW_LASTS}),
     slow as (select * from paced where days >= ${SLOW_AFTER_DAYS} and stock * days > sold * ${SLOW_LASTS})`;
 
 /** Slow stock, the most money first. */
