@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { during } from '../database/fragments';
 import { PAGE_SIZE } from '../database/page';
+import { partsInOrder } from '../database/pageByName';
 import type { Db, PaymentMethod } from '../database/tables';
 import { ALL_DAYS, countDays, type DayRange } from '../value/day';
 import { fold, searchWords } from '../value/search';
@@ -34,7 +35,9 @@ const NUMBER_DIGITS = 4;
 const PREFIX = sql`rtrim(number, '0123456789')`;
 
 const all = (tests: readonly Sql[]) => sql.join([sql`true`, ...tests], sql` and `);
-const holds = (words: readonly string[]) => all(words.map(word => sql`instr(search, ${word})`));
+// GLOB skips through text many bytes at a time, where instr takes one.
+const holds = (words: readonly string[]) =>
+  all(words.map(word => sql`search glob ${partsInOrder([word])}`));
 
 /** A custom amount has no folded text, and GLOB is how SQLite ignores case outside ASCII. */
 function anyCase(word: string): string {
@@ -60,6 +63,9 @@ async function findNumbered(db: Db, term: string): Promise<number[]> {
   const numbers = used
     .filter(({ prefix }) => bare(fold(prefix)).includes(bare(lead)))
     .map(({ prefix }) => [prefix, prefix + digits.padStart(NUMBER_DIGITS, '0')]);
+  if (numbers.length === 0) {
+    return [];
+  }
   const { rows } = await sql<{ id: number }>`select sale.id
     from (select value ->> 0 as prefix, value ->> 1 as wanted from json_each(${JSON.stringify(numbers)}))
     cross join sale on ${PREFIX} = +prefix and length(number) = length(wanted) and number = wanted`.execute(
