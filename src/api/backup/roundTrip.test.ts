@@ -128,7 +128,7 @@ test('a backup made by the first release restores', async () => {
 
 test('a backup made by the second release restores', async () => {
   const { books } = await openEmptyBooks();
-  await restore(books, readFileSync(join(__dirname, '../../../test/releases/format-2.backup')));
+  await restore(books, released('format-2.backup'));
   expect(await getDashboard(books, ALL_DAYS)).toMatchObject({
     profit: { sales: 1, returns: 1, revenue: 1000, cost: 337, lost: 338, tax: 102, expenses: 1000 },
     owed: { unpaid: 402 },
