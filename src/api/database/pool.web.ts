@@ -29,9 +29,9 @@ async function readPoolFile(handle: FileSystemFileHandle): Promise<PoolFile> {
   const file = await handle.getFile();
   const header = await file.slice(0, FLAGS_AT + 4).arrayBuffer();
   const [path] = new TextDecoder().decode(header).split('\0');
+  const flags = file.size > HEADER_BYTES ? new DataView(header).getUint32(FLAGS_AT) : 0;
   // eslint-disable-next-line no-bitwise
-  const kept =
-    file.size > HEADER_BYTES && !(new DataView(header).getUint32(FLAGS_AT) & DELETE_ON_CLOSE);
+  const kept = !(flags & DELETE_ON_CLOSE);
   const known = [BOOKS, `${BOOKS}-journal`].includes(path) || path.startsWith(SNAPSHOT);
   return { handle, size: file.size, path: kept && known ? path : null };
 }
